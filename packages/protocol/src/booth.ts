@@ -1,0 +1,193 @@
+import { z } from "zod";
+import { AdditionId } from "./catalogue";
+import {
+  Bytes,
+  Id,
+  MediaPath,
+  Moment,
+  PageQuery,
+  pageOf,
+  type Endpoint,
+} from "./endpoint";
+import { MAX_PICTURE_BYTES, MAX_VOICE_BYTES, SEAT_COUNT } from "./limits";
+import { Person } from "./person";
+import { Focus, STICKER_PLACES } from "./stripLayout";
+
+export const BoothKind = z.enum(["lobby", "private"]);
+export type BoothKind = z.infer<typeof BoothKind>;
+
+/** The spec's `archived` lasts no time: confirming archives and closes in one change. */
+export const BoothState = z.enum(["waiting", "shooting", "lab", "closed"]);
+export type BoothState = z.infer<typeof BoothState>;
+
+export const Visibility = z.enum(["shown", "private"]);
+export type Visibility = z.infer<typeof Visibility>;
+
+export const CutSource = z.enum(["camera", "library"]);
+export type CutSource = z.infer<typeof CutSource>;
+
+/** What a seat without a locked cut is doing, for the others to see. */
+export const SeatProgress = z.enum(["posing", "uploading", "reviewing"]);
+export type SeatProgress = z.infer<typeof SeatProgress>;
+
+export const SeatIndex = z
+  .int()
+  .min(0)
+  .max(SEAT_COUNT - 1);
+
+/** A sticker, or nothing, for each fixed place on the strip. */
+export const Stickers = z.array(AdditionId.nullable()).length(STICKER_PLACES);
+export type Stickers = z.infer<typeof Stickers>;
+
+export const VoiceTag = z.object({ path: MediaPath, ms: z.int() });
+export type VoiceTag = z.infer<typeof VoiceTag>;
+
+/** A locked cut. Its id is that of the take that was locked. */
+export const Cut = z.object({
+  id: Id,
+  source: CutSource,
+  picture: MediaPath,
+  width: z.int(),
+  height: z.int(),
+  focus: Focus,
+  voice: VoiceTag.nullable(),
+});
+export type Cut = z.infer<typeof Cut>;
+
+export const Seat = z.object({
+  index: SeatIndex,
+  person: Person,
+  joinedAt: Moment,
+  /** When the seat was last heard, or null while any of its devices is connected. */
+  awaySince: Moment.nullable(),
+  /** Stepped out of Strip Lab, or the booth is closed. */
+  left: z.boolean(),
+  /** The device that shoots for this seat: the connected one that was used last. */
+  cameraDeviceId: z.string().nullable(),
+  ready: z.boolean(),
+  progress: SeatProgress,
+  cut: Cut.nullable(),
+});
+export type Seat = z.infer<typeof Seat>;
+
+export const EndReason = z.enum([
+  // The booth closed.
+  "archived",
+  "expired",
+  "host_left",
+  "emptied",
+  // The booth went on without this person.
+  "left",
+  "removed",
+  "away",
+  "stalled",
+]);
+export type EndReason = z.infer<typeof EndReason>;
+
+/** Why a person is no longer in a booth. */
+export const Ending = z.object({
+  boothId: Id,
+  reason: EndReason,
+  /** Set when the reason is `archived`. */
+  stripId: Id.nullable(),
+});
+export type Ending = z.infer<typeof Ending>;
+
+/** A whole booth at one revision, the same for all its members. */
+export const Booth = z.object({
+  id: Id,
+  revision: z.int(),
+  code: z.string(),
+  kind: BoothKind,
+  state: BoothState,
+  hostId: Id,
+  frameStyleId: AdditionId,
+  visibilityDraft: Visibility,
+  stickers: Stickers,
+  /** The taken seats, in seat order. */
+  seats: z.array(Seat),
+  /** While waiting: when the booth closes by itself. */
+  closesAt: Moment.nullable(),
+  /** When the fourth seat was taken. Null while waiting. */
+  filledAt: Moment.nullable(),
+  /** Counts shared countdowns, so that each fires once. */
+  round: z.int(),
+  /** The moment of this round's shutter. Null until the seats are ready. */
+  shutterAt: Moment.nullable(),
+  /** From Strip Lab on: the day of the shoot in the host's time zone. */
+  shotOn: z.iso.date().nullable(),
+  ending: Ending.nullable(),
+});
+export type Booth = z.infer<typeof Booth>;
+
+/** A booth as strangers see it. It has no code: the Lobby joins by id. */
+export const LobbyBooth = z.object({
+  id: Id,
+  host: Person,
+  seatsFilled: z.int(),
+  createdAt: Moment,
+});
+export type LobbyBooth = z.infer<typeof LobbyBooth>;
+
+export const LobbyPage = pageOf(LobbyBooth);
+export type LobbyPage = z.infer<typeof LobbyPage>;
+
+/** A seat offered by "Same four again". */
+export const Offer = z.object({ boothId: Id, code: z.string(), host: Person });
+export type Offer = z.infer<typeof Offer>;
+
+const TakeParams = z.object({ boothId: Id, takeId: Id });
+
+export const boothApi = {
+  lobby: {
+    method: "GET",
+    path: "/api/lobby",
+    summary: "Waiting Lobby booths, newest first",
+    access: "person",
+    query: PageQuery,
+    reply: LobbyPage,
+  },
+  unfinishedRolls: {
+    method: "GET",
+    path: "/api/rolls/unfinished",
+    summary: "Booths in Strip Lab that hold a cut of mine",
+    access: "person",
+    reply: z.object({ booths: z.array(Booth) }),
+  },
+  uploadPicture: {
+    method: "PUT",
+    path: "/api/booths/:boothId/pictures/:takeId",
+    summary: "Upload a picture take, under an id of the caller's choosing",
+    access: "person",
+    params: TakeParams,
+    body: Bytes,
+    maxBytes: MAX_PICTURE_BYTES,
+    reply: z.object({ width: z.int(), height: z.int() }),
+  },
+  uploadVoice: {
+    method: "PUT",
+    path: "/api/booths/:boothId/voices/:takeId",
+    summary: "Upload a voice take, under an id of the caller's choosing",
+    access: "person",
+    params: TakeParams,
+    body: Bytes,
+    maxBytes: MAX_VOICE_BYTES,
+    reply: z.object({ ms: z.int() }),
+  },
+  cutPicture: {
+    method: "GET",
+    path: "/api/booths/:boothId/pictures/:takeId",
+    summary: "A locked cut's picture, for the booth's members",
+    access: "person",
+    params: TakeParams,
+    reply: Bytes,
+  },
+  cutVoice: {
+    method: "GET",
+    path: "/api/booths/:boothId/voices/:takeId",
+    summary: "A locked cut's voice tag, for the booth's members",
+    access: "person",
+    params: TakeParams,
+    reply: Bytes,
+  },
+} as const satisfies Record<string, Endpoint>;

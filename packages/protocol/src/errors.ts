@@ -1,0 +1,108 @@
+import { z } from "zod";
+
+/** Every way that a request can fail: its HTTP status, and words for the person. */
+const REFUSALS = {
+  // Any request
+  bad_request: [400, "That request could not be read."],
+  unauthorized: [401, "Please sign in again."],
+  not_found: [404, "That is not here any more."],
+  too_large: [413, "That is too large to send."],
+  too_many_tries: [429, "Too many tries. Wait a few minutes and try again."],
+  busy: [429, "Too much at once. Wait a moment and try again."],
+  internal: [500, "Something went wrong on our side. Try again."],
+  unavailable: [503, "The server can't save right now. Try again in a moment."],
+  offline: [503, "You're offline."],
+
+  // Accounts
+  profile_needed: [403, "Choose a display name first."],
+
+  // Booths
+  code_invalid: [400, "An invite code has 6 letters and digits."],
+  no_such_code: [404, "No booth has this code. Check it with your friend."],
+  no_such_booth: [404, "This booth is no longer open."],
+  booth_full: [409, "Booth full"],
+  booth_ended: [410, "This booth has ended. Ask your friend for a new code."],
+  in_another_booth: [409, "You are in another booth."],
+  barred: [403, "You can't join this booth."],
+  host_only: [403, "Only the host can do that."],
+  booth_moved_on: [
+    409,
+    "The booth has moved on, so that is no longer possible.",
+  ],
+  too_soon: [
+    409,
+    "Give them a little longer. A seat can be freed after 3 minutes.",
+  ],
+  lock_first: [409, "Lock your own cut first."],
+  cut_locked: [409, "That cut is locked."],
+  take_missing: [409, "Your picture has not arrived yet. Send it again."],
+  choice_changed: [
+    409,
+    "The choice changed just now. Check it and confirm again.",
+  ],
+  not_owned: [403, "You don't own that addition. Find it in Print Lab."],
+
+  // Pictures and voice tags
+  picture_type: [
+    415,
+    "That file is not a picture we can use. Choose a JPEG, PNG or WebP.",
+  ],
+  picture_heic: [
+    415,
+    "HEIC photos can't be read here. Choose another photo, or export it as JPEG.",
+  ],
+  picture_damaged: [
+    422,
+    "That picture is damaged or cut short. Try again, or choose another.",
+  ],
+  picture_too_large: [
+    413,
+    "That picture is too large. The limit is 10 MB and 50 megapixels.",
+  ],
+  voice_type: [415, "A voice tag must be AAC sound in an M4A file."],
+  voice_damaged: [
+    422,
+    "That voice tag is damaged or cut short. Record it again.",
+  ],
+  voice_too_long: [422, "A voice tag can be at most 10 seconds long."],
+
+  // Strips
+
+  // Emulsion
+
+  // Safety
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const RefusalBody = z.object({
+  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  message: z.string(),
+});
+export type RefusalBody = z.infer<typeof RefusalBody>;
+
+/** A failure that a person can be told about. It is the same class on both ends of the wire. */
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: RefusalCode,
+    message: string = REFUSALS[code][1],
+  ) {
+    super(message);
+    this.name = "Refusal";
+    this.status = REFUSALS[code][0];
+  }
+
+  /** Whether sending the same request again could succeed. */
+  get isPassing(): boolean {
+    return this.status >= 500 || this.code === "busy";
+  }
+
+  toJSON(): RefusalBody {
+    return { code: this.code, message: this.message };
+  }
+}
+
+export const isRefusal = (error: unknown, code: RefusalCode): boolean =>
+  error instanceof Refusal && error.code === code;

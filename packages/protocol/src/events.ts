@@ -1,0 +1,171 @@
+import { z } from "zod";
+import {
+  Booth,
+  BoothKind,
+  CutSource,
+  EndReason,
+  Ending,
+  LobbyPage,
+  Offer,
+  SeatIndex,
+  SeatProgress,
+  Stickers,
+  Visibility,
+} from "./booth";
+import { AdditionId } from "./catalogue";
+import { Bytes, Done, Id, Moment } from "./endpoint";
+import { RefusalBody } from "./errors";
+import { Strip } from "./strip";
+import { Focus } from "./stripLayout";
+
+/** The Socket.IO handshake's `auth`. The device id is new for each launch or browser tab. */
+export const Handshake = z.object({
+  token: z.string().max(200),
+  deviceId: z.string().min(1).max(64),
+});
+export type Handshake = z.infer<typeof Handshake>;
+
+const Snapshot = z.object({ booth: Booth });
+
+/** Socket.IO hands over a Buffer under Node and an ArrayBuffer elsewhere. */
+const Attachment = z.union([
+  Bytes,
+  z.instanceof(ArrayBuffer).transform((buffer) => new Uint8Array(buffer)),
+]);
+
+/** What the server announces. Every booth event carries the whole booth. */
+export const serverEvents = {
+  /** The Lobby's first page, to watchers, whenever it differs. */
+  "lobby:update": LobbyPage,
+  "seat:joined": Snapshot.extend({ userId: Id }),
+  "seat:left": Snapshot.extend({ userId: Id, reason: EndReason }),
+  "shoot:start": Snapshot.extend({ shutterAt: Moment }),
+  /** The picture rides along, so that Strip Lab opens without another round trip. */
+  "cut:locked": Snapshot.extend({
+    seatIndex: SeatIndex,
+    picture: Attachment.optional(),
+  }),
+  "lab:ready": Snapshot,
+  "visibility:changed": z.union([Snapshot, z.object({ strip: Strip })]),
+  "booth:closed": Snapshot,
+  /** Any other change: presence, readiness, progress, host or stickers. */
+  "booth:changed": Snapshot,
+  "booth:offered": Offer,
+};
+export type ServerEvent = keyof typeof serverEvents;
+export type ServerPayload<E extends ServerEvent> = z.output<
+  (typeof serverEvents)[E]
+>;
+
+const InBooth = z.object({ boothId: Id });
+const Arrival = z.object({
+  /** An IANA name. The host's decides the date on the print. */
+  timeZone: z.string().max(64),
+  /** Give up a seat held elsewhere, but only if this succeeds. */
+  leaveCurrent: z.boolean().default(false),
+});
+
+/** What a client can ask. Each is acknowledged, and safe to send twice. */
+export const commands = {
+  /** Counts this connection as present in the caller's booth, and fetches it. */
+  "booth:sync": {
+    input: z.object({
+      /** The booth that the device last showed, to learn how it ended. */
+      lastBoothId: Id.nullable(),
+      /** The person is using this device now, so it takes the camera. */
+      takeCamera: z.boolean(),
+    }),
+    reply: z.object({
+      booth: Booth.nullable(),
+      ending: Ending.nullable(),
+      offer: Offer.nullable(),
+    }),
+  },
+  "booth:open": {
+    input: Arrival.extend({
+      /** Chosen by the caller, so that a repeat finds the first result. */
+      boothId: Id,
+      kind: BoothKind,
+      frameStyleId: AdditionId,
+    }),
+    reply: Snapshot,
+  },
+  /** "Same four again". If another member asked first, the caller joins their booth. */
+  "booth:again": {
+    input: Arrival.extend({ boothId: Id, stripId: Id }),
+    reply: Snapshot,
+  },
+  "booth:join": {
+    input: Arrival.extend({
+      /** A code in any form that `readInviteCode` takes, or a Lobby booth's id. */
+      to: z.union([z.object({ code: z.string().max(2000) }), InBooth]),
+    }),
+    reply: Snapshot,
+  },
+  /** Steps back into the Strip Lab of an unfinished roll. */
+  "booth:resume": {
+    input: Arrival.extend({ boothId: Id }),
+    reply: Snapshot,
+  },
+  /** Leaves, steps out of Strip Lab or, for a waiting host, closes the booth. */
+  "booth:leave": { input: InBooth, reply: Snapshot },
+  "offer:decline": { input: InBooth, reply: Done },
+  "seat:status": {
+    input: InBooth.extend({
+      ready: z.boolean(),
+      progress: SeatProgress,
+      /** The link's slow round trips, which set the countdown's head start. */
+      roundTripMs: z.number().nonnegative(),
+    }),
+    reply: Snapshot,
+  },
+  /** The host removes a guest for good. */
+  "seat:remove": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
+  /** A seat that has locked frees one that has stalled. */
+  "seat:free": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
+  /** "Again together", after the round that the host saw. */
+  "shoot:again": { input: InBooth.extend({ round: z.int() }), reply: Snapshot },
+  "shoot:fired": {
+    input: InBooth.extend({ round: z.int(), firedAt: Moment }),
+    reply: Done,
+  },
+  "cut:lock": {
+    input: InBooth.extend({
+      pictureId: Id,
+      voiceId: Id.nullable(),
+      source: CutSource,
+      focus: Focus,
+    }),
+    reply: Snapshot,
+  },
+  "cut:unlock": { input: InBooth, reply: Snapshot },
+  "lab:choose": {
+    input: InBooth.extend({ visibility: Visibility }),
+    reply: Snapshot,
+  },
+  "lab:decorate": {
+    input: InBooth.extend({ stickers: Stickers }),
+    reply: Snapshot,
+  },
+  "lobby:watch": { input: Done, reply: LobbyPage },
+  "lobby:unwatch": { input: Done, reply: Done },
+};
+export type Command = keyof typeof commands;
+export type CommandInput<C extends Command> = z.input<
+  (typeof commands)[C]["input"]
+>;
+export type CommandRequest<C extends Command> = z.output<
+  (typeof commands)[C]["input"]
+>;
+export type CommandReply<C extends Command> = z.output<
+  (typeof commands)[C]["reply"]
+>;
+
+export const Acknowledgement = z.union([
+  z.object({ error: RefusalBody }),
+  z.object({ reply: z.unknown() }),
+]);
+export type Acknowledgement = z.infer<typeof Acknowledgement>;
+
+/** Takes no input and is acknowledged at once with the bare server time. */
+export const CLOCK_PROBE = "clock:probe";

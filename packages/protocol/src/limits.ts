@@ -1,0 +1,30 @@
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+
+export const SEAT_COUNT = 4;
+
+/** A booth that does not fill in this time closes. */
+export const WAITING_LIMIT_MS = 30 * MINUTE;
+/** How long a seat may be away before the booth goes on without it. */
+export const AWAY_LIMIT_MS = 90 * SECOND;
+/** How long the countdown waits for a connected seat's camera. */
+export const CAMERA_WAIT_MS = 15 * SECOND;
+/** After this much shooting, a seat that has locked can free one that has not. */
+export const STALL_LIMIT_MS = 3 * MINUTE;
+export const COUNTDOWN_MS = 3 * SECOND;
+/** A closed booth's code rests this long, so an old invite never reaches strangers. */
+export const CODE_REST_MS = 24 * 60 * MINUTE;
+
+/** Both ends treat a socket as dead once a ping is this late. */
+export const PING_INTERVAL_MS = 10 * SECOND;
+export const PING_TIMEOUT_MS = 8 * SECOND;
+
+export const CUT_LONG_SIDE = 1080;
+export const CUT_JPEG_QUALITY = 0.85;
+export const VOICE_LIMIT_MS = 10 * SECOND;
+
+export const MAX_PICTURE_BYTES = 10 * 1024 * 1024;
+export const MAX_PICTURE_PIXELS = 50_000_000;
+export const MAX_VOICE_BYTES = 1024 * 1024;
+
+export const PAGE_SIZE = 20;

@@ -1,0 +1,10 @@
+import { z } from "zod";
+import { Id, MediaPath } from "./endpoint";
+
+/** All that one user ever learns about another. */
+export const Person = z.object({
+  id: Id,
+  displayName: z.string(),
+  portrait: MediaPath.nullable(),
+});
+export type Person = z.infer<typeof Person>;

@@ -1,0 +1,30 @@
+import { defineConfig } from "vitest/config";
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: "unit",
+          include: [
+            "{packages,apps}/*/src/**/*.test.ts",
+            "{bench,scripts}/**/*.test.ts",
+          ],
+          // Phone-only modules need jest-expo.
+          exclude: ["**/*.phone.test.ts", "**/node_modules/**"],
+          testTimeout: 30_000,
+        },
+      },
+      {
+        test: {
+          name: "server",
+          include: ["apps/server/test/**/*.test.ts"],
+          exclude: ["apps/server/test/cluster/**"],
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 10_000, interval: 10 } },
+        },
+      },
+    ],
+  },
+});
