@@ -1,0 +1,39 @@
+import { Text, type TextProps } from "react-native";
+import {
+  COLORS,
+  FONTS,
+  TYPE,
+  type ColorName,
+  type FontWeight,
+  type TypeName,
+} from "../config/tokens";
+
+interface AppTextProps extends TextProps {
+  variant?: TypeName;
+  tone?: ColorName;
+  weight?: FontWeight;
+  center?: boolean;
+}
+
+/** All text in the app, in the bundled typeface. */
+export default function AppText({
+  variant = "body",
+  tone = "ink",
+  weight,
+  center = false,
+  style,
+  ...props
+}: AppTextProps) {
+  const { weight: usualWeight, ...metrics } = TYPE[variant];
+  return (
+    <Text
+      {...props}
+      style={[
+        metrics,
+        { color: COLORS[tone], fontFamily: FONTS[weight ?? usualWeight] },
+        center && { textAlign: "center" },
+        style,
+      ]}
+    />
+  );
+}

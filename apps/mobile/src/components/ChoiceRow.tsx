@@ -1,0 +1,42 @@
+import { View } from "react-native";
+import AppText from "./AppText";
+import Icon, { type IconName } from "./Icon";
+import Radio, { type RadioProps } from "./Radio";
+
+interface ChoiceRowProps extends RadioProps {
+  description?: string;
+  icon?: IconName;
+}
+
+export default function ChoiceRow({
+  description,
+  icon,
+  className = "",
+  ...radio
+}: ChoiceRowProps) {
+  const { label, selected, disabled } = radio;
+  const tone = disabled ? "muted" : "ink";
+  return (
+    <Radio
+      {...radio}
+      className={`min-h-14 flex-row items-center gap-3 rounded-control border-2 px-4 py-3 ${selected ? "border-ink bg-page" : "border-line bg-surface"} ${className}`}
+    >
+      <Icon
+        name={selected ? "radio-button-on" : "radio-button-off"}
+        size={22}
+        tone={selected ? tone : "fieldLine"}
+      />
+      <View className="flex-1">
+        <AppText tone={tone} weight={selected ? "semibold" : "medium"}>
+          {label}
+        </AppText>
+        {description ? (
+          <AppText variant="small" tone="muted">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {icon && <Icon name={icon} size={20} tone="muted" />}
+    </Radio>
+  );
+}

@@ -1,0 +1,109 @@
+import type { ReactElement } from "react";
+import { FlatList, RefreshControl, View } from "react-native";
+import { COLORS } from "../config/tokens";
+import { wordsOf } from "../utils/wordsOf";
+import AppText from "./AppText";
+import Banner from "./Banner";
+import ErrorState from "./ErrorState";
+import Skeleton from "./Skeleton";
+import Spinner from "./Spinner";
+
+interface PagedListProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  columns?: 1 | 2;
+  /** The first load. Items that are already there stay up. */
+  loading?: boolean;
+  /** The last load's failure: in place of an empty list, or else below the items. */
+  error?: unknown;
+  onRetry?: () => void;
+  refreshing?: boolean;
+  onRefresh?: () => void;
+  hasMore?: boolean;
+  onEndReached?: () => void;
+  header?: ReactElement | null;
+  empty: ReactElement | null;
+  endLabel?: string;
+  skeletonHeight?: number;
+}
+
+/** A virtualised list of cards, with its loading, empty, failed and finished states. */
+export default function PagedList<Item>({
+  items,
+  keyOf,
+  renderItem,
+  columns = 1,
+  loading = false,
+  error,
+  onRetry,
+  refreshing = false,
+  onRefresh,
+  hasMore = false,
+  onEndReached,
+  header,
+  empty,
+  endLabel,
+  skeletonHeight,
+}: PagedListProps<Item>) {
+  function placeholder() {
+    if (error) return <ErrorState error={error} onRetry={onRetry} />;
+    return loading ? <Skeleton height={skeletonHeight} /> : empty;
+  }
+
+  function footer() {
+    if (items.length === 0) return null;
+    if (error) {
+      const action = onRetry && { label: "Try again", onPress: onRetry };
+      return <Banner tone="danger" message={wordsOf(error)} action={action} />;
+    }
+    if (hasMore) return <Spinner label="Loading more" />;
+    return endLabel ? <EndLine label={endLabel} /> : null;
+  }
+
+  return (
+    <FlatList
+      // A FlatList cannot change its number of columns.
+      key={columns}
+      data={items}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View className={`px-1.5 pb-3 ${columns === 2 ? "w-1/2" : ""}`}>
+          {renderItem(item)}
+        </View>
+      )}
+      windowSize={7}
+      contentContainerClassName="grow px-2.5 py-4"
+      ListHeaderComponent={
+        header && <View className="px-1.5 pb-4">{header}</View>
+      }
+      ListEmptyComponent={<View className="grow px-1.5">{placeholder()}</View>}
+      ListFooterComponent={<View className="px-1.5 pt-2">{footer()}</View>}
+      onEndReached={hasMore && !error ? () => onEndReached?.() : undefined}
+      onEndReachedThreshold={2}
+      refreshControl={
+        onRefresh && (
+          <RefreshControl
+            refreshing={refreshing}
+            onRefresh={onRefresh}
+            tintColor={COLORS.accentBright}
+            colors={[COLORS.accentBright]}
+          />
+        )
+      }
+    />
+  );
+}
+
+function EndLine({ label }: { label: string }) {
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="h-px flex-1 bg-line" />
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+      <View className="h-px flex-1 bg-line" />
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { tabOptions } from "./tabOptions";
+import type { TabParams } from "./types";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export default function Tabs() {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => tabOptions(route.name, bottom)}
+    >
+      <></>
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,30 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import type { RootParams } from "./types";
+
+/** Each screen's address, so that Back and reload work in a browser. */
+export const linking: LinkingOptions<RootParams> = {
+  prefixes: ["sharedphotobooth://"],
+  config: {
+    // A screen opened by its address still has the tabs to go back to.
+    initialRouteName: "Tabs",
+    screens: {
+      SignIn: "sign-in",
+      ResetPassword: "reset-password",
+      ProfileSetup: "profile-setup",
+      Tabs: {
+        screens: {
+          Booths: "",
+          Rolls: "rolls",
+          Archive: "archive",
+          Atelier: "atelier",
+        },
+      },
+      JoinByCode: "join",
+      BoothRoom: "booth",
+      StripDetail: "strips/:stripId",
+      EditProfile: "profile",
+      PrintLab: "print-lab",
+      Legal: "legal/:page",
+    },
+  },
+};

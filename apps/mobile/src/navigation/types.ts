@@ -1,0 +1,34 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+export type TabParams = {
+  Booths: undefined;
+  Rolls: undefined;
+  Archive: undefined;
+  Atelier: undefined;
+};
+
+export type RootParams = {
+  SignIn: undefined;
+  ResetPassword: { token: string };
+  ProfileSetup: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  JoinByCode: undefined;
+  BoothRoom: undefined;
+  StripDetail: { stripId: string };
+  EditProfile: undefined;
+  PrintLab: undefined;
+  Legal: { page: "privacy" | "terms" | "support" };
+};
+
+export type RootScreenProps<Name extends keyof RootParams> =
+  NativeStackScreenProps<RootParams, Name>;
+
+export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
+  BottomTabScreenProps<TabParams, Name>,
+  RootScreenProps<"Tabs">
+>;
