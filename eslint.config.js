@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 import { importRules } from "./eslint.imports.js";
 
-const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**", "*.config.ts"];
+const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**", "**/*.config.ts"];
 
 export default defineConfig(
   globalIgnores(["**/dist/", "**/.expo/", "data/"]),

@@ -2,8 +2,7 @@
 import { join } from "node:path";
 import sharp from "sharp";
 import { COLORS } from "../apps/mobile/src/config/tokens";
-
-const APP = join(import.meta.dirname, "../apps/mobile");
+import { APP } from "./paths";
 
 const cut = (x: number, y: number) => `
   <g transform="translate(${x} ${y})">

@@ -1,10 +1,9 @@
 import "./global.css";
 import "./src/wiring";
 import { StatusBar } from "expo-status-bar";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import Column from "./src/components/Column";
-import Toasts from "./src/components/Toasts";
+import AppRoot from "./src/components/AppRoot";
+import CrashGuard from "./src/components/CrashGuard";
 import { useBundledFonts } from "./src/hooks/useBundledFonts";
 import Navigation from "./src/navigation/Navigation";
 
@@ -12,14 +11,13 @@ export default function App() {
   const fontsReady = useBundledFonts();
   if (!fontsReady) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StatusBar style="dark" />
-        <Column>
+    <SafeAreaProvider>
+      <StatusBar style="dark" />
+      <AppRoot>
+        <CrashGuard>
           <Navigation />
-          <Toasts />
-        </Column>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+        </CrashGuard>
+      </AppRoot>
+    </SafeAreaProvider>
   );
 }

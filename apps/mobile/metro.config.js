@@ -4,6 +4,8 @@ const { withNativeWind } = require("nativewind/metro");
 /** Modules of libraries that the web build does without, and what stands in their place. */
 const WEB_REPLACEMENTS = [
   [/\/useWebQRScanner$/, require.resolve("./metro/noQrScanner.js")],
+  // zod re-exports its messages in some fifty languages, and Metro would bundle them all.
+  [/^\.\.\/locales\/index\.js$/, require.resolve("./metro/empty.js")],
 ];
 
 const config = getDefaultConfig(__dirname);

@@ -1,12 +1,12 @@
 import { Text, type TextProps } from "react-native";
 import {
   COLORS,
-  FONTS,
   TYPE,
   type ColorName,
   type FontWeight,
   type TypeName,
 } from "../config/tokens";
+import { TYPEFACES } from "../config/typefaces";
 
 interface AppTextProps extends TextProps {
   variant?: TypeName;
@@ -30,7 +30,8 @@ export default function AppText({
       {...props}
       style={[
         metrics,
-        { color: COLORS[tone], fontFamily: FONTS[weight ?? usualWeight] },
+        TYPEFACES[weight ?? usualWeight],
+        { color: COLORS[tone] },
         center && { textAlign: "center" },
         style,
       ]}

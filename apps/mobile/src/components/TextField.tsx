@@ -1,6 +1,7 @@
 import { useId, useState, type Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { COLORS, FONTS, TYPE } from "../config/tokens";
+import { COLORS, TYPE } from "../config/tokens";
+import { TYPEFACES } from "../config/typefaces";
 import AppText from "./AppText";
 
 interface TextFieldProps extends TextInputProps {
@@ -53,7 +54,7 @@ export default function TextField({
           onBlur?.(event);
         }}
         className={`min-h-14 rounded-control border bg-surface px-4 py-3 text-ink ${error ? "border-danger" : restingEdge}`}
-        style={{ fontFamily: FONTS.regular, fontSize: TYPE.body.fontSize }}
+        style={[TYPEFACES.regular, { fontSize: TYPE.body.fontSize }]}
       />
       {note ? (
         <AppText

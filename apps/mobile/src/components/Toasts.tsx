@@ -1,6 +1,9 @@
+import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Toaster } from "sonner-native";
-import { COLORS, FONTS, RADII, TYPE } from "../config/tokens";
+import { Toaster, toast } from "sonner-native";
+import { COLORS, RADII, TYPE } from "../config/tokens";
+import { TYPEFACES } from "../config/typefaces";
+import { presentToastsWith } from "../utils/toast";
 import Icon from "./Icon";
 
 const ICONS = {
@@ -13,16 +16,28 @@ const OPTIONS = {
   style: { backgroundColor: COLORS.ink, borderRadius: RADII.card },
   titleStyle: {
     color: COLORS.white,
-    fontFamily: FONTS.medium,
     fontWeight: "normal",
+    ...TYPEFACES.medium,
     fontSize: TYPE.small.fontSize,
     lineHeight: TYPE.small.lineHeight,
   },
 } as const;
 
+const URGENT = { important: true, duration: 6000 };
+
 /** Where the toasts of `utils/toast` appear. */
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
+
+  useEffect(
+    () =>
+      presentToastsWith(({ kind, words }) => {
+        // The words are the id, so saying the same thing twice shows one toast.
+        toast[kind](words, { id: words, ...(kind === "error" && URGENT) });
+      }),
+    [],
+  );
+
   // Below the header, so that a toast never covers Back.
   return (
     <Toaster

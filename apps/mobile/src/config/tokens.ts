@@ -37,6 +37,7 @@ export const FONTS = {
   bold: "Inter_700Bold",
 } as const;
 export type FontWeight = keyof typeof FONTS;
+export const ICON_FONT = "ionicons";
 
 export const TYPE = {
   display: { fontSize: 32, lineHeight: 38, weight: "bold" },

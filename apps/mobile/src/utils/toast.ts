@@ -1,18 +1,33 @@
-import { toast } from "sonner-native";
 import { wordsOf } from "./wordsOf";
 
-// The words are the id, so saying the same thing twice shows one toast.
+interface Toast {
+  kind: "success" | "info" | "error";
+  words: string;
+}
+
+/** In a browser the toasts' code arrives after the first screen. What is said before then waits. */
+const waiting: Toast[] = [];
+const keep = (toast: Toast) => void waiting.push(toast);
+let present: (toast: Toast) => void = keep;
+
+/** For the one component that draws toasts. Returns a function that stops. */
+export function presentToastsWith(presenter: typeof present): () => void {
+  present = presenter;
+  for (const toast of waiting.splice(0)) present(toast);
+  return () => {
+    present = keep;
+  };
+}
 
 export function showSuccess(words: string): void {
-  toast.success(words, { id: words });
+  present({ kind: "success", words });
 }
 
 export function showNotice(words: string): void {
-  toast.info(words, { id: words });
+  present({ kind: "info", words });
 }
 
 /** Takes a caught error, or the words themselves. */
 export function showError(error: unknown): void {
-  const words = wordsOf(error);
-  toast.error(words, { id: words, important: true, duration: 6000 });
+  present({ kind: "error", words: wordsOf(error) });
 }
