@@ -17,7 +17,12 @@ export default defineConfig(
       "import/no-named-as-default-member": "off",
     },
   },
-  { files: ["**/*.{ts,tsx}"], extends: [typescript.configs.strict] },
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [typescript.configs.strict],
+    // A zod shape and its type share a name; tsc catches real clashes.
+    rules: { "@typescript-eslint/no-redeclare": "off" },
+  },
   {
     files: ["**/*.{ts,tsx}"],
     ignores: TESTS,

@@ -84,13 +84,8 @@ export const EndReason = z.enum([
 ]);
 export type EndReason = z.infer<typeof EndReason>;
 
-/** Why a person is no longer in a booth. */
-export const Ending = z.object({
-  boothId: Id,
-  reason: EndReason,
-  /** Set when the reason is `archived`. */
-  stripId: Id.nullable(),
-});
+/** Why a person is no longer in a booth. An archived booth's strip has the booth's id. */
+export const Ending = z.object({ boothId: Id, reason: EndReason });
 export type Ending = z.infer<typeof Ending>;
 
 /** A whole booth at one revision, the same for all its members. */
@@ -116,7 +111,7 @@ export const Booth = z.object({
   shutterAt: Moment.nullable(),
   /** From Strip Lab on: the day of the shoot in the host's time zone. */
   shotOn: z.iso.date().nullable(),
-  ending: Ending.nullable(),
+  endReason: EndReason.nullable(),
 });
 export type Booth = z.infer<typeof Booth>;
 

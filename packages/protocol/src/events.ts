@@ -108,7 +108,7 @@ export const commands = {
     reply: Snapshot,
   },
   /** Leaves, steps out of Strip Lab or, for a waiting host, closes the booth. */
-  "booth:leave": { input: InBooth, reply: Snapshot },
+  "booth:leave": { input: InBooth, reply: Done },
   "offer:decline": { input: InBooth, reply: Done },
   "seat:status": {
     input: InBooth.extend({

@@ -1,0 +1,16 @@
+import { randomUUID } from "node:crypto";
+
+/** A file is written once, under a fresh key, before any row names it. */
+export interface MediaStore {
+  /** Resolves once the file would survive a crash. */
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  get(key: string): Promise<Uint8Array | null>;
+  /** Removing a file that is not there is no error. */
+  remove(key: string): Promise<void>;
+}
+
+export const newMediaKey = (extension: "jpg" | "m4a"): string =>
+  `${randomUUID()}.${extension}`;
+
+export const contentTypeOf = (key: string): string =>
+  key.endsWith(".m4a") ? "audio/mp4" : "image/jpeg";

@@ -1,0 +1,15 @@
+import type { Migration } from "kysely";
+import * as accounts from "./accounts";
+import * as booths from "./booths";
+import * as safety from "./safety";
+import * as upkeep from "./upkeep";
+import * as wallet from "./wallet";
+
+/** They run in order of name. A released migration is never edited: add another. */
+export const migrations: Record<string, Migration> = {
+  "0001-accounts": accounts,
+  "0002-booths": booths,
+  "0003-upkeep": upkeep,
+  "0004-wallet": wallet,
+  "0006-safety": safety,
+};

@@ -1,0 +1,23 @@
+import type { Kysely } from "kysely";
+import { MOMENT, primary, required } from "./columns";
+
+export async function up({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable("instances")
+    .addColumn("id", "text", primary)
+    .addColumn("beatAt", MOMENT, required)
+    .addColumn("stopped", "integer", required)
+    .execute();
+
+  await schema
+    .createTable("tries")
+    .addColumn("key", "text", primary)
+    .addColumn("count", "integer", required)
+    .addColumn("resetAt", MOMENT, required)
+    .execute();
+  await schema
+    .createIndex("tries_by_reset")
+    .on("tries")
+    .column("resetAt")
+    .execute();
+}

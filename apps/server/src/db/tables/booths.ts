@@ -1,0 +1,69 @@
+import type {
+  BoothKind,
+  BoothState,
+  EndReason,
+  SeatProgress,
+  Visibility,
+} from "@booth/protocol";
+
+export interface BoothRow {
+  id: string;
+  revision: number;
+  code: string;
+  kind: BoothKind;
+  state: BoothState;
+  hostId: string;
+  frameStyleId: string;
+  visibilityDraft: Visibility;
+  stickers: string;
+  againOf: string | null;
+  departures: string;
+  listed: 0 | 1;
+  createdAt: number;
+  waitingSince: number;
+  filledAt: number | null;
+  round: number;
+  shutterAt: number | null;
+  shotOn: string | null;
+  closedAt: number | null;
+  endReason: EndReason | null;
+  /** Copied out of the rest, for the Lobby's query and the deadline sweep. */
+  seatsFilled: number;
+  deadlineAt: number | null;
+}
+
+export interface SeatRow {
+  boothId: string;
+  index: number;
+  userId: string;
+  /** `out` has stepped out of a Strip Lab that is still open. */
+  status: "seated" | "out" | "done";
+  timeZone: string;
+  joinedAt: number;
+  connections: string;
+  hereSince: number;
+  lastHeardAt: number;
+  progress: SeatProgress;
+  firedAt: number | null;
+  cut: string | null;
+}
+
+export interface TakeRow {
+  boothId: string;
+  id: string;
+  seatIndex: number;
+  /** The revision that added it, which orders a seat's takes. */
+  revision: number;
+  kind: "picture" | "voice";
+  mediaKey: string;
+  width: number | null;
+  height: number | null;
+  ms: number | null;
+}
+
+export interface BoothTables {
+  booths: BoothRow;
+  seats: SeatRow;
+  takes: TakeRow;
+  offers: { userId: string; boothId: string };
+}

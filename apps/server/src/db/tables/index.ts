@@ -1,0 +1,13 @@
+import type { AccountTables } from "./accounts";
+import type { BoothTables } from "./booths";
+import type { SafetyTables } from "./safety";
+import type { UpkeepTables } from "./upkeep";
+import type { WalletTables } from "./wallet";
+
+// Column types are those that SQLite and PostgreSQL share: moments are milliseconds, flags are
+// 0 or 1, and lists are JSON text.
+export type Tables = AccountTables &
+  BoothTables &
+  SafetyTables &
+  UpkeepTables &
+  WalletTables;

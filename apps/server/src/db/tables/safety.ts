@@ -1,0 +1,3 @@
+export interface SafetyTables {
+  blocks: { userId: string; blockedId: string; createdAt: number };
+}

@@ -1,0 +1,3 @@
+export interface WalletTables {
+  ownerships: { userId: string; additionId: string; acquiredAt: number };
+}

@@ -1,0 +1,45 @@
+import { AWAY_LIMIT_MS, WAITING_LIMIT_MS } from "@booth/protocol";
+import { countdownDueAt } from "./countdown";
+import { handOver, handOverDueAt } from "./lab";
+import { awaySince } from "./presence";
+import type { BoothRecord, SeatRecord } from "./record";
+import { close, vacate } from "./seating";
+import { seatOf } from "./seats";
+
+export const closesAt = (booth: BoothRecord): number =>
+  booth.state === "waiting" ? booth.waitingSince + WAITING_LIMIT_MS : Infinity;
+
+function freedAt(booth: BoothRecord, seat: SeatRecord): number {
+  if (booth.state !== "shooting") return Infinity;
+  const since = Math.max(awaySince(seat) ?? Infinity, booth.filledAt ?? 0);
+  return since + AWAY_LIMIT_MS;
+}
+
+/** Until when the Lobby lists the booth as things stand. */
+export function listedUntil(booth: BoothRecord): number {
+  const host = seatOf(booth, booth.hostId);
+  if (booth.kind !== "lobby" || booth.state !== "waiting" || !host) {
+    return -Infinity;
+  }
+  return (awaySince(host) ?? Infinity) + AWAY_LIMIT_MS;
+}
+
+/** The next moment at which time alone changes the booth. */
+export function nextDeadline(booth: BoothRecord): number | null {
+  const next = Math.min(
+    closesAt(booth),
+    countdownDueAt(booth),
+    handOverDueAt(booth),
+    booth.listed ? listedUntil(booth) : Infinity,
+    ...booth.seats.map((seat) => freedAt(booth, seat)),
+  );
+  return next === Infinity ? null : next;
+}
+
+/** Acts on the deadlines that cost somebody something. */
+export function expire(booth: BoothRecord, now: number): void {
+  const overdue = booth.seats.filter((seat) => freedAt(booth, seat) <= now);
+  if (overdue.length > 0) vacate(booth, overdue, "away", now);
+  if (closesAt(booth) <= now) close(booth, "expired", now);
+  if (handOverDueAt(booth) <= now) handOver(booth);
+}

@@ -1,0 +1,123 @@
+import {
+  AWAY_LIMIT_MS,
+  Refusal,
+  type Stickers,
+  type Visibility,
+} from "@booth/protocol";
+import { attend } from "./presence";
+import type { Arrival, BoothRecord } from "./record";
+import { close } from "./seating";
+import {
+  isPresent,
+  isSeated,
+  longestSeated,
+  requireHost,
+  requireSeat,
+  requireState,
+  seatOf,
+} from "./seats";
+
+export function enterLab(booth: BoothRecord): void {
+  booth.state = "lab";
+  booth.shotOn = dayIn(
+    seatOf(booth, booth.hostId)?.timeZone,
+    booth.shutterAt ?? booth.filledAt ?? booth.createdAt,
+  );
+}
+
+export function choose(
+  booth: BoothRecord,
+  userId: string,
+  visibility: Visibility,
+): void {
+  requireSeat(booth, userId);
+  requireState(booth, "lab");
+  booth.visibilityDraft = visibility;
+}
+
+export interface Decoration {
+  userId: string;
+  stickers: Stickers;
+  ownedStickers: string[];
+}
+
+export function decorate(booth: BoothRecord, decoration: Decoration): void {
+  requireHost(booth, decoration.userId);
+  requireState(booth, "lab");
+  decoration.stickers.forEach((sticker, place) => {
+    // An earlier host's stickers may stay where they are.
+    if (sticker === booth.stickers[place]) return;
+    if (sticker !== null && !decoration.ownedStickers.includes(sticker)) {
+      throw new Refusal("not_owned");
+    }
+    booth.stickers[place] = sticker;
+  });
+}
+
+/** What the host had on screen when they confirmed. */
+export interface Confirmation {
+  userId: string;
+  visibility: Visibility;
+  stickers: Stickers;
+}
+
+export function confirm(
+  booth: BoothRecord,
+  { userId, visibility, stickers }: Confirmation,
+  now: number,
+): void {
+  if (booth.endReason === "archived" && seatOf(booth, userId)) return;
+  requireHost(booth, userId);
+  requireState(booth, "lab");
+  if (
+    visibility !== booth.visibilityDraft ||
+    stickers.some((sticker, place) => sticker !== booth.stickers[place])
+  ) {
+    throw new Refusal("choice_changed");
+  }
+  close(booth, "archived", now);
+}
+
+export function resume(
+  booth: BoothRecord,
+  { person, connection }: Arrival,
+  now: number,
+): void {
+  const seat = seatOf(booth, person.id);
+  if (seat?.left && booth.state === "lab") {
+    seat.left = false;
+    seat.joinedAt = now;
+  }
+  attend(booth, { userId: person.id, connection, takeCamera: true }, now);
+}
+
+/** When an away host's role passes on: Infinity while they are here, or nobody else is. */
+export function handOverDueAt(booth: BoothRecord): number {
+  const host = seatOf(booth, booth.hostId);
+  if (booth.state !== "lab" || !host || isPresent(host)) return Infinity;
+  return booth.seats.some(isPresent)
+    ? host.lastHeardAt + AWAY_LIMIT_MS
+    : Infinity;
+}
+
+export function handOver(booth: BoothRecord): void {
+  const successor =
+    longestSeated(booth.seats.filter(isPresent)) ??
+    longestSeated(booth.seats.filter((seat) => !seat.left)) ??
+    seatOf(booth, booth.hostId) ??
+    longestSeated(booth.seats);
+  if (successor) booth.hostId = successor.person.id;
+}
+
+export const needsHost = (booth: BoothRecord): boolean =>
+  booth.state === "lab" && !isSeated(booth, booth.hostId);
+
+function dayIn(timeZone: string | undefined, moment: number): string {
+  try {
+    // Swedish dates are ISO dates.
+    return new Intl.DateTimeFormat("sv-SE", { timeZone }).format(moment);
+  } catch {
+    // A phone can name a zone that is newer than this runtime's list.
+    return dayIn("UTC", moment);
+  }
+}

@@ -1,0 +1,64 @@
+import type { BoothRecord, Connection, SeatRecord } from "./record";
+import { isPresent, requireSeat } from "./seats";
+
+export interface Attendance {
+  userId: string;
+  connection: Connection;
+  takeCamera: boolean;
+}
+
+export function attend(
+  booth: BoothRecord,
+  { userId, connection, takeCamera }: Attendance,
+  now: number,
+): void {
+  const seat = requireSeat(booth, userId);
+  const { connections } = seat;
+  if (!isPresent(seat)) seat.hereSince = now;
+
+  const known = connections.findIndex(({ id }) => id === connection.id);
+  if (known === -1) {
+    // A device that reconnects before its old socket is noticed dead keeps its rank.
+    const ghost = connections.findLastIndex(
+      ({ deviceId }) => deviceId === connection.deviceId,
+    );
+    connections.splice(takeCamera ? connections.length : ghost + 1, 0, {
+      ...connection,
+      ready: false,
+      roundTripMs: null,
+    });
+  } else if (takeCamera && known < connections.length - 1) {
+    connections.push(...connections.splice(known, 1));
+  }
+}
+
+/** Forgets the connections that match, as last heard at `heardAt`. */
+export function drop(
+  booth: BoothRecord,
+  isGone: (connection: Connection) => boolean,
+  heardAt: number,
+): void {
+  for (const seat of booth.seats) {
+    if (!seat.connections.some(isGone)) continue;
+    seat.connections = seat.connections.filter((known) => !isGone(known));
+    seat.lastHeardAt = Math.max(seat.lastHeardAt, heardAt);
+  }
+}
+
+/** Nobody could have come back while the server was down, so that time does not count. */
+export function excuseOutage(
+  booth: BoothRecord,
+  since: number,
+  now: number,
+): void {
+  const excuse = (moment: number) => Math.min(now, moment + (now - since));
+  for (const seat of booth.seats) {
+    if (!isPresent(seat)) seat.lastHeardAt = excuse(seat.lastHeardAt);
+  }
+  if (booth.state === "shooting" && booth.filledAt !== null) {
+    booth.filledAt = excuse(booth.filledAt);
+  }
+}
+
+export const awaySince = (seat: SeatRecord): number | null =>
+  isPresent(seat) ? null : seat.lastHeardAt;

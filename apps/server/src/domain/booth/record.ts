@@ -1,0 +1,99 @@
+import type {
+  BoothKind,
+  BoothState,
+  CutSource,
+  EndReason,
+  Focus,
+  Person,
+  SeatProgress,
+  Stickers,
+  Visibility,
+} from "@booth/protocol";
+
+/** One socket that shows the booth. */
+export interface Connection {
+  id: string;
+  instanceId: string;
+  deviceId: string;
+}
+
+export interface SeatConnection extends Connection {
+  ready: boolean;
+  roundTripMs: number | null;
+}
+
+interface StoredTake {
+  id: string;
+  mediaKey: string;
+}
+export interface PictureTake extends StoredTake {
+  kind: "picture";
+  width: number;
+  height: number;
+}
+export interface VoiceTake extends StoredTake {
+  kind: "voice";
+  ms: number;
+}
+/** An upload. Nobody but its seat knows of it until a cut names it. */
+export type Take = PictureTake | VoiceTake;
+
+export interface CutRecord {
+  pictureId: string;
+  voiceId: string | null;
+  source: CutSource;
+  focus: Focus;
+}
+
+export interface SeatRecord {
+  index: number;
+  person: Person;
+  timeZone: string;
+  joinedAt: number;
+  left: boolean;
+  /** In order of use: the last one holds the camera. Empty while away. */
+  connections: SeatConnection[];
+  hereSince: number;
+  /** The last sign of life from any connection that has dropped. */
+  lastHeardAt: number;
+  progress: SeatProgress;
+  /** When this round's shutter really fired, by the seat's own report. */
+  firedAt: number | null;
+  /** Oldest first. */
+  takes: Take[];
+  cut: CutRecord | null;
+}
+
+export interface BoothRecord {
+  id: string;
+  revision: number;
+  code: string;
+  kind: BoothKind;
+  state: BoothState;
+  hostId: string;
+  frameStyleId: string;
+  visibilityDraft: Visibility;
+  stickers: Stickers;
+  /** The strip whose four this booth was opened for. */
+  againOf: string | null;
+  /** In seat order. */
+  seats: SeatRecord[];
+  /** Who lost a seat against their will, and why. */
+  departures: Record<string, EndReason>;
+  listed: boolean;
+  createdAt: number;
+  waitingSince: number;
+  filledAt: number | null;
+  round: number;
+  shutterAt: number | null;
+  shotOn: string | null;
+  closedAt: number | null;
+  endReason: EndReason | null;
+}
+
+/** Someone who is about to sit down. */
+export interface Arrival {
+  person: Person;
+  timeZone: string;
+  connection: Connection;
+}

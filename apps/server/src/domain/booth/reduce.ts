@@ -1,0 +1,146 @@
+import { STICKER_PLACES, type Visibility } from "@booth/protocol";
+import { produce } from "immer";
+import {
+  countdownDueAt,
+  reportFired,
+  reportStatus,
+  shootAgain,
+  startCountdown,
+  type SeatStatus,
+} from "./countdown";
+import { addTake, lock, unlock } from "./cuts";
+import { expire, listedUntil } from "./deadlines";
+import {
+  choose,
+  confirm,
+  decorate,
+  handOver,
+  needsHost,
+  resume,
+  type Confirmation,
+  type Decoration,
+} from "./lab";
+import { attend, drop, excuseOutage, type Attendance } from "./presence";
+import type { Arrival, BoothRecord, CutRecord, Take } from "./record";
+import { erase, freeStalled, join, leave, remove } from "./seating";
+
+export type BoothAction =
+  | ({ type: "join" | "resume" } & Arrival)
+  | { type: "leave" | "erase" | "unlock"; userId: string }
+  | { type: "remove" | "freeStalled"; userId: string; targetId: string }
+  | ({ type: "attend" } & Attendance)
+  | { type: "drop"; connectionId: string; heardAt: number }
+  | { type: "loseInstances"; instanceIds: string[] }
+  | { type: "excuseOutage"; since: number }
+  | ({ type: "status" } & SeatStatus)
+  | { type: "shootAgain"; userId: string; round: number }
+  | { type: "fired"; userId: string; round: number; firedAt: number }
+  | { type: "addTake"; userId: string; take: Take }
+  | { type: "lock"; userId: string; cut: CutRecord }
+  | { type: "choose"; userId: string; visibility: Visibility }
+  | ({ type: "decorate" } & Decoration)
+  | ({ type: "confirm" } & Confirmation)
+  | { type: "tick" };
+
+export type BoothPlan = Pick<
+  BoothRecord,
+  "id" | "code" | "kind" | "frameStyleId" | "againOf"
+>;
+
+export function openBooth(
+  plan: BoothPlan,
+  host: Arrival,
+  now: number,
+): BoothRecord {
+  const empty: BoothRecord = {
+    ...plan,
+    revision: 0,
+    state: "waiting",
+    hostId: host.person.id,
+    visibilityDraft: "private",
+    stickers: Array.from({ length: STICKER_PLACES }, () => null),
+    seats: [],
+    departures: {},
+    listed: false,
+    createdAt: now,
+    waitingSince: now,
+    filledAt: null,
+    round: 0,
+    shutterAt: null,
+    shotOn: null,
+    closedAt: null,
+    endReason: null,
+  };
+  return reduce(empty, { type: "join", ...host }, now);
+}
+
+/**
+ * The booth after one action, or a thrown refusal. An action that changes nothing, such as a
+ * repeat, returns the same object; any other raises the revision by one.
+ */
+export function reduce(
+  booth: BoothRecord,
+  action: BoothAction,
+  now: number,
+): BoothRecord {
+  const next = produce(booth, (draft) => {
+    apply(draft, action, now);
+    if (countdownDueAt(draft) <= now) startCountdown(draft, now);
+    if (needsHost(draft)) handOver(draft);
+    draft.listed = now < listedUntil(draft);
+  });
+  return next === booth ? booth : { ...next, revision: booth.revision + 1 };
+}
+
+function apply(booth: BoothRecord, action: BoothAction, now: number): void {
+  switch (action.type) {
+    case "join":
+      return join(booth, action, now);
+    case "resume":
+      return resume(booth, action, now);
+    case "leave":
+      return leave(booth, action.userId, now);
+    case "erase":
+      return erase(booth, action.userId, now);
+    case "remove":
+      return remove(booth, action, now);
+    case "freeStalled":
+      return freeStalled(booth, action, now);
+    case "attend":
+      return attend(booth, action, now);
+    case "drop":
+      return drop(
+        booth,
+        ({ id }) => id === action.connectionId,
+        action.heardAt,
+      );
+    case "loseInstances":
+      return drop(
+        booth,
+        ({ instanceId }) => action.instanceIds.includes(instanceId),
+        now,
+      );
+    case "excuseOutage":
+      return excuseOutage(booth, action.since, now);
+    case "status":
+      return reportStatus(booth, action);
+    case "shootAgain":
+      return shootAgain(booth, action, now);
+    case "fired":
+      return reportFired(booth, action);
+    case "addTake":
+      return addTake(booth, action.userId, action.take);
+    case "lock":
+      return lock(booth, action.userId, action.cut);
+    case "unlock":
+      return unlock(booth, action.userId);
+    case "choose":
+      return choose(booth, action.userId, action.visibility);
+    case "decorate":
+      return decorate(booth, action);
+    case "confirm":
+      return confirm(booth, action, now);
+    case "tick":
+      return expire(booth, now);
+  }
+}

@@ -1,0 +1,151 @@
+import {
+  Refusal,
+  SEAT_COUNT,
+  STALL_LIMIT_MS,
+  type EndReason,
+} from "@booth/protocol";
+import { attend } from "./presence";
+import type { Arrival, BoothRecord, SeatRecord } from "./record";
+import {
+  isSeated,
+  longestSeated,
+  requireHost,
+  requireSeat,
+  requireState,
+  seatOf,
+} from "./seats";
+
+export function join(booth: BoothRecord, arrival: Arrival, now: number): void {
+  const { person, timeZone, connection } = arrival;
+  if (!isSeated(booth, person.id)) {
+    if (booth.state === "closed") throw new Refusal("booth_ended");
+    if (booth.departures[person.id] === "removed") {
+      throw new Refusal("barred", "The host removed you from this booth.");
+    }
+    if (booth.state !== "waiting") throw new Refusal("booth_full");
+
+    let index = 0;
+    while (booth.seats[index]?.index === index) index += 1;
+    booth.seats.splice(index, 0, {
+      index,
+      person,
+      timeZone,
+      joinedAt: now,
+      left: false,
+      connections: [],
+      hereSince: now,
+      lastHeardAt: now,
+      progress: "posing",
+      firedAt: null,
+      takes: [],
+      cut: null,
+    });
+    Reflect.deleteProperty(booth.departures, person.id);
+    if (booth.seats.length === SEAT_COUNT) {
+      booth.state = "shooting";
+      booth.filledAt = now;
+    }
+  }
+  attend(booth, { userId: person.id, connection, takeCamera: true }, now);
+}
+
+export function leave(booth: BoothRecord, userId: string, now: number): void {
+  const seat = seatOf(booth, userId);
+  if (!seat || seat.left) return;
+  if (booth.state === "lab") {
+    standUp(seat);
+  } else if (booth.state === "waiting" && booth.hostId === userId) {
+    close(booth, "host_left", now);
+  } else {
+    vacate(booth, [seat], "left", now);
+  }
+}
+
+export function remove(
+  booth: BoothRecord,
+  { userId, targetId }: { userId: string; targetId: string },
+  now: number,
+): void {
+  requireHost(booth, userId);
+  requireState(booth, "waiting", "shooting");
+  if (targetId === userId) {
+    throw new Refusal("bad_request", "Leave the booth to give up your seat.");
+  }
+  const target = seatOf(booth, targetId);
+  if (target) vacate(booth, [target], "removed", now);
+}
+
+export function freeStalled(
+  booth: BoothRecord,
+  { userId, targetId }: { userId: string; targetId: string },
+  now: number,
+): void {
+  const seat = requireSeat(booth, userId);
+  const target = seatOf(booth, targetId);
+  if (!target) return;
+  requireState(booth, "shooting");
+  if (!seat.cut) throw new Refusal("lock_first");
+  if (target.cut) throw new Refusal("cut_locked");
+  if (now < (booth.filledAt ?? now) + STALL_LIMIT_MS) {
+    throw new Refusal("too_soon");
+  }
+  vacate(booth, [target], "stalled", now);
+}
+
+/** Takes every trace of a person out of a booth, finished or not. */
+export function erase(booth: BoothRecord, userId: string, now: number): void {
+  leave(booth, userId, now);
+  booth.seats = booth.seats.filter((seat) => seat.person.id !== userId);
+  if (booth.state === "lab" && booth.seats.length === 0) {
+    close(booth, "emptied", now);
+  }
+}
+
+/** Frees seats before Strip Lab. Their takes go with them; the others' cuts stay. */
+export function vacate(
+  booth: BoothRecord,
+  seats: SeatRecord[],
+  reason: EndReason,
+  now: number,
+): void {
+  const userIds = seats.map((seat) => seat.person.id);
+  booth.seats = booth.seats.filter((seat) => !userIds.includes(seat.person.id));
+  if (reason !== "left") {
+    for (const userId of userIds) booth.departures[userId] = reason;
+  }
+
+  const successor = longestSeated(booth.seats);
+  if (!successor) {
+    close(booth, "emptied", now);
+    return;
+  }
+  if (userIds.includes(booth.hostId)) booth.hostId = successor.person.id;
+  if (booth.state === "shooting") {
+    booth.state = "waiting";
+    booth.waitingSince = now;
+    booth.filledAt = null;
+    booth.shutterAt = null;
+  }
+}
+
+export function close(
+  booth: BoothRecord,
+  reason: EndReason,
+  now: number,
+): void {
+  booth.state = "closed";
+  booth.closedAt = now;
+  booth.endReason = reason;
+  for (const seat of booth.seats) {
+    standUp(seat);
+    if (reason !== "archived") {
+      seat.takes = [];
+      seat.cut = null;
+    }
+  }
+}
+
+function standUp(seat: SeatRecord): void {
+  seat.left = true;
+  seat.connections = [];
+}

@@ -1,0 +1,71 @@
+import {
+  boothApi,
+  pathOf,
+  type Booth,
+  type Cut,
+  type Ending,
+} from "@booth/protocol";
+import { closesAt } from "./deadlines";
+import { awaySince } from "./presence";
+import type { BoothRecord, SeatRecord } from "./record";
+import { cameraOf, pictureOf, seatOf, voiceOf } from "./seats";
+
+/** What the members see. Takes that are not locked, and connections, stay behind. */
+export function snapshotOf(booth: BoothRecord): Booth {
+  return {
+    id: booth.id,
+    revision: booth.revision,
+    code: booth.code,
+    kind: booth.kind,
+    state: booth.state,
+    hostId: booth.hostId,
+    frameStyleId: booth.frameStyleId,
+    visibilityDraft: booth.visibilityDraft,
+    stickers: booth.stickers,
+    seats: booth.seats.map((seat) => ({
+      index: seat.index,
+      person: seat.person,
+      joinedAt: seat.joinedAt,
+      awaySince: awaySince(seat),
+      left: seat.left,
+      cameraDeviceId: cameraOf(seat)?.deviceId ?? null,
+      ready: cameraOf(seat)?.ready ?? false,
+      progress: seat.progress,
+      cut: cutOf(booth.id, seat),
+    })),
+    closesAt: booth.state === "waiting" ? closesAt(booth) : null,
+    filledAt: booth.filledAt,
+    round: booth.round,
+    shutterAt: booth.shutterAt,
+    shotOn: booth.shotOn,
+    endReason: booth.endReason,
+  };
+}
+
+function cutOf(boothId: string, seat: SeatRecord): Cut | null {
+  const picture = pictureOf(seat);
+  if (!seat.cut || !picture) return null;
+  const voice = voiceOf(seat);
+  return {
+    id: picture.id,
+    source: seat.cut.source,
+    picture: pathOf(boothApi.cutPicture, { boothId, takeId: picture.id }),
+    width: picture.width,
+    height: picture.height,
+    focus: seat.cut.focus,
+    voice: voice
+      ? {
+          path: pathOf(boothApi.cutVoice, { boothId, takeId: voice.id }),
+          ms: voice.ms,
+        }
+      : null,
+  };
+}
+
+/** Why someone is not in a booth. A stranger learns nothing: they too have "left". */
+export function endingFor(booth: BoothRecord, userId: string): Ending {
+  const reason = seatOf(booth, userId)
+    ? booth.endReason
+    : booth.departures[userId];
+  return { boothId: booth.id, reason: reason ?? "left" };
+}

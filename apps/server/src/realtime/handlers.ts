@@ -1,0 +1,55 @@
+import type { Command, CommandReply, CommandRequest } from "@booth/protocol";
+import type { Socket } from "socket.io";
+import type { Services } from "../services";
+import type { ConnectedCaller } from "../services/presenceService";
+import type { LobbyFeed } from "./lobbyFeed";
+
+export type Handlers = {
+  [C in Command]: (
+    caller: ConnectedCaller,
+    request: CommandRequest<C>,
+    socket: Socket,
+  ) => Promise<CommandReply<C>>;
+};
+
+const done = () => ({});
+
+export const createHandlers = (
+  { arrivals, booths, presence }: Services,
+  lobbyFeed: LobbyFeed,
+): Handlers => ({
+  "booth:sync": (caller, request) => presence.sync(caller, request),
+  "booth:open": (caller, request) => arrivals.open(caller, request),
+  "booth:again": (caller, request) => arrivals.again(caller, request),
+  "booth:join": (caller, request) => arrivals.join(caller, request),
+  "booth:resume": (caller, request) => arrivals.resume(caller, request),
+  "booth:leave": (caller, { boothId }) =>
+    booths.leave(caller, boothId).then(done),
+  "offer:decline": (caller, { boothId }) =>
+    arrivals.declineOffer(caller, boothId).then(done),
+  "seat:status": ({ userId, connection }, { boothId, ...status }) =>
+    booths.act(boothId, {
+      type: "status",
+      userId,
+      connectionId: connection.id,
+      ...status,
+    }),
+  "seat:remove": ({ userId }, { boothId, userId: targetId }) =>
+    booths.act(boothId, { type: "remove", userId, targetId }),
+  "seat:free": ({ userId }, { boothId, userId: targetId }) =>
+    booths.act(boothId, { type: "freeStalled", userId, targetId }),
+  "shoot:again": ({ userId }, { boothId, round }) =>
+    booths.act(boothId, { type: "shootAgain", userId, round }),
+  "shoot:fired": ({ userId }, { boothId, ...report }) =>
+    booths.act(boothId, { type: "fired", userId, ...report }).then(done),
+  "cut:lock": (caller, request) => booths.lock(caller, request),
+  "cut:unlock": ({ userId }, { boothId }) =>
+    booths.act(boothId, { type: "unlock", userId }),
+  "lab:choose": ({ userId }, { boothId, visibility }) =>
+    booths.act(boothId, { type: "choose", userId, visibility }),
+  "lab:decorate": (caller, { boothId, stickers }) =>
+    booths.decorate(caller, boothId, stickers),
+  "lobby:watch": (_caller, _request, socket) => lobbyFeed.watch(socket),
+  "lobby:unwatch": (_caller, _request, socket) =>
+    lobbyFeed.unwatch(socket).then(done),
+});

@@ -1,0 +1,174 @@
+import { sql } from "kysely";
+import type { Db } from "../db/connect";
+import type { BoothRow, SeatRow } from "../db/tables/booths";
+import type { BoothRecord } from "../domain/booth/record";
+import { toBoothRecord, toBoothRow, toSeatRow, toTakeRows } from "./boothRows";
+import { PERSON_COLUMNS } from "./personRow";
+
+/** Loads and saves a booth whole, with its seats and takes. */
+export class BoothRepository {
+  constructor(private readonly db: Db) {}
+
+  async find(id: string): Promise<BoothRecord | undefined> {
+    const row = await this.db
+      .selectFrom("booths")
+      .selectAll()
+      .where("id", "=", id)
+      .executeTakeFirst();
+    return row && this.complete(row);
+  }
+
+  /** Writing the row first makes every other change to this booth wait, in both databases. */
+  async lock(id: string): Promise<BoothRecord | undefined> {
+    const row = await this.db
+      .updateTable("booths")
+      .set((eb) => ({ revision: eb.ref("revision") }))
+      .where("id", "=", id)
+      .returningAll()
+      .executeTakeFirst();
+    return row && this.complete(row);
+  }
+
+  /** The booth that holds a code: an open one, or one that closed after `closedAfter`. */
+  async idByCode(
+    code: string,
+    closedAfter: number,
+  ): Promise<string | undefined> {
+    const row = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("code", "=", code)
+      .where((eb) =>
+        eb("closedAt", "is", null).or("closedAt", ">", closedAfter),
+      )
+      .executeTakeFirst();
+    return row?.id;
+  }
+
+  async idWaitingAgain(stripId: string): Promise<string | undefined> {
+    const row = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("againOf", "=", stripId)
+      .where("state", "=", "waiting")
+      .executeTakeFirst();
+    return row?.id;
+  }
+
+  async idsOf(
+    userId: string,
+    statuses: SeatRow["status"][],
+  ): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("seats")
+      .select("boothId")
+      .where("userId", "=", userId)
+      .where("status", "in", statuses)
+      .orderBy("joinedAt", "desc")
+      .execute();
+    return rows.map((row) => row.boothId);
+  }
+
+  async occupiedIds(): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("seats")
+      .select("boothId")
+      .where("status", "=", sql.lit("seated"))
+      .execute();
+    return [...new Set(rows.map((row) => row.boothId))];
+  }
+
+  async dueIds(now: number): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("deadlineAt", "<=", now)
+      .orderBy("deadlineAt")
+      .execute();
+    return rows.map((row) => row.id);
+  }
+
+  /** Writes what differs. The reducer keeps a seat's object when it leaves the seat alone. */
+  async save(before: BoothRecord | null, after: BoothRecord): Promise<void> {
+    const { db } = this;
+    const row = toBoothRow(after);
+    if (before) {
+      await db
+        .updateTable("booths")
+        .set(changedColumns(toBoothRow(before), row))
+        .where("id", "=", after.id)
+        .execute();
+    } else {
+      await db.insertInto("booths").values(row).execute();
+    }
+
+    const oldSeats = before?.seats ?? [];
+    const oldTakes = before ? toTakeRows(before) : [];
+    const takes = toTakeRows(after);
+    for (const { id } of without(oldTakes, takes, "id")) {
+      await db
+        .deleteFrom("takes")
+        .where("boothId", "=", after.id)
+        .where("id", "=", id)
+        .execute();
+    }
+    for (const { index } of without(oldSeats, after.seats, "index")) {
+      await db
+        .deleteFrom("seats")
+        .where("boothId", "=", after.id)
+        .where("index", "=", index)
+        .execute();
+    }
+
+    for (const seat of after.seats) {
+      const old = oldSeats.find(({ index }) => index === seat.index);
+      if (!old) {
+        await db.insertInto("seats").values(toSeatRow(after, seat)).execute();
+      } else if (old !== seat || after.state === "closed") {
+        await db
+          .updateTable("seats")
+          .set(toSeatRow(after, seat))
+          .where("boothId", "=", after.id)
+          .where("index", "=", seat.index)
+          .execute();
+      }
+    }
+    for (const take of without(takes, oldTakes, "id")) {
+      await db.insertInto("takes").values(take).execute();
+    }
+  }
+
+  private async complete(row: BoothRow): Promise<BoothRecord> {
+    const seats = await this.db
+      .selectFrom("seats")
+      .innerJoin("users", "users.id", "seats.userId")
+      .selectAll("seats")
+      .select(PERSON_COLUMNS)
+      .where("boothId", "=", row.id)
+      .orderBy("index")
+      .execute();
+    // Nothing can be uploaded before the first fill, which spares each join a query.
+    const hasNeverFilled =
+      row.state === "waiting" && row.waitingSince === row.createdAt;
+    const takes = hasNeverFilled
+      ? []
+      : await this.db
+          .selectFrom("takes")
+          .selectAll()
+          .where("boothId", "=", row.id)
+          .orderBy("revision")
+          .execute();
+    return toBoothRecord(row, seats, takes);
+  }
+}
+
+const without = <T>(items: T[], others: T[], key: keyof T): T[] =>
+  items.filter((item) => !others.some((other) => other[key] === item[key]));
+
+/** Leaving a column out of an update spares its indexes. */
+const changedColumns = (before: BoothRow, after: BoothRow): Partial<BoothRow> =>
+  Object.fromEntries(
+    Object.entries(after).filter(
+      ([column, value]) => before[column as keyof BoothRow] !== value,
+    ),
+  );

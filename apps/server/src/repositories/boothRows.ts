@@ -1,0 +1,100 @@
+import type { BoothRow, SeatRow, TakeRow } from "../db/tables/booths";
+import { nextDeadline } from "../domain/booth/deadlines";
+import type { BoothRecord, SeatRecord, Take } from "../domain/booth/record";
+import { toPerson, type PersonRow } from "./personRow";
+
+// The JSON columns are written only here, so reading them back needs no validation.
+
+export function toBoothRow({ seats, ...booth }: BoothRecord): BoothRow {
+  return {
+    ...booth,
+    stickers: JSON.stringify(booth.stickers),
+    departures: JSON.stringify(booth.departures),
+    listed: booth.listed ? 1 : 0,
+    seatsFilled: seats.length,
+    deadlineAt: nextDeadline({ ...booth, seats }),
+  };
+}
+
+export function toSeatRow(booth: BoothRecord, seat: SeatRecord): SeatRow {
+  const whenLeft = booth.state === "lab" ? "out" : "done";
+  return {
+    boothId: booth.id,
+    index: seat.index,
+    userId: seat.person.id,
+    status: seat.left ? whenLeft : "seated",
+    timeZone: seat.timeZone,
+    joinedAt: seat.joinedAt,
+    connections: JSON.stringify(seat.connections),
+    hereSince: seat.hereSince,
+    lastHeardAt: seat.lastHeardAt,
+    progress: seat.progress,
+    firedAt: seat.firedAt,
+    cut: seat.cut && JSON.stringify(seat.cut),
+  };
+}
+
+export const toTakeRows = (booth: BoothRecord): TakeRow[] =>
+  booth.seats.flatMap((seat) =>
+    seat.takes.map((take) => ({
+      boothId: booth.id,
+      seatIndex: seat.index,
+      revision: booth.revision,
+      width: null,
+      height: null,
+      ms: null,
+      ...take,
+    })),
+  );
+
+export function toBoothRecord(
+  row: BoothRow,
+  seats: (SeatRow & PersonRow)[],
+  takes: TakeRow[],
+): BoothRecord {
+  return {
+    id: row.id,
+    revision: row.revision,
+    code: row.code,
+    kind: row.kind,
+    state: row.state,
+    hostId: row.hostId,
+    frameStyleId: row.frameStyleId,
+    visibilityDraft: row.visibilityDraft,
+    stickers: JSON.parse(row.stickers) as BoothRecord["stickers"],
+    againOf: row.againOf,
+    seats: seats.map((seat) => toSeatRecord(seat, takes)),
+    departures: JSON.parse(row.departures) as BoothRecord["departures"],
+    listed: row.listed === 1,
+    createdAt: row.createdAt,
+    waitingSince: row.waitingSince,
+    filledAt: row.filledAt,
+    round: row.round,
+    shutterAt: row.shutterAt,
+    shotOn: row.shotOn,
+    closedAt: row.closedAt,
+    endReason: row.endReason,
+  };
+}
+
+function toSeatRecord(row: SeatRow & PersonRow, takes: TakeRow[]): SeatRecord {
+  return {
+    index: row.index,
+    person: toPerson(row),
+    timeZone: row.timeZone,
+    joinedAt: row.joinedAt,
+    left: row.status !== "seated",
+    connections: JSON.parse(row.connections) as SeatRecord["connections"],
+    hereSince: row.hereSince,
+    lastHeardAt: row.lastHeardAt,
+    progress: row.progress,
+    firedAt: row.firedAt,
+    takes: takes.filter((take) => take.seatIndex === row.index).map(toTake),
+    cut: JSON.parse(row.cut ?? "null") as SeatRecord["cut"],
+  };
+}
+
+const toTake = ({ kind, id, mediaKey, width, height, ms }: TakeRow): Take =>
+  kind === "picture"
+    ? { kind, id, mediaKey, width: width ?? 0, height: height ?? 0 }
+    : { kind, id, mediaKey, ms: ms ?? 0 };

@@ -1,0 +1,40 @@
+import type { Offer } from "@booth/protocol";
+import type { Db } from "../db/connect";
+import { PERSON_COLUMNS, toPerson } from "./personRow";
+
+/** A user holds at most one offer: the latest. */
+export class OfferRepository {
+  constructor(private readonly db: Db) {}
+
+  async make(userId: string, boothId: string): Promise<void> {
+    await this.db
+      .insertInto("offers")
+      .values({ userId, boothId })
+      .onConflict((conflict) =>
+        conflict.column("userId").doUpdateSet({ boothId }),
+      )
+      .execute();
+  }
+
+  async findOpen(userId: string): Promise<Offer | null> {
+    const row = await this.db
+      .selectFrom("offers")
+      .innerJoin("booths", "booths.id", "offers.boothId")
+      .innerJoin("users", "users.id", "booths.hostId")
+      .select(["offers.boothId", "booths.code", ...PERSON_COLUMNS])
+      .where("offers.userId", "=", userId)
+      .where("booths.state", "=", "waiting")
+      .executeTakeFirst();
+    return row
+      ? { boothId: row.boothId, code: row.code, host: toPerson(row) }
+      : null;
+  }
+
+  async remove(userId: string, boothId: string): Promise<void> {
+    await this.db
+      .deleteFrom("offers")
+      .where("userId", "=", userId)
+      .where("boothId", "=", boothId)
+      .execute();
+  }
+}

@@ -1,0 +1,20 @@
+import type { Db } from "../db/connect";
+import type { Tables } from "../db/tables";
+
+export class SessionRepository {
+  constructor(private readonly db: Db) {}
+
+  async insert(session: Tables["sessions"]): Promise<void> {
+    await this.db.insertInto("sessions").values(session).execute();
+  }
+
+  findLive(tokenHash: string, now: number) {
+    return this.db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .select(["sessions.userId", "users.displayName"])
+      .where("tokenHash", "=", tokenHash)
+      .where("expiresAt", ">", now)
+      .executeTakeFirst();
+  }
+}

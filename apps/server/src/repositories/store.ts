@@ -1,0 +1,34 @@
+import type { Db } from "../db/connect";
+import { BlockRepository } from "./blockRepository";
+import { BoothRepository } from "./boothRepository";
+import { InstanceRepository } from "./instanceRepository";
+import { LobbyRepository } from "./lobbyRepository";
+import { OfferRepository } from "./offerRepository";
+import { OwnershipRepository } from "./ownershipRepository";
+import { SessionRepository } from "./sessionRepository";
+import { TryRepository } from "./tryRepository";
+import { UserRepository } from "./userRepository";
+
+const repositoriesOn = (db: Db) => ({
+  blocks: new BlockRepository(db),
+  booths: new BoothRepository(db),
+  instances: new InstanceRepository(db),
+  lobby: new LobbyRepository(db),
+  offers: new OfferRepository(db),
+  ownerships: new OwnershipRepository(db),
+  sessions: new SessionRepository(db),
+  tries: new TryRepository(db),
+  users: new UserRepository(db),
+});
+export type Repositories = ReturnType<typeof repositoriesOn>;
+
+export interface Store extends Repositories {
+  /** SQLite has one connection, so `work` must use only the repositories that it is given. */
+  transaction<T>(work: (repositories: Repositories) => Promise<T>): Promise<T>;
+}
+
+export const createStore = (db: Db): Store => ({
+  ...repositoriesOn(db),
+  transaction: (work) =>
+    db.transaction().execute((trx) => work(repositoriesOn(trx))),
+});

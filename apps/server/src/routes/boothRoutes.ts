@@ -1,0 +1,22 @@
+import { boothApi } from "@booth/protocol";
+import type { Services } from "../services";
+import type { Route } from "./router";
+
+export function boothRoutes(route: Route, { lobby, booths, takes }: Services) {
+  route(boothApi.lobby, ({ query }) => lobby.page(query.cursor));
+  route(boothApi.unfinishedRolls, async ({ caller }) => ({
+    booths: await booths.unfinishedRolls(caller),
+  }));
+  route(boothApi.uploadPicture, ({ caller, params, body }) =>
+    takes.addPicture(caller, params, body),
+  );
+  route(boothApi.uploadVoice, ({ caller, params, body }) =>
+    takes.addVoice(caller, params, body),
+  );
+  route(boothApi.cutPicture, ({ caller, params }) =>
+    takes.readLocked(caller, params, "picture"),
+  );
+  route(boothApi.cutVoice, ({ caller, params }) =>
+    takes.readLocked(caller, params, "voice"),
+  );
+}

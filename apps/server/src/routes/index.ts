@@ -1,0 +1,48 @@
+import { Refusal } from "@booth/protocol";
+import swagger from "@fastify/swagger";
+import type { FastifyInstance } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+} from "fastify-type-provider-zod";
+import type { ZodType } from "zod";
+import type { Services } from "../services";
+import { boothRoutes } from "./boothRoutes";
+import { sendFailure } from "./failures";
+import { createRouter } from "./router";
+
+export async function registerRoutes(
+  app: FastifyInstance,
+  services: Services,
+): Promise<void> {
+  // Hands on zod's own error, so that routes and socket commands word it alike.
+  app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
+    const { data, error } = schema.safeParse(input);
+    return error ? { error } : { value: data };
+  });
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendFailure);
+  app.setNotFoundHandler(() => {
+    throw new Refusal("not_found");
+  });
+  // A file is judged by its content, whatever type the sender claims.
+  app.addContentTypeParser("*", { parseAs: "buffer" }, (_, body, done) => {
+    done(null, body);
+  });
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: "3.1.0",
+      info: { title: "Shared Photo Booth", version: "1" },
+      components: {
+        securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
+      },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
+  app.get("/health", () => ({ ok: true }));
+
+  const route = createRouter(app, services.sessions);
+  boothRoutes(route, services);
+}

@@ -1,0 +1,28 @@
+import type { ServerEvent, ServerPayload } from "@booth/protocol";
+import type { Logger } from "pino";
+import type { Clock } from "../adapters/clock";
+import type { MediaStore } from "../adapters/mediaStore";
+import type { Settings } from "../config/settings";
+import type { Store } from "../repositories/store";
+
+/** Reaches people on whichever instance they are connected to. Call it after the commit. */
+export interface Publisher {
+  toUsers<E extends ServerEvent>(
+    userIds: string[],
+    event: E,
+    payload: ServerPayload<E>,
+  ): void;
+  /** Makes a user's devices shake hands again, which a revoked token fails. */
+  disconnect(userId: string): void;
+  /** The same for every socket of this instance. */
+  disconnectLocal(): void;
+}
+
+export interface Dependencies {
+  settings: Settings;
+  store: Store;
+  media: MediaStore;
+  clock: Clock;
+  publisher: Publisher;
+  log: Logger;
+}

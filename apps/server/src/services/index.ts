@@ -1,0 +1,37 @@
+import { ArrivalService } from "./arrivalService";
+import { BoothChanges } from "./boothChanges";
+import { BoothService } from "./boothService";
+import type { Dependencies } from "./dependencies";
+import { LobbyService } from "./lobbyService";
+import { MediaService } from "./mediaService";
+import { PresenceService } from "./presenceService";
+import { SessionService } from "./sessionService";
+import { TakeService } from "./takeService";
+import { TryLimiter } from "./tryLimiter";
+import { UpkeepService } from "./upkeepService";
+
+export function createServices(deps: Dependencies) {
+  const tries = new TryLimiter(deps);
+  const files = new MediaService(deps);
+  const sessions = new SessionService(deps);
+
+  const changes = new BoothChanges(deps, files);
+  const presence = new PresenceService(deps, changes);
+  const booths = new BoothService(deps, changes);
+  const arrivals = new ArrivalService(deps, changes, tries);
+  const takes = new TakeService(deps, changes, files);
+  const lobby = new LobbyService(deps);
+  const upkeep = new UpkeepService(deps, changes, presence);
+
+  return {
+    arrivals,
+    booths,
+    changes,
+    lobby,
+    presence,
+    sessions,
+    takes,
+    upkeep,
+  };
+}
+export type Services = ReturnType<typeof createServices>;

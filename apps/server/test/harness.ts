@@ -1,0 +1,132 @@
+import { randomUUID } from "node:crypto";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { pino } from "pino";
+import { createClient, type Client } from "../../mobile/src/services/client";
+import { systemClock, type Clock } from "../src/adapters/clock";
+import { startApp, type App } from "../src/app";
+import { readSettings, type Settings } from "../src/config/settings";
+
+/** Real time, plus whatever a test has skipped. */
+export class TestClock implements Clock {
+  private skippedMs = 0;
+
+  now(): number {
+    return systemClock.now() + this.skippedMs;
+  }
+
+  skip(ms: number): void {
+    this.skippedMs += ms;
+  }
+}
+
+export interface TestUser {
+  userId: string;
+  token: string;
+}
+/** A signed-in device, running the app's own services. */
+export type Phone = Client & TestUser;
+
+export interface ServerOptions {
+  env?: Record<string, string>;
+  settings?: Partial<Settings>;
+}
+
+/** The real server on a free port, with a database and media folder of its own. */
+export class TestServer {
+  private readonly clients: Client[] = [];
+
+  private constructor(
+    public app: App,
+    readonly clock: TestClock,
+  ) {}
+
+  static async start({
+    env,
+    settings,
+  }: ServerOptions = {}): Promise<TestServer> {
+    const clock = new TestClock();
+    const DATA_DIR = await mkdtemp(join(tmpdir(), "booth-"));
+    const app = await startApp({
+      settings: {
+        ...readSettings({ PORT: "0", DATA_DIR, ...env }),
+        ...settings,
+      },
+      log: pino({ level: "error" }),
+      clock,
+    });
+    return new TestServer(app, clock);
+  }
+
+  get url(): string {
+    return this.app.url;
+  }
+
+  /** An account with a profile and a session, without the cost of hashing a password. */
+  async createUser(displayName: string): Promise<TestUser> {
+    const userId = randomUUID();
+    await this.app.deps.store.users.insert({
+      id: userId,
+      email: `${userId}@example.test`,
+      displayName,
+      portraitId: null,
+      createdAt: this.clock.now(),
+    });
+    return { userId, token: await this.app.services.sessions.issue(userId) };
+  }
+
+  /** A signed-out client. */
+  client(baseUrl = this.url): Client {
+    const client = createClient({ baseUrl, newId: randomUUID });
+    this.clients.push(client);
+    return client;
+  }
+
+  /** A connected device: a new user's for a name, or another one of an existing user's. */
+  async phone(who: string | TestUser, baseUrl = this.url): Promise<Phone> {
+    const { userId, token } =
+      typeof who === "string" ? await this.createUser(who) : who;
+    const phone = { ...this.client(baseUrl), userId, token };
+    phone.credentials.set(phone);
+    await reconnect(phone);
+    return phone;
+  }
+
+  /** Moves the clock on, and fires the deadlines that have come due. */
+  async pass(ms: number): Promise<void> {
+    this.clock.skip(ms);
+    await this.app.services.upkeep.fireDeadlines();
+  }
+
+  /** Stops the server, lets time pass, and starts it again on the same port and data. */
+  async restart(downMs = 0): Promise<void> {
+    const { settings, log } = this.app.deps;
+    const port = Number(new URL(this.url).port);
+    await this.app.stop();
+    this.clock.skip(downMs);
+    this.app = await startApp({
+      settings: { ...settings, port },
+      log,
+      clock: this.clock,
+    });
+  }
+
+  async stop(): Promise<void> {
+    const stopped = this.app.stop();
+    for (const client of this.clients) client.realtime.disconnect();
+    await stopped;
+    await rm(this.app.deps.settings.dataDir, { recursive: true, force: true });
+  }
+}
+
+/** Connects, and waits until the server has said whether the user has a seat. */
+export function reconnect(client: Client): Promise<void> {
+  return new Promise((resolve) => {
+    const stopListening = client.booths.synced.on(() => {
+      stopListening();
+      resolve();
+    });
+    client.realtime.connect();
+  });
+}
