@@ -25,6 +25,19 @@ export default defineConfig({
           expect: { poll: { timeout: 10_000, interval: 10 } },
         },
       },
+      {
+        test: {
+          name: "e2e",
+          include: ["e2e/**/*.test.ts"],
+          globalSetup: "e2e/support/globalSetup.ts",
+          // Each file has a Chromium of its own, so they run after the rest and few at a time.
+          sequence: { groupOrder: 1 },
+          maxWorkers: 2,
+          testTimeout: 180_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 30_000, interval: 50 } },
+        },
+      },
     ],
   },
 });

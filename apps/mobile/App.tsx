@@ -1,23 +1,29 @@
 import "./global.css";
+import "./src/config/zod";
 import "./src/wiring";
 import { StatusBar } from "expo-status-bar";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import AppRoot from "./src/components/AppRoot";
 import CrashGuard from "./src/components/CrashGuard";
+import { MediaContext } from "./src/components/MediaContext";
 import { useBundledFonts } from "./src/hooks/useBundledFonts";
+import { useMedia } from "./src/hooks/useMedia";
 import Navigation from "./src/navigation/Navigation";
 
 export default function App() {
   const fontsReady = useBundledFonts();
+  const media = useMedia();
   if (!fontsReady) return null;
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      <AppRoot>
-        <CrashGuard>
-          <Navigation />
-        </CrashGuard>
-      </AppRoot>
+      <MediaContext value={media}>
+        <AppRoot>
+          <CrashGuard>
+            <Navigation />
+          </CrashGuard>
+        </AppRoot>
+      </MediaContext>
     </SafeAreaProvider>
   );
 }

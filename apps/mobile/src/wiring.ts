@@ -1,5 +1,18 @@
 // The one place where services report upwards to stores. It runs before the first render.
+import { client, media } from "./services/appClient";
+import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
 import { useNetworkStore } from "./stores/network";
 
-watchNetwork((hasNetwork) => useNetworkStore.setState({ hasNetwork }));
+client.realtime.connection.on((isConnected) =>
+  useNetworkStore.setState({ socketLost: !isConnected }),
+);
+watchNetwork((hasNetwork) => {
+  useNetworkStore.setState({ hasNetwork });
+  if (hasNetwork) void client.realtime.wake();
+});
+onForegroundChange((active) => {
+  if (active) void client.realtime.wake();
+});
+
+client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));

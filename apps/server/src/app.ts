@@ -11,6 +11,7 @@ import { createPublisher } from "./realtime/publisher";
 import { createStore } from "./repositories/store";
 import { registerRoutes } from "./routes";
 import { sendFailure } from "./routes/failures";
+import { webRoutes } from "./routes/web";
 import { createServices } from "./services";
 import type { Dependencies } from "./services/dependencies";
 
@@ -53,6 +54,7 @@ export async function startApp({
   };
   const services = createServices(deps);
   await registerRoutes(http, services);
+  await webRoutes(http, settings.webRoot);
   const stopRealtime = serveRealtime(io, services, deps);
 
   await services.upkeep.start();

@@ -3,7 +3,7 @@ import { create } from "zustand";
 interface NetworkState {
   /** The device has Wi-Fi or mobile data. */
   hasNetwork: boolean;
-  /** The socket dropped or could not connect. False while signed out, and during the first try. */
+  /** The socket dropped or could not connect. False during the first try. */
   socketLost: boolean;
 }
 

@@ -17,6 +17,7 @@ export function readSettings(
     host: env.HOST,
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR),
+    webRoot: resolve(import.meta.dirname, "../../../mobile/dist/web"),
     publicUrl: env.PUBLIC_URL ? new URL(env.PUBLIC_URL).origin : null,
     pingIntervalMs: PING_INTERVAL_MS,
     pingTimeoutMs: PING_TIMEOUT_MS,

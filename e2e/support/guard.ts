@@ -1,0 +1,33 @@
+import type { BrowserContext } from "playwright-core";
+
+/** Collects what must never happen in a page: another host, an uncaught error, a broken security policy. */
+export async function guard(
+  context: BrowserContext,
+  origins: string[],
+  report: (offence: string) => void,
+) {
+  const hosts = origins.map((origin) => new URL(origin).host);
+
+  function checkAddress(address: string) {
+    const { protocol, host } = new URL(address);
+    if (/^(http|ws)s?:$/.test(protocol) && !hosts.includes(host)) {
+      report(`asked another host: ${address}`);
+    }
+  }
+
+  context.on("request", (request) => checkAddress(request.url()));
+  context.on("page", (page) =>
+    page.on("websocket", (socket) => checkAddress(socket.url())),
+  );
+  context.on("weberror", (failure) => {
+    const { stack, message } = failure.error();
+    report(`threw: ${stack || message}`);
+  });
+  await context.exposeFunction("reportViolation", (what: string) =>
+    report(`broke the content security policy: ${what}`),
+  );
+  await context.addInitScript(`
+    addEventListener("securitypolicyviolation", (event) =>
+      reportViolation(event.violatedDirective + " " + event.blockedURI + " in " + event.sourceFile));
+  `);
+}

@@ -1,0 +1,2 @@
+export { VIEWPORTS, type BrowserPhone } from "./phone";
+export { setStage } from "./stage";

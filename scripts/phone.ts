@@ -1,0 +1,45 @@
+// Serves on the local network and starts Expo's development server, which prints the QR code.
+import { isIPv4 } from "node:net";
+import { networkInterfaces } from "node:os";
+import { loadSettingsFile } from "./settingsFile";
+import { startTool, succeeds } from "./tools";
+import { buildWeb } from "./web/build";
+
+/** This computer's address on the network that the phone shares. */
+function localAddress(): string {
+  const { HOST = "" } = process.env;
+  if (isIPv4(HOST) && !/^(0|127)\./.test(HOST)) return HOST;
+  const addresses = Object.values(networkInterfaces())
+    .flatMap((entries) => entries ?? [])
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => address);
+  // Home networks first: the other ranges are more often a VPN's or a container's.
+  const address =
+    addresses.find((one) => one.startsWith("192.168.")) ?? addresses[0];
+  if (address) return address;
+  throw new Error("This computer is on no network that a phone could share.");
+}
+
+loadSettingsFile();
+const address = localAddress();
+const serverUrl = `http://${address}:${process.env.PORT ?? 3000}`;
+process.env.HOST = "0.0.0.0";
+
+await buildWeb();
+await import("../apps/server/src/main");
+
+console.log(
+  `Phones will use ${serverUrl}. If that is the wrong network, set HOST.`,
+);
+const expo = startTool("expo", ["start", "--go"], {
+  stdio: "inherit",
+  env: {
+    EXPO_PUBLIC_SERVER_URL: serverUrl,
+    REACT_NATIVE_PACKAGER_HOSTNAME: address,
+  },
+});
+process.once("exit", () => expo.kill());
+
+// Expo takes Ctrl+C for itself, so the server stops when Expo does.
+if (!(await succeeds(expo))) process.exitCode = 1;
+process.kill(process.pid, "SIGTERM");
