@@ -24,6 +24,10 @@ export const ADDITIONS = [
   { id: "bolt", kind: "sticker", name: "Bolt", priceEmulsion: 30 },
 ] as const satisfies readonly Addition[];
 
+type Listed = (typeof ADDITIONS)[number];
+export type FrameId = Extract<Listed, { kind: "frame" }>["id"];
+export type StickerId = Extract<Listed, { kind: "sticker" }>["id"];
+
 export const DEFAULT_FRAME_ID = "paper";
 
 export const findAddition = (id: string): Addition | undefined =>

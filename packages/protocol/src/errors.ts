@@ -67,10 +67,15 @@ const REFUSALS = {
   voice_too_long: [422, "A voice tag can be at most 10 seconds long."],
 
   // Strips
+  no_such_strip: [404, "This strip is private, or no longer here."],
+  members_only: [403, "Only the people in a strip can change it."],
+  strip_size: [422, "A cover is 1080×1080 and a print strip is 600×1800."],
+  strip_mismatch: [422, "The strip did not come out right. Confirm again."],
 
   // Emulsion
 
   // Safety
+  no_such_person: [404, "This person is no longer here."],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof REFUSALS;

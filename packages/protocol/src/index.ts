@@ -7,5 +7,6 @@ export * from "./events";
 export * from "./inviteCode";
 export * from "./limits";
 export * from "./person";
+export * from "./safety";
 export * from "./strip";
 export * from "./stripLayout";

@@ -1,7 +1,16 @@
 import { z } from "zod";
-import { SeatIndex, Visibility, VoiceTag } from "./booth";
+import { SeatIndex, Stickers, Visibility, VoiceTag } from "./booth";
 import { AdditionId } from "./catalogue";
-import { Id, MediaPath, Moment } from "./endpoint";
+import {
+  Bytes,
+  Done,
+  Id,
+  MediaPath,
+  Moment,
+  PageQuery,
+  pageOf,
+  type Endpoint,
+} from "./endpoint";
 import { Person } from "./person";
 
 export const StripMember = z.object({
@@ -22,6 +31,99 @@ export const Strip = z.object({
   frameStyleId: AdditionId,
   shotOn: z.iso.date(),
   archivedAt: Moment,
+  /** One for each seat, in seat order. */
   members: z.array(StripMember),
 });
 export type Strip = z.infer<typeof Strip>;
+
+export const StripPage = pageOf(Strip);
+export type StripPage = z.infer<typeof StripPage>;
+
+export const StripPicture = z.enum(["cover", "print", "thumbnail"]);
+export type StripPicture = z.infer<typeof StripPicture>;
+
+/** The host's two renders, with the choices that were on their screen. */
+export const StripProof = z.object({
+  cover: z.base64(),
+  print: z.base64(),
+  visibility: Visibility,
+  stickers: Stickers,
+});
+export type StripProof = z.infer<typeof StripProof>;
+
+const MAX_PROOF_BYTES = 8 * 1024 * 1024;
+
+const StripParams = z.object({ stripId: Id });
+
+export const stripApi = {
+  confirm: {
+    method: "PUT",
+    path: "/api/strips/:stripId",
+    summary: "The host archives a booth's strip, which takes the booth's id",
+    access: "person",
+    params: StripParams,
+    body: StripProof,
+    maxBytes: MAX_PROOF_BYTES,
+    reply: Strip,
+  },
+  rolls: {
+    method: "GET",
+    path: "/api/rolls",
+    summary: "The strips that I am in, newest first",
+    access: "person",
+    query: PageQuery,
+    reply: StripPage,
+  },
+  archive: {
+    method: "GET",
+    path: "/api/archive",
+    summary: "Shown strips, the one shown last first",
+    access: "person",
+    query: PageQuery,
+    reply: StripPage,
+  },
+  find: {
+    method: "GET",
+    path: "/api/strips/:stripId",
+    summary: "A strip that is shown, or that I am in",
+    access: "person",
+    params: StripParams,
+    reply: Strip,
+  },
+  picture: {
+    method: "GET",
+    path: "/api/strips/:stripId/pictures/:edition/:picture",
+    summary: "A strip's picture. Removing a cut makes a new edition",
+    access: "person",
+    params: StripParams.extend({
+      edition: z.coerce.number().int(),
+      picture: StripPicture,
+    }),
+    reply: Bytes,
+  },
+  voice: {
+    method: "GET",
+    path: "/api/strips/:stripId/voices/:voiceId",
+    summary: "A voice tag of a strip",
+    access: "person",
+    params: StripParams.extend({ voiceId: Id }),
+    reply: Bytes,
+  },
+  setVisibility: {
+    method: "PUT",
+    path: "/api/strips/:stripId/visibility",
+    summary: "A member shows a strip in the Archive, or makes it private",
+    access: "person",
+    params: StripParams,
+    body: z.object({ visibility: Visibility }),
+    reply: Strip,
+  },
+  removeCut: {
+    method: "DELETE",
+    path: "/api/strips/:stripId/cut",
+    summary: "Take my cut and voice tag out of a strip, for good",
+    access: "person",
+    params: StripParams,
+    reply: Done,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -19,21 +19,31 @@ export const CENTRED: Focus = { x: 0.5, y: 0.5 };
 
 export const STICKER_PLACES = 3;
 
+/** The colour of a cell that has no cut. */
+export const BLANK_CELL = "#D8D4CC";
+
 export interface StripLayout extends Size {
-  /** In seat order. */
+  /** In seat order. A frame is drawn around the cells, never over them. */
   cells: readonly [Rect, Rect, Rect, Rect];
+  /** A sticker stays inside its place, which covers only corners of cells. */
+  stickers: readonly [Rect, Rect, Rect];
+  date?: Rect;
 }
 
-const coverCell = (column: number, row: number): Rect => ({
-  x: 36 + column * 516,
-  y: 36 + row * 516,
-  width: 492,
-  height: 492,
+const square = (x: number, y: number, side: number): Rect => ({
+  x,
+  y,
+  width: side,
+  height: side,
 });
+
+const coverCell = (column: number, row: number) =>
+  square(36 + column * 516, 36 + row * 516, 492);
 export const COVER: StripLayout = {
   width: 1080,
   height: 1080,
   cells: [coverCell(0, 0), coverCell(1, 0), coverCell(0, 1), coverCell(1, 1)],
+  stickers: [square(892, 4, 184), square(448, 448, 184), square(4, 892, 184)],
 };
 
 const printCell = (row: number): Rect => ({
@@ -46,7 +56,16 @@ export const PRINT: StripLayout = {
   width: 600,
   height: 1800,
   cells: [printCell(0), printCell(1), printCell(2), printCell(3)],
+  stickers: [
+    square(456, 358, 140),
+    square(4, 756, 140),
+    square(456, 1154, 140),
+  ],
+  date: { x: 48, y: 1648, width: 504, height: 116 },
 };
+
+export const STRIP_LAYOUTS = { cover: COVER, print: PRINT };
+export type StripFormat = keyof typeof STRIP_LAYOUTS;
 
 /** The largest part of a picture that has the cell's shape, in the picture's pixels. */
 export function cropFor(picture: Size, cell: Size, focus: Focus): Rect {

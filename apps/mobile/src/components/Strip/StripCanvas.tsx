@@ -1,0 +1,85 @@
+import { STRIP_LAYOUTS, type StripFormat } from "@booth/protocol";
+import type { Ref } from "react";
+import { StyleSheet, Text, View } from "react-native";
+import { TYPEFACES } from "../../config/typefaces";
+import type { StripContent } from "../../types/strip";
+import { shootDay } from "../../utils/shootDay";
+import CutCell, { type CutEvents } from "./CutCell";
+import FrameArt from "./FrameArt";
+import { frameOf } from "./frames";
+import { placeAt } from "./placeAt";
+import StickerArt from "./StickerArt";
+
+const DATE_SIZE = 44;
+
+interface StripCanvasProps extends CutEvents {
+  format: StripFormat;
+  content: StripContent;
+  width: number;
+  ref?: Ref<View>;
+}
+
+/** Draws a cover or a print at any width: the preview and the saved picture are both this. */
+export default function StripCanvas({
+  format,
+  content: { frameStyleId, seats, stickers, shotOn },
+  width,
+  ref,
+  ...cutEvents
+}: StripCanvasProps) {
+  const layout = STRIP_LAYOUTS[format];
+  const scale = width / layout.width;
+  const { paper, ink } = frameOf(frameStyleId);
+  return (
+    <View
+      ref={ref}
+      aria-hidden
+      // Android would otherwise flatten this view away, and leave nothing to capture.
+      collapsable={false}
+      style={{ width, height: layout.height * scale, backgroundColor: paper }}
+    >
+      <View style={StyleSheet.absoluteFill}>
+        <FrameArt frameStyleId={frameStyleId} layout={layout} />
+      </View>
+      {layout.cells.map((cell, index) => {
+        const cut = seats.find((seat) => seat.index === index)?.cut;
+        return (
+          cut && (
+            <CutCell
+              key={cut.id}
+              cut={cut}
+              cell={cell}
+              scale={scale}
+              {...cutEvents}
+            />
+          )
+        );
+      })}
+      {layout.date && shotOn && (
+        <View
+          style={[placeAt(layout.date, scale), { justifyContent: "center" }]}
+        >
+          <Text
+            allowFontScaling={false}
+            style={[
+              TYPEFACES.semibold,
+              { color: ink, fontSize: DATE_SIZE * scale, textAlign: "center" },
+            ]}
+          >
+            {shootDay(shotOn)}
+          </Text>
+        </View>
+      )}
+      {layout.stickers.map((place, index) => {
+        const id = stickers[index];
+        return (
+          id && (
+            <View key={index} style={placeAt(place, scale)}>
+              <StickerArt id={id} />
+            </View>
+          )
+        );
+      })}
+    </View>
+  );
+}
