@@ -2,6 +2,7 @@
 import { client, media } from "./services/appClient";
 import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
+import { wireBooth } from "./stores/boothWiring";
 import { useNetworkStore } from "./stores/network";
 
 client.realtime.connection.on((isConnected) =>
@@ -16,3 +17,7 @@ onForegroundChange((active) => {
 });
 
 client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
+wireBooth();
+onForegroundChange((active) => {
+  if (active) void client.booths.takeCamera();
+});

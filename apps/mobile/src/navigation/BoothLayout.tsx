@@ -1,0 +1,52 @@
+import { CommonActions, type NavigationState } from "@react-navigation/native";
+import type { PropsWithChildren } from "react";
+import { useDestination } from "../hooks/useDestination";
+import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
+import type { Destination } from "../types/booth";
+import { navigationRef } from "./navigationRef";
+
+/** Screens that only lead to a seat, so Back from the room skips them. */
+const WAYS_IN = ["JoinByCode", "StripDetail"];
+
+function routesTo(destination: Destination, { routes }: NavigationState) {
+  const room = routes.find(({ name }) => name === "BoothRoom");
+  const others = routes.filter((route) => route !== room);
+  const below = others.filter(({ name }) => !WAYS_IN.includes(name));
+  switch (destination.to) {
+    case "outside":
+      return others;
+    case "room":
+      return [...below, room ?? { name: "BoothRoom" }];
+    case "strip":
+      return [
+        ...below,
+        { name: "StripDetail", params: { stripId: destination.stripId } },
+      ];
+  }
+}
+
+function go(destination: Destination): void {
+  navigationRef.dispatch((state) => {
+    const routes = routesTo(destination, state);
+    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+  });
+}
+
+/** Takes a signed-in person to their booth and out of it, from whatever screen they are on. */
+function BoothGuide() {
+  useDestination(go);
+  return <SeatConflictDialog />;
+}
+
+/** Surrounds the root stack, because iOS shows no dialog from a screen that is covered. */
+export default function BoothLayout({
+  state,
+  children,
+}: PropsWithChildren<{ state: NavigationState }>) {
+  return (
+    <>
+      {children}
+      {state.routeNames.includes("BoothRoom") && <BoothGuide />}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { View } from "react-native";
+import { useBoothRoom } from "../../hooks/useBoothRoom";
+import { useScreenAwake } from "../../hooks/useScreenAwake";
+import type { RootScreenProps } from "../../navigation/types";
+import NoRoomView from "./NoRoomView";
+
+export default function BoothRoomScreen({
+  navigation,
+}: RootScreenProps<"BoothRoom">) {
+  const room = useBoothRoom();
+  useScreenAwake(room !== null);
+  const handleBack = () => navigation.popTo("Tabs");
+
+  if (!room) return <NoRoomView onBack={handleBack} />;
+  // The shooting view keeps its place from waiting into shooting, so that its camera stays warm.
+  return (
+    <View key={room.booth.id} className="flex-1 bg-page">
+      {/* waiting */}
+
+      {/* waiting and shooting */}
+
+      {/* lab */}
+    </View>
+  );
+}

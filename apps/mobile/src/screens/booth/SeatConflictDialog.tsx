@@ -1,0 +1,32 @@
+import Button from "../../components/Button";
+import ConfirmDialog from "../../components/ConfirmDialog";
+import { useBoothRoom } from "../../hooks/useBoothRoom";
+import { useSeatConflict } from "../../hooks/useSeatTaking";
+import { costOfLeaving } from "../../utils/boothWords";
+
+export default function SeatConflictDialog() {
+  const conflict = useSeatConflict();
+  const room = useBoothRoom();
+  if (!conflict) return null;
+  const { request, choose } = conflict;
+  return (
+    <ConfirmDialog
+      visible
+      title="You are in another booth"
+      message={room ? `If you leave it: ${costOfLeaving(room)}` : undefined}
+      confirmLabel={
+        request.type === "open" ? "Leave it and open" : "Leave it and join"
+      }
+      destructive
+      onConfirm={() => choose("leave")}
+      onCancel={() => choose("cancel")}
+    >
+      <Button
+        label="Return to your booth"
+        variant="dark"
+        className="-mb-3"
+        onPress={() => choose("return")}
+      />
+    </ConfirmDialog>
+  );
+}

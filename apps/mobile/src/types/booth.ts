@@ -1,0 +1,24 @@
+import type { Booth, BoothKind, CommandInput, Seat } from "@booth/protocol";
+
+/** The booth that I sit in, and my part in it. */
+export interface BoothRoom {
+  booth: Booth;
+  mySeat: Seat;
+  isHost: boolean;
+  /** False while another of my devices has the camera. */
+  holdsCamera: boolean;
+}
+
+/** The ways to get a seat. */
+export type SeatRequest =
+  | { type: "open"; kind: BoothKind; frameStyleId: string }
+  | { type: "join"; to: CommandInput<"booth:join">["to"] }
+  | { type: "resume"; boothId: string }
+  | { type: "again"; stripId: string };
+
+/** The answers to "You are in another booth". */
+export type SeatChoice = "return" | "leave" | "cancel";
+
+/** Where the booth wants the app to be. */
+export type Destination =
+  { to: "room" } | { to: "outside" } | { to: "strip"; stripId: string };
