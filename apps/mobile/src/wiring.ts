@@ -15,6 +15,10 @@ watchNetwork((hasNetwork) => {
 onForegroundChange((active) => {
   if (active) void client.realtime.wake();
 });
+onForegroundChange((active) => {
+  client.shutter.setInView(active);
+  if (active) client.clock.resync();
+});
 
 client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 wireBooth();

@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./booth";
 export * from "./catalogue";
+export * from "./clockEstimate";
 export * from "./endpoint";
 export * from "./errors";
 export * from "./events";

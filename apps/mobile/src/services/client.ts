@@ -1,29 +1,52 @@
 import { BoothService } from "./boothService";
 import { BoothTracker } from "./boothTracker";
+import { ClockService } from "./clockService";
 import { Credentials } from "./credentials";
+import { deviceClock, type DeviceClock } from "./deviceClock";
 import { Http, type Uploader } from "./http";
 import { Realtime } from "./realtime";
+import { Shutter } from "./shutter";
+import { StatusReporter } from "./statusReporter";
 
 export interface ClientOptions {
   baseUrl: string;
   /** A random UUID. */
   newId: () => string;
   uploader?: Uploader;
+  device?: DeviceClock;
 }
 
 /** The app's services, with no React or device in them: tests, benchmarks and guests run these. */
-export function createClient({ baseUrl, newId, uploader }: ClientOptions) {
+export function createClient({
+  baseUrl,
+  newId,
+  uploader,
+  device = deviceClock,
+}: ClientOptions) {
   const credentials = new Credentials();
   const http = new Http(baseUrl, credentials, uploader);
   const realtime = new Realtime(baseUrl, credentials, newId());
   const tracker = new BoothTracker(credentials);
+  // Before the booth service, so that a connection's first probe is ahead of its first snapshot.
+  const clock = new ClockService(realtime, tracker, device);
   const booths = new BoothService(realtime, tracker, newId);
+  const status = new StatusReporter(realtime, booths, tracker, clock);
+  const shutter = new Shutter({
+    realtime,
+    booths,
+    tracker,
+    clock,
+    status,
+    device,
+  });
 
   return {
     booths,
+    clock,
     credentials,
     http,
     realtime,
+    shutter,
     tracker,
   };
 }
