@@ -1,19 +1,16 @@
-import { join } from "node:path";
 import Fastify, { type FastifyBaseLogger } from "fastify";
 import type { Logger } from "pino";
 import { Server } from "socket.io";
 import { systemClock, type Clock } from "./adapters/clock";
-import { DiskMediaStore } from "./adapters/diskMediaStore";
+import { assemble } from "./assemble";
 import type { Settings } from "./config/settings";
-import { openDatabase } from "./db/connect";
 import { serveRealtime } from "./realtime";
 import { createPublisher } from "./realtime/publisher";
-import { createStore } from "./repositories/store";
 import { registerRoutes } from "./routes";
 import { sendFailure } from "./routes/failures";
+import { addSecurityHeaders } from "./routes/headers";
 import { webRoutes } from "./routes/web";
-import { createServices } from "./services";
-import type { Dependencies } from "./services/dependencies";
+import { openStorage } from "./storage";
 
 const MAX_JSON_BYTES = 16 * 1024;
 
@@ -29,7 +26,7 @@ export async function startApp({
   log,
   clock = systemClock,
 }: AppOptions) {
-  const db = await openDatabase(settings.dataDir);
+  const storage = await openStorage(settings, log);
   const loggerInstance: FastifyBaseLogger = log;
   const http = Fastify({
     loggerInstance,
@@ -44,15 +41,15 @@ export async function startApp({
     pingTimeout: settings.pingTimeoutMs,
   });
 
-  const deps: Dependencies = {
+  const publisher = createPublisher(io);
+  const { deps, services } = assemble({
     settings,
     log,
     clock,
-    store: createStore(db),
-    media: new DiskMediaStore(join(settings.dataDir, "media")),
-    publisher: createPublisher(io),
-  };
-  const services = createServices(deps);
+    publisher,
+    storage,
+  });
+  await addSecurityHeaders(http, settings);
   await registerRoutes(http, services);
   await webRoutes(http, settings.webRoot);
   const stopRealtime = serveRealtime(io, services, deps);
@@ -65,8 +62,8 @@ export async function startApp({
     io.engine.close();
     await http.close();
     await services.upkeep.stop();
-    await db.destroy();
+    await storage.close();
   }
-  return { url, http, db, deps, services, stop };
+  return { url, http, db: storage.db, deps, services, stop };
 }
 export type App = Awaited<ReturnType<typeof startApp>>;

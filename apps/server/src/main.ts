@@ -1,13 +1,12 @@
-import { pino } from "pino";
-import { startApp } from "./app";
-import { readSettings } from "./config/settings";
+import { Refusal } from "@booth/protocol";
+import { runProgram } from "./cli";
+import { OperatorError } from "./config/operatorError";
 
-const app = await startApp({
-  settings: readSettings(),
-  log: pino({ level: "warn" }),
-});
-process.stdout.write(`Shared Photo Booth is at ${app.url}\n`);
-
-for (const signal of ["SIGINT", "SIGTERM"]) {
-  process.once(signal, () => void app.stop());
+try {
+  await runProgram(process.argv.slice(2));
+} catch (error) {
+  if (!(error instanceof OperatorError || error instanceof Refusal))
+    throw error;
+  process.stderr.write(`${error.message}\n`);
+  process.exit(1);
 }

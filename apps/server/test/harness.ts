@@ -6,6 +6,7 @@ import { pino } from "pino";
 import { createClient, type Client } from "../../mobile/src/services/client";
 import { systemClock, type Clock } from "../src/adapters/clock";
 import { startApp, type App } from "../src/app";
+import { runCommand } from "../src/cli";
 import { readSettings, type Settings } from "../src/config/settings";
 
 /** Real time, plus whatever a test has skipped. */
@@ -91,6 +92,22 @@ export class TestServer {
     phone.credentials.set(phone);
     await reconnect(phone);
     return phone;
+  }
+
+  /** Runs one of the operator's subcommands beside the server, and gives what it printed. */
+  async operate(...args: string[]): Promise<string> {
+    const lines: string[] = [];
+    await runCommand(args, this.app.deps.settings, (line) => lines.push(line));
+    return lines.join("\n");
+  }
+
+  /** Every file in the media store. */
+  async mediaKeys(): Promise<string[]> {
+    const keys: string[] = [];
+    for await (const files of this.app.deps.media.list()) {
+      keys.push(...files.map(({ key }) => key));
+    }
+    return keys.sort();
   }
 
   /** Moves the clock on, and fires the deadlines that have come due. */

@@ -1,6 +1,14 @@
-import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
+import {
+  mkdir,
+  open,
+  readdir,
+  readFile,
+  rm,
+  stat,
+  writeFile,
+} from "node:fs/promises";
 import { dirname, join } from "node:path";
-import type { MediaStore } from "./mediaStore";
+import { isMediaKey, type MediaStore, type StoredFile } from "./mediaStore";
 
 export class DiskMediaStore implements MediaStore {
   constructor(private readonly root: string) {}
@@ -13,22 +21,36 @@ export class DiskMediaStore implements MediaStore {
     if (created) await flushFolder(this.root);
   }
 
-  async get(key: string): Promise<Uint8Array | null> {
-    try {
-      return await readFile(this.pathOf(key));
-    } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === "ENOENT") return null;
-      throw error;
-    }
+  get(key: string): Promise<Uint8Array | null> {
+    return readFile(this.pathOf(key)).catch(nullIfMissing);
   }
 
   remove(key: string): Promise<void> {
     return rm(this.pathOf(key), { force: true });
   }
 
+  async *list(): AsyncIterable<StoredFile[]> {
+    const folders = (await readdir(this.root).catch(nullIfMissing)) ?? [];
+    for (const folder of folders.filter((name) => /^[\da-f]{2}$/.test(name))) {
+      const files: StoredFile[] = [];
+      for (const key of (await readdir(join(this.root, folder))).filter(
+        isMediaKey,
+      )) {
+        const found = await stat(this.pathOf(key)).catch(nullIfMissing);
+        if (found) files.push({ key, writtenAt: found.mtimeMs });
+      }
+      yield files;
+    }
+  }
+
   private pathOf(key: string): string {
     return join(this.root, key.slice(0, 2), key);
   }
+}
+
+function nullIfMissing(error: NodeJS.ErrnoException): null {
+  if (error.code === "ENOENT") return null;
+  throw error;
 }
 
 /** A new file's name is durable only once its folder is. Windows cannot flush a folder. */

@@ -1,24 +1,81 @@
 import { resolve } from "node:path";
 import { PING_INTERVAL_MS, PING_TIMEOUT_MS } from "@booth/protocol";
 import { z } from "zod";
+import { DEFAULT_LIMITS } from "./limits";
+import {
+  addressList,
+  origin,
+  parseVariables,
+  requireTogether,
+  wholeNumber,
+  type Variables,
+} from "./variables";
 
+// Each message finishes the sentence "NAME ...". docs/settings.md lists them all.
 const Environment = z.object({
   HOST: z.string().default("127.0.0.1"),
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000),
+  PORT: wholeNumber(0, 65535).default(3000),
   DATA_DIR: z.string().default("./data"),
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+  PUBLIC_URL: origin.optional(),
+  TRUST_PROXY: addressList.default([]),
+
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, "must be like postgres://user:pw@host/booth.")
+    .optional(),
+  S3_URL: z
+    .url({
+      protocol: /^https?$/,
+      error: "must be the bucket's address, like https://s3.example.org/booth.",
+    })
+    .optional(),
+  S3_REGION: z.string().default("us-east-1"),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error"], {
+      error: "must be debug, info, warn or error.",
+    })
+    .optional(),
+  METRICS_TOKEN: z
+    .string()
+    .min(16, "must have at least 16 characters.")
+    .optional(),
+  MAX_CONNECTIONS: wholeNumber(1).default(DEFAULT_LIMITS.connections),
+  MAX_REQUESTS_A_MINUTE: wholeNumber(1).default(
+    DEFAULT_LIMITS.requestsAMinuteForAddress,
+  ),
 });
 
-export function readSettings(
-  environment: Record<string, string | undefined> = process.env,
-) {
-  const env = Environment.parse(environment);
+export function readSettings(environment: Variables = process.env) {
+  const env = parseVariables(Environment, environment);
+  const s3 = requireTogether(env, [
+    "S3_URL",
+    "S3_ACCESS_KEY_ID",
+    "S3_SECRET_ACCESS_KEY",
+  ]);
   return {
     host: env.HOST,
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR),
     webRoot: resolve(import.meta.dirname, "../../../mobile/dist/web"),
-    publicUrl: env.PUBLIC_URL ? new URL(env.PUBLIC_URL).origin : null,
+    publicUrl: env.PUBLIC_URL ?? null,
+    trustedProxies: env.TRUST_PROXY,
+    databaseUrl: env.DATABASE_URL ?? null,
+    s3: s3 && {
+      url: s3.S3_URL,
+      region: env.S3_REGION,
+      accessKeyId: s3.S3_ACCESS_KEY_ID,
+      secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+    },
+    logLevel: env.LOG_LEVEL ?? (env.PUBLIC_URL ? "info" : "warn"),
+    metricsToken: env.METRICS_TOKEN ?? null,
+    limits: {
+      ...DEFAULT_LIMITS,
+      connections: env.MAX_CONNECTIONS,
+      requestsAMinuteForAddress: env.MAX_REQUESTS_A_MINUTE,
+    },
     pingIntervalMs: PING_INTERVAL_MS,
     pingTimeoutMs: PING_TIMEOUT_MS,
   };

@@ -5,6 +5,7 @@ import { InstanceRepository } from "./instanceRepository";
 import { LobbyRepository } from "./lobbyRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
+import { RelayRepository } from "./relayRepository";
 import { SessionRepository } from "./sessionRepository";
 import { TryRepository } from "./tryRepository";
 import { UserRepository } from "./userRepository";
@@ -16,6 +17,7 @@ const repositoriesOn = (db: Db) => ({
   lobby: new LobbyRepository(db),
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
+  relay: new RelayRepository(db),
   sessions: new SessionRepository(db),
   tries: new TryRepository(db),
   users: new UserRepository(db),

@@ -2,6 +2,7 @@ import type { BoothAction } from "../domain/booth/reduce";
 import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "./dependencies";
 import type { PresenceService } from "./presenceService";
+import { publishRelayed } from "./relay";
 
 const SWEEP_MS = 250;
 const SWEEPS_A_BEAT = 4;
@@ -107,6 +108,7 @@ export class UpkeepService {
       await store.instances.remove(instanceIds);
     }
     await this.presence.retryDrops();
+    await publishRelayed(this.deps);
     await store.tries.removeExpired(now);
   }
 

@@ -10,6 +10,13 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 
   await schema
+    .createTable("relay")
+    .addColumn("id", "text", primary)
+    .addColumn("leftAt", MOMENT, required)
+    .addColumn("messages", "text", required)
+    .execute();
+
+  await schema
     .createTable("tries")
     .addColumn("key", "text", primary)
     .addColumn("count", "integer", required)

@@ -1,4 +1,5 @@
 export interface UpkeepTables {
   instances: { id: string; beatAt: number; stopped: 0 | 1 };
+  relay: { id: string; leftAt: number; messages: string };
   tries: { key: string; count: number; resetAt: number };
 }

@@ -1,0 +1,24 @@
+import { createStore } from "./repositories/store";
+import { createServices } from "./services";
+import type { Dependencies } from "./services/dependencies";
+import type { Storage } from "./storage";
+
+interface Parts extends Pick<
+  Dependencies,
+  "settings" | "log" | "clock" | "publisher"
+> {
+  storage: Storage;
+}
+
+/** The services and what they depend on, for the server and the operator's commands alike. */
+export function assemble({ settings, log, clock, publisher, storage }: Parts) {
+  const deps: Dependencies = {
+    settings,
+    log,
+    clock,
+    publisher,
+    store: createStore(storage.db),
+    media: storage.media,
+  };
+  return { deps, services: createServices(deps) };
+}

@@ -1,0 +1,4 @@
+import type { OperatorCommand } from "./command";
+
+/** In the order that the help lists them. */
+export const operatorCommands: OperatorCommand[] = [];

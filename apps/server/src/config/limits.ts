@@ -1,0 +1,19 @@
+const MINUTE = 60 * 1000;
+
+/** What one instance accepts before it refuses. docs/settings.md explains each. */
+export const DEFAULT_LIMITS = {
+  /** A JSON body, or a message on the socket. */
+  jsonBytes: 16 * 1024,
+  requestMs: 2 * MINUTE,
+  /** A whole party shares an address. */
+  requestsAMinuteForAddress: 30_000,
+  requestsAMinuteForAccount: 3000,
+  eventsAMinuteForConnection: 3000,
+  queuedCommandsForConnection: 32,
+  connections: 20_000,
+  connectionsForAccount: 16,
+  uploadsForAccount: 8,
+  /** Of all the uploads under way. */
+  uploadBytes: 512 * 1024 * 1024,
+};
+export type Limits = typeof DEFAULT_LIMITS;
