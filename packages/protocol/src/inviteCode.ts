@@ -6,7 +6,8 @@ export const CODE_LENGTH = 6;
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 const LINKED_CODE = /\/J\/([A-Z0-9]{6})(?![A-Z0-9])/g;
 const LINK = /(?<![A-Z])[A-Z]+:\/\/\S+/g;
-const SPLIT_CODE = /(?<![A-Z0-9])([A-Z0-9]{3})[ -]([A-Z0-9]{3})(?![A-Z0-9])/g;
+// The second half is only looked at, so "USE K7M 2QX" yields both readings.
+const SPLIT_CODE = /\b([A-Z0-9]{3})(?=([\s\p{Pd}][A-Z0-9]{3})\b)/gu;
 
 export const invitePath = (code: string): string => `/j/${code}`;
 
@@ -59,7 +60,8 @@ function findCandidates(text: string): string[] {
     .filter((word) => word.length === CODE_LENGTH);
   // Two short words side by side are common, so a split code must hold a digit or a dash.
   const split = [...prose.matchAll(SPLIT_CODE)]
-    .filter(([whole]) => /[\d-]/.test(whole))
-    .map((match) => match.slice(1).join(""));
+    .map((match) => match.slice(1).join(""))
+    .filter((halves) => /[\d\p{Pd}]/u.test(halves))
+    .map((halves) => halves.slice(0, 3) + halves.slice(-3));
   return [...words, ...split];
 }

@@ -1,0 +1,47 @@
+import { expect, test } from "vitest";
+import { inviteMessage, readInviteCode } from "./inviteCode";
+
+const LINK = "https://booth.example/j/K7M2QX";
+
+test.each([
+  ["clean", "K7M2QX"],
+  ["lower case", "k7m2qx"],
+  ["spaced", "K7M 2QX"],
+  ["spaced throughout", " K 7 M 2 Q X "],
+  ["dashed", "K7M-2QX"],
+  ["dashed by autocorrect", "K7M–2QX"],
+  ["full-width", "Ｋ７Ｍ２ＱＸ"],
+  ["with a line break", "K7M2QX\r\n"],
+  ["with invisible marks", "\u200eK7M\u200b2QX\ufeff"],
+  ["quoted", "“K7M2QX”."],
+  ["as a link", LINK],
+  ["as a link with a tail", `${LINK.toLowerCase()}/?from=chat#top`],
+  ["as the app's link", "sharedphotobooth://j/K7M2QX"],
+  ["as the invite message", inviteMessage("K7M2QX", LINK)],
+  ["linked among words that are codes", `PLEASE come ${LINK} THANKS`],
+  ["in a sentence", "the code is k7m2qx, see you"],
+  ["split in a sentence", "code: K7M 2QX"],
+  ["in a sentence with no spaces", "邀请码是K7M2QX。"],
+])("reads a code %s", (_, input) => {
+  expect(readInviteCode(input)).toBe("K7M2QX");
+});
+
+test("takes an ordinary word as a code", () => {
+  expect(readInviteCode("thanks")).toBe("THANKS");
+});
+
+test.each([
+  ["K7M2QX thanks", "K7M2QX or THANKS"],
+  ["use K7M 2QX", "USEK7M or K7M2QX"],
+  [`${LINK} or https://booth.example/j/ABCDEF`, "K7M2QX or ABCDEF"],
+  ["K7M2Q0", "never hold 0, O, 1 or I"],
+  ["k7m2qo", "never hold 0, O, 1 or I"],
+  ["17M-2QX", "never hold 0, O, 1 or I"],
+  ["https://booth.example/j/I7M2QX", "never hold 0, O, 1 or I"],
+  ["K7M2Q", "6 letters and digits"],
+  ["K7M2QXX", "6 letters and digits"],
+  ["https://example.test/CAMERA", "6 letters and digits"],
+  ["", "6 letters and digits"],
+])("refuses %j, naming the cause", (input, cause) => {
+  expect(() => readInviteCode(input)).toThrow(cause);
+});
