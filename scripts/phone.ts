@@ -7,8 +7,8 @@ import { buildWeb } from "./web/build";
 
 /** This computer's address on the network that the phone shares. */
 function localAddress(): string {
-  const { HOST = "" } = process.env;
-  if (isIPv4(HOST) && !/^(0|127)\./.test(HOST)) return HOST;
+  const host = process.env.HOST ?? "";
+  if (isIPv4(host) && !/^(0|127)\./.test(host)) return host;
   const addresses = Object.values(networkInterfaces())
     .flatMap((entries) => entries ?? [])
     .filter(({ family, internal }) => family === "IPv4" && !internal)
