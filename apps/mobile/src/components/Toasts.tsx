@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import { useEffect, type PropsWithChildren } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster, toast } from "sonner-native";
 import { COLORS, RADII, TYPE } from "../config/tokens";
@@ -13,7 +14,12 @@ const ICONS = {
 };
 
 const OPTIONS = {
-  style: { backgroundColor: COLORS.ink, borderRadius: RADII.card },
+  style: {
+    backgroundColor: COLORS.ink,
+    borderRadius: RADII.card,
+    marginHorizontal: 12,
+  },
+  toastContentStyle: { alignItems: "center", gap: 8 },
   titleStyle: {
     color: COLORS.white,
     fontWeight: "normal",
@@ -25,6 +31,15 @@ const OPTIONS = {
 
 const URGENT = { important: true, duration: 6000 };
 
+/** A toast lies over the header. Taps pass through it, so that Back always works. */
+function Untouchable({ children }: PropsWithChildren) {
+  return (
+    <View pointerEvents="none" className="w-full">
+      {children}
+    </View>
+  );
+}
+
 /** Where the toasts of `utils/toast` appear. */
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
@@ -34,15 +49,18 @@ export default function Toasts() {
       presentToastsWith(({ kind, words }) => {
         // The words are the id, so saying the same thing twice shows one toast.
         toast[kind](words, { id: words, ...(kind === "error" && URGENT) });
+        AccessibilityInfo.announceForAccessibility(words);
       }),
     [],
   );
 
-  // Below the header, so that a toast never covers Back.
   return (
     <Toaster
       theme="light"
-      offset={top + 64}
+      offset={top + 8}
+      ToastWrapper={Untouchable}
+      gap={6}
+      visibleToasts={2}
       icons={ICONS}
       toastOptions={OPTIONS}
     />

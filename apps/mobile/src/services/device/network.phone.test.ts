@@ -3,7 +3,9 @@ import { watchNetwork } from "./network";
 
 test("netinfo never asks a host but ours", () => {
   const [[configuration]] = NetInfo.configure.mock.calls;
-  expect(configuration.reachabilityUrl).toBe("https://booth.example.org/health");
+  expect(configuration.reachabilityUrl).toBe(
+    "https://booth.example.org/health",
+  );
 });
 
 test("an unknown connection does not show as offline", () => {
