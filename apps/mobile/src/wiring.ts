@@ -4,6 +4,7 @@ import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
 import { wireBooth } from "./stores/boothWiring";
 import { useNetworkStore } from "./stores/network";
+import { endSession, restoreSession } from "./stores/session";
 
 client.realtime.connection.on((isConnected) =>
   useNetworkStore.setState({ socketLost: !isConnected }),
@@ -25,3 +26,6 @@ wireBooth();
 onForegroundChange((active) => {
   if (active) void client.booths.takeCamera();
 });
+
+client.credentials.rejected.on(() => void endSession());
+void restoreSession();

@@ -1,5 +1,47 @@
 import { z } from "zod";
-import { Bytes, Id, MediaPath, type Endpoint } from "./endpoint";
+import { DisplayName } from "./displayName";
+import { Bytes, Done, Id, MediaPath, type Endpoint } from "./endpoint";
+import { MAX_PICTURE_BYTES } from "./limits";
+
+export const PASSWORD_MIN = 8;
+const PASSWORD_MAX = 256;
+export const PORTRAIT_SIDE = 512;
+
+const WORD = String.raw`[^\x00-\x1f\x7f@"(),.:;<>[\]\\]+`;
+const EMAIL_HELP = "Enter an email address, such as ann@example.com.";
+
+/** Keyboards add capitals, spaces and full-width letters, and pasting adds invisible marks. */
+export const Email = z
+  .string()
+  .overwrite((typed) =>
+    typed
+      .normalize("NFKC")
+      .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, "")
+      .toLowerCase(),
+  )
+  .max(254, { error: EMAIL_HELP, abort: true })
+  .regex(new RegExp(`^${WORD}(\\.${WORD})*@${WORD}(\\.${WORD})+$`), EMAIL_HELP);
+
+const Password = z
+  .string()
+  .max(PASSWORD_MAX, `Use at most ${PASSWORD_MAX} characters.`);
+export const NewPassword = Password.min(
+  PASSWORD_MIN,
+  `Use at least ${PASSWORD_MIN} characters.`,
+);
+
+export const SignInForm = z.object({
+  email: Email,
+  password: Password.min(1, "Enter your password."),
+});
+export type SignInForm = z.infer<typeof SignInForm>;
+export const SignUpForm = SignInForm.extend({ password: NewPassword });
+
+export const ProfileForm = z.object({ displayName: DisplayName });
+export type ProfileForm = z.infer<typeof ProfileForm>;
+
+/** A random string that stands for a session, a reset link or a one-time code. */
+export const Secret = z.string().min(1).max(128);
 
 export const Account = z.object({
   id: Id,
@@ -10,7 +52,65 @@ export const Account = z.object({
 });
 export type Account = z.infer<typeof Account>;
 
+export const Session = z.object({ token: Secret, account: Account });
+export type Session = z.infer<typeof Session>;
+
 export const accountApi = {
+  signUp: {
+    method: "POST",
+    path: "/api/accounts",
+    summary: "Create an account and sign in to it",
+    access: "anyone",
+    body: SignUpForm,
+    reply: Session,
+  },
+  signIn: {
+    method: "POST",
+    path: "/api/sessions",
+    summary: "Sign in with an email and a password",
+    access: "anyone",
+    body: SignInForm,
+    reply: Session,
+  },
+  signOut: {
+    method: "POST",
+    path: "/api/sessions/revoke",
+    summary: "End the session that a token stands for",
+    access: "anyone",
+    body: z.object({ token: Secret }),
+    reply: Done,
+  },
+  me: {
+    method: "GET",
+    path: "/api/me",
+    summary: "My account",
+    access: "account",
+    reply: Account,
+  },
+  saveProfile: {
+    method: "PUT",
+    path: "/api/me/profile",
+    summary: "Set my display name",
+    access: "account",
+    body: ProfileForm,
+    reply: Account,
+  },
+  savePortrait: {
+    method: "PUT",
+    path: "/api/me/portrait",
+    summary: "Set my portrait",
+    access: "account",
+    body: Bytes,
+    maxBytes: MAX_PICTURE_BYTES,
+    reply: Account,
+  },
+  removePortrait: {
+    method: "DELETE",
+    path: "/api/me/portrait",
+    summary: "Remove my portrait",
+    access: "account",
+    reply: Account,
+  },
   portrait: {
     method: "GET",
     path: "/api/people/:personId/portraits/:portraitId",

@@ -15,6 +15,9 @@ const REFUSALS = {
 
   // Accounts
   profile_needed: [403, "Choose a display name first."],
+  wrong_password: [403, "That email and password don't match. Try again."],
+  email_taken: [409, "This email already has an account. Sign in to it."],
+  suspended: [403, "This account is closed. See Support for whom to ask."],
 
   // Booths
   code_invalid: [400, "An invite code has 6 letters and digits."],

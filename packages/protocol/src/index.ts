@@ -2,6 +2,7 @@ export * from "./account";
 export * from "./booth";
 export * from "./catalogue";
 export * from "./clockEstimate";
+export * from "./displayName";
 export * from "./endpoint";
 export * from "./errors";
 export * from "./events";

@@ -1,19 +1,35 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
+import { useSession } from "../hooks/useSession";
+import ProfileSetupScreen from "../screens/ProfileSetupScreen";
+import SignInScreen from "../screens/SignInScreen";
 import BoothLayout from "./BoothLayout";
 import Tabs from "./Tabs";
 import type { RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+/** The session decides which routes exist, so a 401 lands on Sign in by itself. */
 export default function RootStack() {
+  const { stage } = useSession();
+  if (stage === "restoring") return null;
   return (
     <Stack.Navigator
       layout={(props) => <BoothLayout {...props} />}
       screenOptions={{ headerShown: false }}
     >
-      <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="BoothRoom" component={BoothRoomScreen} />
+      {stage === "signedOut" && (
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+      )}
+      {stage === "needsProfile" && (
+        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      )}
+      {stage === "signedIn" && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="BoothRoom" component={BoothRoomScreen} />
+        </Stack.Group>
+      )}
     </Stack.Navigator>
   );
 }

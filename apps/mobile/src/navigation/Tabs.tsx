@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AtelierScreen from "../screens/atelier/AtelierScreen";
 import { tabOptions } from "./tabOptions";
 import TabScene from "./TabScene";
 import type { TabParams } from "./types";
@@ -13,7 +14,7 @@ export default function Tabs() {
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route }) => tabOptions(route.name, bottom)}
     >
-      <></>
+      <Tab.Screen name="Atelier" component={AtelierScreen} />
     </Tab.Navigator>
   );
 }

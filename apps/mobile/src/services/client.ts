@@ -1,3 +1,4 @@
+import { AccountService } from "./accountService";
 import { BoothService } from "./boothService";
 import { BoothTracker } from "./boothTracker";
 import { ClockService } from "./clockService";
@@ -41,6 +42,7 @@ export function createClient({
   });
 
   return {
+    accounts: new AccountService(http),
     booths,
     clock,
     credentials,

@@ -17,4 +17,14 @@ export class SessionRepository {
       .where("expiresAt", ">", now)
       .executeTakeFirst();
   }
+
+  /** Returns whose session it was. */
+  async remove(tokenHash: string): Promise<string | undefined> {
+    const row = await this.db
+      .deleteFrom("sessions")
+      .where("tokenHash", "=", tokenHash)
+      .returning("userId")
+      .executeTakeFirst();
+    return row?.userId;
+  }
 }

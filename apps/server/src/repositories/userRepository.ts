@@ -1,23 +1,69 @@
-import type { Person } from "@booth/protocol";
+import type { Account, Person } from "@booth/protocol";
+import type { Insertable, Selectable, Updateable } from "kysely";
 import type { Db } from "../db/connect";
 import type { Tables } from "../db/tables";
 import { toPerson } from "./personRow";
 
+export type User = Selectable<Tables["users"]>;
+
+export const toAccount = (user: User): Account => ({
+  ...toPerson({ ...user, personId: user.id }),
+  displayName: user.displayName,
+  email: user.email,
+});
+
 export class UserRepository {
   constructor(private readonly db: Db) {}
 
-  async insert(user: Tables["users"]): Promise<void> {
-    await this.db.insertInto("users").values(user).execute();
+  /** Undefined when another user has the email. */
+  insert(user: Insertable<Tables["users"]>): Promise<User | undefined> {
+    return this.db
+      .insertInto("users")
+      .values(user)
+      .onConflict((conflict) => conflict.column("email").doNothing())
+      .returningAll()
+      .executeTakeFirst();
+  }
+
+  find(id: string): Promise<User | undefined> {
+    return this.all().where("id", "=", id).executeTakeFirst();
+  }
+
+  findByEmail(email: string): Promise<User | undefined> {
+    return this.all().where("email", "=", email).executeTakeFirst();
+  }
+
+  update(
+    id: string,
+    changes: Updateable<Tables["users"]>,
+  ): Promise<User | undefined> {
+    return this.db
+      .updateTable("users")
+      .set(changes)
+      .where("id", "=", id)
+      .returningAll()
+      .executeTakeFirst();
   }
 
   /** Holds the user's row until the transaction ends. */
-  async lock(id: string): Promise<Person | undefined> {
-    const row = await this.db
+  hold(id: string): Promise<User | undefined> {
+    return this.db
       .updateTable("users")
       .set((eb) => ({ createdAt: eb.ref("createdAt") }))
       .where("id", "=", id)
-      .returning(["id as personId", "displayName", "portraitId"])
+      .returningAll()
       .executeTakeFirst();
-    return row && toPerson(row);
+  }
+
+  /** The same for taking a seat, which nobody suspended or being deleted may do. */
+  async lock(id: string): Promise<Person | undefined> {
+    const user = await this.hold(id);
+    return user?.standing === "active"
+      ? toPerson({ ...user, personId: id })
+      : undefined;
+  }
+
+  private all() {
+    return this.db.selectFrom("users").selectAll();
   }
 }

@@ -7,6 +7,7 @@ import {
 } from "fastify-type-provider-zod";
 import type { ZodType } from "zod";
 import type { Services } from "../services";
+import { accountRoutes } from "./accountRoutes";
 import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
 import { createRouter } from "./router";
@@ -44,5 +45,6 @@ export async function registerRoutes(
   app.get("/health", () => ({ ok: true }));
 
   const route = createRouter(app, services.sessions);
+  accountRoutes(route, services);
   boothRoutes(route, services);
 }

@@ -4,7 +4,9 @@ import { BoothService } from "./boothService";
 import type { Dependencies } from "./dependencies";
 import { LobbyService } from "./lobbyService";
 import { MediaService } from "./mediaService";
+import { PasswordService } from "./passwordService";
 import { PresenceService } from "./presenceService";
+import { ProfileService } from "./profileService";
 import { SessionService } from "./sessionService";
 import { TakeService } from "./takeService";
 import { TryLimiter } from "./tryLimiter";
@@ -14,6 +16,8 @@ export function createServices(deps: Dependencies) {
   const tries = new TryLimiter(deps);
   const files = new MediaService(deps);
   const sessions = new SessionService(deps);
+  const passwords = new PasswordService(deps, sessions, tries);
+  const profiles = new ProfileService(deps, files);
 
   const changes = new BoothChanges(deps, files);
   const presence = new PresenceService(deps, changes);
@@ -28,7 +32,9 @@ export function createServices(deps: Dependencies) {
     booths,
     changes,
     lobby,
+    passwords,
     presence,
+    profiles,
     sessions,
     takes,
     upkeep,

@@ -1,5 +1,7 @@
-import { createHash, randomBytes } from "node:crypto";
-import { Refusal } from "@booth/protocol";
+import { Refusal, type Session } from "@booth/protocol";
+import { hashOf, newSecret } from "../adapters/secrets";
+import type { Repositories } from "../repositories/store";
+import { toAccount, type User } from "../repositories/userRepository";
 import type { Dependencies } from "./dependencies";
 
 const SESSION_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
@@ -8,20 +10,23 @@ export interface Caller {
   userId: string;
 }
 
-const hashOf = (token: string) =>
-  createHash("sha256").update(token).digest("base64url");
-
 export class SessionService {
   constructor(private readonly deps: Dependencies) {}
 
-  async issue(userId: string): Promise<string> {
-    const token = randomBytes(32).toString("base64url");
-    await this.deps.store.sessions.insert({
+  async issue(userId: string, tx: Repositories = this.deps.store) {
+    const token = newSecret();
+    await tx.sessions.insert({
       tokenHash: hashOf(token),
       userId,
       expiresAt: this.deps.clock.now() + SESSION_LIFE_MS,
     });
     return token;
+  }
+
+  /** Signs in a user who has shown who they are, and whose row the transaction holds. */
+  async open(tx: Repositories, user: User): Promise<Session> {
+    if (user.standing !== "active") throw new Refusal("suspended");
+    return { token: await this.issue(user.id, tx), account: toAccount(user) };
   }
 
   async authenticate(
@@ -35,5 +40,10 @@ export class SessionService {
       throw new Refusal("profile_needed");
     }
     return { userId: session.userId };
+  }
+
+  async revoke(token: string): Promise<void> {
+    const userId = await this.deps.store.sessions.remove(hashOf(token));
+    if (userId) this.deps.publisher.disconnect(userId);
   }
 }

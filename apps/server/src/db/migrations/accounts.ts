@@ -1,4 +1,4 @@
-import type { Kysely } from "kysely";
+import { sql, type Kysely } from "kysely";
 import { MOMENT, ownedBy, primary, required } from "./columns";
 
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
@@ -6,8 +6,22 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .createTable("users")
     .addColumn("id", "text", primary)
     .addColumn("email", "text", (column) => column.unique())
+    .addColumn("emailVerified", "integer", (column) =>
+      column.notNull().defaultTo(0),
+    )
+    .addColumn("passwordHash", "text")
     .addColumn("displayName", "text")
     .addColumn("portraitId", "text")
+    .addColumn("portraitKey", "text")
+    .addColumn("emulsion", "integer", (column) =>
+      column
+        .notNull()
+        .defaultTo(0)
+        .check(sql`emulsion >= 0`),
+    )
+    .addColumn("standing", "text", (column) =>
+      column.notNull().defaultTo("active"),
+    )
     .addColumn("createdAt", MOMENT, required)
     .execute();
 

@@ -1,9 +1,19 @@
+import type { Generated } from "kysely";
+
 export interface AccountTables {
   users: {
     id: string;
     email: string | null;
+    /** 1 once a provider or a mailed link has shown that the email is theirs. */
+    emailVerified: Generated<number>;
+    /** Null for someone who only uses social sign-in. */
+    passwordHash: string | null;
     displayName: string | null;
     portraitId: string | null;
+    /** The portrait's file in the media store. */
+    portraitKey: string | null;
+    emulsion: Generated<number>;
+    standing: Generated<"active" | "suspended" | "deleting">;
     createdAt: number;
   };
   sessions: {

@@ -1,0 +1,47 @@
+import type { PropsWithChildren, ReactNode } from "react";
+import { Image, View } from "react-native";
+import logo from "../../../assets/icon.png";
+import { RADII } from "../../config/tokens";
+import AppText from "../AppText";
+import Screen from "../Screen";
+
+const LOGO = { width: 64, height: 64, borderRadius: RADII.photo };
+
+interface WelcomePageProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  /** Above the form card. */
+  notice?: ReactNode;
+  /** Below it. */
+  links?: ReactNode;
+}
+
+/** The page of someone who is not signed in: the logo and a title over a floating form card. */
+export default function WelcomePage({
+  title,
+  subtitle,
+  notice,
+  links,
+  children,
+}: WelcomePageProps) {
+  return (
+    <Screen className="justify-center">
+      <View className="items-center gap-1">
+        <Image source={logo} alt="" aria-hidden style={LOGO} />
+        <AppText role="heading" variant="hero" center className="mt-2">
+          {title}
+        </AppText>
+        <AppText tone="muted" center>
+          {subtitle}
+        </AppText>
+      </View>
+      {notice}
+      <View className="gap-4 rounded-photo bg-surface p-5 shadow-float">
+        {children}
+      </View>
+      <View className="-my-2 flex-row flex-wrap justify-center gap-x-6">
+        {links}
+      </View>
+    </Screen>
+  );
+}

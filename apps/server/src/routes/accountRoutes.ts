@@ -1,0 +1,33 @@
+import { accountApi } from "@booth/protocol";
+import type { Services } from "../services";
+import type { Route } from "./router";
+
+export function accountRoutes(
+  route: Route,
+  { passwords, profiles, sessions }: Services,
+) {
+  route(accountApi.signUp, ({ body, address }) =>
+    passwords.signUp(body, address),
+  );
+  route(accountApi.signIn, ({ body, address }) =>
+    passwords.signIn(body, address),
+  );
+  route(accountApi.signOut, async ({ body }) => {
+    await sessions.revoke(body.token);
+    return {};
+  });
+
+  route(accountApi.me, ({ caller }) => profiles.me(caller));
+  route(accountApi.saveProfile, ({ caller, body }) =>
+    profiles.rename(caller, body.displayName),
+  );
+  route(accountApi.savePortrait, ({ caller, body }) =>
+    profiles.setPortrait(caller, body),
+  );
+  route(accountApi.removePortrait, ({ caller }) =>
+    profiles.setPortrait(caller, null),
+  );
+  route(accountApi.portrait, ({ params }) =>
+    profiles.readPortrait(params.personId, params.portraitId),
+  );
+}
