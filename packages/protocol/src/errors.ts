@@ -68,6 +68,11 @@ const REFUSALS = {
     "That voice tag is damaged or cut short. Record it again.",
   ],
   voice_too_long: [422, "A voice tag can be at most 10 seconds long."],
+  // Raised by the device itself, never by the server.
+  camera_denied: [403, "Allow the camera in Settings, or choose a photo."],
+  camera_failed: [409, "The camera didn't take the picture. Have another go."],
+  microphone_denied: [403, "Allow the microphone to add a voice tag."],
+  microphone_busy: [409, "No microphone is free. Another app may be using it."],
 
   // Strips
   no_such_strip: [404, "This strip is private, or no longer here."],

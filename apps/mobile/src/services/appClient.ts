@@ -2,8 +2,9 @@ import { SERVER_URL } from "../config/environment";
 import { createClient } from "./client";
 import { mediaCache } from "./device/mediaCache";
 import { newId } from "./device/newId";
+import { uploader } from "./device/uploader";
 import { MediaService } from "./mediaService";
 
 /** The app's one set of services, on this device. */
-export const client = createClient({ baseUrl: SERVER_URL, newId });
+export const client = createClient({ baseUrl: SERVER_URL, newId, uploader });
 export const media = new MediaService(client.http, mediaCache);

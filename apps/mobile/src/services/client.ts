@@ -3,11 +3,13 @@ import { BoothService } from "./boothService";
 import { BoothTracker } from "./boothTracker";
 import { ClockService } from "./clockService";
 import { Credentials } from "./credentials";
+import { CutService } from "./cutService";
 import { deviceClock, type DeviceClock } from "./deviceClock";
 import { Http, type Uploader } from "./http";
 import { Realtime } from "./realtime";
 import { Shutter } from "./shutter";
 import { StatusReporter } from "./statusReporter";
+import { TakeUploads } from "./takeUploads";
 
 export interface ClientOptions {
   baseUrl: string;
@@ -40,12 +42,14 @@ export function createClient({
     status,
     device,
   });
+  const cuts = new CutService(new TakeUploads(http), booths, tracker, newId);
 
   return {
     accounts: new AccountService(http),
     booths,
     clock,
     credentials,
+    cuts,
     http,
     realtime,
     shutter,

@@ -1,0 +1,22 @@
+import type { Sound } from "./takes";
+
+export interface Playback {
+  /** Resolves when the sound ends or is stopped, and rejects if it can't be played. */
+  ended: Promise<void>;
+  stop(): void;
+}
+
+export interface Recording {
+  /** Stops the microphone. Null if it caught nothing. */
+  finish(): Promise<Sound | null>;
+}
+
+export interface DeviceAudio {
+  play(uri: string): Playback;
+  /** The countdown's tick. It is decoration, so it never fails. */
+  tick(): void;
+  /** Never shows a prompt. */
+  isMicrophoneDenied(): Promise<boolean>;
+  /** Asks for the microphone, and reports its level from 0 to 1 until finished. */
+  record(onLevel: (level: number) => void): Promise<Recording>;
+}

@@ -1,0 +1,50 @@
+import type { CutSource, Focus, Refusal, Size } from "@booth/protocol";
+
+/** An upright picture, encoded and no larger than a cut. */
+export interface Photo extends Size {
+  bytes: Uint8Array;
+}
+
+/** AAC sound in an M4A file. */
+export interface Sound {
+  bytes: Uint8Array;
+  ms: number;
+}
+
+export interface PictureTake extends Photo {
+  kind: "picture";
+  id: string;
+  source: CutSource;
+  focus: Focus;
+}
+
+export interface VoiceTake extends Sound {
+  kind: "voice";
+  id: string;
+}
+
+export type Take = PictureTake | VoiceTake;
+
+/** What this device would lock in one booth. */
+export interface Draft {
+  boothId: string;
+  picture: PictureTake | null;
+  /** The picture that the present one replaced. */
+  earlier: PictureTake | null;
+  voice: VoiceTake | null;
+}
+
+export type Upload =
+  /** `sent` runs from 0 to 1. */
+  | { phase: "sending"; sent: number; isRetry: boolean }
+  | { phase: "sent" }
+  | { phase: "failed"; refusal: Refusal };
+
+/** Where the draft outlives a reload or a killed app. */
+export interface TakeShelf {
+  load(): Promise<Draft | null>;
+  /** Also deletes every take that the draft no longer holds. */
+  save(draft: Draft | null): Promise<void>;
+  /** A local address that shows or plays the take. */
+  uriOf(take: Take): string;
+}
