@@ -13,6 +13,8 @@ import {
 
 /** A recorder stopped at the limit runs a few frames over. */
 const LONGEST_MS = VOICE_LIMIT_MS + 250;
+/** Recorders differ a little on how long their own file is. */
+const SLACK_SECONDS = 0.25;
 const SAMPLES_IN_AAC_FRAME = 1024;
 
 export interface CleanVoice {
@@ -75,8 +77,8 @@ async function copyFrames(input: Input): Promise<CleanVoice> {
   await output.finalize();
 
   // Reading stops quietly where a file was cut short, before the length in its index.
-  const isWhole =
-    seconds > 0 && seconds + 0.1 >= (await track.computeDuration());
+  const claimed = (await track.getDurationFromMetadata()) ?? 0;
+  const isWhole = seconds > 0 && seconds + SLACK_SECONDS >= claimed;
   if (!isWhole || !target.buffer) throw new Refusal("voice_damaged");
   return {
     bytes: new Uint8Array(target.buffer),
