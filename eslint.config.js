@@ -39,5 +39,10 @@ export default defineConfig(
     files: ["{apps,packages}/*/src/**"],
     rules: { "no-console": "error" },
   },
+  {
+    // Only the app has React, so elsewhere `useThing` is an ordinary name.
+    ignores: ["apps/mobile/**"],
+    rules: { "react-hooks/rules-of-hooks": "off" },
+  },
   importRules(TESTS),
 );

@@ -22,7 +22,13 @@ export class BoothScript {
   booth;
 
   constructor(host, kind = "private", timeZone = "UTC") {
-    const plan = { id: host, code: "K7M2QX", kind, frameStyleId: "paper", againOf: null };
+    const plan = {
+      id: host,
+      code: "K7M2QX",
+      kind,
+      frameStyleId: "paper",
+      againOf: null,
+    };
     this.booth = openBooth(plan, arrivalOf(host, timeZone), this.now);
   }
 
@@ -39,7 +45,8 @@ export class BoothScript {
   }
 
   act(...actions) {
-    for (const action of actions) this.booth = reduce(this.booth, action, this.now);
+    for (const action of actions)
+      this.booth = reduce(this.booth, action, this.now);
     return this;
   }
 
@@ -51,7 +58,9 @@ export class BoothScript {
   }
 
   join(...names) {
-    return this.act(...names.map((name) => ({ type: "join", ...arrivalOf(name) })));
+    return this.act(
+      ...names.map((name) => ({ type: "join", ...arrivalOf(name) })),
+    );
   }
 
   resume(name) {
@@ -72,12 +81,23 @@ export class BoothScript {
   }
 
   drop(name, device = "phone", heardAt = this.now) {
-    return this.act({ type: "drop", connectionId: connectionOf(name, device).id, heardAt });
+    return this.act({
+      type: "drop",
+      connectionId: connectionOf(name, device).id,
+      heardAt,
+    });
   }
 
   status(userId, roundTripMs) {
     const connectionId = connectionOf(userId).id;
-    return this.act({ type: "status", userId, connectionId, ready: true, progress: "posing", roundTripMs });
+    return this.act({
+      type: "status",
+      userId,
+      connectionId,
+      ready: true,
+      progress: "posing",
+      roundTripMs,
+    });
   }
 
   ready(...names) {
@@ -86,7 +106,13 @@ export class BoothScript {
   }
 
   upload(userId, id) {
-    const take = { kind: "picture", id, mediaKey: `${id}.jpg`, width: 1080, height: 1080 };
+    const take = {
+      kind: "picture",
+      id,
+      mediaKey: `${id}.jpg`,
+      width: 1080,
+      height: 1080,
+    };
     return this.act({ type: "addTake", userId, take });
   }
 
@@ -96,11 +122,17 @@ export class BoothScript {
   }
 
   lock(...names) {
-    for (const name of names) this.upload(name, `${name}-take`).lockTake(name, `${name}-take`);
+    for (const name of names)
+      this.upload(name, `${name}-take`).lockTake(name, `${name}-take`);
     return this;
   }
 
   confirm(userId, visibility = this.booth.visibilityDraft) {
-    return this.act({ type: "confirm", userId, visibility, stickers: this.booth.stickers });
+    return this.act({
+      type: "confirm",
+      userId,
+      visibility,
+      stickers: this.booth.stickers,
+    });
   }
 }

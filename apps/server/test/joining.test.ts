@@ -1,12 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { CODE_REST_MS, inviteMessage } from "@booth/protocol";
 import { expect, test } from "vitest";
-import { boothOf, fourPhones, seat, shootingBooth, getReady } from "./factories";
+import {
+  boothOf,
+  fourPhones,
+  seat,
+  shootingBooth,
+  getReady,
+} from "./factories";
 import { expectRefusal, linkTo, useServer } from "./useServer";
 
 const t = useServer();
 const phonesOf = (count) =>
-  Promise.all(Array.from({ length: count }, (_, n) => t.server.phone(`Racer ${n}`)));
+  Promise.all(
+    Array.from({ length: count }, (_, n) => t.server.phone(`Racer ${n}`)),
+  );
 
 test("a code seats a friend in any form, and everyone hears of it", async () => {
   const [ada, ben, cleo] = await fourPhones(t.server);
@@ -16,9 +24,15 @@ test("a code seats a friend in any form, and everyone hears of it", async () => 
   ada.realtime.on("seat:joined", ({ userId }) => joined.push(userId));
 
   await ben.booths.join({ code: ` ${code.toLowerCase()}\n` });
-  await cleo.booths.join({ code: inviteMessage(code, `${t.server.url}/j/${code}`) });
+  await cleo.booths.join({
+    code: inviteMessage(code, `${t.server.url}/j/${code}`),
+  });
   await expect.poll(() => joined).toEqual([ben.userId, cleo.userId]);
-  expect(boothOf(ada).seats.map((each) => each.person.displayName)).toEqual(["Ada", "Ben", "Cleo"]);
+  expect(boothOf(ada).seats.map((each) => each.person.displayName)).toEqual([
+    "Ada",
+    "Ben",
+    "Cleo",
+  ]);
 });
 
 test("each refusal has its own code", async () => {
@@ -29,7 +43,9 @@ test("each refusal has its own code", async () => {
   const open = await seat([ada]);
   await seat([ben]);
 
-  await expect(eve.booths.join({ code: full.code })).rejects.toThrow(/^Booth full$/);
+  await expect(eve.booths.join({ code: full.code })).rejects.toThrow(
+    /^Booth full$/,
+  );
   await expectRefusal(eve.booths.join({ code: ended.code }), "booth_ended");
   await expectRefusal(eve.booths.join({ code: "222222" }), "no_such_code");
   await expectRefusal(eve.booths.join({ code: "22222O" }), "code_invalid");
@@ -56,7 +72,10 @@ test("a move to another booth keeps the old seat unless it succeeds", async () =
   const endings = [];
   ben.tracker.ended.on((ending) => endings.push(ending));
 
-  await expectRefusal(ben.booths.join({ code: full.code }, { leaveCurrent: true }), "booth_full");
+  await expectRefusal(
+    ben.booths.join({ code: full.code }, { leaveCurrent: true }),
+    "booth_full",
+  );
   expect((await t.server.phone(ben)).tracker.booth.id).toBe(first.id);
 
   await ben.booths.join({ code: second.code }, { leaveCurrent: true });
@@ -71,7 +90,9 @@ test("two guests can swap booths at the same moment", async () => {
   for (let swap = 0; swap < 10; swap += 1) {
     codes = codes.toReversed();
     const booths = await Promise.all(
-      [ben, dev].map((guest, n) => guest.booths.join({ code: codes[n] }, { leaveCurrent: true })),
+      [ben, dev].map((guest, n) =>
+        guest.booths.join({ code: codes[n] }, { leaveCurrent: true }),
+      ),
     );
     expect(booths.map(({ code }) => code)).toEqual(codes);
   }
@@ -83,9 +104,14 @@ test("of ten people racing for the last seat one sits, and one countdown starts"
   const starts = [];
   ada.realtime.on("shoot:start", ({ shutterAt }) => starts.push(shutterAt));
 
-  const results = await Promise.allSettled(racers.map((racer) => racer.booths.join({ code })));
+  const results = await Promise.allSettled(
+    racers.map((racer) => racer.booths.join({ code })),
+  );
   const outcomes = results.map((result) => result.reason?.message ?? "seated");
-  expect(outcomes.toSorted()).toEqual([...Array(9).fill("Booth full"), "seated"]);
+  expect(outcomes.toSorted()).toEqual([
+    ...Array(9).fill("Booth full"),
+    "seated",
+  ]);
 
   const four = [ada, ben, cleo, racers[outcomes.indexOf("seated")]];
   await Promise.all([...four, ...four].map(getReady));
@@ -96,11 +122,20 @@ test("of ten people racing for the last seat one sits, and one countdown starts"
 
 test("three people racing for three seats, each asking twice, all sit once", async () => {
   const [ada, ...guests] = await fourPhones(t.server);
-  const tablets = await Promise.all(guests.map((guest) => t.server.phone(guest)));
+  const tablets = await Promise.all(
+    guests.map((guest) => t.server.phone(guest)),
+  );
   const { code } = await seat([ada]);
-  await Promise.all([...guests, ...tablets].map((each) => each.booths.join({ code })));
+  await Promise.all(
+    [...guests, ...tablets].map((each) => each.booths.join({ code })),
+  );
   const { seats } = await getReady(ada);
-  expect(seats.map(({ person }) => person.displayName).toSorted()).toEqual(["Ada", "Ben", "Cleo", "Dev"]);
+  expect(seats.map(({ person }) => person.displayName).toSorted()).toEqual([
+    "Ada",
+    "Ben",
+    "Cleo",
+    "Dev",
+  ]);
 });
 
 test("one person racing into two booths from two devices gets one seat", async () => {
@@ -108,9 +143,13 @@ test("one person racing into two booths from two devices gets one seat", async (
   const tablet = await t.server.phone(cleo);
   const booths = [await seat([ada]), await seat([ben])];
   const results = await Promise.allSettled(
-    [cleo, tablet].map((device, n) => device.booths.join({ code: booths[n].code })),
+    [cleo, tablet].map((device, n) =>
+      device.booths.join({ code: booths[n].code }),
+    ),
   );
-  expect(results.map((result) => result.reason?.code ?? "seated").toSorted()).toEqual(["in_another_booth", "seated"]);
+  expect(
+    results.map((result) => result.reason?.code ?? "seated").toSorted(),
+  ).toEqual(["in_another_booth", "seated"]);
 });
 
 test("an open whose reply was lost gives the first booth again", async () => {
@@ -123,7 +162,9 @@ test("an open whose reply was lost gives the first booth again", async () => {
   await expect.poll(() => tablet.tracker.booth).not.toBeNull();
   link.cut();
   expect((await opening).code).toBe(boothOf(tablet).code);
-  expect(await t.server.app.db.selectFrom("booths").select("id").execute()).toHaveLength(1);
+  expect(
+    await t.server.app.db.selectFrom("booths").select("id").execute(),
+  ).toHaveLength(1);
 });
 
 test("wrong codes are limited for an account, and more loosely for an address", async () => {
@@ -131,7 +172,10 @@ test("wrong codes are limited for an account, and more loosely for an address", 
   const { code } = await seat([ada]);
   const guessTenTimes = async (phone) => {
     for (let n = 0; n < 10; n += 1) {
-      await expectRefusal(phone.booths.join({ code: "222222" }), "no_such_code");
+      await expectRefusal(
+        phone.booths.join({ code: "222222" }),
+        "no_such_code",
+      );
     }
   };
 
@@ -148,11 +192,27 @@ test("a private booth's id opens nothing", async () => {
   const [ada, eve] = await phonesOf(2);
   const { id: boothId } = await seat([ada]);
   await expectRefusal(eve.booths.join({ boothId }), "no_such_booth");
-  await expectRefusal(eve.booths.join({ boothId: randomUUID() }), "no_such_booth");
+  await expectRefusal(
+    eve.booths.join({ boothId: randomUUID() }),
+    "no_such_booth",
+  );
   await expectRefusal(eve.booths.resume(boothId), "no_such_booth");
-  const open = { boothId, kind: "private", frameStyleId: "paper", timeZone: "UTC" };
-  await expectRefusal(eve.realtime.request("booth:open", open), "no_such_booth");
-  expect(await eve.realtime.request("booth:sync", { lastBoothId: boothId, takeCamera: false })).toEqual({
+  const open = {
+    boothId,
+    kind: "private",
+    frameStyleId: "paper",
+    timeZone: "UTC",
+  };
+  await expectRefusal(
+    eve.realtime.request("booth:open", open),
+    "no_such_booth",
+  );
+  expect(
+    await eve.realtime.request("booth:sync", {
+      lastBoothId: boothId,
+      takeCamera: false,
+    }),
+  ).toEqual({
     booth: null,
     ending: { boothId, reason: "left" },
     offer: null,
@@ -179,13 +239,27 @@ test("the database itself refuses a fifth seat, a second seat and a shared code"
   const other = await seat([eve]);
   const { userId } = await t.server.createUser("Finn");
   const { db } = t.server.app;
-  const row = await db.selectFrom("seats").selectAll().where("boothId", "=", booth.id).executeTakeFirst();
+  const row = await db
+    .selectFrom("seats")
+    .selectAll()
+    .where("boothId", "=", booth.id)
+    .executeTakeFirst();
 
-  const insert = (changes) => db.insertInto("seats").values({ ...row, ...changes }).execute();
+  const insert = (changes) =>
+    db
+      .insertInto("seats")
+      .values({ ...row, ...changes })
+      .execute();
   await expect(insert({ userId, index: 4 })).rejects.toThrow(/check/i);
-  await expect(insert({ boothId: other.id, index: 1 })).rejects.toThrow(/unique/i);
+  await expect(insert({ boothId: other.id, index: 1 })).rejects.toThrow(
+    /unique/i,
+  );
   await expect(
-    db.updateTable("booths").set({ code: booth.code }).where("id", "=", other.id).execute(),
+    db
+      .updateTable("booths")
+      .set({ code: booth.code })
+      .where("id", "=", other.id)
+      .execute(),
   ).rejects.toThrow(/unique/i);
 });
 
@@ -197,5 +271,7 @@ test("a malformed command is refused in words, and changes nothing", async () =>
   });
   await expectRefusal(ada.realtime.request("booth:join", null), "bad_request");
   await expectRefusal(ada.realtime.request("constructor", {}), "bad_request");
-  expect(await t.server.app.db.selectFrom("booths").select("id").execute()).toEqual([]);
+  expect(
+    await t.server.app.db.selectFrom("booths").select("id").execute(),
+  ).toEqual([]);
 });

@@ -10,12 +10,19 @@ async function watcher() {
   const pages = [];
   phone.realtime.on("lobby:update", (page) => pages.push(page));
   pages.push(await phone.realtime.request("lobby:watch", {}));
-  const listed = () => pages.at(-1).items.map(({ host, seatsFilled }) => `${host.displayName} ${seatsFilled}/4`);
+  const listed = () =>
+    pages
+      .at(-1)
+      .items.map(
+        ({ host, seatsFilled }) => `${host.displayName} ${seatsFilled}/4`,
+      );
   return { phone, pages, listed };
 }
 
 async function openBooths(count) {
-  const hosts = await Promise.all(Array.from({ length: count }, (_, n) => t.server.phone(`Host ${n}`)));
+  const hosts = await Promise.all(
+    Array.from({ length: count }, (_, n) => t.server.phone(`Host ${n}`)),
+  );
   return Promise.all(hosts.map((host) => seat([host], "lobby")));
 }
 
@@ -55,7 +62,9 @@ test("gathers updates into single pages, and pages the rest without a repeat", a
   const startedAt = performance.now();
   const booths = await openBooths(2 * PAGE_SIZE + 5);
   await expect.poll(() => pages.at(-1).nextCursor).not.toBeNull();
-  expect(pages.length).toBeLessThanOrEqual(3 + (performance.now() - startedAt) / 500);
+  expect(pages.length).toBeLessThanOrEqual(
+    3 + (performance.now() - startedAt) / 500,
+  );
   expect(Math.max(...pages.map(({ items }) => items.length))).toBe(PAGE_SIZE);
 
   const ids = [];
@@ -67,7 +76,10 @@ test("gathers updates into single pages, and pages the rest without a repeat", a
     await openBooths(1);
   } while (cursor);
   expect(ids.toSorted()).toEqual(booths.map(({ id }) => id).toSorted());
-  await expectRefusal(phone.http.call(boothApi.lobby, { query: { cursor: "nonsense" } }), "bad_request");
+  await expectRefusal(
+    phone.http.call(boothApi.lobby, { query: { cursor: "nonsense" } }),
+    "bad_request",
+  );
 });
 
 test("sends nothing to someone who has stopped watching", async () => {

@@ -1,6 +1,13 @@
 import { AWAY_LIMIT_MS, WAITING_LIMIT_MS } from "@booth/protocol";
 import { describe, expect, test } from "vitest";
-import { boothOf, fourPhones, getReady, lockCut, seat, shootingBooth } from "./factories";
+import {
+  boothOf,
+  fourPhones,
+  getReady,
+  lockCut,
+  seat,
+  shootingBooth,
+} from "./factories";
 import { reconnect } from "./harness";
 import { linkTo, useServer } from "./useServer";
 
@@ -24,7 +31,11 @@ describe("connections", () => {
     await t.server.pass(5 * 60_000);
 
     const reopened = await t.server.phone(ada);
-    expect(boothOf(reopened)).toMatchObject({ code, hostId: ada.userId, seats: [{}, {}] });
+    expect(boothOf(reopened)).toMatchObject({
+      code,
+      hostId: ada.userId,
+      seats: [{}, {}],
+    });
     await untilHere(ben, ada);
   });
 
@@ -48,14 +59,19 @@ describe("connections", () => {
     const { phones, booth } = await shootingBooth(t.server);
     const [ada, ben] = phones;
     const left = [];
-    ben.realtime.on("seat:left", ({ userId, reason }) => left.push([userId, reason]));
+    ben.realtime.on("seat:left", ({ userId, reason }) =>
+      left.push([userId, reason]),
+    );
     await lockCut(ben);
     ada.realtime.disconnect();
     await untilAway(ben, ada);
 
     await t.server.pass(AWAY_LIMIT_MS);
     await expect.poll(() => left).toEqual([[ada.userId, "away"]]);
-    expect(boothOf(ben)).toMatchObject({ state: "waiting", hostId: ben.userId });
+    expect(boothOf(ben)).toMatchObject({
+      state: "waiting",
+      hostId: ben.userId,
+    });
     expect(seatOf(ben, ben).cut).not.toBeNull();
 
     const ending = new Promise((resolve) => ada.tracker.ended.on(resolve));
@@ -81,15 +97,23 @@ describe("connections", () => {
     const [ada, ben] = await fourPhones(t.server);
     const tablet = await t.server.phone(ben);
     const booth = await seat([ada, ben]);
-    await expect.poll(async () => (await stored(t.server, booth)).seats[1].connections.length).toBe(2);
-    expect([ben, tablet].map(({ booths }) => booths.holdsCamera)).toEqual([true, false]);
+    await expect
+      .poll(
+        async () => (await stored(t.server, booth)).seats[1].connections.length,
+      )
+      .toBe(2);
+    expect([ben, tablet].map(({ booths }) => booths.holdsCamera)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   test("a ghost connection's late death does not mark its successor away", async () => {
     const link = await linkTo(t.server);
     const ada = await t.server.phone("Ada", link.url);
     const booth = await seat([ada]);
-    const connections = async () => (await stored(t.server, booth)).seats[0].connections.length;
+    const connections = async () =>
+      (await stored(t.server, booth)).seats[0].connections.length;
 
     link.silence();
     const successor = await t.server.phone(ada);
@@ -102,7 +126,9 @@ describe("connections", () => {
 });
 
 describe("silence", () => {
-  const t = useServer({ settings: { pingIntervalMs: 200, pingTimeoutMs: 1500 } });
+  const t = useServer({
+    settings: { pingIntervalMs: 200, pingTimeoutMs: 1500 },
+  });
 
   test("a silent connection is away from when it was last heard, and the app notices", async () => {
     const [ada, ben, cleo] = await fourPhones(t.server);
@@ -136,7 +162,13 @@ describe("a restart", () => {
     await t.server.pass(30_000);
 
     for (const phone of phones) phone.realtime.disconnect();
-    await expect.poll(async () => (await stored(t.server, booth)).seats.flatMap((each) => each.connections)).toEqual([]);
+    await expect
+      .poll(async () =>
+        (await stored(t.server, booth)).seats.flatMap(
+          (each) => each.connections,
+        ),
+      )
+      .toEqual([]);
     await t.server.restart(10 * 60_000);
     await Promise.all([ada, ben, cleo].map(reconnect));
     await t.server.pass(30_000);

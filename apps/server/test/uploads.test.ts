@@ -2,10 +2,23 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { boothApi, MAX_PICTURE_BYTES } from "@booth/protocol";
-import { BufferTarget, EncodedAudioPacketSource, EncodedPacket, Mp4OutputFormat, Output } from "mediabunny";
+import {
+  BufferTarget,
+  EncodedAudioPacketSource,
+  EncodedPacket,
+  Mp4OutputFormat,
+  Output,
+} from "mediabunny";
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
-import { boothOf, drawPicture, lockCut, lockTake, shootingBooth, uploadPicture } from "./factories";
+import {
+  boothOf,
+  drawPicture,
+  lockCut,
+  lockTake,
+  shootingBooth,
+  uploadPicture,
+} from "./factories";
 import { expectRefusal, useServer } from "./useServer";
 
 const t = useServer();
@@ -19,15 +32,22 @@ async function storedCut(upload) {
   const { cut } = (await lockCut(ada, upload)).seats[0];
   const bytes = await ada.http.download(cut.picture);
   await ada.booths.unlockCut();
-  const { format, space, width, height, exif, icc, xmp, iptc, orientation } = await sharp(bytes).metadata();
-  expect({ format, space, exif, icc, xmp, iptc, orientation }).toEqual({ format: "jpeg", space: "srgb" });
+  const { format, space, width, height, exif, icc, xmp, iptc, orientation } =
+    await sharp(bytes).metadata();
+  expect({ format, space, exif, icc, xmp, iptc, orientation }).toEqual({
+    format: "jpeg",
+    space: "srgb",
+  });
   expect(cut).toMatchObject({ width, height });
 
   const pixels = await sharp(bytes).raw().toBuffer();
-  const at = (x, y) => [...pixels.subarray(3 * (y * width + x), 3 * (y * width + x) + 3)];
+  const at = (x, y) => [
+    ...pixels.subarray(3 * (y * width + x), 3 * (y * width + x) + 3),
+  ];
   return { bytes, size: [width, height], at };
 }
-const distance = (a, b) => a.reduce((sum, value, n) => sum + Math.abs(value - b[n]), 0) / a.length;
+const distance = (a, b) =>
+  a.reduce((sum, value, n) => sum + Math.abs(value - b[n]), 0) / a.length;
 
 function sendVoice(body, takeId = randomUUID()) {
   const params = { boothId: boothOf(ada).id, takeId };
@@ -38,14 +58,30 @@ function sendVoice(body, takeId = randomUUID()) {
 async function silence(seconds, claimedSeconds = seconds) {
   const frames = Math.round((seconds * 48_000) / 1024);
   const source = new EncodedAudioPacketSource("aac");
-  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  const output = new Output({
+    format: new Mp4OutputFormat(),
+    target: new BufferTarget(),
+  });
   output.addAudioTrack(source);
   output.setMetadataTags({ comment: "Recorded at home" });
   await output.start();
-  const decoderConfig = { codec: "mp4a.40.2", sampleRate: 48_000, numberOfChannels: 1, description: Uint8Array.of(0x11, 0x88) };
+  const decoderConfig = {
+    codec: "mp4a.40.2",
+    sampleRate: 48_000,
+    numberOfChannels: 1,
+    description: Uint8Array.of(0x11, 0x88),
+  };
   const step = claimedSeconds / frames;
   for (let n = 0; n < frames; n += 1) {
-    await source.add(new EncodedPacket(Uint8Array.of(0x01, 0x18, 0x20, 0x07), "key", n * step, step), { decoderConfig });
+    await source.add(
+      new EncodedPacket(
+        Uint8Array.of(0x01, 0x18, 0x20, 0x07),
+        "key",
+        n * step,
+        step,
+      ),
+      { decoderConfig },
+    );
   }
   await output.finalize();
   return new Uint8Array(output.target.buffer);
@@ -54,7 +90,9 @@ async function silence(seconds, claimedSeconds = seconds) {
 describe("pictures", () => {
   test("a sideways photo is stored upright, resized and without its metadata", async () => {
     const sideways = await sharp(await drawPicture("blue", 2400, 1200))
-      .composite([{ input: await drawPicture("red", 600, 1200), left: 0, top: 0 }])
+      .composite([
+        { input: await drawPicture("red", 600, 1200), left: 0, top: 0 },
+      ])
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD0: { Model: "A phone" } })
       .jpeg()
@@ -66,39 +104,81 @@ describe("pictures", () => {
 
   test("transparency turns white, and a small picture is not enlarged", async () => {
     const background = { r: 0, g: 0, b: 0, alpha: 0 };
-    const clear = await sharp({ create: { width: 40, height: 30, channels: 4, background } }).png().toBuffer();
+    const clear = await sharp({
+      create: { width: 40, height: 30, channels: 4, background },
+    })
+      .png()
+      .toBuffer();
     const { size, at } = await storedCut(clear);
-    expect([size, at(5, 5)]).toEqual([[40, 30], [255, 255, 255]]);
+    expect([size, at(5, 5)]).toEqual([
+      [40, 30],
+      [255, 255, 255],
+    ]);
   });
 
   test.each([
     ["Display P3", (image) => image.withIccProfile("p3").jpeg()],
     // The trip into ink and back is not exact.
-    ["CMYK", (image) => image.withIccProfile("cmyk").toColourspace("cmyk").jpeg(), 15],
+    [
+      "CMYK",
+      (image) => image.withIccProfile("cmyk").toColourspace("cmyk").jpeg(),
+      15,
+    ],
     ["16-bit PNG", (image) => image.toColourspace("rgb16").png()],
     ["WebP", (image) => image.webp()],
-  ])("a %s picture keeps its colour in sRGB", async (_, encode, tolerance = 6) => {
-    const upload = await encode(sharp(await drawPicture("#b05040"))).toBuffer();
-    expect(distance((await storedCut(upload)).at(9, 9), [0xb0, 0x50, 0x40])).toBeLessThan(tolerance);
-  });
+  ])(
+    "a %s picture keeps its colour in sRGB",
+    async (_, encode, tolerance = 6) => {
+      const upload = await encode(
+        sharp(await drawPicture("#b05040")),
+      ).toBuffer();
+      expect(
+        distance((await storedCut(upload)).at(9, 9), [0xb0, 0x50, 0x40]),
+      ).toBeLessThan(tolerance);
+    },
+  );
 
   test("each bad upload is refused by its cause, and the seat can try again", async () => {
     const noise = { type: "gaussian", mean: 128, sigma: 40 };
-    const photo = sharp({ create: { width: 400, height: 400, channels: 3, background: "grey", noise } });
+    const photo = sharp({
+      create: {
+        width: 400,
+        height: 400,
+        channels: 3,
+        background: "grey",
+        noise,
+      },
+    });
     const jpeg = await photo.clone().jpeg().toBuffer();
-    const vast = sharp({ create: { width: 8000, height: 8000, channels: 3, background: "white" } });
+    const vast = sharp({
+      create: { width: 8000, height: 8000, channels: 3, background: "white" },
+    });
     const uploads = [
       [jpeg.subarray(0, jpeg.length / 2), "picture_damaged"],
       [jpeg.subarray(0, 40), "picture_damaged"],
-      [(await photo.clone().png().toBuffer()).subarray(0, 50_000), "picture_damaged"],
+      [
+        (await photo.clone().png().toBuffer()).subarray(0, 50_000),
+        "picture_damaged",
+      ],
       [new Uint8Array(0), "picture_damaged"],
       [Buffer.from("not a picture at all"), "picture_type"],
-      [Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), "picture_type"],
-      [await vast.jpeg({ quality: 1, optimiseCoding: false }).toBuffer(), "picture_too_large"],
+      [
+        Buffer.from(
+          '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+        ),
+        "picture_type",
+      ],
+      [
+        await vast.jpeg({ quality: 1, optimiseCoding: false }).toBuffer(),
+        "picture_too_large",
+      ],
       [new Uint8Array(MAX_PICTURE_BYTES + 1), "too_large"],
     ];
-    for (const [upload, code] of uploads) await expectRefusal(uploadPicture(ada, upload), code);
-    expect(await t.server.app.db.selectFrom("takes").select("id").execute()).toEqual([]);
+    for (const [upload, code] of uploads)
+      await expectRefusal(uploadPicture(ada, upload), code);
+    expect(
+      await t.server.app.db.selectFrom("takes").select("id").execute(),
+    ).toEqual([]);
     expect((await storedCut(jpeg)).size).toEqual([400, 400]);
   });
 });
@@ -113,7 +193,9 @@ describe("voice tags", () => {
     const pictureId = await uploadPicture(ada, await drawPicture("red"));
     const { voice } = (await lockTake(ada, pictureId, voiceId)).seats[0].cut;
     expect(voice.ms).toBe(10_050);
-    expect(Buffer.from(await ada.http.download(voice.path)).includes("at home")).toBe(false);
+    expect(
+      Buffer.from(await ada.http.download(voice.path)).includes("at home"),
+    ).toBe(false);
   });
 
   test("one that is too long, whatever it claims, cut short or not AAC is refused", async () => {
@@ -140,7 +222,9 @@ if (folder) {
       };
       const upright = await small("Landscape_1.jpg");
       for (const orientation of [2, 3, 6, 8]) {
-        expect(distance(await small(`Landscape_${orientation}.jpg`), upright)).toBeLessThan(3);
+        expect(
+          distance(await small(`Landscape_${orientation}.jpg`), upright),
+        ).toBeLessThan(3);
       }
     });
 
@@ -159,18 +243,34 @@ if (folder) {
         cuts[name] = await storedCut(await sample(name));
         expect(cuts[name].size).toEqual(size);
       }
-      expect(Buffer.from(cuts["gps-iphone.jpg"].bytes).includes("iPhone")).toBe(false);
-      expect(distance(cuts["alpha.png"].at(1, 1), [255, 255, 255])).toBeLessThan(5);
+      expect(Buffer.from(cuts["gps-iphone.jpg"].bytes).includes("iPhone")).toBe(
+        false,
+      );
+      expect(
+        distance(cuts["alpha.png"].at(1, 1), [255, 255, 255]),
+      ).toBeLessThan(5);
       expect(Math.max(...cuts["cmyk.jpg"].at(90, 90))).toBeLessThan(60);
-      await expect(uploadPicture(ada, await sample("landscape.heic"))).rejects.toThrow("HEIC");
+      await expect(
+        uploadPicture(ada, await sample("landscape.heic")),
+      ).rejects.toThrow("HEIC");
     });
 
     test("each sound is measured, or refused by name", async () => {
       expect((await sendVoice(await sample("aac.m4a"))).ms).toBe(3328);
-      expect((await sendVoice(await sample("derived-10s.m4a"))).ms).toBeCloseTo(10_050, -2);
-      await expectRefusal(sendVoice(await sample("derived-15s.m4a")), "voice_too_long");
-      await expect(sendVoice(await sample("opus.webm"))).rejects.toThrow("WebM");
-      await expect(sendVoice(await sample("derived-no-duration.webm"))).rejects.toThrow("WebM");
+      expect((await sendVoice(await sample("derived-10s.m4a"))).ms).toBeCloseTo(
+        10_050,
+        -2,
+      );
+      await expectRefusal(
+        sendVoice(await sample("derived-15s.m4a")),
+        "voice_too_long",
+      );
+      await expect(sendVoice(await sample("opus.webm"))).rejects.toThrow(
+        "WebM",
+      );
+      await expect(
+        sendVoice(await sample("derived-no-duration.webm")),
+      ).rejects.toThrow("WebM");
     });
   });
 }

@@ -7,7 +7,9 @@ function track() {
   credentials.set({ token: "token", userId: "me" });
   const tracker = new BoothTracker(credentials);
   const shown = [];
-  tracker.changed.on((booth) => shown.push(booth && `${booth.id}${booth.revision}`));
+  tracker.changed.on((booth) =>
+    shown.push(booth && `${booth.id}${booth.revision}`),
+  );
   tracker.ended.on(({ reason }) => shown.push(reason));
   return { tracker, shown };
 }
@@ -18,7 +20,12 @@ const seated = (id, revision, joinedAt = 0) => ({
   endReason: null,
   seats: [{ person: { id: "me" }, joinedAt, left: false }],
 });
-const withoutMe = (id, revision) => ({ id, revision, endReason: null, seats: [] });
+const withoutMe = (id, revision) => ({
+  id,
+  revision,
+  endReason: null,
+  seats: [],
+});
 
 test("a late or repeated snapshot never moves the booth backwards", () => {
   const { tracker, shown } = track();

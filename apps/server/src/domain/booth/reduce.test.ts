@@ -22,7 +22,10 @@ describe("waiting", () => {
   });
 
   test("a newcomer takes the lowest free seat", () => {
-    const s = new BoothScript("ada").join("ben", "cleo").leave("ben").join("eve");
+    const s = new BoothScript("ada")
+      .join("ben", "cleo")
+      .leave("ben")
+      .join("eve");
     expect(s.view.seats.map((seat) => [seat.index, seat.person.id])).toEqual([
       [0, "ada"],
       [1, "eve"],
@@ -44,14 +47,19 @@ describe("waiting", () => {
   });
 
   test("the host's leaving closes the booth, but a dropped connection does not", () => {
-    const s = new BoothScript("ada").drop("ada").pass(10 * 60_000).join("ben");
+    const s = new BoothScript("ada")
+      .drop("ada")
+      .pass(10 * 60_000)
+      .join("ben");
     expect(s.seat("ada").awaySince).not.toBeNull();
     expect(s.booth).toMatchObject({ state: "waiting", hostId: "ada" });
     expect(s.leave("ada").booth.endReason).toBe("host_left");
   });
 
   test("the Lobby drops a booth whose host is long away, until they are back", () => {
-    const s = new BoothScript("ada", "lobby").drop("ada").pass(AWAY_LIMIT_MS - 1);
+    const s = new BoothScript("ada", "lobby")
+      .drop("ada")
+      .pass(AWAY_LIMIT_MS - 1);
     expect(s.booth.listed).toBe(true);
     expect(s.pass(1).booth.listed).toBe(false);
     expect(s.attend("ada").booth.listed).toBe(true);
@@ -63,7 +71,9 @@ describe("waiting", () => {
     expect(s.remove("ada", "cleo").booth.state).toBe("waiting");
     expect(endingFor(s.booth, "cleo").reason).toBe("removed");
     expect(() => s.join("cleo")).toThrow("removed you");
-    expect(() => s.join("eve").lock("ada", "ben", "dev", "eve").remove("ada", "ben")).toThrow("moved on");
+    expect(() =>
+      s.join("eve").lock("ada", "ben", "dev", "eve").remove("ada", "ben"),
+    ).toThrow("moved on");
   });
 });
 
@@ -103,18 +113,24 @@ describe("the countdown", () => {
     expect(s.booth.shutterAt).toBeNull();
     s.status("dev", 1200);
     expect(s.view.shutterAt).toBeGreaterThan(s.now + COUNTDOWN_MS + 1200);
-    expect(s.ready("dev").drop("dev").attend("dev").ready("dev").booth.round).toBe(1);
+    expect(
+      s.ready("dev").drop("dev").attend("dev").ready("dev").booth.round,
+    ).toBe(1);
   });
 
   test("waits 15 s for a camera", () => {
-    const s = BoothScript.full().ready("ada", "ben", "cleo").pass(CAMERA_WAIT_MS - 1);
+    const s = BoothScript.full()
+      .ready("ada", "ben", "cleo")
+      .pass(CAMERA_WAIT_MS - 1);
     expect(s.booth.shutterAt).toBeNull();
     expect(s.pass(1).booth.round).toBe(1);
   });
 
   test("waits 90 s from the fill for a seat that was already away", () => {
     const s = new BoothScript("ada").drop("ada").pass(300_000);
-    s.join("ben", "cleo", "dev").ready("ben", "cleo", "dev").pass(AWAY_LIMIT_MS - 1);
+    s.join("ben", "cleo", "dev")
+      .ready("ben", "cleo", "dev")
+      .pass(AWAY_LIMIT_MS - 1);
     expect(s.booth).toMatchObject({ state: "shooting", shutterAt: null });
     expect(s.pass(1).booth).toMatchObject({ state: "waiting", hostId: "ben" });
     expect(endingFor(s.booth, "ada").reason).toBe("away");
@@ -145,7 +161,8 @@ describe("the countdown", () => {
 
   test("yields the spread once every seat has fired or locked", () => {
     const s = BoothScript.full().ready(...FOUR);
-    const fire = (userId, firedAt) => s.act({ type: "fired", userId, round: 1, firedAt });
+    const fire = (userId, firedAt) =>
+      s.act({ type: "fired", userId, round: 1, firedAt });
     fire("ada", 1002);
     fire("ben", 1000);
     fire("cleo", 1007);
@@ -156,7 +173,9 @@ describe("the countdown", () => {
 
 describe("cuts", () => {
   test("a take shows to nobody until it is locked, and locking drops the others", () => {
-    const s = BoothScript.full().upload("ben", "later").upload("ben", "earlier");
+    const s = BoothScript.full()
+      .upload("ben", "later")
+      .upload("ben", "earlier");
     expect(JSON.stringify(s.view)).not.toMatch(/later|earlier/);
     s.lockTake("ben", "later");
     expect(s.seat("ben").cut.id).toBe("later");
@@ -172,33 +191,52 @@ describe("cuts", () => {
   });
 
   test("a freed seat's cut goes, the others stay, and only the newcomer is awaited", () => {
-    const s = BoothScript.full().ready(...FOUR).lock("ada", "ben", "cleo");
+    const s = BoothScript.full()
+      .ready(...FOUR)
+      .lock("ada", "ben", "cleo");
     s.drop("ben").pass(AWAY_LIMIT_MS).join("eve");
-    expect(s.view.seats.map((seat) => seat.cut !== null)).toEqual([true, false, true, false]);
+    expect(s.view.seats.map((seat) => seat.cut !== null)).toEqual([
+      true,
+      false,
+      true,
+      false,
+    ]);
     expect(s.booth.seats[1].takes).toEqual([]);
     expect(s.drop("ada").ready("eve").booth.round).toBe(2);
   });
 
   test("a cut can be unlocked and redone until Strip Lab", () => {
-    const s = BoothScript.full().lock("ada").act({ type: "unlock", userId: "ada" });
+    const s = BoothScript.full()
+      .lock("ada")
+      .act({ type: "unlock", userId: "ada" });
     expect(s.seat("ada").cut).toBeNull();
     expect(s.lock(...FOUR).booth.state).toBe("lab");
     expect(() => s.act({ type: "unlock", userId: "ada" })).toThrow("moved on");
   });
 
   test("after 3 minutes a locked seat can free an unlocked one", () => {
-    const s = BoothScript.full().lock("ben", "cleo").pass(STALL_LIMIT_MS - 1);
-    const free = (userId, targetId) => s.act({ type: "freeStalled", userId, targetId });
+    const s = BoothScript.full()
+      .lock("ben", "cleo")
+      .pass(STALL_LIMIT_MS - 1);
+    const free = (userId, targetId) =>
+      s.act({ type: "freeStalled", userId, targetId });
     expect(() => free("ben", "ada")).toThrow("3 minutes");
     s.pass(1);
     expect(() => free("dev", "ada")).toThrow("Lock your own");
     expect(() => free("ben", "cleo")).toThrow("locked");
-    expect(free("ben", "ada").booth).toMatchObject({ state: "waiting", hostId: "ben" });
+    expect(free("ben", "ada").booth).toMatchObject({
+      state: "waiting",
+      hostId: "ben",
+    });
     expect(s.join("ada").booth.state).toBe("shooting");
   });
 
   test("the host's role goes to the longest seated, not the lowest seat", () => {
-    const s = new BoothScript("ada").join("ben", "cleo").leave("ben").pass(1).join("eve", "dev");
+    const s = new BoothScript("ada")
+      .join("ben", "cleo")
+      .leave("ben")
+      .pass(1)
+      .join("eve", "dev");
     expect(s.leave("ada").booth.hostId).toBe("cleo");
   });
 
@@ -218,28 +256,47 @@ describe("Strip Lab", () => {
     s.act({ type: "choose", userId: "dev", visibility: "shown" });
     expect(() => s.confirm("ben", "shown")).toThrow("Only the host");
     expect(() => s.confirm("ada", "private")).toThrow("choice changed");
-    expect(s.confirm("ada", "shown").booth).toMatchObject({ state: "closed", endReason: "archived" });
+    expect(s.confirm("ada", "shown").booth).toMatchObject({
+      state: "closed",
+      endReason: "archived",
+    });
   });
 
   test("takes only the host's own stickers", () => {
     const s = lab();
     const decorate = (userId, ownedStickers) =>
-      s.act({ type: "decorate", userId, stickers: ["heart", null, null], ownedStickers });
+      s.act({
+        type: "decorate",
+        userId,
+        stickers: ["heart", null, null],
+        ownedStickers,
+      });
     expect(() => decorate("ben", ["heart"])).toThrow("Only the host");
     expect(() => decorate("ada", ["star"])).toThrow("don't own");
-    expect(decorate("ada", ["heart"]).booth.stickers).toEqual(["heart", null, null]);
+    expect(decorate("ada", ["heart"]).booth.stickers).toEqual([
+      "heart",
+      null,
+      null,
+    ]);
   });
 
   test("an away host hands over to the longest-seated member who is present", () => {
-    const s = lab().drop("ada").drop("ben").pass(AWAY_LIMIT_MS - 1);
+    const s = lab()
+      .drop("ada")
+      .drop("ben")
+      .pass(AWAY_LIMIT_MS - 1);
     expect(s.booth.hostId).toBe("ada");
     expect(s.pass(1).booth.hostId).toBe("cleo");
   });
 
   test("a roll that all have stepped out of waits for whoever returns", () => {
-    const s = lab().leave(...FOUR).pass(365 * 24 * 3600_000);
+    const s = lab()
+      .leave(...FOUR)
+      .pass(365 * 24 * 3600_000);
     expect(s.view.seats.every((seat) => seat.cut)).toBe(true);
-    expect(s.resume("cleo").confirm("cleo", "private").booth.endReason).toBe("archived");
+    expect(s.resume("cleo").confirm("cleo", "private").booth.endReason).toBe(
+      "archived",
+    );
   });
 
   test.each([
@@ -247,7 +304,11 @@ describe("Strip Lab", () => {
     ["America/Los_Angeles", "2027-01-01"],
     ["Not/AZone", "2027-01-01"],
   ])("the date is the host's: %s", (timeZone, shotOn) => {
-    const s = new BoothScript("ada", "private", timeZone).join("ben", "cleo", "dev");
+    const s = new BoothScript("ada", "private", timeZone).join(
+      "ben",
+      "cleo",
+      "dev",
+    );
     expect(s.lock(...FOUR).booth.shotOn).toBe(shotOn);
   });
 
