@@ -4,7 +4,13 @@ import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
 import { wireBooth } from "./stores/boothWiring";
 import { useNetworkStore } from "./stores/network";
-import { endSession, restoreSession } from "./stores/session";
+import {
+  endSession,
+  restoreSession,
+  sessionBegan,
+  sessionEnded,
+} from "./stores/session";
+import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
 
 client.realtime.connection.on((isConnected) =>
   useNetworkStore.setState({ socketLost: !isConnected }),
@@ -25,6 +31,12 @@ client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 wireBooth();
 onForegroundChange((active) => {
   if (active) void client.booths.takeCamera();
+});
+
+sessionBegan.on(() => void restoreWallet());
+sessionEnded.on(forgetWallet);
+client.realtime.connection.on((isConnected) => {
+  if (isConnected) void refreshWallet();
 });
 
 client.credentials.rejected.on(() => void endSession());

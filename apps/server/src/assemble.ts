@@ -1,3 +1,4 @@
+import { testVerifier } from "./adapters/receiptVerifier";
 import { createStore } from "./repositories/store";
 import { createServices } from "./services";
 import type { Dependencies } from "./services/dependencies";
@@ -19,6 +20,7 @@ export function assemble({ settings, log, clock, publisher, storage }: Parts) {
     publisher,
     store: createStore(storage.db),
     media: storage.media,
+    verifiers: [testVerifier],
   };
   return { deps, services: createServices(deps) };
 }

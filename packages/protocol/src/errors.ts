@@ -81,6 +81,12 @@ const REFUSALS = {
   strip_mismatch: [422, "The strip did not come out right. Confirm again."],
 
   // Emulsion
+  not_enough_emulsion: [402, "Not enough Emulsion"],
+  packs_unavailable: [403, "Packs are unavailable here."],
+  receipt_refused: [
+    422,
+    "The store did not confirm that purchase. See Support for whom to ask.",
+  ],
 
   // Safety
   no_such_person: [404, "This person is no longer here."],

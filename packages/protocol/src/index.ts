@@ -12,3 +12,4 @@ export * from "./person";
 export * from "./safety";
 export * from "./strip";
 export * from "./stripLayout";
+export * from "./wallet";

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
 import { useSession } from "../hooks/useSession";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
@@ -28,6 +29,7 @@ export default function RootStack() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="BoothRoom" component={BoothRoomScreen} />
+          <Stack.Screen name="PrintLab" component={PrintLabScreen} />
         </Stack.Group>
       )}
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import { ClockService } from "./clockService";
 import { Credentials } from "./credentials";
 import { CutService } from "./cutService";
 import { deviceClock, type DeviceClock } from "./deviceClock";
+import { EmulsionService } from "./emulsionService";
 import { Http, type Uploader } from "./http";
 import { Realtime } from "./realtime";
 import { Shutter } from "./shutter";
@@ -50,6 +51,7 @@ export function createClient({
     clock,
     credentials,
     cuts,
+    emulsion: new EmulsionService(http),
     http,
     realtime,
     shutter,

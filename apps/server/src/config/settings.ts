@@ -2,6 +2,7 @@ import { resolve } from "node:path";
 import { PING_INTERVAL_MS, PING_TIMEOUT_MS } from "@booth/protocol";
 import { z } from "zod";
 import { DEFAULT_LIMITS } from "./limits";
+import { isLoopback } from "./loopback";
 import {
   addressList,
   origin,
@@ -61,6 +62,8 @@ export function readSettings(environment: Variables = process.env) {
     dataDir: resolve(env.DATA_DIR),
     webRoot: resolve(import.meta.dirname, "../../../mobile/dist/web"),
     publicUrl: env.PUBLIC_URL ?? null,
+    isLocalRun:
+      isLoopback(env.HOST) && !env.PUBLIC_URL && env.TRUST_PROXY.length === 0,
     trustedProxies: env.TRUST_PROXY,
     databaseUrl: env.DATABASE_URL ?? null,
     s3: s3 && {

@@ -1,8 +1,13 @@
 import { ADDITIONS, type Addition } from "@booth/protocol";
 import type { Db } from "../db/connect";
+import type { Tables } from "../db/tables";
 
 export class OwnershipRepository {
   constructor(private readonly db: Db) {}
+
+  async insert(ownership: Tables["ownerships"]): Promise<void> {
+    await this.db.insertInto("ownerships").values(ownership).execute();
+  }
 
   /** What the user has bought, and what is free. */
   async additionsOf(userId: string): Promise<Addition[]> {

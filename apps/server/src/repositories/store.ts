@@ -9,6 +9,7 @@ import { RelayRepository } from "./relayRepository";
 import { SessionRepository } from "./sessionRepository";
 import { TryRepository } from "./tryRepository";
 import { UserRepository } from "./userRepository";
+import { WalletRepository } from "./walletRepository";
 
 const repositoriesOn = (db: Db) => ({
   blocks: new BlockRepository(db),
@@ -21,6 +22,7 @@ const repositoriesOn = (db: Db) => ({
   sessions: new SessionRepository(db),
   tries: new TryRepository(db),
   users: new UserRepository(db),
+  wallets: new WalletRepository(db),
 });
 export type Repositories = ReturnType<typeof repositoriesOn>;
 

@@ -11,6 +11,7 @@ import { accountRoutes } from "./accountRoutes";
 import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
 import { createRouter } from "./router";
+import { walletRoutes } from "./walletRoutes";
 
 export async function registerRoutes(
   app: FastifyInstance,
@@ -47,4 +48,5 @@ export async function registerRoutes(
   const route = createRouter(app, services.sessions);
   accountRoutes(route, services);
   boothRoutes(route, services);
+  walletRoutes(route, services);
 }

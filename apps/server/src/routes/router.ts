@@ -8,10 +8,12 @@ import {
 import type { FastifyInstance, FastifyRequest } from "fastify";
 import type { MediaFile } from "../services/mediaService";
 import type { Caller, SessionService } from "../services/sessionService";
+import { isLocalRequest } from "./locality";
 
 type Call<E extends Endpoint> = EndpointRequest<E> & {
   caller: E["access"] extends "anyone" ? null : Caller;
   address: string;
+  isLocal: boolean;
 };
 type Result<E extends Endpoint> = E["reply"] extends typeof Bytes
   ? MediaFile
@@ -48,8 +50,16 @@ export function createRouter(
       async handler(request, reply) {
         const { params, query, body, ip: address } = request;
         const caller = callers.get(request) ?? null;
+        const isLocal = isLocalRequest(request);
         // Fastify has parsed each part with the endpoint's own shapes.
-        const call = { params, query, body, caller, address } as Call<E>;
+        const call = {
+          params,
+          query,
+          body,
+          caller,
+          address,
+          isLocal,
+        } as Call<E>;
         const result = await handle(call);
 
         // Access is checked on every request, so no cache may answer for us.

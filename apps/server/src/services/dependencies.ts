@@ -2,6 +2,7 @@ import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Logger } from "pino";
 import type { Clock } from "../adapters/clock";
 import type { MediaStore } from "../adapters/mediaStore";
+import type { ReceiptVerifier } from "../adapters/receiptVerifier";
 import type { Settings } from "../config/settings";
 import type { Store } from "../repositories/store";
 
@@ -22,6 +23,7 @@ export interface Dependencies {
   settings: Settings;
   store: Store;
   media: MediaStore;
+  verifiers: ReceiptVerifier[];
   clock: Clock;
   publisher: Publisher;
   log: Logger;

@@ -11,6 +11,7 @@ import { SessionService } from "./sessionService";
 import { TakeService } from "./takeService";
 import { TryLimiter } from "./tryLimiter";
 import { UpkeepService } from "./upkeepService";
+import { WalletService } from "./walletService";
 
 export function createServices(deps: Dependencies) {
   const tries = new TryLimiter(deps);
@@ -18,6 +19,7 @@ export function createServices(deps: Dependencies) {
   const sessions = new SessionService(deps);
   const passwords = new PasswordService(deps, sessions, tries);
   const profiles = new ProfileService(deps, files);
+  const wallets = new WalletService(deps);
 
   const changes = new BoothChanges(deps, files);
   const presence = new PresenceService(deps, changes);
@@ -38,6 +40,7 @@ export function createServices(deps: Dependencies) {
     sessions,
     takes,
     upkeep,
+    wallets,
   };
 }
 export type Services = ReturnType<typeof createServices>;

@@ -1,0 +1,77 @@
+import { expect, test } from "vitest";
+import { setStage } from "./support";
+
+const stage = setStage();
+
+const balanceOf = ({ page }, emulsion) =>
+  page.getByRole("group", { name: `Balance: ${emulsion} Emulsion` });
+const walletTxs = () =>
+  stage.server.app.db
+    .selectFrom("walletTxs")
+    .select(["userId", "delta", "reason"])
+    .orderBy("createdAt")
+    .execute();
+
+test("acceptance: Not enough Emulsion", async () => {
+  const ada = await stage.openPhone({ path: "/atelier", viewport: "small" });
+  await balanceOf(ada, 0).waitFor();
+  await ada.button("Print Lab").click();
+  await ada.button("Buy for 60 Emulsion: 35 mm").click();
+
+  await ada.sees("Not enough Emulsion");
+  await ada.screenshot("print-lab-small");
+  await ada.button("Buy for 60 Emulsion: 35 mm").waitFor();
+  const { emulsion } = await stage.server.phone(ada.user);
+  expect((await emulsion.wallet()).ownedIds).toEqual(["paper", "darkroom"]);
+  expect(await walletTxs()).toEqual([]);
+});
+
+test("acceptance: Pack purchase", async () => {
+  const ada = await stage.openPhone({ path: "/print-lab" });
+  const { userId } = ada.user;
+  await ada.button("Buy 120 Emulsion, Test purchase").waitFor();
+  await ada.screenshot("print-lab");
+  await ada.expectAccessible();
+  await ada.button("Buy 120 Emulsion, Test purchase").click();
+
+  await ada.sees("120 Emulsion added.");
+  await balanceOf(ada, 120).waitFor();
+  expect(await walletTxs()).toEqual([
+    { userId, delta: 120, reason: "purchase" },
+  ]);
+
+  await ada.button("Buy for 20 Emulsion: Heart").click();
+  await ada.page
+    .getByRole("group", { name: "Heart" })
+    .getByText("Owned")
+    .waitFor();
+  await ada.screenshot("print-lab-stickers");
+  await ada.button("Back").click();
+  await balanceOf(ada, 100).waitFor();
+});
+
+test("a receipt that never reached the server is credited at the next launch, and nothing is sold offline", async () => {
+  const ada = await stage.openPhone({ path: "/print-lab" });
+  const pack = ada.button("Buy 50 Emulsion, Test purchase");
+  await ada.page.route("**/api/wallet/receipts", (route) => route.abort());
+  await pack.click();
+  await ada.sees("Your purchase is safe.");
+  expect(await walletTxs()).toEqual([]);
+
+  await ada.page.unrouteAll();
+  await ada.page.reload();
+  await balanceOf(ada, 50).waitFor();
+  expect(await walletTxs()).toHaveLength(1);
+
+  await ada.setOffline(true);
+  await ada.sees("You're offline.");
+  expect(await pack.isDisabled()).toBe(true);
+  expect(await ada.button("Buy for 20 Emulsion: Star").isDisabled()).toBe(true);
+});
+
+test("a deployment with no store's verifier shows packs as unavailable", async () => {
+  stage.server.app.deps.settings.isLocalRun = false;
+  const ada = await stage.openPhone({ path: "/print-lab" });
+  await ada.sees("Packs are unavailable here.");
+  expect(await ada.button(/Test purchase/).count()).toBe(0);
+});
