@@ -8,6 +8,8 @@ import { deviceClock, type DeviceClock } from "./deviceClock";
 import { EmulsionService } from "./emulsionService";
 import { Http, type Uploader } from "./http";
 import { Realtime } from "./realtime";
+import { SafetyService } from "./safetyService";
+import { StripService } from "./stripService";
 import { Shutter } from "./shutter";
 import { StatusReporter } from "./statusReporter";
 import { TakeUploads } from "./takeUploads";
@@ -44,6 +46,8 @@ export function createClient({
     device,
   });
   const cuts = new CutService(new TakeUploads(http), booths, tracker, newId);
+  const strips = new StripService(http, realtime, tracker);
+  const safety = new SafetyService(http);
 
   return {
     accounts: new AccountService(http),
@@ -55,6 +59,8 @@ export function createClient({
     http,
     realtime,
     shutter,
+    safety,
+    strips,
     tracker,
   };
 }

@@ -50,7 +50,7 @@ export function cleanPicture(
   });
 }
 
-async function checkHeader(upload: Uint8Array): Promise<void> {
+export async function checkHeader(upload: Uint8Array): Promise<Size> {
   if (upload.length === 0) throw new Refusal("picture_damaged");
   const { format, compression, width, height } = await sharp(upload, {
     limitInputPixels: false,
@@ -65,4 +65,5 @@ async function checkHeader(upload: Uint8Array): Promise<void> {
   if (width * height > MAX_PICTURE_PIXELS) {
     throw new Refusal("picture_too_large");
   }
+  return { width, height };
 }

@@ -1,4 +1,5 @@
 import type { OperatorCommand } from "./command";
+import { safetyCommands } from "./safetyCommands";
 
 /** In the order that the help lists them. */
-export const operatorCommands: OperatorCommand[] = [];
+export const operatorCommands: OperatorCommand[] = [...safetyCommands];

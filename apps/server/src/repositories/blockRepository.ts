@@ -1,7 +1,40 @@
+import type { Person } from "@booth/protocol";
 import type { Db } from "../db/connect";
+import { PERSON_COLUMNS, toPerson } from "./personRow";
 
 export class BlockRepository {
   constructor(private readonly db: Db) {}
+
+  async add(
+    userId: string,
+    blockedId: string,
+    createdAt: number,
+  ): Promise<void> {
+    await this.db
+      .insertInto("blocks")
+      .values({ userId, blockedId, createdAt })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+
+  async remove(userId: string, blockedId: string): Promise<void> {
+    await this.db
+      .deleteFrom("blocks")
+      .where("userId", "=", userId)
+      .where("blockedId", "=", blockedId)
+      .execute();
+  }
+
+  async blockedBy(userId: string): Promise<Person[]> {
+    const rows = await this.db
+      .selectFrom("blocks")
+      .innerJoin("users", "users.id", "blocks.blockedId")
+      .select(PERSON_COLUMNS)
+      .where("blocks.userId", "=", userId)
+      .orderBy("blocks.createdAt", "desc")
+      .execute();
+    return rows.map(toPerson);
+  }
 
   /** Those of `otherIds` whom the user has blocked, or who have blocked the user. */
   async among(userId: string, otherIds: string[]): Promise<string[]> {

@@ -6,7 +6,9 @@ import { LobbyRepository } from "./lobbyRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
 import { RelayRepository } from "./relayRepository";
+import { ReportRepository } from "./reportRepository";
 import { SessionRepository } from "./sessionRepository";
+import { StripRepository } from "./stripRepository";
 import { TryRepository } from "./tryRepository";
 import { UserRepository } from "./userRepository";
 import { WalletRepository } from "./walletRepository";
@@ -19,7 +21,9 @@ const repositoriesOn = (db: Db) => ({
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
   relay: new RelayRepository(db),
+  reports: new ReportRepository(db),
   sessions: new SessionRepository(db),
+  strips: new StripRepository(db),
   tries: new TryRepository(db),
   users: new UserRepository(db),
   wallets: new WalletRepository(db),

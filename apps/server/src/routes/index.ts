@@ -12,6 +12,8 @@ import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
 import { createRouter } from "./router";
 import { walletRoutes } from "./walletRoutes";
+import { safetyRoutes } from "./safetyRoutes";
+import { stripRoutes } from "./stripRoutes";
 
 export async function registerRoutes(
   app: FastifyInstance,
@@ -49,4 +51,6 @@ export async function registerRoutes(
   accountRoutes(route, services);
   boothRoutes(route, services);
   walletRoutes(route, services);
+  stripRoutes(route, services);
+  safetyRoutes(route, services);
 }

@@ -1,13 +1,18 @@
 import { ArrivalService } from "./arrivalService";
 import { BoothChanges } from "./boothChanges";
 import { BoothService } from "./boothService";
+import { ConfirmService } from "./confirmService";
+import { CutRemovalService } from "./cutRemovalService";
 import type { Dependencies } from "./dependencies";
 import { LobbyService } from "./lobbyService";
 import { MediaService } from "./mediaService";
 import { PasswordService } from "./passwordService";
 import { PresenceService } from "./presenceService";
 import { ProfileService } from "./profileService";
+import { SafetyService } from "./safetyService";
 import { SessionService } from "./sessionService";
+import { StripPress } from "./stripPress";
+import { StripService } from "./stripService";
 import { TakeService } from "./takeService";
 import { TryLimiter } from "./tryLimiter";
 import { UpkeepService } from "./upkeepService";
@@ -29,15 +34,31 @@ export function createServices(deps: Dependencies) {
   const lobby = new LobbyService(deps);
   const upkeep = new UpkeepService(deps, changes, presence);
 
+  const press = new StripPress(files);
+  const strips = new StripService(deps, files);
+  const confirms = new ConfirmService(deps, changes, press, strips);
+  const cutRemovals = new CutRemovalService(
+    deps,
+    changes,
+    booths,
+    press,
+    strips,
+  );
+  const safety = new SafetyService(deps, files, strips, tries);
+
   return {
     arrivals,
     booths,
     changes,
+    confirms,
+    cutRemovals,
     lobby,
     passwords,
     presence,
     profiles,
+    safety,
     sessions,
+    strips,
     takes,
     upkeep,
     wallets,

@@ -2,6 +2,7 @@ import type { Migration } from "kysely";
 import * as accounts from "./accounts";
 import * as booths from "./booths";
 import * as safety from "./safety";
+import * as strips from "./strips";
 import * as upkeep from "./upkeep";
 import * as wallet from "./wallet";
 
@@ -11,5 +12,6 @@ export const migrations: Record<string, Migration> = {
   "0002-booths": booths,
   "0003-upkeep": upkeep,
   "0004-wallet": wallet,
+  "0005-strips": strips,
   "0006-safety": safety,
 };

@@ -14,4 +14,20 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .on("blocks")
     .column("blockedId")
     .execute();
+
+  await schema
+    .createTable("reports")
+    .addColumn("subjectId", "text", required)
+    .addColumn("subjectKind", "text", required)
+    .addColumn("reporterId", "text", ownedBy("users.id"))
+    .addColumn("reason", "text", required)
+    .addColumn("note", "text", required)
+    .addColumn("createdAt", MOMENT, required)
+    .addPrimaryKeyConstraint("reports_key", ["subjectId", "reporterId"])
+    .execute();
+  await schema
+    .createIndex("reports_of_reporter")
+    .on("reports")
+    .column("reporterId")
+    .execute();
 }

@@ -1,6 +1,7 @@
 import type { AccountTables } from "./accounts";
 import type { BoothTables } from "./booths";
 import type { SafetyTables } from "./safety";
+import type { StripTables } from "./strips";
 import type { UpkeepTables } from "./upkeep";
 import type { WalletTables } from "./wallet";
 
@@ -9,5 +10,6 @@ import type { WalletTables } from "./wallet";
 export type Tables = AccountTables &
   BoothTables &
   SafetyTables &
+  StripTables &
   UpkeepTables &
   WalletTables;

@@ -1,0 +1,25 @@
+export interface StripRow {
+  id: string;
+  revision: number;
+  edition: number;
+  coverKey: string;
+  printKey: string;
+  thumbnailKey: string;
+  frameStyleId: string;
+  shotOn: string;
+  archivedAt: number;
+  shownAt: number | null;
+}
+
+export interface StripTables {
+  strips: StripRow;
+  stripMembers: {
+    stripId: string;
+    seatIndex: number;
+    userId: string;
+    /** Copied from the strip, so that one index serves a page of Rolls. */
+    archivedAt: number;
+    voiceId: string | null;
+    voiceMs: number | null;
+  };
+}

@@ -1,0 +1,32 @@
+import { stripApi } from "@booth/protocol";
+import type { Services } from "../services";
+import type { Route } from "./router";
+
+export function stripRoutes(
+  route: Route,
+  { confirms, cutRemovals, strips }: Services,
+) {
+  route(stripApi.confirm, ({ caller, params, body }) =>
+    confirms.confirm(caller, params.stripId, body),
+  );
+  route(stripApi.rolls, ({ caller, query }) =>
+    strips.rolls(caller, query.cursor),
+  );
+  route(stripApi.archive, ({ caller, query }) =>
+    strips.archive(caller, query.cursor),
+  );
+  route(stripApi.find, ({ caller, params }) =>
+    strips.find(caller, params.stripId),
+  );
+  route(stripApi.picture, ({ caller, params }) =>
+    strips.picture(caller, params),
+  );
+  route(stripApi.voice, ({ caller, params }) => strips.voice(caller, params));
+  route(stripApi.setVisibility, ({ caller, params, body }) =>
+    strips.setVisibility(caller, params.stripId, body.visibility),
+  );
+  route(stripApi.removeCut, async ({ caller, params }) => {
+    await cutRemovals.remove(caller, params.stripId);
+    return {};
+  });
+}

@@ -1,0 +1,327 @@
+import { BLANK_CELL, COVER, PRINT, stripApi } from "@booth/protocol";
+import sharp from "sharp";
+import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
+import {
+  boothOf,
+  drawPicture,
+  labBooth,
+  lockCut,
+  SEAT_COLOURS,
+  shootingBooth,
+} from "./factories";
+import { TestServer } from "./harness";
+import {
+  archivedStrip,
+  cellColours,
+  confirmStrip,
+  renderStrip,
+} from "./stripFactories";
+import { expectRefusal } from "./useServer";
+
+let server;
+beforeAll(async () => {
+  server = await TestServer.start();
+});
+afterAll(() => server.stop());
+
+const send = (phone, booth, proof) =>
+  phone.http.call(stripApi.confirm, {
+    params: { stripId: booth.id },
+    body: {
+      visibility: booth.visibilityDraft,
+      stickers: booth.stickers,
+      ...proof,
+    },
+  });
+
+const base64 = async (picture) => (await picture).toString("base64");
+
+const svg = (body, width = 1080, height = 810) =>
+  sharp(
+    Buffer.from(
+      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${body}</svg>`,
+    ),
+  )
+    .flatten({ background: "black" })
+    .jpeg()
+    .toBuffer();
+const face = (x, skin, wall) =>
+  svg(
+    `<rect width="1080" height="810" fill="${wall}"/><circle cx="${x}" cy="380" r="200" fill="${skin}"/>`,
+  );
+
+async function labWith(pictures) {
+  const { phones } = await shootingBooth(server);
+  for (const [index, phone] of phones.entries())
+    await lockCut(phone, await pictures[index]);
+  return { phones, booth: boothOf(phones[3]) };
+}
+
+async function paintOver(render, { x, y, width, height }, picture) {
+  const input = await sharp(await picture)
+    .resize(width, height)
+    .toBuffer();
+  return base64(
+    sharp(Buffer.from(render, "base64"))
+      .composite([{ input, left: x, top: y }])
+      .jpeg()
+      .toBuffer(),
+  );
+}
+
+describe("confirming", () => {
+  it("closes the booth and stores a cover, a print and a thumbnail in seat order", async () => {
+    const { phones, booth } = await labBooth(server);
+    const ended = vi.fn();
+    phones[2].tracker.ended.on(ended);
+    const strip = await confirmStrip(phones[0]);
+
+    expect(strip).toMatchObject({
+      id: booth.id,
+      visibility: "private",
+      shotOn: booth.shotOn,
+    });
+    expect(strip.members.map(({ person }) => person.id)).toEqual(
+      phones.map(({ userId }) => userId),
+    );
+    await expect
+      .poll(() => ended.mock.calls)
+      .toEqual([[{ boothId: booth.id, reason: "archived" }]]);
+    for (const [path, layout, width, height] of [
+      [strip.cover, COVER, 1080, 1080],
+      [strip.print, PRINT, 600, 1800],
+      [strip.thumbnail, COVER, 540, 540],
+    ]) {
+      const picture = await phones[1].http.download(path);
+      expect(await sharp(picture).metadata()).toMatchObject({
+        format: "jpeg",
+        width,
+        height,
+      });
+      expect(await cellColours(picture, layout, SEAT_COLOURS)).toEqual(
+        SEAT_COLOURS,
+      );
+    }
+  });
+
+  it("takes PNG, and keeps none of the upload's metadata", async () => {
+    const { phones, booth } = await labBooth(server);
+    const renders = await renderStrip(phones[0], booth);
+    const tagged = sharp(Buffer.from(renders.cover, "base64"))
+      .withExif({ IFD0: { Artist: "At home" } })
+      .ensureAlpha()
+      .png();
+    const strip = await send(phones[0], booth, {
+      ...renders,
+      cover: await base64(tagged.toBuffer()),
+    });
+    const stored = await sharp(
+      await phones[0].http.download(strip.cover),
+    ).metadata();
+    expect([stored.format, stored.exif]).toEqual(["jpeg", undefined]);
+  });
+
+  it("gives the first strip to every repeat, and leaves no spare files", async () => {
+    const { phones, booth } = await labBooth(server);
+    const renders = await renderStrip(phones[0], booth);
+    const put = vi.spyOn(server.app.deps.media, "put");
+    const strips = await Promise.all(
+      [1, 2, 3].map(() => send(phones[0], booth, renders)),
+    );
+    strips.push(await send(phones[0], booth, { cover: "", print: "" }));
+
+    expect(new Set(strips.map((strip) => JSON.stringify(strip))).size).toBe(1);
+    const files = await Promise.all(
+      put.mock.calls.map(([key]) => server.app.deps.media.get(key)),
+    );
+    expect(files.filter(Boolean)).toHaveLength(3);
+    put.mockRestore();
+  });
+
+  it("refuses a guest, a stranger and an early host before it looks at the pictures", async () => {
+    const junk = { cover: "AAAA", print: "AAAA" };
+    const { phones, booth } = await labBooth(server);
+    await expectRefusal(send(phones[1], booth, junk), "host_only");
+    await expectRefusal(
+      send(await server.phone("Eve"), booth, junk),
+      "no_such_booth",
+    );
+    const early = await shootingBooth(server);
+    await expectRefusal(
+      send(early.phones[0], early.booth, junk),
+      "booth_moved_on",
+    );
+  });
+
+  it("asks again when the choice changed, even while the pictures were being stored", async () => {
+    const { phones } = await labBooth(server);
+    const seen = await phones[0].booths.choose("shown");
+    const renders = await renderStrip(phones[0], seen);
+    const { media } = server.app.deps;
+    const put = media.put.bind(media);
+    const spy = vi
+      .spyOn(media, "put")
+      .mockImplementationOnce(async (...file) => {
+        await phones[2].booths.choose("private");
+        await put(...file);
+      });
+    await expectRefusal(send(phones[0], seen, renders), "choice_changed");
+    expect(await media.get(spy.mock.calls[0][0])).toBeNull();
+    spy.mockRestore();
+    await expectRefusal(send(phones[0], seen, renders), "choice_changed");
+    expect((await phones[0].strips.rolls()).items).toEqual([]);
+  });
+
+  it("refuses the wrong size, a damaged file and what is no picture, and stays in Strip Lab", async () => {
+    const { phones, booth } = await labBooth(server);
+    const renders = await renderStrip(phones[0], booth);
+    for (const [cover, code] of [
+      [await base64(drawPicture("red", 1080, 1081)), "strip_size"],
+      [renders.print, "strip_size"],
+      [renders.cover.slice(0, 4000), "picture_damaged"],
+      [btoa("not a picture"), "picture_type"],
+      ["data:image/jpeg;base64,AAAA", "bad_request"],
+    ]) {
+      await expectRefusal(send(phones[0], booth, { ...renders, cover }), code);
+    }
+    expect(await send(phones[0], booth, renders)).toMatchObject({
+      id: booth.id,
+    });
+  });
+
+  it("blanks the cell of a member who has gone, whatever the host drew there", async () => {
+    const { phones, booth } = await labBooth(server);
+    const renders = await renderStrip(phones[0], booth);
+    await server.app.services.cutRemovals.removeEverywhere(phones[1].userId);
+    const strip = await send(phones[0], booth, renders);
+
+    expect(strip.members[1]).toEqual({
+      seatIndex: 1,
+      person: null,
+      voice: null,
+    });
+    const print = await phones[0].http.download(strip.print);
+    expect(
+      await cellColours(print, PRINT, [...SEAT_COLOURS, BLANK_CELL]),
+    ).toEqual(SEAT_COLOURS.with(1, BLANK_CELL));
+  });
+
+  it("lets the four open another booth from their strip", async () => {
+    const { phones, strip } = await archivedStrip(server);
+    expect(await phones[2].booths.sameFourAgain(strip.id)).toMatchObject({
+      kind: "private",
+      state: "waiting",
+    });
+  });
+});
+
+describe("checking the cells", () => {
+  it("refuses a blank, swapped, shifted or painted-over cell, also in a dark picture", async () => {
+    const { phones, booth } = await labWith([
+      face(540, "#c89070", "#506070"),
+      face(400, "#c89070", "#506070"),
+      face(540, "#181412", "#040404"),
+      drawPicture("#ffffff"),
+    ]);
+    const renders = await renderStrip(phones[0], booth);
+    const [first, , dark] = COVER.cells;
+    const patch = { ...first, x: 220, y: 220, width: 80, height: 80 };
+    const forgeries = [
+      { cover: await base64(drawPicture("white", 1080, 1080)) },
+      { print: await base64(drawPicture("black", 600, 1800)) },
+      {
+        cover: await paintOver(
+          renders.cover,
+          first,
+          face(400, "#c89070", "#506070"),
+        ),
+      },
+      { cover: await paintOver(renders.cover, dark, drawPicture("#080808")) },
+      { cover: await paintOver(renders.cover, patch, drawPicture("#2040d0")) },
+      {
+        print: await paintOver(
+          renders.print,
+          PRINT.cells[3],
+          drawPicture(BLANK_CELL),
+        ),
+      },
+      // A sticker that the host did not place.
+      {
+        cover: await paintOver(
+          renders.cover,
+          COVER.stickers[1],
+          drawPicture("red"),
+        ),
+      },
+    ];
+    for (const forgery of forgeries) {
+      await expectRefusal(
+        send(phones[0], booth, { ...renders, ...forgery }),
+        "strip_mismatch",
+      );
+    }
+    expect(await send(phones[0], booth, renders)).toMatchObject({
+      id: booth.id,
+    });
+  });
+
+  it("accepts black, striped, tiny and very wide pictures, drawn a pixel off and under stickers", async () => {
+    const stripes = Array.from(
+      { length: 27 },
+      (_, index) =>
+        `<rect x="${index * 40}" width="20" height="810" fill="white"/>`,
+    );
+    const { phones } = await labWith([
+      drawPicture("black"),
+      svg(stripes.join("")),
+      svg('<rect width="5" height="4" fill="white"/>', 8, 6),
+      svg('<circle cx="530" cy="30" r="25" fill="orange"/>', 1080, 60),
+    ]);
+    await server.app.db
+      .insertInto("ownerships")
+      .values({ userId: phones[0].userId, additionId: "star", acquiredAt: 0 })
+      .execute();
+    const booth = await phones[0].booths.decorate(["star", "star", "star"]);
+    const renders = await renderStrip(phones[0], booth);
+    for (const [format, layout] of Object.entries({
+      cover: COVER,
+      print: PRINT,
+    })) {
+      const { width, height } = layout;
+      const nudged = sharp(Buffer.from(renders[format], "base64"))
+        .extract({ left: 1, top: 1, width: width - 1, height: height - 1 })
+        .extend({ right: 1, bottom: 1 });
+      renders[format] = await base64(nudged.jpeg().toBuffer());
+      for (const place of layout.stickers) {
+        renders[format] = await paintOver(
+          renders[format],
+          place,
+          drawPicture("gold"),
+        );
+      }
+    }
+    expect(await send(phones[0], booth, renders)).toMatchObject({
+      id: booth.id,
+    });
+  });
+
+  it("makes the app render again, three times at most", async () => {
+    const { phones, booth } = await labBooth(server);
+    const good = await renderStrip(phones[0], booth);
+    const blank = {
+      ...good,
+      cover: await base64(drawPicture("white", 1080, 1080)),
+    };
+    const render = vi.fn().mockResolvedValue(blank);
+    await expectRefusal(
+      phones[0].strips.confirm(booth, render),
+      "strip_mismatch",
+    );
+    expect(render).toHaveBeenCalledTimes(3);
+
+    render.mockResolvedValueOnce(blank).mockResolvedValueOnce(good);
+    expect(await phones[0].strips.confirm(booth, render)).toMatchObject({
+      id: booth.id,
+    });
+  });
+});

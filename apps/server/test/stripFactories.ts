@@ -1,0 +1,101 @@
+import {
+  BLANK_CELL,
+  COVER,
+  cropFor,
+  PRINT,
+  type Booth,
+  type Cut,
+  type Rect,
+  type StripLayout,
+  type Visibility,
+} from "@booth/protocol";
+import sharp from "sharp";
+import type { Client } from "../../mobile/src/services/client";
+import { boothOf, labBooth } from "./factories";
+import type { TestServer } from "./harness";
+
+export const regionOf = ({ x, y, width, height }: Rect) => ({
+  left: Math.floor(x),
+  top: Math.floor(y),
+  width: Math.max(1, Math.floor(width)),
+  height: Math.max(1, Math.floor(height)),
+});
+
+async function drawCell(client: Client, cut: Cut, cell: Rect) {
+  const input = await sharp(await client.http.download(cut.picture))
+    .extract(regionOf(cropFor(cut, cell, cut.focus)))
+    .resize(cell.width, cell.height, { fit: "fill" })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  return { input, left: cell.x, top: cell.y };
+}
+
+async function compose(client: Client, booth: Booth, layout: StripLayout) {
+  const cells = layout.cells.flatMap((cell, index) => {
+    const cut = booth.seats.find((seat) => seat.index === index)?.cut;
+    return cut ? [drawCell(client, cut, cell)] : [];
+  });
+  const { width, height } = layout;
+  const picture = await sharp({
+    create: { width, height, channels: 3, background: BLANK_CELL },
+  })
+    .composite(await Promise.all(cells))
+    .jpeg()
+    .toBuffer();
+  return picture.toString("base64");
+}
+
+/** A cover and a print that the server accepts: the right cuts, with no frame. */
+export const renderStrip = async (member: Client, booth = boothOf(member)) => ({
+  cover: await compose(member, booth, COVER),
+  print: await compose(member, booth, PRINT),
+});
+
+/** The host of a booth in Strip Lab chooses and confirms. */
+export async function confirmStrip(
+  host: Client,
+  visibility: Visibility = "private",
+) {
+  const booth = await host.booths.choose(visibility);
+  return host.strips.confirm(booth, () => renderStrip(host, booth));
+}
+
+/** Four new people and their finished strip. The first was its host. */
+export async function archivedStrip(
+  server: TestServer,
+  visibility: Visibility = "private",
+) {
+  const { phones } = await labBooth(server);
+  return { phones, strip: await confirmStrip(phones[0], visibility) };
+}
+
+/** The average red, green and blue of part of a picture. */
+export async function colourIn(picture: Uint8Array, area: Rect) {
+  const part = await sharp(picture)
+    .extract(regionOf(area))
+    .png({ compressionLevel: 0 })
+    .toBuffer();
+  const { channels } = await sharp(part).stats();
+  return channels.slice(0, 3).map(({ mean }) => mean);
+}
+
+/** For each cell, the nearest of the given colours, or "other". Takes a thumbnail too. */
+export async function cellColours(
+  picture: Uint8Array,
+  layout: StripLayout,
+  colours: readonly string[],
+) {
+  const fullSize = await sharp(picture).resize(layout.width).jpeg().toBuffer();
+  return Promise.all(
+    layout.cells.map(async (cell) =>
+      nameOfColour(await colourIn(fullSize, cell), colours),
+    ),
+  );
+}
+
+export const nameOfColour = (rgb: number[], colours: readonly string[]) =>
+  colours.find((colour) =>
+    Buffer.from(colour.slice(1), "hex").every(
+      (value, channel) => Math.abs(value - (rgb[channel] ?? 0)) < 12,
+    ),
+  ) ?? "other";
