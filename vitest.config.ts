@@ -27,6 +27,16 @@ export default defineConfig({
       },
       {
         test: {
+          // These need the PostgreSQL and S3 servers that `npm run test:cluster` starts.
+          name: "cluster",
+          include: ["apps/server/test/cluster/**/*.test.ts"],
+          testTimeout: 180_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 60_000, interval: 20 } },
+        },
+      },
+      {
+        test: {
           name: "e2e",
           include: ["e2e/**/*.test.ts"],
           globalSetup: "e2e/support/globalSetup.ts",

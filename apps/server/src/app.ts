@@ -1,47 +1,62 @@
-import Fastify, { type FastifyBaseLogger } from "fastify";
+import type { Socket } from "node:net";
+import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
 import type { Logger } from "pino";
 import { Server } from "socket.io";
-import { systemClock, type Clock } from "./adapters/clock";
+import type { Clock } from "./adapters/clock";
 import { assemble } from "./assemble";
+import { joinCluster } from "./cluster";
+import { createAddressReader } from "./config/clientAddress";
+import { blameSetting } from "./config/operatorError";
 import type { Settings } from "./config/settings";
 import { serveRealtime } from "./realtime";
-import { createPublisher } from "./realtime/publisher";
+import { SocketPublisher } from "./realtime/publisher";
 import { registerRoutes } from "./routes";
 import { sendFailure } from "./routes/failures";
-import { addSecurityHeaders } from "./routes/headers";
 import { webRoutes } from "./routes/web";
-import { openStorage } from "./storage";
+import { UnderWay } from "./services/underWay";
+import { lockStorage, openStorage } from "./storage";
 
-const MAX_JSON_BYTES = 16 * 1024;
+const FINISH_WITHIN_MS = 5000;
+const HANDSHAKE_WITHIN_MS = 20_000;
 
 export interface AppOptions {
   settings: Settings;
   log: Logger;
+  /** In place of the clock that follows the database's. */
   clock?: Clock;
 }
 
-/** Builds the whole server from its dependencies, and listens. */
-export async function startApp({
-  settings,
-  log,
-  clock = systemClock,
-}: AppOptions) {
-  const storage = await openStorage(settings, log);
-  const loggerInstance: FastifyBaseLogger = log;
-  const http = Fastify({
-    loggerInstance,
-    bodyLimit: MAX_JSON_BYTES,
-    frameworkErrors: sendFailure,
-  });
-  const io = new Server(http.server, {
-    transports: ["websocket"],
-    serveClient: false,
-    maxHttpBufferSize: MAX_JSON_BYTES,
-    pingInterval: settings.pingIntervalMs,
-    pingTimeout: settings.pingTimeoutMs,
-  });
+type Undo = () => unknown;
 
-  const publisher = createPublisher(io);
+/** Builds the whole server from its dependencies, and listens. */
+export async function startApp(options: AppOptions) {
+  const undos: Undo[] = [];
+  async function stop(): Promise<void> {
+    for (const undo of undos.splice(0).reverse()) await undo();
+  }
+  try {
+    return { ...(await build(options, (undo) => undos.push(undo))), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
+export type App = Awaited<ReturnType<typeof startApp>>;
+
+/** Each step says how it is undone. A stop, or a start that fails, undoes them last first. */
+async function build(
+  { settings, log, clock: given }: AppOptions,
+  onStop: (undo: Undo) => void,
+) {
+  onStop(await lockStorage(settings));
+  const storage = await openStorage(settings);
+  onStop(storage.close);
+  const clock = given ?? storage.clock;
+
+  const { http, io, close } = createServers(settings, log);
+  const { databaseUrl } = settings;
+  if (databaseUrl) onStop(await joinCluster(io, databaseUrl, log));
+  const publisher = new SocketPublisher(io, databaseUrl !== null);
   const { deps, services } = assemble({
     settings,
     log,
@@ -49,21 +64,70 @@ export async function startApp({
     publisher,
     storage,
   });
-  await addSecurityHeaders(http, settings);
-  await registerRoutes(http, services);
-  await webRoutes(http, settings.webRoot);
-  const stopRealtime = serveRealtime(io, services, deps);
-
-  await services.upkeep.start();
-  const url = await http.listen({ host: settings.host, port: settings.port });
-
-  async function stop(): Promise<void> {
-    stopRealtime();
-    io.engine.close();
-    await http.close();
-    await services.upkeep.stop();
-    await storage.close();
+  await blameSetting(settings.s3 ? "S3_URL or its keys" : "DATA_DIR", () =>
+    services.orphans.ownsStore(),
+  );
+  if (databaseUrl && !settings.s3) {
+    log.warn(
+      "Media goes to DATA_DIR. Several instances must share that folder, or have S3_URL.",
+    );
   }
-  return { url, http, db: storage.db, deps, services, stop };
+
+  await services.upkeep.start(given ? undefined : storage.clock);
+  onStop(() => services.upkeep.stop());
+
+  const underWay = new UnderWay();
+  const addressOf = createAddressReader(settings.trustedProxies);
+  const entrance = { settings, log, clock, services, addressOf, underWay };
+  await registerRoutes(http, entrance);
+  await webRoutes(http, settings.webRoot);
+  onStop(serveRealtime(io, publisher, entrance));
+  await http.ready();
+
+  onStop(close);
+  const { host, port } = settings;
+  const url = await blameSetting("HOST or PORT", () =>
+    http.listen({ host, port }),
+  );
+  onStop(() => underWay.stop(FINISH_WITHIN_MS));
+  return { url, http, db: storage.db, deps, services };
 }
-export type App = Awaited<ReturnType<typeof startApp>>;
+
+function createServers(
+  { limits, pingIntervalMs, pingTimeoutMs }: Settings,
+  log: Logger,
+) {
+  const loggerInstance: FastifyBaseLogger = log;
+  const http = Fastify({
+    loggerInstance,
+    // Its own lines give the whole address, which may hold a code or a token.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: limits.jsonBytes,
+    requestTimeout: limits.requestMs,
+    frameworkErrors: sendFailure,
+  });
+  const io = new Server(http.server, {
+    transports: ["websocket"],
+    serveClient: false,
+    maxHttpBufferSize: limits.jsonBytes,
+    connectTimeout: HANDSHAKE_WITHIN_MS,
+    pingInterval: pingIntervalMs,
+    pingTimeout: pingTimeoutMs,
+  });
+
+  // Closing waits for every socket, and a phone that has gone silent would never end its own.
+  const sockets = new Set<Socket>();
+  function forget(this: Socket): void {
+    sockets.delete(this);
+  }
+  http.server.on("connection", (socket) =>
+    sockets.add(socket.on("close", forget)),
+  );
+  async function close(): Promise<void> {
+    http.server.on("connection", (socket) => socket.destroy());
+    io.engine.close();
+    for (const socket of sockets) socket.destroy();
+    await http.close();
+  }
+  return { http, io, close };
+}

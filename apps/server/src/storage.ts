@@ -1,18 +1,43 @@
-import { existsSync } from "node:fs";
+import { existsSync, mkdirSync } from "node:fs";
 import { join } from "node:path";
-import type { Logger } from "pino";
+import { readWallClock } from "./adapters/clock";
 import { DiskMediaStore } from "./adapters/diskMediaStore";
+import { FollowingClock } from "./adapters/followingClock";
+import type { MediaStore } from "./adapters/mediaStore";
+import { S3MediaStore } from "./adapters/s3MediaStore";
+import { blameSetting } from "./config/operatorError";
 import type { Settings } from "./config/settings";
-import { openDatabase } from "./db/connect";
+import { openPostgres, openSqlite, sqliteFileIn } from "./db/connect";
+import { readDatabaseClock } from "./db/postgres";
+import { lockFolder } from "./db/sqlite/folderLock";
 
-export const hasDatabase = ({ databaseUrl, dataDir }: Settings): boolean =>
-  databaseUrl !== null || existsSync(join(dataDir, "booth.sqlite"));
+type Place = Pick<Settings, "dataDir" | "databaseUrl" | "s3">;
 
-/** The database, migrated, and the media store. */
-export async function openStorage({ dataDir }: Settings, log: Logger) {
-  const db = await openDatabase(dataDir);
-  log.debug("The database is open");
-  const media = new DiskMediaStore(join(dataDir, "media"));
-  return { db, media, close: () => db.destroy() };
+export const hasDatabase = ({ databaseUrl, dataDir }: Place): boolean =>
+  databaseUrl !== null || existsSync(sqliteFileIn(dataDir));
+
+/** The database, migrated, the media store, and a clock that agrees with the database's. */
+export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
+  const db = await (databaseUrl
+    ? blameSetting("DATABASE_URL", () => openPostgres(databaseUrl))
+    : blameSetting("DATA_DIR", () => openSqlite(createFolder(dataDir))));
+  const media: MediaStore = s3
+    ? new S3MediaStore(s3)
+    : new DiskMediaStore(join(dataDir, "media"));
+  const clock = new FollowingClock(databaseUrl ? () => readDatabaseClock(db) : readWallClock);
+  await clock.jump();
+  return { db, media, clock, close: () => db.destroy() };
 }
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
+
+/** SQLite serves one instance, so that instance locks its folder. Returns how to unlock it. */
+export async function lockStorage({ dataDir, databaseUrl }: Place): Promise<() => void> {
+  if (databaseUrl) return () => undefined;
+  return blameSetting("DATA_DIR", () => lockFolder(createFolder(dataDir)));
+}
+
+/** It holds people's faces, so other accounts on the machine stay out. */
+function createFolder(path: string): string {
+  mkdirSync(path, { recursive: true, mode: 0o700 });
+  return path;
+}

@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
-import { pino } from "pino";
+import { pino, type Logger } from "pino";
 import { createClient, type Client } from "../../mobile/src/services/client";
 import { systemClock, type Clock } from "../src/adapters/clock";
 import { startApp, type App } from "../src/app";
 import { runCommand } from "../src/cli";
+import { DEFAULT_LIMITS, type Limits } from "../src/config/limits";
 import { readSettings, type Settings } from "../src/config/settings";
+import { createPlace, type Place } from "./place";
 
 /** Real time, plus whatever a test has skipped. */
 export class TestClock implements Clock {
@@ -32,6 +31,8 @@ export type Phone = Client & TestUser;
 export interface ServerOptions {
   env?: Record<string, string>;
   settings?: Partial<Settings>;
+  limits?: Partial<Limits>;
+  log?: Logger;
 }
 
 /** The real server on a free port, with a database and media folder of its own. */
@@ -41,23 +42,27 @@ export class TestServer {
   private constructor(
     public app: App,
     readonly clock: TestClock,
+    readonly place: Place,
   ) {}
 
   static async start({
     env,
     settings,
+    limits,
+    log = pino({ level: "error" }),
   }: ServerOptions = {}): Promise<TestServer> {
     const clock = new TestClock();
-    const DATA_DIR = await mkdtemp(join(tmpdir(), "booth-"));
+    const place = await createPlace();
     const app = await startApp({
       settings: {
-        ...readSettings({ PORT: "0", DATA_DIR, ...env }),
+        ...readSettings({ PORT: "0", ...place.env, ...env }),
+        ...(limits && { limits: { ...DEFAULT_LIMITS, ...limits } }),
         ...settings,
       },
-      log: pino({ level: "error" }),
+      log,
       clock,
     });
-    return new TestServer(app, clock);
+    return new TestServer(app, clock, place);
   }
 
   get url(): string {
@@ -133,7 +138,7 @@ export class TestServer {
     const stopped = this.app.stop();
     for (const client of this.clients) client.realtime.disconnect();
     await stopped;
-    await rm(this.app.deps.settings.dataDir, { recursive: true, force: true });
+    await this.place.remove();
   }
 }
 

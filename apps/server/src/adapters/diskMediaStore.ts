@@ -15,8 +15,17 @@ export class DiskMediaStore implements MediaStore {
 
   async put(key: string, bytes: Uint8Array): Promise<void> {
     const path = this.pathOf(key);
-    const created = await mkdir(dirname(path), { recursive: true });
-    await writeFile(path, bytes, { flush: true });
+    const created = await mkdir(dirname(path), {
+      recursive: true,
+      mode: 0o700,
+    });
+    await writeFile(path, bytes, { flush: true }).catch(
+      async (error: unknown) => {
+        // Half a file would only keep a full disk full.
+        await this.remove(key);
+        throw error;
+      },
+    );
     await flushFolder(dirname(path));
     if (created) await flushFolder(this.root);
   }
@@ -44,7 +53,7 @@ export class DiskMediaStore implements MediaStore {
   }
 
   private pathOf(key: string): string {
-    return join(this.root, key.slice(0, 2), key);
+    return join(this.root, isMediaKey(key) ? key.slice(0, 2) : "", key);
   }
 }
 

@@ -1,4 +1,3 @@
-import { systemClock } from "../adapters/clock";
 import { createLog } from "../adapters/log";
 import { assemble } from "../assemble";
 import { OperatorError } from "../config/operatorError";
@@ -36,14 +35,14 @@ export async function runCommand(
   }
 
   const log = createLog("warn", process.stderr);
-  const storage = await openStorage(settings, log);
+  const storage = await openStorage(settings);
   const publisher = new RelayPublisher();
   const { deps, services } = assemble({
     settings,
     log,
     storage,
     publisher,
-    clock: systemClock,
+    clock: storage.clock,
   });
   const print = (line: string) => write(terminalSafe(line));
   try {

@@ -30,6 +30,13 @@ const Environment = z.object({
       error: "must be the bucket's address, like https://s3.example.org/booth.",
     })
     .optional(),
+  S3_PREFIX: z
+    .string()
+    .regex(
+      /^[\w-]+(\/[\w-]+)*\/?$/,
+      "must be a folder's name, like booth/media.",
+    )
+    .optional(),
   S3_REGION: z.string().default("us-east-1"),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
@@ -67,7 +74,8 @@ export function readSettings(environment: Variables = process.env) {
     trustedProxies: env.TRUST_PROXY,
     databaseUrl: env.DATABASE_URL ?? null,
     s3: s3 && {
-      url: s3.S3_URL,
+      url: s3.S3_URL.replace(/\/+$/, ""),
+      prefix: env.S3_PREFIX?.replace(/\/?$/, "/") ?? "",
       region: env.S3_REGION,
       accessKeyId: s3.S3_ACCESS_KEY_ID,
       secretAccessKey: s3.S3_SECRET_ACCESS_KEY,

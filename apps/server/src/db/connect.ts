@@ -1,24 +1,46 @@
-import { mkdirSync } from "node:fs";
 import { join } from "node:path";
-import SQLite from "better-sqlite3";
-import { Kysely, Migrator, SqliteDialect } from "kysely";
+import { Kysely, Migrator, PostgresDialect } from "kysely";
 import { migrations } from "./migrations";
+import { connectionTo, createAdapterTable, createPatientPool, createPool } from "./postgres";
+import { sqliteDialect } from "./sqlite/dialect";
 import type { Tables } from "./tables";
 
 export type Db = Kysely<Tables>;
 
-export async function openDatabase(dataDir: string): Promise<Db> {
-  mkdirSync(dataDir, { recursive: true });
-  const database = new SQLite(join(dataDir, "booth.sqlite"));
-  database.pragma("journal_mode = WAL");
-  database.pragma("synchronous = FULL");
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+const POOL_SIZE = 10;
 
+export const sqliteFileIn = (folder: string): string => join(folder, "booth.sqlite");
+
+export async function openSqlite(folder: string): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(sqliteFileIn(folder)) });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+export async function openPostgres(url: string): Promise<Db> {
+  const pool = createPatientPool(connectionTo(url));
+  const forMigrating = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  try {
+    await migrate(forMigrating);
+    await createAdapterTable(forMigrating);
+  } finally {
+    await forMigrating.destroy();
+  }
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: createPool(url, POOL_SIZE) }),
+  });
+}
+
+/** One transaction under a lock, so instances that start together migrate once. */
+async function migrate(db: Db): Promise<void> {
   const { error } = await new Migrator({
     db,
     provider: { getMigrations: () => Promise.resolve(migrations) },
   }).migrateToLatest();
-  if (error)
-    throw new Error("The database could not be migrated.", { cause: error });
-  return db;
+  if (error instanceof Error) throw error;
 }

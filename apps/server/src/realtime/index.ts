@@ -1,40 +1,65 @@
+import type { IncomingMessage } from "node:http";
 import { Handshake, Refusal } from "@booth/protocol";
 import type { Server, Socket } from "socket.io";
-import type { Services } from "../services";
-import type { Dependencies } from "../services/dependencies";
+import type { Entrance } from "../services/entrance";
 import type { ConnectedCaller } from "../services/presenceService";
 import { toRefusal } from "../services/refusals";
 import { createHandlers } from "./handlers";
 import { LobbyFeed } from "./lobbyFeed";
 import { Peer, type PeerContext } from "./peer";
-import { userRoom } from "./publisher";
+import { userRoom, type SocketPublisher } from "./publisher";
+
+const CROWDED = "This account is open on too many devices. Close one of them.";
 
 /** Admits signed-in sockets and serves their commands. Returns how to stop. */
 export function serveRealtime(
   io: Server,
-  services: Services,
-  { clock, log }: Dependencies,
+  publisher: SocketPublisher,
+  entrance: Entrance,
 ): () => void {
-  const { sessions, presence, lobby } = services;
+  const { services, settings, log, addressOf, underWay } = entrance;
+  const { sessions, presence, lobby, limits } = services;
   const lobbyFeed = new LobbyFeed(io, lobby, log);
-  const handlers = createHandlers(services, lobbyFeed);
   const context: PeerContext = {
-    clock,
-    log,
-    handlers,
-    presence,
-    isStopping: false,
+    ...entrance,
+    handlers: createHandlers(services, lobbyFeed),
   };
 
+  // Before the upgrade, so that a refusal costs no connection.
+  io.engine.use(
+    (request: IncomingMessage, _: unknown, next: (error?: Error) => void) => {
+      const hasRoom =
+        !underWay.isStopping &&
+        io.engine.clientsCount < settings.limits.connections;
+      next(
+        hasRoom && limits.admitAddress(addressOf(request))
+          ? undefined
+          : new Refusal("busy"),
+      );
+    },
+  );
+
   async function admit(socket: Socket): Promise<ConnectedCaller> {
+    const address = addressOf(socket.request);
+    // Counted again, since one connection can send any number of handshakes.
+    if (!limits.admitAddress(address)) throw new Refusal("busy");
     const handshake = Handshake.safeParse(socket.handshake.auth);
     if (!handshake.success) throw new Refusal("unauthorized");
     const { token, deviceId } = handshake.data;
-    return {
-      ...(await sessions.authenticate(token, "person")),
-      address: socket.handshake.address,
-      connection: { id: socket.id, instanceId: presence.instanceId, deviceId },
+    const caller = await sessions.authenticate(token, "person");
+
+    const open =
+      io.sockets.adapter.rooms.get(userRoom(caller.userId))?.size ?? 0;
+    if (open >= settings.limits.connectionsForAccount)
+      throw new Refusal("busy", CROWDED);
+    const connection = {
+      id: socket.id,
+      instanceId: presence.instanceId,
+      deviceId,
     };
+    // Joined at once, so that handshakes which come together count each other.
+    void socket.join(userRoom(caller.userId));
+    return { ...caller, address, connection };
   }
 
   io.use((socket, next) => {
@@ -52,13 +77,14 @@ export function serveRealtime(
     );
   });
   io.on("connection", (socket) => {
-    const caller = socket.data as ConnectedCaller;
-    void socket.join(userRoom(caller.userId));
-    new Peer(socket, caller, context);
+    socket.data = new Peer(socket, socket.data as ConnectedCaller, context);
   });
 
-  return () => {
-    context.isStopping = true;
-    lobbyFeed.stop();
-  };
+  async function catchUp(): Promise<void> {
+    for (const { data } of [...io.sockets.sockets.values()])
+      await (data as Peer).catchUp();
+  }
+  publisher.on("catchUp", () => void catchUp());
+
+  return () => lobbyFeed.stop();
 }

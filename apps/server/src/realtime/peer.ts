@@ -5,24 +5,20 @@ import {
   type Acknowledgement,
   type Command,
   type CommandRequest,
+  type RefusalBody,
 } from "@booth/protocol";
 import type { Socket } from "socket.io";
-import type { Dependencies } from "../services/dependencies";
-import type {
-  ConnectedCaller,
-  PresenceService,
-} from "../services/presenceService";
+import type { Entrance } from "../services/entrance";
+import type { ConnectedCaller } from "../services/presenceService";
 import { toRefusal } from "../services/refusals";
 import type { Handlers } from "./handlers";
 
-const MAX_QUEUED_COMMANDS = 32;
-
-export interface PeerContext extends Pick<Dependencies, "clock" | "log"> {
+export interface PeerContext extends Entrance {
   handlers: Handlers;
-  presence: PresenceService;
-  /** On a stop, the next instance to run frees all our connections in one pass. */
-  isStopping: boolean;
 }
+
+const BUSY: { error: RefusalBody } = { error: new Refusal("busy").toJSON() };
+const UNKNOWN = { error: new Refusal("bad_request", "No such command.").toJSON() };
 
 const isCommand = (event: unknown): event is Command =>
   typeof event === "string" && Object.hasOwn(commands, event);
@@ -40,36 +36,46 @@ export class Peer {
     private readonly context: PeerContext,
   ) {
     this.heardAt = context.clock.now();
-    socket.conn.on("packet", () => (this.heardAt = context.clock.now()));
-    socket.onAny((event: unknown, ...args: unknown[]) =>
-      this.receive(event, args),
-    );
+    socket.conn.on("heartbeat", () => (this.heardAt = context.clock.now()));
+    socket.onAny((event: unknown, ...args: unknown[]) => this.receive(event, args));
     socket.on("disconnect", (reason) => this.drop(reason));
+    context.services.metrics.connections.inc();
+  }
+
+  /** After events may have been lost: sends the booth as it is, or makes the device ask. */
+  async catchUp(): Promise<void> {
+    const { boothId, socket, caller, context } = this;
+    if (!boothId || !socket.connected) return;
+    const booth = await context.services.presence.seatedIn(caller, boothId).catch(() => null);
+    if (booth) socket.emit("booth:changed", { booth });
+    else socket.disconnect(true);
   }
 
   private receive(event: unknown, args: unknown[]): void {
+    const { clock, services, settings, underWay } = this.context;
+    const now = (this.heardAt = clock.now());
     const last = args.at(-1);
-    if (typeof last !== "function") return;
-    const acknowledge = last as (reply: Acknowledgement | number) => void;
+    const acknowledge = (reply: Acknowledgement | number) => {
+      if (typeof last === "function") (last as (reply: unknown) => void)(reply);
+    };
 
-    if (event === CLOCK_PROBE) {
-      acknowledge(this.context.clock.now());
+    if (!services.limits.admitEvent(this.socket.id)) {
+      acknowledge(BUSY);
+      this.socket.disconnect(true);
+    } else if (event === CLOCK_PROBE) {
+      acknowledge(now);
     } else if (!isCommand(event)) {
-      acknowledge({
-        error: new Refusal("bad_request", "No such command.").toJSON(),
-      });
-    } else if (this.queued >= MAX_QUEUED_COMMANDS) {
-      acknowledge({ error: new Refusal("busy").toJSON() });
-    } else {
+      acknowledge(UNKNOWN);
+    } else if (this.queued >= settings.limits.queuedCommandsForConnection) {
+      acknowledge(BUSY);
+    } else if (typeof last === "function" && !underWay.isStopping) {
+      // During a stop it goes unanswered, so the device sends it again to the next instance.
       this.enqueue(async () => acknowledge(await this.run(event, args[0])));
     }
   }
 
-  private async run<C extends Command>(
-    command: C,
-    input: unknown,
-  ): Promise<Acknowledgement> {
-    const { handlers, log } = this.context;
+  private async run<C extends Command>(command: C, input: unknown): Promise<Acknowledgement> {
+    const { handlers, services, log } = this.context;
     try {
       const request = commands[command].input.parse(input) as CommandRequest<C>;
       const reply = await handlers[command](this.caller, request, this.socket);
@@ -77,26 +83,36 @@ export class Peer {
       if (command.startsWith("booth:") && "booth" in reply && reply.booth) {
         this.boothId = reply.booth.id;
       }
+      services.metrics.commands.inc({ command, outcome: "ok" });
       return { reply };
     } catch (error) {
-      return { error: toRefusal(error, log).toJSON() };
+      const refusal = toRefusal(error, log);
+      services.metrics.commands.inc({ command, outcome: refusal.code });
+      return { error: refusal.toJSON() };
     }
   }
 
   private drop(reason: string): void {
-    const { clock, presence, isStopping } = this.context;
-    if (isStopping) return;
+    const { clock, services, underWay } = this.context;
+    services.metrics.connections.dec();
+    // On a stop, the next instance to run frees all our connections in one pass.
+    if (underWay.isStopping) return;
     const heardAt = reason === "ping timeout" ? this.heardAt : clock.now();
     // Queued, so that a join which is still under way is dropped too.
     this.enqueue(async () => {
       const { boothId } = this;
       const connectionId = this.caller.connection.id;
-      if (boothId) await presence.drop({ boothId, connectionId, heardAt });
+      if (boothId) await services.presence.drop({ boothId, connectionId, heardAt });
     });
   }
 
   private enqueue(work: () => Promise<void>): void {
+    const { underWay } = this.context;
+    underWay.begin();
     this.queued += 1;
-    this.queue = this.queue.then(work).finally(() => (this.queued -= 1));
+    this.queue = this.queue.then(work).finally(() => {
+      this.queued -= 1;
+      underWay.end();
+    });
   }
 }

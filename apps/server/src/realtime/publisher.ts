@@ -1,18 +1,47 @@
+import { EventEmitter } from "node:events";
+import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Server } from "socket.io";
 import type { Publisher } from "../services/dependencies";
 
 /** Events go to people, not booths, so a lost seat hears nothing more and no room goes stale. */
 export const userRoom = (userId: string): string => `user:${userId}`;
 
-export const createPublisher = (io: Server): Publisher => ({
-  toUsers(userIds, event, payload) {
+/** Our own sockets hear at once, whatever becomes of the message to the other instances. */
+export class SocketPublisher extends EventEmitter<{ catchUp: [] }> implements Publisher {
+  constructor(
+    private readonly io: Server,
+    private readonly hasPeers: boolean,
+  ) {
+    super();
+    io.on("deliver", (userIds: string[], event: ServerEvent, payload: object) =>
+      this.deliver(userIds, event, payload),
+    );
+    io.on("catchUp", () => this.emit("catchUp"));
+  }
+
+  toUsers<E extends ServerEvent>(userIds: string[], event: E, payload: ServerPayload<E>): void {
     // With no room named, Socket.IO would send to everyone.
-    if (userIds.length > 0) io.to(userIds.map(userRoom)).emit(event, payload);
-  },
-  disconnect(userId) {
-    io.in(userRoom(userId)).disconnectSockets(true);
-  },
-  disconnectLocal() {
-    io.local.disconnectSockets(true);
-  },
-});
+    if (userIds.length === 0) return;
+    this.deliver(userIds, event, payload);
+    if (!this.hasPeers) return;
+    // A picture would be written to the database on its way, and overtaken. Phones fetch it instead.
+    this.io.serverSideEmit("deliver", userIds, event, { ...payload, picture: undefined });
+  }
+
+  catchUp(): void {
+    this.emit("catchUp");
+    if (this.hasPeers) this.io.serverSideEmit("catchUp");
+  }
+
+  disconnect(userId: string): void {
+    this.io.in(userRoom(userId)).disconnectSockets(true);
+  }
+
+  disconnectLocal(): void {
+    this.io.local.disconnectSockets(true);
+  }
+
+  private deliver(userIds: string[], event: ServerEvent, payload: object): void {
+    this.io.local.to(userIds.map(userRoom)).emit(event, payload);
+  }
+}

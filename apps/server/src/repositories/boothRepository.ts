@@ -88,6 +88,17 @@ export class BoothRepository {
     return rows.map((row) => row.id);
   }
 
+  async isCountingDown(now: number): Promise<boolean> {
+    const row = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("closedAt", "is", null)
+      .where("shutterAt", ">", now)
+      .limit(1)
+      .executeTakeFirst();
+    return row !== undefined;
+  }
+
   /** Writes what differs. The reducer keeps a seat's object when it leaves the seat alone. */
   async save(before: BoothRecord | null, after: BoothRecord): Promise<void> {
     const { db } = this;

@@ -1,8 +1,10 @@
 import type { Db } from "../db/connect";
 import { BlockRepository } from "./blockRepository";
 import { BoothRepository } from "./boothRepository";
+import { CensusRepository } from "./censusRepository";
 import { InstanceRepository } from "./instanceRepository";
 import { LobbyRepository } from "./lobbyRepository";
+import { MediaKeyRepository } from "./mediaKeyRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
 import { RelayRepository } from "./relayRepository";
@@ -16,8 +18,10 @@ import { WalletRepository } from "./walletRepository";
 const repositoriesOn = (db: Db) => ({
   blocks: new BlockRepository(db),
   booths: new BoothRepository(db),
+  census: new CensusRepository(db),
   instances: new InstanceRepository(db),
   lobby: new LobbyRepository(db),
+  mediaKeys: new MediaKeyRepository(db),
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
   relay: new RelayRepository(db),

@@ -7,12 +7,13 @@ export function sendFailure(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): void {
+): Refusal {
   const refusal = fromFastify(error, request) ?? toRefusal(error, request.log);
   void reply
     .code(refusal.status)
     .type("application/json")
     .send(refusal.toJSON());
+  return refusal;
 }
 
 function fromFastify(
@@ -29,6 +30,5 @@ function fromFastify(
       `That is too large. The limit is ${limit}.`,
     );
   }
-  if (statusCode === 429) return new Refusal("busy");
   return statusCode < 500 ? new Refusal("bad_request", message) : undefined;
 }

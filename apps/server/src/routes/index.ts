@@ -1,15 +1,18 @@
 import { Refusal } from "@booth/protocol";
 import swagger from "@fastify/swagger";
-import type { FastifyInstance } from "fastify";
+import type { FastifyError, FastifyInstance } from "fastify";
 import {
   jsonSchemaTransform,
   serializerCompiler,
 } from "fastify-type-provider-zod";
 import type { ZodType } from "zod";
-import type { Services } from "../services";
+import type { Entrance } from "../services/entrance";
 import { accountRoutes } from "./accountRoutes";
 import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
+import { addSecurityHeaders } from "./headers";
+import { addRequestHooks } from "./hooks";
+import { operationRoutes } from "./operations";
 import { createRouter } from "./router";
 import { walletRoutes } from "./walletRoutes";
 import { safetyRoutes } from "./safetyRoutes";
@@ -17,15 +20,22 @@ import { stripRoutes } from "./stripRoutes";
 
 export async function registerRoutes(
   app: FastifyInstance,
-  services: Services,
+  entrance: Entrance,
 ): Promise<void> {
+  const { services, settings } = entrance;
+  await addSecurityHeaders(app, settings);
+  addRequestHooks(app, entrance);
+
   // Hands on zod's own error, so that routes and socket commands word it alike.
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
     const { data, error } = schema.safeParse(input);
     return error ? { error } : { value: data };
   });
   app.setSerializerCompiler(serializerCompiler);
-  app.setErrorHandler(sendFailure);
+  app.setErrorHandler(
+    (error: FastifyError, request, reply) =>
+      void sendFailure(error, request, reply),
+  );
   app.setNotFoundHandler(() => {
     throw new Refusal("not_found");
   });
@@ -45,9 +55,9 @@ export async function registerRoutes(
     transform: jsonSchemaTransform,
   });
   app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
-  app.get("/health", () => ({ ok: true }));
+  operationRoutes(app, services, settings);
 
-  const route = createRouter(app, services.sessions);
+  const route = createRouter(app, entrance);
   accountRoutes(route, services);
   boothRoutes(route, services);
   walletRoutes(route, services);

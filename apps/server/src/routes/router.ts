@@ -1,13 +1,17 @@
 import {
   Bytes,
+  Refusal,
   RefusalBody,
   type Endpoint,
   type EndpointReply,
   type EndpointRequest,
 } from "@booth/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { Entrance } from "../services/entrance";
 import type { MediaFile } from "../services/mediaService";
-import type { Caller, SessionService } from "../services/sessionService";
+import type { Caller } from "../services/sessionService";
+import { sendFailure } from "./failures";
+import { UploadRoom } from "./uploadRoom";
 import { isLocalRequest } from "./locality";
 
 type Call<E extends Endpoint> = EndpointRequest<E> & {
@@ -27,28 +31,42 @@ export type Route = <E extends Endpoint>(
 
 export function createRouter(
   app: FastifyInstance,
-  sessions: SessionService,
+  { services, addressOf }: Entrance,
 ): Route {
+  const { sessions, limits, metrics } = services;
   const callers = new WeakMap<FastifyRequest, Caller>();
+  const rooms = new WeakMap<FastifyRequest, UploadRoom>();
 
   return <E extends Endpoint>(
     endpoint: E,
     handle: (call: Call<E>) => Promise<Result<E>> | Result<E>,
   ) => {
-    const { access } = endpoint;
+    const { access, maxBytes } = endpoint;
     app.route({
       method: endpoint.method,
       url: endpoint.path,
-      bodyLimit: endpoint.maxBytes,
+      bodyLimit: maxBytes,
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger cannot make us hold one.
-      async onRequest(request) {
+      async onRequest(request, reply) {
         if (access === "anyone") return;
         const token = request.headers.authorization?.replace(/^Bearer /i, "");
-        callers.set(request, await sessions.authenticate(token ?? "", access));
+        const caller = await sessions.authenticate(token ?? "", access);
+        if (!limits.admitAccount(caller.userId)) throw new Refusal("busy");
+        callers.set(request, caller);
+        if (maxBytes)
+          rooms.set(
+            request,
+            new UploadRoom(limits, caller.userId, request, reply),
+          );
+      },
+      errorHandler(error, request, reply) {
+        const { code } = sendFailure(error, request, reply);
+        if (maxBytes) metrics.uploadFailures.inc({ code });
       },
       async handler(request, reply) {
-        const { params, query, body, ip: address } = request;
+        const { params, query, body } = request;
+        const address = addressOf(request.raw);
         const caller = callers.get(request) ?? null;
         const isLocal = isLocalRequest(request);
         // Fastify has parsed each part with the endpoint's own shapes.
@@ -60,7 +78,9 @@ export function createRouter(
           address,
           isLocal,
         } as Call<E>;
-        const result = await handle(call);
+        const room = rooms.get(request);
+        const result = await (room?.holdFor(() => handle(call)) ??
+          handle(call));
 
         // Access is checked on every request, so no cache may answer for us.
         reply.header("cache-control", "no-store");

@@ -6,6 +6,8 @@ import { BoothAnnouncer, type BoothChange } from "./boothAnnouncer";
 import type { Dependencies } from "./dependencies";
 import type { MediaService } from "./mediaService";
 
+const BOOTHS_AT_ONCE = 8;
+
 export interface BoothTransaction extends Repositories {
   /** Reduces and saves a booth that this transaction has locked. */
   apply(booth: BoothRecord, action: BoothAction): Promise<BoothRecord>;
@@ -38,6 +40,21 @@ export class BoothChanges {
       if (!booth) throw new Refusal("no_such_booth");
       return tx.apply(booth, action);
     });
+  }
+
+  /** A few booths at a time, so that they share commits. One that fails does not stop the rest. */
+  async dispatchAll(boothIds: string[], action: BoothAction): Promise<void> {
+    const failures: unknown[] = [];
+    const waiting = boothIds.values();
+    const work = async () => {
+      for (const id of waiting) {
+        // That many failures are an outage, and not one booth's fault.
+        if (failures.length >= BOOTHS_AT_ONCE) return;
+        await this.dispatch(id, action).catch((error) => failures.push(error));
+      }
+    };
+    await Promise.all(Array.from({ length: BOOTHS_AT_ONCE }, work));
+    if (failures.length > 0) throw failures[0];
   }
 
   /** For a change that spans two booths, or other rows besides. */

@@ -17,6 +17,8 @@ export interface Publisher {
   disconnect(userId: string): void;
   /** The same for every socket of this instance. */
   disconnectLocal(): void;
+  /** Events may have been lost, so every phone in a booth is told how that booth stands. */
+  catchUp(): void;
 }
 
 export interface Dependencies {

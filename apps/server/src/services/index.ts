@@ -4,8 +4,11 @@ import { BoothService } from "./boothService";
 import { ConfirmService } from "./confirmService";
 import { CutRemovalService } from "./cutRemovalService";
 import type { Dependencies } from "./dependencies";
+import { LimitService } from "./limitService";
 import { LobbyService } from "./lobbyService";
 import { MediaService } from "./mediaService";
+import { MetricsService } from "./metricsService";
+import { OrphanService } from "./orphanService";
 import { PasswordService } from "./passwordService";
 import { PresenceService } from "./presenceService";
 import { ProfileService } from "./profileService";
@@ -32,7 +35,10 @@ export function createServices(deps: Dependencies) {
   const arrivals = new ArrivalService(deps, changes, tries);
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
-  const upkeep = new UpkeepService(deps, changes, presence);
+  const limits = new LimitService(deps);
+  const metrics = new MetricsService(deps, changes);
+  const orphans = new OrphanService(deps);
+  const upkeep = new UpkeepService(deps, changes, presence, orphans);
 
   const press = new StripPress(files);
   const strips = new StripService(deps, files);
@@ -52,7 +58,10 @@ export function createServices(deps: Dependencies) {
     changes,
     confirms,
     cutRemovals,
+    limits,
     lobby,
+    metrics,
+    orphans,
     passwords,
     presence,
     profiles,

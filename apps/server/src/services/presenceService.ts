@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import type { CommandReply, CommandRequest } from "@booth/protocol";
+import type { Booth, CommandReply, CommandRequest } from "@booth/protocol";
 import type { Connection } from "../domain/booth/record";
 import { isSeated } from "../domain/booth/seats";
 import { endingFor, snapshotOf } from "../domain/booth/snapshot";
@@ -60,12 +60,19 @@ export class PresenceService {
     };
   }
 
+  /** The booth, if the caller still sits in it. */
+  async seatedIn({ userId }: Caller, boothId: string): Promise<Booth | null> {
+    const booth = await this.deps.store.booths.find(boothId);
+    return booth && isSeated(booth, userId) ? snapshotOf(booth) : null;
+  }
+
   /** Never fails. A drop that cannot be saved is kept, or its seat would be present for ever. */
   async drop(drop: Drop): Promise<void> {
     try {
       await this.changes.dispatch(drop.boothId, { type: "drop", ...drop });
       this.unsavedDrops.delete(drop);
     } catch (err) {
+      if (this.unsavedDrops.has(drop)) return;
       this.unsavedDrops.add(drop);
       this.deps.log.warn({ err }, "A dropped connection could not be saved");
     }

@@ -27,6 +27,10 @@ export class RelayPublisher implements Publisher {
     // This process has no sockets of its own.
   }
 
+  catchUp(): void {
+    // Only a server watches for lost events.
+  }
+
   async send({ store, clock }: Dependencies): Promise<void> {
     if (this.messages.length === 0) return;
     const messages = JSON.stringify(this.messages.splice(0));

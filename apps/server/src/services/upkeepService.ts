@@ -1,124 +1,80 @@
-import type { BoothAction } from "../domain/booth/reduce";
+import type { FollowingClock } from "../adapters/followingClock";
 import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "./dependencies";
+import { InstanceService } from "./instanceService";
+import type { OrphanService } from "./orphanService";
 import type { PresenceService } from "./presenceService";
 import { publishRelayed } from "./relay";
+import { Routine } from "./routine";
 
-const SWEEP_MS = 250;
-const SWEEPS_A_BEAT = 4;
-/** A gap this long between any instances' beats means that none was serving. */
-const OUTAGE_MS = 2500;
-const DEAD_AFTER_MS = 10_000;
+const DEADLINES_MS = 250;
+const BEAT_MS = 1000;
+const EXPIRY_MS = 60 * 1000;
+const ORPHANS_MS = 10 * 60 * 1000;
 
 /**
  * What happens with no request behind it. Every instance sweeps for due booths; the booth's lock
  * and a reducer that ignores a repeat make each deadline fire once.
  */
 export class UpkeepService {
-  private timer: NodeJS.Timeout | undefined;
-  private running: Promise<void> = Promise.resolve();
-  private sweeps = 0;
-  private hasBeaten = false;
-  private mayHaveBeenDown = true;
+  private readonly instance: InstanceService;
+  private readonly stopping = new AbortController();
+  private routines: Routine[] = [];
 
   constructor(
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
     private readonly presence: PresenceService,
-  ) {}
+    private readonly orphans: OrphanService,
+  ) {
+    this.instance = new InstanceService(deps, changes, presence.instanceId);
+  }
 
-  async start(): Promise<void> {
-    await this.beat();
-    this.schedule();
+  /** Whether the database took the last beat. */
+  get isHealthy(): boolean {
+    return this.instance.isServing;
+  }
+
+  /** `follower` is the services' clock, unless a test has given them its own. */
+  async start(follower?: FollowingClock): Promise<void> {
+    const { deps, instance, orphans, stopping } = this;
+    await instance.beat();
+    await instance.forgetDead();
+
+    const every = (ms: number, name: string, work: () => Promise<unknown>) =>
+      new Routine(name, ms, work, deps.log);
+    // Each has a loop of its own, so that a long pass over the booths never delays a beat.
+    this.routines = [
+      every(DEADLINES_MS, "deadlines", () => this.fireDeadlines()),
+      every(BEAT_MS, "beat", () => instance.beat(follower)),
+      every(BEAT_MS, "instances", () => instance.forgetDead()),
+      every(BEAT_MS, "drops", () => this.presence.retryDrops()),
+      every(BEAT_MS, "relay", () => publishRelayed(deps)),
+      every(EXPIRY_MS, "expiry", () => this.removeExpired()),
+      every(ORPHANS_MS, "orphans", () => orphans.sweepIfDue(stopping.signal)),
+    ];
+    for (const routine of this.routines) routine.start();
   }
 
   async stop(): Promise<void> {
-    clearTimeout(this.timer);
-    this.timer = undefined;
-    await this.running;
-    await this.saveBeat(1).catch((err: unknown) => {
+    this.stopping.abort();
+    await Promise.all(this.routines.map((routine) => routine.stop()));
+    await this.instance.recordStop().catch((err: unknown) => {
       this.deps.log.warn({ err }, "The stop could not be recorded");
     });
   }
 
   async fireDeadlines(): Promise<void> {
     const { store, clock } = this.deps;
-    await this.dispatchAll(await store.booths.dueIds(clock.now()), {
-      type: "tick",
-    });
+    // After an outage, deadlines wait until the time lost has been excused.
+    if (!this.instance.isServing) return;
+    const dueIds = await store.booths.dueIds(clock.now());
+    await this.changes.dispatchAll(dueIds, { type: "tick" });
   }
 
-  private schedule(): void {
-    this.timer = setTimeout(() => {
-      this.running = this.sweep().then(() => {
-        if (this.timer) this.schedule();
-      });
-    }, SWEEP_MS);
-  }
-
-  private async sweep(): Promise<void> {
-    try {
-      this.sweeps += 1;
-      if (this.mayHaveBeenDown || this.sweeps % SWEEPS_A_BEAT === 0) {
-        await this.beat();
-      }
-      await this.fireDeadlines();
-    } catch (err) {
-      if (!this.mayHaveBeenDown) this.deps.log.error({ err }, "Upkeep failed");
-      this.mayHaveBeenDown = true;
-    }
-  }
-
-  private async beat(): Promise<void> {
-    const { store, clock, publisher } = this.deps;
-    const { instanceId } = this.presence;
-    const instances = await store.instances.all();
-    const now = clock.now();
-
-    // Excused before our own beat is saved, which would hide the gap from the other instances.
-    const lastBeatAt = Math.max(...instances.map(({ beatAt }) => beatAt));
-    if (
-      this.mayHaveBeenDown &&
-      instances.length > 0 &&
-      now - lastBeatAt > OUTAGE_MS
-    ) {
-      await this.dispatchAll(await store.booths.occupiedIds(), {
-        type: "excuseOutage",
-        since: lastBeatAt,
-      });
-    }
-    await this.saveBeat(0);
-    this.mayHaveBeenDown = false;
-
-    // Another instance took us for dead and forgot our connections, so they must sync again.
-    if (this.hasBeaten && !instances.some(({ id }) => id === instanceId)) {
-      publisher.disconnectLocal();
-    }
-    this.hasBeaten = true;
-
-    const instanceIds = instances
-      .filter(({ stopped, beatAt }) => stopped || now - beatAt > DEAD_AFTER_MS)
-      .map(({ id }) => id)
-      .filter((id) => id !== instanceId);
-    if (instanceIds.length > 0) {
-      await this.dispatchAll(await store.booths.occupiedIds(), {
-        type: "loseInstances",
-        instanceIds,
-      });
-      await store.instances.remove(instanceIds);
-    }
-    await this.presence.retryDrops();
-    await publishRelayed(this.deps);
-    await store.tries.removeExpired(now);
-  }
-
-  private saveBeat(stopped: 0 | 1): Promise<void> {
+  async removeExpired(): Promise<void> {
     const { store, clock } = this.deps;
-    const id = this.presence.instanceId;
-    return store.instances.save({ id, beatAt: clock.now(), stopped });
-  }
-
-  private async dispatchAll(boothIds: string[], action: BoothAction) {
-    for (const id of boothIds) await this.changes.dispatch(id, action);
+    const now = clock.now();
+    await store.tries.removeExpired(now);
   }
 }

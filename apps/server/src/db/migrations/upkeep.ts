@@ -1,12 +1,28 @@
+import { randomUUID } from "node:crypto";
 import type { Kysely } from "kysely";
 import { MOMENT, primary, required } from "./columns";
 
-export async function up({ schema }: Kysely<unknown>): Promise<void> {
+export async function up(
+  db: Kysely<{ installation: { id: string } }>,
+): Promise<void> {
+  const { schema } = db;
+  await schema
+    .createTable("installation")
+    .addColumn("id", "text", primary)
+    .execute();
+  await db.insertInto("installation").values({ id: randomUUID() }).execute();
+
   await schema
     .createTable("instances")
     .addColumn("id", "text", primary)
     .addColumn("beatAt", MOMENT, required)
     .addColumn("stopped", "integer", required)
+    .execute();
+
+  await schema
+    .createIndex("users_by_portrait")
+    .on("users")
+    .column("portraitKey")
     .execute();
 
   await schema

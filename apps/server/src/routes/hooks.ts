@@ -1,0 +1,32 @@
+import { Refusal } from "@booth/protocol";
+import type { FastifyInstance } from "fastify";
+import type { Entrance } from "../services/entrance";
+import { HEALTH_PATH } from "./operations";
+
+/** What every request passes through: the limit for its address, the metrics and the log. */
+export function addRequestHooks(
+  app: FastifyInstance,
+  { services, addressOf, underWay }: Entrance,
+): void {
+  app.addHook("onRequest", (request, reply, done) => {
+    if (underWay.isStopping) return done(new Refusal("unavailable"));
+    underWay.begin();
+    reply.raw.once("close", underWay.end);
+
+    const isAdmitted =
+      request.routeOptions.url === HEALTH_PATH ||
+      services.limits.admitAddress(addressOf(request.raw));
+    done(isAdmitted ? undefined : new Refusal("busy"));
+  });
+
+  app.addHook("onResponse", (request, reply, done) => {
+    // The route's pattern, never its address, which may hold a code or a token.
+    const route = request.routeOptions.url ?? "none";
+    const labels = { method: request.method, route, status: reply.statusCode };
+    services.metrics.requests.observe(labels, reply.elapsedTime / 1000);
+    if (route !== HEALTH_PATH) {
+      request.log.info({ ...labels, ms: Math.round(reply.elapsedTime) }, "Request");
+    }
+    done();
+  });
+}

@@ -1,0 +1,39 @@
+// Runs the server's tests, and those for several instances, on PostgreSQL and SeaweedFS.
+// Any arguments go to vitest.
+import { chmodSync, mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import type { Daemon } from "./cluster/daemon";
+import { startPostgres } from "./cluster/postgres";
+import { startSeaweed } from "./cluster/seaweed";
+import { finish, tests } from "./steps";
+
+const folder = mkdtempSync(join(tmpdir(), "booth-cluster-"));
+// PostgreSQL may run as another account, which must be able to reach its own folder.
+chmodSync(folder, 0o711);
+const started: Daemon[] = [];
+
+async function cleanUp(): Promise<void> {
+  await Promise.all(started.map((daemon) => daemon.stop()));
+  rmSync(folder, { recursive: true, force: true });
+}
+for (const signal of ["SIGINT", "SIGTERM"]) {
+  process.once(signal, () => void cleanUp().then(() => process.exit(1)));
+}
+
+try {
+  process.env.BOOTH_TEST_CLUSTER = JSON.stringify({
+    ...(await startPostgres(join(folder, "postgres"), started)),
+    ...(await startSeaweed(join(folder, "seaweed"), started)),
+  });
+  await tests(
+    "tests on PostgreSQL and S3",
+    "vitest",
+    "--project=server",
+    "--project=cluster",
+    ...process.argv.slice(2),
+  );
+} finally {
+  await cleanUp();
+}
+finish();
