@@ -14,20 +14,19 @@ export interface ClockEstimate {
 
 const MAX_PROBES = 200;
 /** Quartz changes pace with its temperature, so a drift is trusted for only so long. */
-const MAX_AGE_MS = 180_000;
+const MAX_AGE_MS = 120_000;
 /** Some browsers round their clock to a millisecond. */
 const READING_ERROR_MS = 2;
 const MAX_DRIFT = 1000e-6;
 const TYPICAL_DRIFT = 30e-6;
-const DRIFT_STEPS = 41;
 const LEAST_DOUBT_MS = 0.02;
 
-/** Equally likely drifts, by a Cauchy distribution: most are small, and none is ruled out. */
-const DRIFTS = Array.from(
-  { length: DRIFT_STEPS },
-  (_, step) =>
-    TYPICAL_DRIFT * Math.tan(Math.PI * ((step + 0.5) / DRIFT_STEPS - 0.5)),
-);
+/** Drifts to try, up to the greatest. Their odds follow a Cauchy curve: most drifts are small. */
+const DRIFT_STEPS = 42;
+const DRIFTS = Array.from({ length: 2 * DRIFT_STEPS + 1 }, (_, step) => {
+  const x = (step / DRIFT_STEPS - 1) * Math.asinh(MAX_DRIFT / TYPICAL_DRIFT);
+  return { drift: TYPICAL_DRIFT * Math.sinh(x), odds: 1 / Math.cosh(x) };
+});
 
 export const remoteTime = (
   { at, offset, drift }: ClockEstimate,
@@ -78,16 +77,22 @@ export function estimateClock(
   const at = probes.at(-1)?.receivedAt;
   if (at === undefined) return null;
 
-  const candidates = DRIFTS.map((drift) => {
+  const candidates = DRIFTS.map(({ drift, odds }) => {
     const { floor, ceiling } = boundsOf(probes, at, drift);
-    return { drift, offset: (floor + ceiling) / 2, room: ceiling - floor };
+    return {
+      drift,
+      odds,
+      offset: (floor + ceiling) / 2,
+      room: ceiling - floor,
+    };
   });
   const best = candidates.reduce((a, b) => (b.room > a.room ? b : a));
   const doubt = doubtOf(probes, best.room);
 
   let [total, shift, drift] = [0, 0, 0];
   for (const candidate of candidates) {
-    const weight = Math.exp((candidate.room - best.room) / doubt);
+    const weight =
+      candidate.odds * Math.exp((candidate.room - best.room) / doubt);
     total += weight;
     shift += weight * (candidate.offset - best.offset);
     drift += weight * candidate.drift;

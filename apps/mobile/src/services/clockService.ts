@@ -16,7 +16,7 @@ import type { Realtime } from "./realtime";
 /** Probes any closer queue behind each other and tell nothing new. */
 const FAST_PACE_MS = 100;
 const WAITING_PACE_MS = 5000;
-const BURST_MS = 2000;
+const BURST_MS = 3000;
 /** It takes this many fresh probes to beat an estimate from before a reconnect. */
 const PROBES_TO_REPLACE = 15;
 /** The wall clock gaining this much at once means sleep, or that someone set it. */

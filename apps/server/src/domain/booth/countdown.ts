@@ -7,7 +7,8 @@ import {
 import type { BoothRecord, SeatRecord } from "./record";
 import { cameraOf, requireHost, requireSeat, requireState } from "./seats";
 
-const HEAD_START_MARGIN_MS = 400;
+/** Outlasts a stalled link, and gives people a moment to look up before the 3. */
+const HEAD_START_MARGIN_MS = 800;
 const MAX_HEAD_START_MS = 3000;
 const UNREPORTED_ROUND_TRIP_MS = 600;
 
