@@ -3,7 +3,9 @@ import { client, media } from "./services/appClient";
 import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
 import { wireBooth } from "./stores/boothWiring";
+import { wireInvites } from "./stores/invite";
 import { useNetworkStore } from "./stores/network";
+import { wirePush } from "./stores/pushWiring";
 import {
   endSession,
   restoreSession,
@@ -29,9 +31,8 @@ onForegroundChange((active) => {
 
 client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 wireBooth();
-onForegroundChange((active) => {
-  if (active) void client.booths.takeCamera();
-});
+wireInvites();
+wirePush();
 
 sessionBegan.on(() => void restoreWallet());
 sessionEnded.on(forgetWallet);

@@ -6,6 +6,7 @@ export * from "./displayName";
 export * from "./endpoint";
 export * from "./errors";
 export * from "./events";
+export * from "./invite";
 export * from "./inviteCode";
 export * from "./limits";
 export * from "./person";

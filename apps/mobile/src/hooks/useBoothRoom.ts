@@ -1,4 +1,4 @@
-import { useBoothStore } from "../stores/booth";
+import { goTo, useBoothStore } from "../stores/booth";
 import type { BoothRoom } from "../types/booth";
 
 export function useBoothRoom(): BoothRoom | null {
@@ -9,3 +9,5 @@ export function useBoothRoom(): BoothRoom | null {
 export function useIsSeatKnown(): boolean {
   return useBoothStore((state) => state.isKnown);
 }
+
+export const returnToRoom = (): void => goTo({ to: "room" });

@@ -1,7 +1,7 @@
 import { isRefusal } from "@booth/protocol";
 import { client } from "../services/appClient";
 import type { ArrivalOptions } from "../services/boothService";
-import { askAboutConflict, openRoom, useBoothStore } from "../stores/booth";
+import { askAboutConflict, goTo, useBoothStore } from "../stores/booth";
 import type { SeatRequest } from "../types/booth";
 import { useTask } from "./useTask";
 
@@ -19,7 +19,7 @@ function send(request: SeatRequest, options?: ArrivalOptions) {
   }
 }
 
-async function takeSeat(request: SeatRequest): Promise<void> {
+export async function takeSeat(request: SeatRequest): Promise<void> {
   try {
     await send(request);
   } catch (error) {
@@ -28,7 +28,7 @@ async function takeSeat(request: SeatRequest): Promise<void> {
     if (choice === "cancel") return;
     if (choice === "leave") await send(request, { leaveCurrent: true });
   }
-  openRoom();
+  goTo({ to: "room" });
 }
 
 /** Gets a seat and opens the room. Someone who sits elsewhere is asked which seat they want. */

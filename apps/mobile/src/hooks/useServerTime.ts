@@ -6,7 +6,15 @@ export function useServerTime(everyMs: number): number {
   const [now, setNow] = useState(() => client.clock.serverNow());
   useEffect(() => {
     const timer = setInterval(() => setNow(client.clock.serverNow()), everyMs);
-    return () => clearInterval(timer);
+    // The first probe can show that the device's own clock was far out.
+    const stopListening = client.clock.probed.on(() => {
+      const actual = client.clock.serverNow();
+      setNow((shown) => (Math.abs(actual - shown) > everyMs ? actual : shown));
+    });
+    return () => {
+      clearInterval(timer);
+      stopListening();
+    };
   }, [everyMs]);
   return now;
 }

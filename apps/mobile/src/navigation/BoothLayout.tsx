@@ -1,6 +1,8 @@
 import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { useDestination } from "../hooks/useDestination";
+import { useInviteFollowing } from "../hooks/useInvite";
+import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
 import type { Destination } from "../types/booth";
 import { navigationRef } from "./navigationRef";
@@ -17,6 +19,8 @@ function routesTo(destination: Destination, { routes }: NavigationState) {
       return others;
     case "room":
       return [...below, room ?? { name: "BoothRoom" }];
+    case "code":
+      return [...below, { name: "JoinByCode" }];
     case "strip":
       return [
         ...below,
@@ -26,16 +30,24 @@ function routesTo(destination: Destination, { routes }: NavigationState) {
 }
 
 function go(destination: Destination): void {
-  navigationRef.dispatch((state) => {
-    const routes = routesTo(destination, state);
-    return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
-  });
+  const state = navigationRef.getRootState();
+  if (!state) return;
+  const routes = routesTo(destination, state);
+  navigationRef.dispatch(
+    CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
+  );
 }
 
 /** Takes a signed-in person to their booth and out of it, from whatever screen they are on. */
 function BoothGuide() {
   useDestination(go);
-  return <SeatConflictDialog />;
+  useInviteFollowing();
+  return (
+    <>
+      <OfferSheet />
+      <SeatConflictDialog />
+    </>
+  );
 }
 
 /** Surrounds the root stack, because iOS shows no dialog from a screen that is covered. */

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
+import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
 import { useSession } from "../hooks/useSession";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
 import SignInScreen from "../screens/SignInScreen";
@@ -29,6 +30,7 @@ export default function RootStack() {
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="BoothRoom" component={BoothRoomScreen} />
+          <Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
           <Stack.Screen name="PrintLab" component={PrintLabScreen} />
         </Stack.Group>
       )}

@@ -1,6 +1,11 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AtelierScreen from "../screens/atelier/AtelierScreen";
+import BoothsScreen from "../screens/booth/BoothsScreen";
+import MyBoothBar from "../screens/booth/MyBoothBar";
 import { tabOptions } from "./tabOptions";
 import TabScene from "./TabScene";
 import type { TabParams } from "./types";
@@ -11,9 +16,16 @@ export default function Tabs() {
   const { bottom } = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={(props) => (
+        <>
+          <MyBoothBar />
+          <BottomTabBar {...props} />
+        </>
+      )}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={({ route }) => tabOptions(route.name, bottom)}
     >
+      <Tab.Screen name="Booths" component={BoothsScreen} />
       <Tab.Screen name="Atelier" component={AtelierScreen} />
     </Tab.Navigator>
   );

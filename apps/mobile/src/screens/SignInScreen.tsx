@@ -4,12 +4,14 @@ import EmailField from "../components/Session/EmailField";
 import PasswordField from "../components/Session/PasswordField";
 import WelcomePage from "../components/Session/WelcomePage";
 import { useSignIn } from "../hooks/useSignIn";
+import InviteNotice from "./booth/InviteNotice";
 
 export default function SignInScreen() {
   const { control, failure, busy, isNew, toggleIsNew, focusPassword, submit } =
     useSignIn();
   return (
     <WelcomePage
+      notice={<InviteNotice />}
       title={isNew ? "Make your account" : "Shared Photo Booth"}
       subtitle="Four friends, one countdown, one strip."
     >

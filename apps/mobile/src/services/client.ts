@@ -7,6 +7,8 @@ import { CutService } from "./cutService";
 import { deviceClock, type DeviceClock } from "./deviceClock";
 import { EmulsionService } from "./emulsionService";
 import { Http, type Uploader } from "./http";
+import { InviteService } from "./inviteService";
+import { LobbyService } from "./lobbyService";
 import { Realtime } from "./realtime";
 import { SafetyService } from "./safetyService";
 import { StripService } from "./stripService";
@@ -57,6 +59,8 @@ export function createClient({
     cuts,
     emulsion: new EmulsionService(http),
     http,
+    invites: new InviteService(http),
+    lobby: new LobbyService(realtime, http),
     realtime,
     shutter,
     safety,

@@ -29,27 +29,26 @@ export const useBoothStore = create<BoothStore>(() => ({
   destination: null,
 }));
 
-export function openRoom(): void {
-  useBoothStore.setState({ destination: { to: "room" } });
+export function goTo(destination: Destination): void {
+  useBoothStore.setState({ destination });
 }
 
 /** A new seat, a countdown and Strip Lab each call me to the room, wherever I am in the app. */
 export function showRoom(room: BoothRoom | null): void {
-  const before = useBoothStore.getState().room?.booth;
+  const { room: shown, offer } = useBoothStore.getState();
+  const before = shown?.booth;
   useBoothStore.setState({ room });
   if (!room) return;
   const { id, state, round } = room.booth;
   const hasMovedOn = state !== before?.state || round !== before.round;
-  if (id !== before?.id || (hasMovedOn && state !== "waiting")) openRoom();
+  if (id !== before?.id || (hasMovedOn && state !== "waiting")) {
+    goTo({ to: "room" });
+  }
+  if (offer?.boothId === id) useBoothStore.setState({ offer: null });
 }
 
-export function leaveRoom({ boothId, reason }: Ending): void {
-  useBoothStore.setState({
-    destination:
-      reason === "archived"
-        ? { to: "strip", stripId: boothId }
-        : { to: "outside" },
-  });
+export function leaveRoom({ boothId: stripId, reason }: Ending): void {
+  goTo(reason === "archived" ? { to: "strip", stripId } : { to: "outside" });
 }
 
 export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {
@@ -61,4 +60,9 @@ export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {
     };
     useBoothStore.setState({ conflict: { request, choose } });
   });
+}
+
+export function resetBooth(): void {
+  useBoothStore.getState().conflict?.choose("cancel");
+  useBoothStore.setState(useBoothStore.getInitialState());
 }

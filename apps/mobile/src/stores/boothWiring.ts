@@ -1,12 +1,16 @@
 import { Id } from "@booth/protocol";
+import { PRIVATE } from "../config/storage";
 import { client } from "../services/appClient";
-import { whenInForeground } from "../services/device/whenInForeground";
+import { onForegroundChange } from "../services/device/foreground";
+import { haptics } from "../services/device/haptics";
 import { keyValue } from "../services/device/keyValue";
+import { whenInForeground } from "../services/device/whenInForeground";
 import { ENDING_WORDS } from "../utils/boothWords";
 import { showNotice } from "../utils/toast";
-import { leaveRoom, showRoom, useBoothStore } from "./booth";
+import { leaveRoom, resetBooth, showRoom, useBoothStore } from "./booth";
+import { sessionEnded } from "./session";
 
-const LAST_BOOTH_KEY = "lastBoothId";
+const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
 
 /** Feeds the booth store from the client. */
 export function wireBooth(): void {
@@ -24,9 +28,12 @@ export function wireBooth(): void {
           }
         : null,
     );
-    if (!booth) void keyValue.remove(LAST_BOOTH_KEY);
-    else if (booth.id !== previous?.id) {
-      void keyValue.write(LAST_BOOTH_KEY, booth.id);
+    if (!booth || booth.id !== previous?.id) {
+      // Without storage, only the news of an ending is lost.
+      keyValue.write(LAST_BOOTH_KEY, booth?.id ?? null).catch(() => undefined);
+    } else if (booth.seats.length > previous.seats.length) {
+      if (booth.state === "waiting") haptics.tap();
+      else haptics.success();
     }
   });
   tracker.ended.on((ending) => {
@@ -36,6 +43,13 @@ export function wireBooth(): void {
   });
   booths.synced.on(() => useBoothStore.setState({ isKnown: true }));
   booths.offered.on((offer) => useBoothStore.setState({ offer }));
+  onForegroundChange((active) => {
+    if (active) void booths.takeCamera();
+  });
+  sessionEnded.on(() => {
+    resetBooth();
+    client.lobby.reset();
+  });
 
   void restoreLastBooth();
 }

@@ -21,4 +21,4 @@ export type SeatChoice = "return" | "leave" | "cancel";
 
 /** Where the booth wants the app to be. */
 export type Destination =
-  { to: "room" } | { to: "outside" } | { to: "strip"; stripId: string };
+  { to: "room" | "outside" | "code" } | { to: "strip"; stripId: string };

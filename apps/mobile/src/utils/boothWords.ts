@@ -1,6 +1,8 @@
 import {
   AWAY_LIMIT_MS,
+  SEAT_COUNT,
   WAITING_LIMIT_MS,
+  type Booth,
   type EndReason,
 } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
@@ -41,3 +43,6 @@ export function costOfLeaving(room: BoothRoom): string {
     ? `${loss} The others go back to waiting.`
     : loss;
 }
+
+export const waitingStatusOf = ({ seats }: Booth): string =>
+  `Waiting ${seats.length}/${SEAT_COUNT}`;

@@ -41,6 +41,27 @@ const Environment = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
 
+  IOS_APP_ID: z
+    .string()
+    .regex(
+      /^[A-Z0-9]{10}\.[A-Za-z0-9.-]+$/,
+      "must be the team id and the bundle id, like ABCDE12345.org.example.booth.",
+    )
+    .optional(),
+  ANDROID_APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, "must be like org.example.booth.")
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((text) => text.toUpperCase().split(/[\s,]+/))
+    .refine(
+      (items) =>
+        items.every((item) => /^[\dA-F]{2}(:[\dA-F]{2}){31}$/.test(item)),
+      "must list SHA-256 fingerprints, each 32 pairs like 14:6D:E9.",
+    )
+    .optional(),
+
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error"], {
       error: "must be debug, info, warn or error.",
@@ -63,6 +84,10 @@ export function readSettings(environment: Variables = process.env) {
     "S3_ACCESS_KEY_ID",
     "S3_SECRET_ACCESS_KEY",
   ]);
+  const android = requireTogether(env, [
+    "ANDROID_APP_ID",
+    "ANDROID_CERT_SHA256",
+  ]);
   return {
     host: env.HOST,
     port: env.PORT,
@@ -79,6 +104,11 @@ export function readSettings(environment: Variables = process.env) {
       region: env.S3_REGION,
       accessKeyId: s3.S3_ACCESS_KEY_ID,
       secretAccessKey: s3.S3_SECRET_ACCESS_KEY,
+    },
+    iosAppId: env.IOS_APP_ID ?? null,
+    androidApp: android && {
+      id: android.ANDROID_APP_ID,
+      fingerprints: android.ANDROID_CERT_SHA256,
     },
     logLevel: env.LOG_LEVEL ?? (env.PUBLIC_URL ? "info" : "warn"),
     metricsToken: env.METRICS_TOKEN ?? null,

@@ -12,6 +12,7 @@ import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
 import { addSecurityHeaders } from "./headers";
 import { addRequestHooks } from "./hooks";
+import { inviteRoutes } from "./inviteRoutes";
 import { operationRoutes } from "./operations";
 import { createRouter } from "./router";
 import { walletRoutes } from "./walletRoutes";
@@ -60,6 +61,7 @@ export async function registerRoutes(
   const route = createRouter(app, entrance);
   accountRoutes(route, services);
   boothRoutes(route, services);
+  inviteRoutes(app, route, settings);
   walletRoutes(route, services);
   stripRoutes(route, services);
   safetyRoutes(route, services);

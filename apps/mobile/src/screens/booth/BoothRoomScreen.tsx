@@ -3,6 +3,7 @@ import { useBoothRoom } from "../../hooks/useBoothRoom";
 import { useScreenAwake } from "../../hooks/useScreenAwake";
 import type { RootScreenProps } from "../../navigation/types";
 import NoRoomView from "./NoRoomView";
+import WaitingView from "./WaitingView";
 
 export default function BoothRoomScreen({
   navigation,
@@ -15,7 +16,9 @@ export default function BoothRoomScreen({
   // The shooting view keeps its place from waiting into shooting, so that its camera stays warm.
   return (
     <View key={room.booth.id} className="flex-1 bg-page">
-      {/* waiting */}
+      {room.booth.state === "waiting" && (
+        <WaitingView room={room} onBack={handleBack} />
+      )}
 
       {/* waiting and shooting */}
 

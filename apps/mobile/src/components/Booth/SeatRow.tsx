@@ -1,0 +1,43 @@
+import { SEAT_COUNT, type Person } from "@booth/protocol";
+import type { BoothRoom } from "../../types/booth";
+import Card from "../Card";
+import SeatSlot from "./SeatSlot";
+
+interface SeatRowProps {
+  room: BoothRoom;
+  /** Offered to the host, for each guest. */
+  onRemove: (guest: Person) => void;
+}
+
+export default function SeatRow({
+  room: { booth, mySeat, isHost },
+  onRemove,
+}: SeatRowProps) {
+  return (
+    <Card
+      role="list"
+      aria-label="Seats"
+      padded={false}
+      className="flex-row px-2 py-3"
+    >
+      {Array.from({ length: SEAT_COUNT }, (_, index) => {
+        const seat = booth.seats.find((each) => each.index === index);
+        const isMine = index === mySeat.index;
+        return (
+          <SeatSlot
+            key={index}
+            index={index}
+            seat={seat}
+            isHost={seat?.person.id === booth.hostId}
+            isMine={isMine}
+            onRemove={
+              seat && isHost && !isMine
+                ? () => onRemove(seat.person)
+                : undefined
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}

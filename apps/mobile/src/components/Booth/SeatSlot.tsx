@@ -1,0 +1,97 @@
+import type { Seat } from "@booth/protocol";
+import { View } from "react-native";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import Portrait from "../Portrait";
+import Touchable from "../Touchable";
+import SitDown from "./SitDown";
+
+const PRESENCE = {
+  here: { word: "Here", icon: "ellipse", size: 8, tone: "success" },
+  away: { word: "Away", icon: "moon", size: 11, tone: "warning" },
+} as const;
+
+interface SeatSlotProps {
+  index: number;
+  seat: Seat | undefined;
+  isHost: boolean;
+  isMine: boolean;
+  onRemove?: () => void;
+}
+
+export default function SeatSlot({
+  index,
+  seat,
+  isHost,
+  isMine,
+  onRemove,
+}: SeatSlotProps) {
+  const state = seat?.awaySince === null ? "here" : "away";
+  const { word, icon, size, tone } = PRESENCE[state];
+  const summary = seat
+    ? [seat.person.displayName, isMine && "you", isHost && "host", state]
+    : ["empty"];
+
+  return (
+    <View role="listitem" className="flex-1">
+      <View
+        accessible
+        role="group"
+        aria-label={`Seat ${index + 1}: ${summary.filter(Boolean).join(", ")}`}
+        className="items-center px-0.5"
+      >
+        <SitDown personId={seat?.person.id}>
+          {seat ? (
+            <View
+              className={`rounded-full border-2 p-0.5 ${isMine ? "border-accentBright" : "border-transparent"} ${state === "away" ? "opacity-70" : "opacity-100"}`}
+            >
+              <Portrait person={seat.person} size={56} />
+            </View>
+          ) : (
+            <View className="m-1 size-14 items-center justify-center rounded-full border-2 border-dashed border-fieldLine">
+              <Icon name="person-outline" size={22} tone="fieldLine" />
+            </View>
+          )}
+        </SitDown>
+        <View className="-mt-3.5 min-h-5">
+          {isHost && (
+            <View className="rounded-full border-2 border-surface bg-accent px-1.5">
+              <AppText variant="caption" weight="semibold" tone="white">
+                Host
+              </AppText>
+            </View>
+          )}
+        </View>
+        <AppText
+          variant="small"
+          weight={seat ? "semibold" : "regular"}
+          tone={seat ? "ink" : "muted"}
+          numberOfLines={1}
+          center
+          className="self-stretch"
+        >
+          {seat?.person.displayName ?? "Empty"}
+        </AppText>
+        {seat && (
+          <View className="flex-row items-center gap-1">
+            <Icon name={icon} size={size} tone={tone} />
+            <AppText variant="caption" tone={tone}>
+              {isMine ? "You" : word}
+            </AppText>
+          </View>
+        )}
+      </View>
+      {seat && onRemove && (
+        <Touchable
+          aria-label={`Remove ${seat.person.displayName}`}
+          onPress={() => onRemove()}
+          className="absolute -top-3 left-1/2 size-touch items-center justify-center"
+        >
+          <View className="size-6 items-center justify-center rounded-full border-2 border-surface bg-line">
+            <Icon name="close" size={14} tone="inkSoft" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,107 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useState } from "react";
+import { View } from "react-native";
+import AppText from "../../components/AppText";
+import ActionTile from "../../components/Booth/ActionTile";
+import LobbyCard from "../../components/Booth/LobbyCard";
+import EmptyState from "../../components/EmptyState";
+import OfflineBanner from "../../components/OfflineBanner";
+import PagedList from "../../components/PagedList";
+import Screen from "../../components/Screen";
+import TabHeader from "../../components/TabHeader";
+import { useBoothRoom } from "../../hooks/useBoothRoom";
+import { useLobby } from "../../hooks/useLobby";
+import { useOnline } from "../../hooks/useOnline";
+import { useSeatTaking } from "../../hooks/useSeatTaking";
+import { useServerTime } from "../../hooks/useServerTime";
+import type { TabScreenProps } from "../../navigation/types";
+import InviteNotice from "./InviteNotice";
+import OpenBoothSheet from "./OpenBoothSheet";
+
+const AGE_TICK_MS = 5000;
+
+export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
+  const isOnline = useOnline();
+  const lobby = useLobby();
+  const now = useServerTime(AGE_TICK_MS);
+  const myBoothId = useBoothRoom()?.booth.id;
+  const { takeSeat, busy } = useSeatTaking();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const [isOpening, setIsOpening] = useState(false);
+  // A sheet would lie over the room, when a countdown calls me there.
+  if (!useIsFocused() && isOpening) setIsOpening(false);
+
+  function handleJoin(boothId: string) {
+    if (busy) return;
+    setChosenId(boothId);
+    void takeSeat({ type: "join", to: { boothId } });
+  }
+
+  const header = (
+    <View className="gap-4">
+      <InviteNotice />
+      <View className="flex-row gap-3">
+        <ActionTile
+          icon="add"
+          label="Open booth"
+          variant="accent"
+          disabled={!isOnline}
+          onPress={() => setIsOpening(true)}
+        />
+        <ActionTile
+          icon="keypad-outline"
+          label="Join by code"
+          disabled={!isOnline}
+          onPress={() => navigation.navigate("JoinByCode")}
+        />
+      </View>
+      {isOnline ? (
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="section"
+          className="-mb-1 mt-2"
+        >
+          Lobby
+        </AppText>
+      ) : (
+        <OfflineBanner />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen inTabs scroll={false} header={<TabHeader title="Booths" />}>
+      <PagedList
+        header={header}
+        items={isOnline ? lobby.booths : []}
+        keyOf={(booth) => booth.id}
+        renderItem={(booth) => (
+          <LobbyCard
+            booth={booth}
+            now={now}
+            isMine={booth.id === myBoothId}
+            busy={busy && booth.id === chosenId}
+            onPress={() => handleJoin(booth.id)}
+          />
+        )}
+        loading={isOnline && lobby.loading}
+        error={isOnline && lobby.error}
+        onRetry={lobby.retry}
+        hasMore={lobby.hasMore}
+        onEndReached={lobby.loadMore}
+        skeletonHeight={80}
+        empty={
+          isOnline ? (
+            <EmptyState
+              icon="people-outline"
+              title="No open booths — open one."
+              message="Lobby booths show up here as they open."
+            />
+          ) : null
+        }
+      />
+      {isOpening && <OpenBoothSheet onClose={() => setIsOpening(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useId } from "react";
+import { View } from "react-native";
+import Banner from "../../components/Banner";
+import CodeField from "../../components/Booth/CodeField";
+import Button from "../../components/Button";
+import OfflineBanner from "../../components/OfflineBanner";
+import PanelTitle from "../../components/PanelTitle";
+import PushedHeader from "../../components/PushedHeader";
+import Screen from "../../components/Screen";
+import { useJoinByCode } from "../../hooks/useJoinByCode";
+import type { RootScreenProps } from "../../navigation/types";
+
+export default function JoinByCodeScreen({
+  navigation,
+}: RootScreenProps<"JoinByCode">) {
+  const { code, failure, isOnline, canJoin, busy, enter, join } =
+    useJoinByCode();
+  const errorId = useId();
+  return (
+    <Screen
+      background="surface"
+      header={
+        <PushedHeader title="Join by code" onBack={() => navigation.goBack()} />
+      }
+    >
+      {!isOnline && <OfflineBanner />}
+      <View className="py-2">
+        <PanelTitle
+          title="Take your seat"
+          message="Type your friend's six characters, or paste their link or their whole message."
+        />
+      </View>
+      <CodeField
+        code={code}
+        errorId={failure ? errorId : undefined}
+        onChangeText={enter}
+        onSubmit={join}
+      />
+      {failure && (
+        <View id={errorId}>
+          <Banner tone="danger" message={failure} />
+        </View>
+      )}
+      <Button label="Join" busy={busy} disabled={!canJoin} onPress={join} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { DEFAULT_FRAME_ID, type BoothKind } from "@booth/protocol";
+import { useState } from "react";
+import Banner from "../../components/Banner";
+import FramePicker from "../../components/Booth/FramePicker";
+import Button from "../../components/Button";
+import ChoiceGroup from "../../components/ChoiceGroup";
+import ChoiceRow from "../../components/ChoiceRow";
+import OfflineBanner from "../../components/OfflineBanner";
+import Sheet from "../../components/Sheet";
+import { useOwnedAdditions } from "../../hooks/useEmulsion";
+import { useOnline } from "../../hooks/useOnline";
+import { useSeatConflict, useSeatTaking } from "../../hooks/useSeatTaking";
+import { wordsOf } from "../../utils/wordsOf";
+
+export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
+  // Strangers get a seat only where the host has asked for them.
+  const [kind, setKind] = useState<BoothKind>("private");
+  const [frameStyleId, setFrameStyleId] = useState<string>(DEFAULT_FRAME_ID);
+  const [failure, setFailure] = useState<string | null>(null);
+  const frames = useOwnedAdditions("frame");
+  const isOnline = useOnline();
+  const conflict = useSeatConflict();
+  const { takeSeat, busy } = useSeatTaking((error) =>
+    setFailure(wordsOf(error)),
+  );
+
+  async function handleOpen() {
+    setFailure(null);
+    if (await takeSeat({ type: "open", kind, frameStyleId })) onClose();
+  }
+
+  return (
+    <Sheet
+      visible={!conflict}
+      title="Open booth"
+      onClose={onClose}
+      footer={
+        <>
+          {isOnline ? (
+            failure && <Banner tone="danger" message={failure} />
+          ) : (
+            <OfflineBanner />
+          )}
+          <Button
+            label="Open"
+            busy={busy}
+            disabled={!isOnline}
+            onPress={() => void handleOpen()}
+          />
+        </>
+      }
+    >
+      <ChoiceGroup label="Who can join" className="gap-2">
+        <ChoiceRow
+          label="Lobby"
+          description="Anyone can take a seat."
+          icon="globe-outline"
+          selected={kind === "lobby"}
+          onSelect={() => setKind("lobby")}
+        />
+        <ChoiceRow
+          label="Private"
+          description="Only friends with the code."
+          icon="lock-closed-outline"
+          selected={kind === "private"}
+          onSelect={() => setKind("private")}
+        />
+      </ChoiceGroup>
+      <FramePicker
+        frames={frames}
+        chosenId={frameStyleId}
+        onChoose={setFrameStyleId}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+/** Read at once, because the navigator rewrites the address bar when it mounts. */
+export function watchOpenedLinks(listener: (url: string) => void): void {
+  listener(location.href);
+}

@@ -1,0 +1,72 @@
+import { readInviteCode } from "@booth/protocol";
+import { z } from "zod";
+import { create } from "zustand";
+import { SERVER_URL } from "../config/environment";
+import { client } from "../services/appClient";
+import { keyValue } from "../services/device/keyValue";
+import { watchOpenedLinks } from "../services/device/openedLinks";
+import { showError } from "../utils/toast";
+
+const KEY = "invite";
+/** Long enough to reset a password on the way. Someone who signs in next week has forgotten it. */
+const KEEP_MS = 2 * 60 * 60 * 1000;
+
+const KeptInvite = z.object({ code: z.string(), openedAt: z.number() });
+
+interface InviteStore {
+  /** Where my own invite links point. */
+  origin: string;
+  /** The code of a link that was opened, until the server has answered it. */
+  pending: string | null;
+  /** A link that got no seat, until Join by code has shown why. */
+  refused: { code: string; error: unknown } | null;
+}
+
+export const useInviteStore = create<InviteStore>(() => ({
+  origin: SERVER_URL,
+  pending: null,
+  refused: null,
+}));
+
+/** An invite then lasts until the page is reloaded. */
+const withoutStorage = () => undefined;
+
+export function wireInvites(): void {
+  void keyValue.read(KEY, KeptInvite).then((kept) => {
+    if (!kept || Date.now() - kept.openedAt > KEEP_MS) return;
+    useInviteStore.setState(({ pending }) => ({
+      pending: pending ?? kept.code,
+    }));
+  });
+  watchOpenedLinks(keepInvite);
+
+  const stopAsking = client.booths.synced.on(() => {
+    client.invites.origin().then(
+      (origin) => {
+        stopAsking();
+        useInviteStore.setState({ origin });
+      },
+      // Asked again at the next reconnect.
+      () => undefined,
+    );
+  });
+}
+
+function keepInvite(url: string): void {
+  const [address = ""] = url.split(/[?#]/);
+  if (!/\/j\//i.test(address)) return;
+  try {
+    const code = readInviteCode(address);
+    useInviteStore.setState({ pending: code });
+    keyValue.write(KEY, { code, openedAt: Date.now() }).catch(withoutStorage);
+  } catch {
+    showError("That invite link is damaged. Ask your friend for the code.");
+  }
+}
+
+/** Forgets the invite, unless a newer link has replaced it. */
+export function settleInvite(code: string): void {
+  if (useInviteStore.getState().pending !== code) return;
+  useInviteStore.setState({ pending: null });
+  keyValue.remove(KEY).catch(withoutStorage);
+}

@@ -1,0 +1,19 @@
+export interface PushMessage {
+  type: "booth filled" | "strip archived";
+  /** Also the id of the booth's strip. */
+  boothId: string;
+}
+
+export interface Push {
+  /** Asks for the permission. The token is null when it is denied. */
+  register(): Promise<string | null>;
+  /** Returns a function that stops listening. */
+  onMessage(handler: (message: PushMessage) => void): () => void;
+}
+
+/** The device's own notifications. */
+export interface Notifier {
+  requestPermission(): Promise<boolean>;
+  /** Does nothing without the permission. One with the same id as an earlier one replaces it. */
+  show(notice: { id: string; title: string; body: string }): Promise<void>;
+}

@@ -1,0 +1,29 @@
+import { SEAT_COUNT, type Booth, type Seat } from "@booth/protocol";
+
+type Seating = Pick<Booth, "seats">;
+
+const seatIn = ({ seats }: Seating, { person }: Seat) =>
+  seats.find((seat) => seat.person.id === person.id);
+
+function changeOf(before: Seat | undefined, seat: Seat): string | null {
+  if (!before) return "sat down";
+  if ((before.awaySince === null) === (seat.awaySince === null)) return null;
+  return seat.awaySince === null ? "is back" : "is away";
+}
+
+/** Who came, went or returned between two revisions. Empty when nobody did. */
+export function seatNews(before: Seating, after: Seating): string {
+  const news = [
+    ...before.seats
+      .filter((seat) => !seatIn(after, seat))
+      .map((seat) => `${seat.person.displayName} left.`),
+    ...after.seats.flatMap((seat) => {
+      const change = changeOf(seatIn(before, seat), seat);
+      return change ? `${seat.person.displayName} ${change}.` : [];
+    }),
+  ];
+  if (before.seats.length !== after.seats.length) {
+    news.push(`${after.seats.length} of ${SEAT_COUNT} seats taken.`);
+  }
+  return news.join(" ");
+}
