@@ -10,6 +10,7 @@ export async function writeServiceWorker(build: string): Promise<void> {
   await bundle({
     entryPoints: [join(APP, "web/serviceWorker.ts")],
     outfile: join(build, "service-worker.js"),
+    format: "iife",
     minify: true,
     define: {
       BUILD: JSON.stringify({
