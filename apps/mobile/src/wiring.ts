@@ -12,6 +12,7 @@ import {
   sessionBegan,
   sessionEnded,
 } from "./stores/session";
+import { wireShoot } from "./stores/shootWiring";
 import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
 
 client.realtime.connection.on((isConnected) =>
@@ -31,6 +32,7 @@ onForegroundChange((active) => {
 
 client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 wireBooth();
+wireShoot();
 wireInvites();
 wirePush();
 

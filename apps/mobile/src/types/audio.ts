@@ -20,3 +20,7 @@ export interface DeviceAudio {
   /** Asks for the microphone, and reports its level from 0 to 1 until finished. */
   record(onLevel: (level: number) => void): Promise<Recording>;
 }
+
+export type RecorderState =
+  | { phase: "idle" | "denied" | "starting" | "saving" }
+  | { phase: "recording"; level: number; msLeft: number };

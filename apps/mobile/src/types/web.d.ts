@@ -5,6 +5,9 @@ declare module "react-native" {
   interface PressableProps {
     onKeyDown?: (event: KeyboardEvent) => void;
   }
+  interface ViewProps {
+    onKeyDown?: (event: KeyboardEvent) => void;
+  }
   interface TextProps {
     "aria-level"?: number;
   }

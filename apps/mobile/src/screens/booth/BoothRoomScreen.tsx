@@ -3,6 +3,7 @@ import { useBoothRoom } from "../../hooks/useBoothRoom";
 import { useScreenAwake } from "../../hooks/useScreenAwake";
 import type { RootScreenProps } from "../../navigation/types";
 import NoRoomView from "./NoRoomView";
+import ShootView from "./ShootView";
 import WaitingView from "./WaitingView";
 
 export default function BoothRoomScreen({
@@ -20,7 +21,7 @@ export default function BoothRoomScreen({
         <WaitingView room={room} onBack={handleBack} />
       )}
 
-      {/* waiting and shooting */}
+      {room.booth.state !== "lab" && <ShootView room={room} />}
 
       {/* lab */}
     </View>

@@ -7,6 +7,9 @@ export const haptics = {
   tap() {
     Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light).catch(withoutMotor);
   },
+  shutter() {
+    Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy).catch(withoutMotor);
+  },
   success() {
     Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success).catch(
       withoutMotor,

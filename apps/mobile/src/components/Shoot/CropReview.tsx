@@ -1,0 +1,128 @@
+import type { Focus, Rect } from "@booth/protocol";
+import { Image } from "expo-image";
+import { useState } from "react";
+import {
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from "react-native";
+import { COLORS } from "../../config/tokens";
+import type { ShownPicture } from "../../types/shoot";
+import { cropViewOf, dragFocus } from "../../utils/cropView";
+import Pill from "../Pill";
+import { placeAt } from "../Strip/placeAt";
+
+const STEP = 0.1;
+const ARROWS: Record<string, number> = {
+  ArrowLeft: -STEP,
+  ArrowUp: -STEP,
+  ArrowRight: STEP,
+  ArrowDown: STEP,
+};
+const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
+
+/** Dims all of the square but `rect`. Where two of these lie on each other, nothing is kept. */
+function Shade({ rect, side }: { rect: Rect; side: number }) {
+  const around = {
+    x: rect.x - side,
+    y: rect.y - side,
+    width: rect.width + 2 * side,
+    height: rect.height + 2 * side,
+  };
+  return (
+    <View
+      className="border-black/40"
+      style={[placeAt(around, 1), { borderWidth: side }]}
+    />
+  );
+}
+
+interface CropReviewProps {
+  picture: ShownPicture;
+  side: number;
+  onMove: (focus: Focus) => void;
+}
+
+/** My picture, with what the cover and the print keep of it. A drag or the arrow keys move the crop. */
+export default function CropReview({ picture, side, onMove }: CropReviewProps) {
+  const [drag, setDrag] = useState<{ from: Focus; focus: Focus } | null>(null);
+  const focus = drag?.focus ?? picture.focus;
+  const view = cropViewOf(picture, focus, side);
+  const { travel } = view;
+  const axis = Math.abs(travel.x) > Math.abs(travel.y) ? "x" : "y";
+
+  const pointOf = ({ nativeEvent }: GestureResponderEvent) => ({
+    x: nativeEvent.pageX,
+    y: nativeEvent.pageY,
+  });
+  function handleDrag(event: GestureResponderEvent) {
+    if (!drag) return;
+    const { x, y } = pointOf(event);
+    const moved = { x: x - drag.from.x, y: y - drag.from.y };
+    setDrag({ ...drag, focus: dragFocus(picture.focus, travel, moved) });
+  }
+  function handleDrop() {
+    onMove(focus);
+    setDrag(null);
+  }
+  function nudge(by: number) {
+    onMove({ ...focus, [axis]: Math.min(1, Math.max(0, focus[axis] + by)) });
+  }
+  function handleKeyDown(event: KeyboardEvent) {
+    const by = ARROWS[event.key];
+    if (by === undefined) return;
+    event.preventDefault();
+    nudge(by);
+  }
+  function handleAction({ nativeEvent }: AccessibilityActionEvent) {
+    nudge(nativeEvent.actionName === "increment" ? STEP : -STEP);
+  }
+
+  const percent = Math.round(focus[axis] * 100);
+  return (
+    <View
+      accessible
+      tabIndex={0}
+      role="slider"
+      aria-label="Your cut's crop"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={`${percent}% from the ${axis === "x" ? "left" : "top"}`}
+      accessibilityActions={ACTIONS}
+      onAccessibilityAction={handleAction}
+      onKeyDown={handleKeyDown}
+      onStartShouldSetResponder={() => true}
+      onResponderTerminationRequest={() => false}
+      onResponderGrant={(event) => setDrag({ from: pointOf(event), focus })}
+      onResponderMove={handleDrag}
+      onResponderRelease={handleDrop}
+      onResponderTerminate={handleDrop}
+      className="absolute inset-0 overflow-hidden bg-black web:cursor-grab web:touch-none web:select-none web:-outline-offset-4"
+    >
+      <View className="flex-1" style={{ pointerEvents: "none" }}>
+        <Image
+          source={picture.uri}
+          accessibilityLabel=""
+          contentFit="fill"
+          cachePolicy="memory"
+          style={[placeAt(view.picture, 1), { backgroundColor: COLORS.white }]}
+        />
+        <Shade rect={view.cover} side={side} />
+        <Shade rect={view.print} side={side} />
+        <View
+          className="items-start justify-end border-2 border-white p-1.5"
+          style={placeAt(view.cover, 1)}
+        >
+          <Pill label="Cover" tone="dark" icon="grid-outline" />
+        </View>
+        <View
+          className="items-end justify-end border-2 border-dashed border-accentBright p-1.5"
+          style={placeAt(view.print, 1)}
+        >
+          <Pill label="Print" tone="accent" icon="film-outline" />
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { useEffect, useState } from "react";
+import { Animated, Easing, StyleSheet } from "react-native";
+import { COLORS } from "../../config/tokens";
+import { useReducedMotion } from "../useReducedMotion";
+
+const FADE_MS = 450;
+
+/** Turns the page white for a moment each time that the shutter fires. */
+export default function Flash({ isTaking }: { isTaking: boolean }) {
+  const [opacity] = useState(() => new Animated.Value(0));
+  const isReduced = useReducedMotion();
+
+  useEffect(() => {
+    if (!isTaking || isReduced) return;
+    opacity.setValue(1);
+    Animated.timing(opacity, {
+      toValue: 0,
+      duration: FADE_MS,
+      easing: Easing.in(Easing.quad),
+      useNativeDriver: false,
+    }).start();
+  }, [isTaking, isReduced, opacity]);
+
+  return (
+    <Animated.View
+      testID="flash"
+      style={[
+        StyleSheet.absoluteFill,
+        { backgroundColor: COLORS.white, opacity, pointerEvents: "none" },
+      ]}
+    />
+  );
+}

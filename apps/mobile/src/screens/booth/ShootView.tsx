@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { View, type LayoutChangeEvent, type ViewStyle } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import CameraPreview from "../../components/Shoot/CameraPreview";
+import Flash from "../../components/Shoot/Flash";
+import { COLORS, RADII } from "../../config/tokens";
+import { useCamera, useShoot } from "../../hooks/useShoot";
+import type { BoothRoom } from "../../types/booth";
+import { showsPreview } from "../../utils/cameraWords";
+import CameraDock from "./shoot/CameraDock";
+import DockSquare from "./shoot/DockSquare";
+import ShootControls from "./shoot/ShootControls";
+import ShootHeader from "./shoot/ShootHeader";
+import StageSquare from "./shoot/StageSquare";
+
+const GUTTER = 16;
+const DOCK_SIDE = 72;
+
+// Styles, not classes: a change of classes can make NativeWind remount a view, and the camera in it.
+const LOOKS = {
+  dock: {
+    page: {
+      backgroundColor: COLORS.surface,
+      borderTopWidth: 1,
+      borderColor: COLORS.line,
+      paddingTop: 12,
+    },
+    row: { flexDirection: "row", alignItems: "center", gap: 12 },
+    square: { borderRadius: RADII.card, backgroundColor: COLORS.fill },
+  },
+  viewer: {
+    page: { flex: 1, gap: 12, backgroundColor: COLORS.black },
+    row: { flex: 1, alignItems: "center", justifyContent: "center" },
+    square: { borderRadius: RADII.photo, backgroundColor: COLORS.ink },
+  },
+} satisfies Record<string, Record<string, ViewStyle>>;
+
+/**
+ * A dock under the waiting view, which becomes the whole page at the fill. The camera keeps its
+ * place in the tree through that change, so it is warm when the countdown starts.
+ */
+export default function ShootView({ room }: { room: BoothRoom }) {
+  const { shoot, stage } = useShoot(room);
+  const { preview } = useCamera();
+  const insets = useSafeAreaInsets();
+  const [largestSide, setLargestSide] = useState(DOCK_SIDE);
+
+  const isShooting = room.booth.state === "shooting";
+  const look = isShooting ? LOOKS.viewer : LOOKS.dock;
+  const side = isShooting ? largestSide : DOCK_SIDE;
+  const parts = { room, shoot, stage };
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setLargestSide(Math.floor(Math.min(layout.width, layout.height)));
+  }
+
+  return (
+    <View
+      collapsable={false}
+      style={[
+        look.page,
+        isShooting && { paddingTop: insets.top },
+        { paddingBottom: Math.max(insets.bottom, 12) },
+      ]}
+    >
+      {isShooting && <ShootHeader {...parts} />}
+      <View
+        collapsable={false}
+        onLayout={handleLayout}
+        style={[look.row, { marginHorizontal: GUTTER }]}
+      >
+        <View
+          collapsable={false}
+          style={[
+            look.square,
+            { width: side, height: side, overflow: "hidden" },
+          ]}
+        >
+          {showsPreview(shoot.camera) && (
+            <CameraPreview key={shoot.cameraOpening} {...preview} />
+          )}
+          {isShooting ? (
+            <StageSquare {...parts} side={side} />
+          ) : (
+            <DockSquare {...parts} />
+          )}
+        </View>
+        {!isShooting && <CameraDock {...parts} />}
+      </View>
+      {isShooting && <ShootControls {...parts} />}
+      {isShooting && <Flash isTaking={shoot.isTaking} />}
+    </View>
+  );
+}

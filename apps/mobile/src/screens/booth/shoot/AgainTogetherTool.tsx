@@ -1,0 +1,19 @@
+import Tool from "../../../components/Shoot/Tool";
+import { useAgainTogether } from "../../../hooks/useCutActions";
+import { useOnline } from "../../../hooks/useOnline";
+import type { ShootParts } from "../../../types/shoot";
+
+/** The host's new shared countdown, once the first has run. */
+export default function AgainTogetherTool({ room, shoot }: ShootParts) {
+  const again = useAgainTogether();
+  const isOnline = useOnline();
+  if (!room.isHost || room.booth.shutterAt === null) return null;
+  return (
+    <Tool
+      label="Again together"
+      icon="people"
+      disabled={!isOnline || shoot.countdown !== null}
+      onPress={() => void again.run()}
+    />
+  );
+}

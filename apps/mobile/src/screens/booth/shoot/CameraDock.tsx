@@ -1,0 +1,109 @@
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+import AppText from "../../../components/AppText";
+import Button from "../../../components/Button";
+import { useUnlocking } from "../../../hooks/useCutActions";
+import { useOnline } from "../../../hooks/useOnline";
+import { useCamera } from "../../../hooks/useShoot";
+import type { ShootParts } from "../../../types/shoot";
+import { CAMERA_PROBLEMS, isCameraProblem } from "../../../utils/cameraWords";
+
+interface NoteProps extends PropsWithChildren {
+  title: string;
+  hint: string;
+}
+
+function Note({ title, hint, children }: NoteProps) {
+  return (
+    <>
+      <View className="flex-1" aria-live="polite">
+        <AppText variant="small" weight="semibold">
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {hint}
+        </AppText>
+      </View>
+      {children}
+    </>
+  );
+}
+
+/** The words and the button beside the small mirror, while the booth waits. */
+export default function CameraDock({ room, shoot }: ShootParts) {
+  const { ask, help, takeOver } = useCamera();
+  const unlocking = useUnlocking();
+  const isOnline = useOnline();
+  const { camera } = shoot;
+
+  if (room.mySeat.cut) {
+    return (
+      <Note title="Your cut is locked" hint="It is kept for the strip.">
+        <Button
+          label="Unlock"
+          variant="outline"
+          compact
+          busy={unlocking.busy}
+          disabled={!isOnline}
+          onPress={() => void unlocking.run()}
+        />
+      </Note>
+    );
+  }
+  if (!room.holdsCamera) {
+    return (
+      <Note
+        title="The camera is on your other device"
+        hint="One device shoots for your seat."
+      >
+        <Button
+          label="Shoot here"
+          variant="outline"
+          compact
+          disabled={!isOnline}
+          onPress={takeOver}
+        />
+      </Note>
+    );
+  }
+  if (isCameraProblem(camera)) {
+    const { title, advice } = CAMERA_PROBLEMS[camera];
+    const openSettings = camera === "denied" ? help.openSettings : undefined;
+    return (
+      <Note title={title} hint={camera === "denied" ? help.words : advice}>
+        {camera !== "insecure" && (
+          <Button
+            label={openSettings ? "Open Settings" : "Try again"}
+            variant="outline"
+            compact
+            onPress={openSettings ?? ask}
+          />
+        )}
+      </Note>
+    );
+  }
+  if (camera === "unasked" || camera === "asking") {
+    return (
+      <View className="flex-1 gap-1">
+        <Button
+          label="Get camera ready"
+          variant="dark"
+          compact
+          busy={camera === "asking"}
+          onPress={ask}
+        />
+        <AppText variant="caption" tone="muted" center>
+          The 3-2-1 starts when all four are in.
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <Note
+      title={
+        camera === "live" ? "Your camera is ready" : "Starting your camera"
+      }
+      hint="Only you see this mirror. The 3-2-1 starts when all four are in."
+    />
+  );
+}

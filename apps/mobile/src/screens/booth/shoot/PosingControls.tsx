@@ -1,0 +1,82 @@
+import { View } from "react-native";
+import Button from "../../../components/Button";
+import Tool from "../../../components/Shoot/Tool";
+import { useCutActions } from "../../../hooks/useCutActions";
+import { useOnline } from "../../../hooks/useOnline";
+import { useCamera } from "../../../hooks/useShoot";
+import type { ShootParts } from "../../../types/shoot";
+import { isCameraProblem } from "../../../utils/cameraWords";
+import AgainTogetherTool from "./AgainTogetherTool";
+
+/** The ways to a first picture. */
+export default function PosingControls(parts: ShootParts) {
+  const { camera, countdown } = parts.shoot;
+  const { chooseFromLibrary, startOwnCountdown } = useCutActions();
+  const { ask, help } = useCamera();
+  const isOffline = !useOnline();
+
+  if (isCameraProblem(camera)) {
+    return (
+      <>
+        <View className="flex-row justify-center">
+          {camera === "denied" && help.openSettings && (
+            <Tool
+              label="Open Settings"
+              icon="settings-outline"
+              disabled={false}
+              onPress={help.openSettings}
+            />
+          )}
+          {camera !== "insecure" && (
+            <Tool
+              label="Try the camera"
+              icon="camera-outline"
+              // A prompt never comes up during a countdown.
+              disabled={countdown !== null}
+              onPress={ask}
+            />
+          )}
+          <AgainTogetherTool {...parts} />
+        </View>
+        <Button
+          label="Choose from library"
+          icon="images-outline"
+          disabled={isOffline}
+          onPress={chooseFromLibrary}
+        />
+      </>
+    );
+  }
+
+  const needsPermission = camera === "unasked" || camera === "asking";
+  return (
+    <>
+      <View className="flex-row justify-center">
+        <Tool
+          label="Choose from library"
+          icon="images-outline"
+          disabled={isOffline}
+          onPress={chooseFromLibrary}
+        />
+        <AgainTogetherTool {...parts} />
+      </View>
+      {needsPermission ? (
+        <Button
+          label="Get camera ready"
+          icon="camera-outline"
+          busy={camera === "asking"}
+          onPress={ask}
+        />
+      ) : (
+        parts.room.booth.shutterAt !== null && (
+          <Button
+            label="Start my 3-2-1"
+            icon="timer-outline"
+            disabled={isOffline || camera !== "live"}
+            onPress={startOwnCountdown}
+          />
+        )
+      )}
+    </>
+  );
+}

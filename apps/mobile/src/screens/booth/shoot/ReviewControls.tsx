@@ -1,0 +1,66 @@
+import { View } from "react-native";
+import Button from "../../../components/Button";
+import CutThumbnail from "../../../components/Shoot/CutThumbnail";
+import Tool from "../../../components/Shoot/Tool";
+import VoiceTagBar from "../../../components/Shoot/VoiceTagBar";
+import { useCutActions } from "../../../hooks/useCutActions";
+import { useOnline } from "../../../hooks/useOnline";
+import { useCamera } from "../../../hooks/useShoot";
+import { useIsRecording, useVoiceTag } from "../../../hooks/useVoiceTag";
+import type { ShootParts } from "../../../types/shoot";
+import { isCameraProblem } from "../../../utils/cameraWords";
+import AgainTogetherTool from "./AgainTogetherTool";
+
+/** On its own, so that the level meter redraws nothing else. */
+function MyVoiceTag({ disabled }: { disabled: boolean }) {
+  return <VoiceTagBar {...useVoiceTag()} disabled={disabled} />;
+}
+
+export default function ReviewControls(parts: ShootParts) {
+  const { camera, countdown, earlier } = parts.shoot;
+  const actions = useCutActions();
+  const { ask } = useCamera();
+  const isOffline = !useOnline();
+  const isHeldUp = useIsRecording() || isOffline;
+  const mayAsk = camera === "unasked" || isCameraProblem(camera);
+
+  return (
+    <>
+      <View className="grow flex-row items-start justify-center">
+        {camera !== "insecure" && (
+          <Tool
+            label={mayAsk ? "Try the camera" : "Retake"}
+            icon={mayAsk ? "camera-outline" : "camera-reverse-outline"}
+            disabled={
+              mayAsk ? countdown !== null : isHeldUp || camera !== "live"
+            }
+            onPress={mayAsk ? ask : actions.startOwnCountdown}
+          />
+        )}
+        <Tool
+          label="Choose from library"
+          icon="images-outline"
+          disabled={isHeldUp}
+          onPress={actions.chooseFromLibrary}
+        />
+        {earlier && (
+          <Tool
+            label="Use other shot"
+            disabled={false}
+            onPress={actions.swapPictures}
+          >
+            <CutThumbnail uri={earlier.uri} focus={earlier.focus} />
+          </Tool>
+        )}
+        <AgainTogetherTool {...parts} />
+      </View>
+      <MyVoiceTag disabled={isOffline} />
+      <Button
+        label="Lock cut"
+        icon="lock-closed-outline"
+        disabled={isHeldUp}
+        onPress={actions.lock}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { View } from "react-native";
+import Button from "../../../components/Button";
+import { useCutActions } from "../../../hooks/useCutActions";
+import { useOnline } from "../../../hooks/useOnline";
+import { useCamera } from "../../../hooks/useShoot";
+import type { ShootParts } from "../../../types/shoot";
+import LockedControls from "./LockedControls";
+import PosingControls from "./PosingControls";
+import ReviewControls from "./ReviewControls";
+
+export default function ShootControls(parts: ShootParts) {
+  const { stage, shoot } = parts;
+  const { cancelOwnCountdown } = useCutActions();
+  const { takeOver } = useCamera();
+  const isOnline = useOnline();
+  return (
+    // As high as the fullest set, so that the square stays put from the countdown to the review.
+    <View className="min-h-[196px] justify-end gap-2.5 px-4">
+      {stage === "posing" && <PosingControls {...parts} />}
+      {stage === "review" && <ReviewControls {...parts} />}
+      {stage === "locked" && <LockedControls {...parts} />}
+      {stage === "counting" && shoot.countdown?.kind === "own" && (
+        <Button label="Cancel" variant="glass" onPress={cancelOwnCountdown} />
+      )}
+      {stage === "elsewhere" && (
+        <Button
+          label="Shoot here"
+          icon="camera-outline"
+          disabled={!isOnline}
+          onPress={takeOver}
+        />
+      )}
+    </View>
+  );
+}

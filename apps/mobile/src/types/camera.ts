@@ -1,0 +1,38 @@
+import type { Photo } from "./takes";
+
+/** Why a seat has no camera. Such a seat is ready with the library. */
+export type CameraProblem = "denied" | "busy" | "missing" | "insecure";
+
+export type CameraState =
+  | "off"
+  /** The permission has yet to be asked for. */
+  | "unasked"
+  | "asking"
+  /** The preview is on show, and waits for its first frame. */
+  | "starting"
+  | "live"
+  | CameraProblem;
+
+/** The front camera of a phone or a browser. `Preview` is the view that shows it. */
+export interface CameraDriver<Preview> {
+  /** Never shows a prompt. */
+  permission(): Promise<"granted" | "unasked" | "denied" | "insecure">;
+  /** Asks for the permission if need be. `onLost` reports a camera that stops later. */
+  start(onLost: () => void): Promise<"starting" | CameraProblem>;
+  stop(): void;
+  show(preview: Preview | null): void;
+  /** The viewfinder's square, mirrored as it is shown. The camera is told before this returns. */
+  take(): Promise<Photo>;
+}
+
+export interface CameraPreviewProps<Preview> {
+  ref: (preview: Preview | null) => void;
+  onLive: () => void;
+  onFailure: () => void;
+}
+
+/** How a person takes back a refused permission on this platform. */
+export interface PermissionHelp {
+  words: string;
+  openSettings?: () => void;
+}

@@ -1,0 +1,47 @@
+import type { Focus, Size } from "@booth/protocol";
+import type { BoothRoom } from "./booth";
+import type { CameraState } from "./camera";
+import type { Upload } from "./takes";
+
+/** A picture that can be drawn now, with the place of its crop. */
+export interface ShownPicture extends Size {
+  id: string;
+  uri: string;
+  focus: Focus;
+}
+
+export interface ShootState {
+  camera: CameraState;
+  cameraOpening: number;
+  isTaking: boolean;
+  /** `digit` is null before the 3. While "watching", only the others shoot. */
+  countdown: {
+    kind: "shared" | "own" | "watching";
+    digit: number | null;
+  } | null;
+  hasMissed: boolean;
+  picture: ShownPicture | null;
+  earlier: ShownPicture | null;
+  voice: { uri: string; ms: number } | null;
+  /** The picture's upload or the voice tag's, whichever needs attention. */
+  upload: Upload | null;
+  isLocking: boolean;
+}
+
+/** What the square in the middle of the shooting view is for. */
+export type Stage =
+  | "locked"
+  /** Another of my devices has the camera. */
+  | "elsewhere"
+  | "counting"
+  | "taking"
+  | "review"
+  /** There is no picture yet, and no countdown for me. */
+  | "posing";
+
+/** What each part of the shooting view draws from. */
+export interface ShootParts {
+  room: BoothRoom;
+  shoot: ShootState;
+  stage: Stage;
+}
