@@ -21,6 +21,8 @@ export interface PhoneOptions {
   camera?: Camera;
   microphone?: "granted" | "denied";
   viewport?: keyof typeof VIEWPORTS;
+  /** Device pixels for each CSS pixel. */
+  density?: number;
   /** Where the browser goes first. With null it waits, so that a test can prepare the page. */
   path?: string | null;
   /** Lets the service worker install. `page.route` then misses the app's own files. */
@@ -44,6 +46,7 @@ export async function openPhone(
     camera = "#808080",
     microphone = "granted",
     viewport = "phone",
+    density = 1,
     path = "/",
     serviceWorker = false,
     alsoVisits = [],
@@ -57,6 +60,7 @@ export async function openPhone(
   const context = await browser.newContext({
     baseURL: server.url,
     viewport: VIEWPORTS[viewport],
+    deviceScaleFactor: density,
     proxy: line.proxy,
     serviceWorkers: serviceWorker ? "allow" : "block",
     storageState: {

@@ -2,6 +2,7 @@
 import { client, media } from "./services/appClient";
 import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
+import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";
 import { useNetworkStore } from "./stores/network";
@@ -13,6 +14,7 @@ import {
   sessionEnded,
 } from "./stores/session";
 import { wireShoot } from "./stores/shootWiring";
+import { wireStrips } from "./stores/strips";
 import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
 
 client.realtime.connection.on((isConnected) =>
@@ -41,6 +43,9 @@ sessionEnded.on(forgetWallet);
 client.realtime.connection.on((isConnected) => {
   if (isConnected) void refreshWallet();
 });
+
+wireStrips();
+wireBlocks();
 
 client.credentials.rejected.on(() => void endSession());
 void restoreSession();

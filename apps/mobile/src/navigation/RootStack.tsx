@@ -1,10 +1,12 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
 import { useSession } from "../hooks/useSession";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
 import SignInScreen from "../screens/SignInScreen";
+import StripDetailScreen from "../screens/strips/StripDetailScreen";
 import BoothLayout from "./BoothLayout";
 import Tabs from "./Tabs";
 import type { RootParams } from "./types";
@@ -31,6 +33,8 @@ export default function RootStack() {
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="BoothRoom" component={BoothRoomScreen} />
           <Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
+          <Stack.Screen name="StripDetail" component={StripDetailScreen} />
+          <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
           <Stack.Screen name="PrintLab" component={PrintLabScreen} />
         </Stack.Group>
       )}

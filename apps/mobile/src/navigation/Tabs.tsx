@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AtelierScreen from "../screens/atelier/AtelierScreen";
 import BoothsScreen from "../screens/booth/BoothsScreen";
 import MyBoothBar from "../screens/booth/MyBoothBar";
+import ArchiveScreen from "../screens/strips/ArchiveScreen";
+import RollsScreen from "../screens/strips/RollsScreen";
 import { tabOptions } from "./tabOptions";
 import TabScene from "./TabScene";
 import type { TabParams } from "./types";
@@ -26,6 +28,8 @@ export default function Tabs() {
       screenOptions={({ route }) => tabOptions(route.name, bottom)}
     >
       <Tab.Screen name="Booths" component={BoothsScreen} />
+      <Tab.Screen name="Rolls" component={RollsScreen} />
+      <Tab.Screen name="Archive" component={ArchiveScreen} />
       <Tab.Screen name="Atelier" component={AtelierScreen} />
     </Tab.Navigator>
   );

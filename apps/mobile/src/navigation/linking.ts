@@ -22,6 +22,7 @@ export const linking: LinkingOptions<RootParams> = {
       JoinByCode: "join",
       BoothRoom: "booth",
       StripDetail: "strips/:stripId",
+      BlockedPeople: "blocked",
       EditProfile: "profile",
       PrintLab: "print-lab",
       Legal: "legal/:page",

@@ -20,6 +20,7 @@ export type RootParams = {
   JoinByCode: undefined;
   BoothRoom: undefined;
   StripDetail: { stripId: string };
+  BlockedPeople: undefined;
   EditProfile: undefined;
   PrintLab: undefined;
   Legal: { page: "privacy" | "terms" | "support" };

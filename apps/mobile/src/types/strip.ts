@@ -1,7 +1,37 @@
-import type { Booth } from "@booth/protocol";
+import type { Booth, Size, StripFormat } from "@booth/protocol";
+import type { View } from "react-native";
 
 /** What is drawn on a strip. */
 export type StripContent = Pick<
   Booth,
   "frameStyleId" | "stickers" | "seats" | "shotOn"
 >;
+
+/** A request to draw a strip out of sight, for capturing. */
+export interface RenderJob {
+  /** Each try starts from fresh views. */
+  key: number;
+  content: StripContent;
+  widthOf: (size: Size) => number;
+  onDrawn: (views: Record<StripFormat, View>) => void;
+  onFail: () => void;
+}
+
+export interface ViewCapture {
+  /** How wide to lay out a view, so that capturing it enlarges nothing. */
+  widthOf: (size: Size) => number;
+  /** A JPEG of exactly this size, as base64. */
+  capture(view: View, size: Size): Promise<string>;
+}
+
+/** A picture in the media cache, and the name that it leaves the app under. */
+export interface OutgoingPicture {
+  uri: string;
+  fileName: string;
+}
+
+export interface PictureExport {
+  /** A browser with no share sheet downloads instead. */
+  share(picture: OutgoingPicture): Promise<"offered" | "downloaded">;
+  save(picture: OutgoingPicture): Promise<"saved" | "downloaded" | "denied">;
+}

@@ -5,7 +5,7 @@ import { useMediaUri } from "../MediaContext";
 import { placeAt } from "./placeAt";
 
 export interface CutEvents {
-  onCutLoad?: (cutId: string) => void;
+  onCutLoad?: (path: string) => void;
   onCutError?: () => void;
 }
 
@@ -42,7 +42,7 @@ export default function CutCell({
         <Image
           source={{ uri }}
           fadeDuration={0}
-          onLoad={onCutLoad && (() => onCutLoad(cut.id))}
+          onLoad={onCutLoad && (() => onCutLoad(cut.picture))}
           onError={onCutError}
           style={placeAt(picture, (scale * cell.width) / crop.width)}
         />

@@ -46,7 +46,7 @@ export default function StripCanvas({
         return (
           cut && (
             <CutCell
-              key={cut.id}
+              key={index}
               cut={cut}
               cell={cell}
               scale={scale}

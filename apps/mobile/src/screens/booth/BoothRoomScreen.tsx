@@ -5,6 +5,7 @@ import type { RootScreenProps } from "../../navigation/types";
 import NoRoomView from "./NoRoomView";
 import ShootView from "./ShootView";
 import WaitingView from "./WaitingView";
+import StripLabView from "./StripLabView";
 
 export default function BoothRoomScreen({
   navigation,
@@ -23,7 +24,13 @@ export default function BoothRoomScreen({
 
       {room.booth.state !== "lab" && <ShootView room={room} />}
 
-      {/* lab */}
+      {room.booth.state === "lab" && (
+        <StripLabView
+          room={room}
+          onBack={handleBack}
+          onShop={() => navigation.navigate("PrintLab")}
+        />
+      )}
     </View>
   );
 }

@@ -1,0 +1,42 @@
+import type { StripFormat } from "@booth/protocol";
+import { useWindowDimensions, View } from "react-native";
+import { COLUMN_WIDTH } from "../../config/tokens";
+import type { StripContent } from "../../types/strip";
+import { FORMAT_LABELS } from "../../utils/stripWords";
+import AppText from "../AppText";
+import Card from "../Card";
+import StripCanvas from "./StripCanvas";
+
+/** The page's gutters, the card's padding and the gap between the two. */
+const MARGINS = 5 * 16;
+const PRINT_SHARE = 0.3;
+
+/** The cover and the print side by side. They are sized without measuring, to be in the first frame. */
+export default function StripPreviews({ content }: { content: StripContent }) {
+  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const printWidth = Math.round(room * PRINT_SHARE);
+
+  const preview = (format: StripFormat, width: number) => (
+    <View className="items-center gap-2" style={{ width }}>
+      <View className="grow justify-center">
+        <View
+          accessible
+          role="img"
+          aria-label={FORMAT_LABELS[format]}
+          className="bg-surface shadow-card"
+        >
+          <StripCanvas format={format} content={content} width={width} />
+        </View>
+      </View>
+      <AppText aria-hidden variant="caption" tone="muted" center>
+        {FORMAT_LABELS[format]}
+      </AppText>
+    </View>
+  );
+  return (
+    <Card padded={false} className="flex-row justify-center gap-4 py-4">
+      {preview("cover", room - printWidth)}
+      {preview("print", printWidth)}
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { client } from "../services/appClient";
+import { onForegroundChange } from "../services/device/foreground";
+
+/** Runs `refresh` when its screen comes to the front, and then whenever the app or the network comes back. */
+export function useFreshOnFocus(refresh: () => unknown): void {
+  useFocusEffect(
+    useCallback(() => {
+      const refreshIf = (isBack: boolean) => void (isBack && refresh());
+      const stops = [
+        onForegroundChange(refreshIf),
+        client.realtime.connection.on(refreshIf),
+      ];
+      refresh();
+      return () => stops.forEach((stop) => stop());
+    }, [refresh]),
+  );
+}

@@ -1,0 +1,32 @@
+import type { Booth, Visibility } from "@booth/protocol";
+import { useState } from "react";
+import { client } from "../services/appClient";
+import { showError } from "../utils/toast";
+import { useStripRenderer } from "./useStripRenderer";
+import { useTask } from "./useTask";
+
+/** What can be done in Strip Lab. `booth` is what is on the screen, and so what Confirm stands for. */
+export function useStripLab(booth: Booth) {
+  const { job, render } = useStripRenderer();
+  const [failure, setFailure] = useState<unknown>(null);
+  const confirming = useTask(() => {
+    setFailure(null);
+    return client.strips.confirm(booth, () => render(booth));
+  }, setFailure);
+
+  function placeSticker(place: number, id: string | null): void {
+    const stickers = booth.stickers.map((old, index) =>
+      index === place ? id : old,
+    );
+    client.booths.decorate(stickers).catch(showError);
+  }
+
+  return {
+    job,
+    confirming,
+    failure,
+    placeSticker,
+    choose: (visibility: Visibility) =>
+      void client.booths.choose(visibility).catch(showError),
+  };
+}

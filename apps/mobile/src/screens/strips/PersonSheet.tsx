@@ -1,0 +1,62 @@
+import type { Person } from "@booth/protocol";
+import { useState } from "react";
+import Sheet from "../../components/Sheet";
+import SheetAction from "../../components/SheetAction";
+import { useBlockedIds, useBlocking } from "../../hooks/useBlockedPeople";
+import { showSuccess } from "../../utils/toast";
+import ReportSheet from "./ReportSheet";
+
+interface PersonSheetProps {
+  person: Person;
+  onBlocked?: () => void;
+  onClose: () => void;
+}
+
+/** Report, block or unblock someone. */
+export default function PersonSheet({
+  person: { id, displayName },
+  onBlocked,
+  onClose,
+}: PersonSheetProps) {
+  const [isReporting, setReporting] = useState(false);
+  const isBlocked = useBlockedIds().includes(id);
+  const blocking = useBlocking();
+
+  async function handleBlock() {
+    if (!(await blocking.run(id, !isBlocked))) return;
+    showSuccess(`${displayName} is ${isBlocked ? "unblocked" : "blocked"}.`);
+    onClose();
+    if (!isBlocked) onBlocked?.();
+  }
+
+  if (isReporting) {
+    return (
+      <ReportSheet
+        title={`Report ${displayName}`}
+        subject={{ kind: "person", id }}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet visible title={displayName} onClose={onClose}>
+      <SheetAction
+        icon="flag-outline"
+        label="Report"
+        description="Tell whoever runs this service."
+        onPress={() => setReporting(true)}
+      />
+      <SheetAction
+        icon="ban-outline"
+        label={isBlocked ? "Unblock" : "Block"}
+        description={
+          isBlocked
+            ? "You can share a booth again."
+            : "You won't share a booth, or see each other's strips in the Archive."
+        }
+        danger={!isBlocked}
+        onPress={() => void handleBlock()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,86 @@
+import { View } from "react-native";
+import EmptyState from "../../components/EmptyState";
+import OfflineBanner from "../../components/OfflineBanner";
+import PagedList from "../../components/PagedList";
+import Picture from "../../components/Picture";
+import Pill from "../../components/Pill";
+import Screen from "../../components/Screen";
+import RollCard, { ROLL_PICTURE_SIZE } from "../../components/Strip/RollCard";
+import StripCanvas from "../../components/Strip/StripCanvas";
+import VisibilityPill from "../../components/Strip/VisibilityPill";
+import TabHeader from "../../components/TabHeader";
+import { useOnline } from "../../hooks/useOnline";
+import { useSeatTaking } from "../../hooks/useSeatTaking";
+import { useRolls } from "../../hooks/useStripLists";
+import type { TabScreenProps } from "../../navigation/types";
+import { namesOf } from "../../utils/stripWords";
+
+export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
+  const { list, unfinished } = useRolls();
+  const { takeSeat } = useSeatTaking();
+  const online = useOnline();
+
+  const unfinishedRolls = (
+    <View className="-mb-1 gap-3">
+      {unfinished.map((booth) => (
+        <RollCard
+          key={booth.id}
+          picture={
+            <StripCanvas
+              format="cover"
+              content={booth}
+              width={ROLL_PICTURE_SIZE}
+            />
+          }
+          shotOn={booth.shotOn}
+          names={namesOf(booth.seats)}
+          pill={
+            <Pill
+              label="Finish in Strip Lab"
+              icon="flask-outline"
+              tone="accent"
+            />
+          }
+          disabled={!online}
+          onPress={() => void takeSeat({ type: "resume", boothId: booth.id })}
+        />
+      ))}
+    </View>
+  );
+  const empty = (
+    <EmptyState
+      icon="film-outline"
+      title="Your rolls appear here."
+      message="Fill a booth with three friends to make your first strip."
+      action={{
+        label: "Go to Booths",
+        onPress: () => navigation.navigate("Booths"),
+      }}
+    />
+  );
+
+  return (
+    <Screen inTabs scroll={false} header={<TabHeader title="Rolls" />}>
+      {!online && <OfflineBanner className="mx-4 mt-3" />}
+      <PagedList
+        {...list}
+        keyOf={({ id }) => id}
+        header={unfinished.length > 0 ? unfinishedRolls : null}
+        empty={unfinished.length > 0 ? null : empty}
+        endLabel={online ? "No older rolls" : undefined}
+        skeletonHeight={112}
+        renderItem={(strip) => (
+          <RollCard
+            picture={<Picture path={strip.thumbnail} className="flex-1" />}
+            shotOn={strip.shotOn}
+            names={namesOf(strip.members)}
+            pill={<VisibilityPill visibility={strip.visibility} />}
+            onPress={() =>
+              navigation.navigate("StripDetail", { stripId: strip.id })
+            }
+          />
+        )}
+      />
+    </Screen>
+  );
+}

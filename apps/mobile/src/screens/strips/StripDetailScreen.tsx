@@ -1,0 +1,52 @@
+import EmptyState from "../../components/EmptyState";
+import ErrorState from "../../components/ErrorState";
+import PushedHeader from "../../components/PushedHeader";
+import Screen from "../../components/Screen";
+import Skeleton from "../../components/Skeleton";
+import { useStrip } from "../../hooks/useStrip";
+import type { RootScreenProps } from "../../navigation/types";
+import StripView from "./StripView";
+
+export default function StripDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<"StripDetail">) {
+  const { strip, error, isGone, refresh, setVisibility } = useStrip(
+    route.params.stripId,
+  );
+  const handleBack = () => navigation.popTo("Tabs");
+
+  if (strip) {
+    return (
+      <StripView
+        key={strip.id}
+        strip={strip}
+        onChooseVisibility={setVisibility}
+        onBack={handleBack}
+      />
+    );
+  }
+
+  function placeholder() {
+    if (isGone) {
+      return (
+        <EmptyState
+          icon="eye-off-outline"
+          title="This strip isn't here"
+          message="It is private now, or it was deleted."
+          action={{ label: "Go back", onPress: handleBack }}
+        />
+      );
+    }
+    return error ? (
+      <ErrorState error={error} onRetry={refresh} />
+    ) : (
+      <Skeleton count={2} height={240} />
+    );
+  }
+  return (
+    <Screen header={<PushedHeader title="Strip" onBack={handleBack} />}>
+      {placeholder()}
+    </Screen>
+  );
+}

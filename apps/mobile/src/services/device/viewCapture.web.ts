@@ -1,0 +1,33 @@
+import { Refusal } from "@booth/protocol";
+import { RENDER_QUALITY } from "../../config/stripQuality";
+import type { ViewCapture } from "../../types/strip";
+
+// html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
+const BASELINE_FIX = "body > div > img { display: inline }";
+
+export const viewCapture: ViewCapture = {
+  // html2canvas draws pictures at their size in CSS pixels, whatever the screen's density.
+  widthOf: ({ width }) => width,
+
+  async capture(view, { width, height }) {
+    // `captureRef` needs `findNodeHandle`, which react-native-web no longer has.
+    const { default: viewShot } =
+      await import("react-native-view-shot/src/RNViewShot.web").catch(() => {
+        throw new Refusal("offline");
+      });
+    const style = document.head.appendChild(document.createElement("style"));
+    style.textContent = BASELINE_FIX;
+    try {
+      // "jpg" would give a PNG.
+      return await viewShot.captureRef(view, {
+        format: "jpeg",
+        quality: RENDER_QUALITY,
+        result: "base64",
+        width,
+        height,
+      });
+    } finally {
+      style.remove();
+    }
+  },
+};

@@ -1,0 +1,48 @@
+import type { Person } from "@booth/protocol";
+import { create } from "zustand";
+import { client } from "../services/appClient";
+import { sessionEnded } from "./session";
+import { feeds } from "./strips";
+
+interface BlockState {
+  /** Those whom I have blocked. Null until the server has said. */
+  people: Person[] | null;
+  error: unknown;
+}
+
+export const useBlockStore = create<BlockState>(() => ({
+  people: null,
+  error: null,
+}));
+
+async function adopt(list: Promise<Person[]>): Promise<void> {
+  const { token } = client.credentials;
+  const people = await list;
+  if (token === client.credentials.token)
+    useBlockStore.setState({ people, error: null });
+}
+
+export function refreshBlocks(): Promise<void> {
+  return adopt(client.safety.blocked()).catch((error: unknown) =>
+    useBlockStore.setState({ error }),
+  );
+}
+
+export async function setBlocked(
+  personId: string,
+  isBlocked: boolean,
+): Promise<void> {
+  const { safety } = client;
+  await adopt(isBlocked ? safety.block(personId) : safety.unblock(personId));
+  // Their strips can be on any page.
+  await feeds.archive.reload();
+}
+
+export function wireBlocks(): void {
+  client.realtime.connection.on((isConnected) => {
+    if (isConnected) void refreshBlocks();
+  });
+  sessionEnded.on(() =>
+    useBlockStore.setState(useBlockStore.getInitialState()),
+  );
+}
