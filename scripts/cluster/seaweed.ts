@@ -1,11 +1,12 @@
 import { randomUUID } from "node:crypto";
-import { mkdirSync, writeFileSync } from "node:fs";
+import { mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { AwsClient } from "aws4fetch";
 import { Daemon, freePorts } from "./daemon";
 import { seaweedProgram } from "./programs";
 
-const PORT_FLAGS = ["s3", "master", "volume", "filer"].flatMap((part) => [
+const PARTS = ["s3", "master", "volume", "filer"];
+const PORT_FLAGS = PARTS.flatMap((part) => [
   `${part}.port`,
   `${part}.port.grpc`,
 ]);
@@ -31,7 +32,7 @@ export async function startSeaweed(folder: string, started: Daemon[]) {
     "-ip=127.0.0.1",
     "-ip.bind=127.0.0.1",
     "-master.telemetry=false",
-    "-master.volumeSizeLimitMB=100",
+    "-master.volumeSizeLimitMB=500",
     "-volume.max=50",
     "-volume.minFreeSpace=0",
     "-s3",
@@ -42,6 +43,14 @@ export async function startSeaweed(folder: string, started: Daemon[]) {
     ...PORT_FLAGS.map((flag, index) => `-${flag}=${ports[index]}`),
   ];
   const daemon = new Daemon(program, args, { cwd: folder }, "SIGKILL");
+  process.once("exit", () => {
+    // It puts these in /tmp whatever its flags say.
+    for (const [index, part] of PARTS.entries()) {
+      rmSync(`/tmp/seaweedfs-${part}-grpc-${ports[2 * index + 1]}.sock`, {
+        force: true,
+      });
+    }
+  });
   started.push(daemon);
 
   const S3_URL = `http://127.0.0.1:${ports[0]}/booth`;
@@ -53,12 +62,14 @@ export async function startSeaweed(folder: string, started: Daemon[]) {
   });
   await daemon.waitFor(async () => {
     await s3.fetch(S3_URL, { method: "PUT" });
-    // The bucket takes files only once the volume server has joined.
-    const { ok, status } = await s3.fetch(`${S3_URL}/ready`, {
-      method: "PUT",
-      body: "yes",
-    });
-    if (!ok) throw new Error(`The bucket answered ${status}.`);
+    // The first write creates a volume, after which the master warms up for 15 s.
+    for (const name of ["first", "second"]) {
+      const { ok, status } = await s3.fetch(`${S3_URL}/${name}`, {
+        method: "PUT",
+        body: name,
+      });
+      if (!ok) throw new Error(`The bucket answered ${status}.`);
+    }
   });
   return {
     S3_URL,

@@ -16,6 +16,9 @@ type Place = Pick<Settings, "dataDir" | "databaseUrl" | "s3">;
 export const hasDatabase = ({ databaseUrl, dataDir }: Place): boolean =>
   databaseUrl !== null || existsSync(sqliteFileIn(dataDir));
 
+export const mediaFolderIn = (dataDir: string): string =>
+  join(dataDir, "media");
+
 /** The database, migrated, the media store, and a clock that agrees with the database's. */
 export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
   const db = await (databaseUrl
@@ -23,15 +26,23 @@ export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
     : blameSetting("DATA_DIR", () => openSqlite(createFolder(dataDir))));
   const media: MediaStore = s3
     ? new S3MediaStore(s3)
-    : new DiskMediaStore(join(dataDir, "media"));
-  const clock = new FollowingClock(databaseUrl ? () => readDatabaseClock(db) : readWallClock);
+    : new DiskMediaStore(mediaFolderIn(dataDir));
+  const clock = new FollowingClock(
+    databaseUrl ? () => readDatabaseClock(db) : readWallClock,
+  );
   await clock.jump();
   return { db, media, clock, close: () => db.destroy() };
 }
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
+export const openFolder = (dataDir: string): Promise<Storage> =>
+  openStorage({ dataDir, databaseUrl: null, s3: null });
+
 /** SQLite serves one instance, so that instance locks its folder. Returns how to unlock it. */
-export async function lockStorage({ dataDir, databaseUrl }: Place): Promise<() => void> {
+export async function lockStorage({
+  dataDir,
+  databaseUrl,
+}: Place): Promise<() => void> {
   if (databaseUrl) return () => undefined;
   return blameSetting("DATA_DIR", () => lockFolder(createFolder(dataDir)));
 }

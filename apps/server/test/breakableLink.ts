@@ -9,7 +9,7 @@ export class BreakableLink {
   private isDown = false;
   private readonly server = createServer((near) => this.relay(near));
 
-  private constructor(private readonly port: number) {}
+  private constructor(private port: number) {}
 
   static async to(url: string): Promise<BreakableLink> {
     const link = new BreakableLink(Number(new URL(url).port));
@@ -34,6 +34,11 @@ export class BreakableLink {
       for (const socket of sockets) socket.destroy();
     }
     this.pairs.clear();
+  }
+
+  /** New connections go to another server, as a load balancer would send them. */
+  redirect(url: string): void {
+    this.port = Number(new URL(url).port);
   }
 
   /** While down, new connections are closed at once. */

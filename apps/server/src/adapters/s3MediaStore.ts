@@ -1,6 +1,11 @@
 import { AwsClient } from "aws4fetch";
 import type { Settings } from "../config/settings";
-import { contentTypeOf, isMediaKey, type MediaStore, type StoredFile } from "./mediaStore";
+import {
+  contentTypeOf,
+  isMediaKey,
+  type MediaStore,
+  type StoredFile,
+} from "./mediaStore";
 
 const TIMEOUT_MS = 10_000;
 
@@ -16,7 +21,12 @@ export class S3MediaStore implements MediaStore {
 
   constructor(private readonly bucket: Bucket) {
     const { region, accessKeyId, secretAccessKey } = bucket;
-    this.client = new AwsClient({ service: "s3", region, accessKeyId, secretAccessKey, retries: 2 });
+    this.client = new AwsClient({
+      service: "s3",
+      region,
+      accessKeyId,
+      secretAccessKey,
+    });
   }
 
   async put(key: string, bytes: Uint8Array): Promise<void> {
@@ -36,7 +46,11 @@ export class S3MediaStore implements MediaStore {
 
   async *list(): AsyncIterable<StoredFile[]> {
     const { prefix } = this.bucket;
-    const query = new URLSearchParams({ "list-type": "2", delimiter: "/", prefix });
+    const query = new URLSearchParams({
+      "list-type": "2",
+      delimiter: "/",
+      prefix,
+    });
     for (;;) {
       const xml = String(await this.send("GET", `?${query}`));
       yield textsOf("Contents", xml)
@@ -51,13 +65,16 @@ export class S3MediaStore implements MediaStore {
   }
 
   /** The answer's body, or null if there is no such file. */
-  private async send(method: string, path: string, init?: RequestInit): Promise<Buffer | null> {
-    const { status, body } = await this.client
-      .fetch(`${this.bucket.url}/${path}`, {
-        ...init,
-        method,
-        signal: AbortSignal.timeout(TIMEOUT_MS),
-      })
+  private async send(
+    method: string,
+    path: string,
+    init?: RequestInit,
+  ): Promise<Buffer | null> {
+    const url = `${this.bucket.url}/${path}`;
+    const request = await this.client.sign(url, { ...init, method });
+    // Given to `fetch` itself: passed through the signed request, it can be collected unfired.
+    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const { status, body } = await fetch(request, { signal })
       .then(async (response) => ({
         status: response.status,
         body: Buffer.from(await response.arrayBuffer()),

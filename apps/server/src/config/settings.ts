@@ -92,6 +92,7 @@ export function readSettings(environment: Variables = process.env) {
     host: env.HOST,
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR),
+    // The package's bundle lies as deep as this file, so the path holds there too.
     webRoot: resolve(import.meta.dirname, "../../../mobile/dist/web"),
     publicUrl: env.PUBLIC_URL ?? null,
     isLocalRun:

@@ -3,6 +3,15 @@ import type { Db } from "../db/connect";
 export class CensusRepository {
   constructor(private readonly db: Db) {}
 
+  async hasUsers(): Promise<boolean> {
+    const rows = await this.db
+      .selectFrom("users")
+      .select("id")
+      .limit(1)
+      .execute();
+    return rows.length > 0;
+  }
+
   openBoothsByState() {
     return this.db
       .selectFrom("booths")

@@ -9,8 +9,29 @@ export class MediaKeyRepository {
   constructor(private readonly db: Db) {}
 
   async databaseId(): Promise<string> {
-    const { id } = await this.db.selectFrom("installation").select("id").executeTakeFirstOrThrow();
+    const { id } = await this.db
+      .selectFrom("installation")
+      .select("id")
+      .executeTakeFirstOrThrow();
     return id;
+  }
+
+  /** Every key, a page at a time. */
+  async *used(): AsyncIterable<string[]> {
+    for (const { table, column } of mediaColumns) {
+      const key = sql.id(column);
+      const keysAfter = async (after: string) => {
+        const { rows } = await sql<{ key: string }>`
+          select ${key} as "key" from ${sql.id(table)}
+          where ${key} > ${after} order by ${key} limit ${KEYS_A_QUERY}`.execute(
+          this.db,
+        );
+        return rows.map((row) => row.key);
+      };
+      let page = await keysAfter("");
+      for (; page.length > 0; page = await keysAfter(page.at(-1) ?? ""))
+        yield page;
+    }
   }
 
   async unused(keys: string[]): Promise<string[]> {
@@ -22,8 +43,13 @@ export class MediaKeyRepository {
           sql`select ${sql.id(column)} as "key" from ${sql.id(table)} where ${sql.id(column)} in (${batch})`,
       );
       // One statement, so that a key which is moving between two tables is seen in one of them.
-      const all = sql<{ key: string }>`(${sql.join(lookups, sql` union all `)})`;
-      const rows = await this.db.selectFrom(all.as("used")).select("key").execute();
+      const all = sql<{
+        key: string;
+      }>`(${sql.join(lookups, sql` union all `)})`;
+      const rows = await this.db
+        .selectFrom(all.as("used"))
+        .select("key")
+        .execute();
       for (const { key } of rows) used.add(key);
     }
     return keys.filter((key) => !used.has(key));

@@ -4,7 +4,7 @@ import type { Dependencies } from "./dependencies";
 
 /** A gap this long between any instances' beats means that none was serving. */
 const OUTAGE_MS = 2500;
-const DEAD_AFTER_MS = 10_000;
+export const DEAD_AFTER_MS = 10_000;
 
 /** This instance's life among the others: its beat, its clock, outages, and their deaths. */
 export class InstanceService {
@@ -51,9 +51,11 @@ export class InstanceService {
 
     // The others get as long to return from an outage as to miss beats. SQLite has no others.
     const isOverdue = (beatAt: number) =>
-      !settings.databaseUrl || now - Math.max(beatAt, servingSince) > DEAD_AFTER_MS;
+      !settings.databaseUrl ||
+      now - Math.max(beatAt, servingSince) > DEAD_AFTER_MS;
     const dead = instances.filter(
-      ({ id, stopped, beatAt }) => id !== this.id && (stopped || isOverdue(beatAt)),
+      ({ id, stopped, beatAt }) =>
+        id !== this.id && (stopped || isOverdue(beatAt)),
     );
     if (dead.length === 0) return;
 
@@ -70,14 +72,21 @@ export class InstanceService {
   recordStop(): Promise<void> {
     const { store, clock } = this.deps;
     // The last good beat stays, so that an outage which is still going on is excused in full.
-    return store.instances.stop(this.id, this.isServing ? clock.now() : undefined);
+    return store.instances.stop(
+      this.id,
+      this.isServing ? clock.now() : undefined,
+    );
   }
 
   private async keepTime(follower: FollowingClock): Promise<void> {
     const { store, publisher, settings, log } = this.deps;
     if (await follower.creep()) return;
     // Alone, a wrong date harms no countdown. Among others, disagreeing does more harm than a jump.
-    if (!settings.databaseUrl && (await store.booths.isCountingDown(follower.now()))) return;
+    if (
+      !settings.databaseUrl &&
+      (await store.booths.isCountingDown(follower.now()))
+    )
+      return;
 
     this.servingSince = null;
     await follower.jump();

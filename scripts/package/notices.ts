@@ -1,0 +1,49 @@
+import { existsSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { ROOT } from "../paths";
+
+interface LockedPackage {
+  version?: string;
+  license?: string;
+  dev?: boolean;
+  link?: boolean;
+}
+
+const HEADING = `The server and the web app in this package are built from some of the packages below.
+Each is unmodified, and its source is published on npm under the name and version given.`;
+const RULE = `\n\n${"-".repeat(80)}\n\n`;
+
+const noticesIn = (folder: string): string =>
+  readdirSync(folder, { withFileTypes: true })
+    .filter(
+      (entry) =>
+        entry.isFile() && /^(licen[cs]e|copying|notice|ofl)/i.test(entry.name),
+    )
+    .map(({ name }) => readFileSync(join(folder, name), "utf8").trim())
+    .join("\n\n");
+
+/** The licences of everything that the app and the server depend on, each text once. */
+export function writeNotices(file: string): void {
+  const { packages } = JSON.parse(
+    readFileSync(join(ROOT, "package-lock.json"), "utf8"),
+  ) as {
+    packages: Record<string, LockedPackage>;
+  };
+  const namesByText = new Map<string, Set<string>>();
+  for (const [path, { version, license, dev, link }] of Object.entries(
+    packages,
+  )) {
+    const [, name] = /.*node_modules\/(.*)/.exec(path) ?? [];
+    if (!name || dev || link || !existsSync(join(ROOT, path))) continue;
+    const text =
+      noticesIn(join(ROOT, path)) || `Licence: ${license ?? "not stated"}`;
+    namesByText.set(
+      text,
+      (namesByText.get(text) ?? new Set<string>()).add(`${name}@${version}`),
+    );
+  }
+  const sections = [...namesByText].map(
+    ([text, names]) => `${[...names].join("\n")}\n\n${text}`,
+  );
+  writeFileSync(file, `${[HEADING, ...sections].join(RULE)}\n`);
+}
