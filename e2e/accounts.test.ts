@@ -1,7 +1,15 @@
-import { expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { openMailbox } from "../apps/server/test/mailbox";
+import { publish, signUp, SOME_PUBLIC_URL } from "../apps/server/test/signUp";
 import { setStage } from "./support";
 
-const stage = setStage();
+let mailbox;
+beforeAll(async () => {
+  mailbox = await openMailbox();
+});
+afterAll(() => mailbox.close());
+
+const stage = setStage(() => ({ env: { ...SOME_PUBLIC_URL, ...mailbox.env } }));
 
 test("a new person signs up, stays signed in, signs out and signs in again", async () => {
   const ann = await stage.openPhone({ signedIn: false, viewport: "small" });
@@ -27,6 +35,7 @@ test("a new person signs up, stays signed in, signs out and signs in again", asy
   await page.getByLabel("Display name").fill("  <b>Ann</b> 安 ");
   await ann.button("Continue").click();
 
+  await ann.sees("No open booths — open one.");
   await ann.tab("Atelier").click();
   await page.reload();
   await ann.sees("<b>Ann</b> 安");
@@ -35,8 +44,8 @@ test("a new person signs up, stays signed in, signs out and signs in again", asy
   await ann.button("Sign out").click();
   await ann.button("Sign in").waitFor();
   await expect
-    .poll(() => page.evaluate("Object.keys(localStorage)"))
-    .toEqual([]);
+    .poll(() => page.evaluate("JSON.stringify(localStorage)"))
+    .not.toMatch(/private:|sessionToken|example.com/);
 
   await page.getByLabel("Email").fill("ANN@example.com");
   await page.getByLabel("Password").fill("five friends");
@@ -44,5 +53,58 @@ test("a new person signs up, stays signed in, signs out and signs in again", asy
   await ann.sees("That email and password don't match.");
   await page.getByLabel("Password").fill("four friends");
   await page.keyboard.press("Enter");
-  await ann.tab("Atelier").waitFor();
+  await ann.sees("No open booths — open one.");
+});
+
+test("a session that the server has ended leads back to Sign in, at a request or at launch", async () => {
+  const ada = await stage.openPhone({ path: "/print-lab" });
+  const ben = await stage.openPhone({ name: "Ben", path: "/atelier" });
+  await ada.button(/Buy for 20 Emulsion: Star/).waitFor();
+  await ben.button("Edit profile").waitFor();
+  await stage.server.app.db.deleteFrom("sessions").execute();
+
+  await ada.button(/Buy for 20 Emulsion: Star/).click();
+  await ada.button("Sign in").waitFor();
+  await ben.page.reload();
+  await ben.button("Sign in").waitFor();
+  expect(await ben.page.evaluate("JSON.stringify(localStorage)")).not.toMatch(
+    /private:|sessionToken/,
+  );
+});
+
+test("a forgotten password is reset by mail, which signs the other device out", async () => {
+  publish(stage.server);
+  const user = await signUp(stage.server, "ann@example.com");
+  const tablet = await stage.openPhone({ user, path: "/atelier" });
+  const ann = await stage.openPhone({ signedIn: false });
+  await ann.button("Forgot password?").click();
+  await ann.sees("Enter an email address");
+  await ann.page.getByLabel("Email").fill("Ann@example.com");
+  await ann.button("Forgot password?").click();
+  await ann.sees(
+    "If ann@example.com has an account, a reset link is on its way.",
+  );
+  await ann.screenshot("sign-in-forgot");
+
+  const { link } = mailbox.mails[0];
+  async function choosePassword(phone, address) {
+    await phone.page.goto(address);
+    await phone.page.getByLabel("New password").fill("a new password");
+    await phone.button("Save password").click();
+  }
+  await choosePassword(ann, link.slice(0, -5));
+  await ann.sees("This link has expired or been used.");
+  await ann.screenshot("reset-password");
+  await ann.expectAccessible();
+  await choosePassword(ann, link);
+  await ann.sees("No open booths — open one.");
+  await tablet.button("Sign in").waitFor();
+
+  // The link works for someone who is signed in too.
+  await choosePassword(
+    ann,
+    await stage.server.app.services.resets.makeLink(user.userId),
+  );
+  await ann.sees("Your password is changed.");
+  await ann.sees("No open booths — open one.");
 });

@@ -29,10 +29,10 @@ test("acceptance: Not enough Emulsion", async () => {
 test("acceptance: Pack purchase", async () => {
   const ada = await stage.openPhone({ path: "/print-lab" });
   const { userId } = ada.user;
-  await ada.button("Buy 120 Emulsion, Test purchase").waitFor();
+  await ada.button("120 Emulsion Test purchase").waitFor();
   await ada.screenshot("print-lab");
   await ada.expectAccessible();
-  await ada.button("Buy 120 Emulsion, Test purchase").click();
+  await ada.button("120 Emulsion Test purchase").click();
 
   await ada.sees("120 Emulsion added.");
   await balanceOf(ada, 120).waitFor();
@@ -52,7 +52,7 @@ test("acceptance: Pack purchase", async () => {
 
 test("a receipt that never reached the server is credited at the next launch, and nothing is sold offline", async () => {
   const ada = await stage.openPhone({ path: "/print-lab" });
-  const pack = ada.button("Buy 50 Emulsion, Test purchase");
+  const pack = ada.button("50 Emulsion Test purchase");
   await ada.page.route("**/api/wallet/receipts", (route) => route.abort());
   await pack.click();
   await ada.sees("Your purchase is safe.");

@@ -9,12 +9,14 @@ import { useNetworkStore } from "./stores/network";
 import { wirePush } from "./stores/pushWiring";
 import {
   endSession,
+  refreshAccount,
   restoreSession,
   sessionBegan,
   sessionEnded,
 } from "./stores/session";
 import { wireShoot } from "./stores/shootWiring";
 import { wireStrips } from "./stores/strips";
+import { resumeSocialSignIn } from "./stores/socialSignIn";
 import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
 
 client.realtime.connection.on((isConnected) =>
@@ -48,4 +50,7 @@ wireStrips();
 wireBlocks();
 
 client.credentials.rejected.on(() => void endSession());
-void restoreSession();
+onForegroundChange((active) => {
+  if (active) void refreshAccount();
+});
+void resumeSocialSignIn().then(restoreSession);

@@ -1,3 +1,5 @@
+import { IdentityProvider } from "./adapters/identityProvider";
+import { smtpMailer } from "./adapters/mailer";
 import { testVerifier } from "./adapters/receiptVerifier";
 import { createStore } from "./repositories/store";
 import { createServices } from "./services";
@@ -20,6 +22,8 @@ export function assemble({ settings, log, clock, publisher, storage }: Parts) {
     publisher,
     store: createStore(storage.db),
     media: storage.media,
+    mailer: settings.mail && smtpMailer(settings.mail),
+    providers: settings.providers.map((one) => new IdentityProvider(one)),
     verifiers: [testVerifier],
   };
   return { deps, services: createServices(deps) };

@@ -7,7 +7,7 @@ export const PASSWORD_MIN = 8;
 const PASSWORD_MAX = 256;
 export const PORTRAIT_SIDE = 512;
 
-const WORD = String.raw`[^\x00-\x1f\x7f@"(),.:;<>[\]\\]+`;
+const WORD = String.raw`[^\x00-\x1f\x7f-\x9f@"(),.:;<>[\]\\]+`;
 const EMAIL_HELP = "Enter an email address, such as ann@example.com.";
 
 /** Keyboards add capitals, spaces and full-width letters, and pasting adds invisible marks. */
@@ -25,7 +25,7 @@ export const Email = z
 const Password = z
   .string()
   .max(PASSWORD_MAX, `Use at most ${PASSWORD_MAX} characters.`);
-export const NewPassword = Password.min(
+const NewPassword = Password.min(
   PASSWORD_MIN,
   `Use at least ${PASSWORD_MIN} characters.`,
 );
@@ -36,6 +36,9 @@ export const SignInForm = z.object({
 });
 export type SignInForm = z.infer<typeof SignInForm>;
 export const SignUpForm = SignInForm.extend({ password: NewPassword });
+
+export const ResetForm = z.object({ password: NewPassword });
+export type ResetForm = z.infer<typeof ResetForm>;
 
 export const ProfileForm = z.object({ displayName: DisplayName });
 export type ProfileForm = z.infer<typeof ProfileForm>;
@@ -78,6 +81,29 @@ export const accountApi = {
     summary: "End the session that a token stands for",
     access: "anyone",
     body: z.object({ token: Secret }),
+    reply: Done,
+  },
+  askForReset: {
+    method: "POST",
+    path: "/api/password/reset-links",
+    summary: "Mail a reset link, if this email has an account",
+    access: "anyone",
+    body: z.object({ email: Email }),
+    reply: Done,
+  },
+  resetPassword: {
+    method: "POST",
+    path: "/api/password/resets",
+    summary: "Choose a new password with a reset link's token, and sign in",
+    access: "anyone",
+    body: ResetForm.extend({ token: Secret }),
+    reply: Session,
+  },
+  deleteAccount: {
+    method: "DELETE",
+    path: "/api/me",
+    summary: "Delete my account, and blank my cut in every strip",
+    access: "account",
     reply: Done,
   },
   me: {

@@ -15,9 +15,23 @@ const REFUSALS = {
 
   // Accounts
   profile_needed: [403, "Choose a display name first."],
-  wrong_password: [403, "That email and password don't match. Try again."],
+  wrong_password: [
+    403,
+    "That email and password don't match. Try again, or create an account.",
+  ],
   email_taken: [409, "This email already has an account. Sign in to it."],
-  suspended: [403, "This account is closed. See Support for whom to ask."],
+  password_account: [
+    409,
+    "This email has an account with a password. Sign in with that, or reset it.",
+  ],
+  social_failed: [403, "That sign-in didn't finish. Try again."],
+  link_expired: [410, "This link has expired or been used. Ask for a new one."],
+  no_mail: [
+    409,
+    "This server sends no mail. Ask its operator for a reset link.",
+  ],
+  mail_failed: [503, "The mail could not be sent. Try again in a while."],
+  suspended: [403, "This account is suspended. See Support for whom to ask."],
 
   // Booths
   code_invalid: [400, "An invite code has 6 letters and digits."],

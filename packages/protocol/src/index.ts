@@ -11,6 +11,8 @@ export * from "./inviteCode";
 export * from "./limits";
 export * from "./person";
 export * from "./safety";
+export * from "./site";
+export * from "./social";
 export * from "./strip";
 export * from "./stripLayout";
 export * from "./wallet";

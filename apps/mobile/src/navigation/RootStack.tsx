@@ -1,10 +1,13 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
+import { useSession } from "../hooks/useSession";
+import EditProfileScreen from "../screens/atelier/EditProfileScreen";
+import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
-import { useSession } from "../hooks/useSession";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
+import ResetPasswordScreen from "../screens/ResetPasswordScreen";
 import SignInScreen from "../screens/SignInScreen";
 import StripDetailScreen from "../screens/strips/StripDetailScreen";
 import BoothLayout from "./BoothLayout";
@@ -35,9 +38,12 @@ export default function RootStack() {
           <Stack.Screen name="JoinByCode" component={JoinByCodeScreen} />
           <Stack.Screen name="StripDetail" component={StripDetailScreen} />
           <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="PrintLab" component={PrintLabScreen} />
         </Stack.Group>
       )}
+      <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );
 }

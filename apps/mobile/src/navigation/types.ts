@@ -14,7 +14,7 @@ export type TabParams = {
 
 export type RootParams = {
   SignIn: undefined;
-  ResetPassword: { token: string };
+  ResetPassword: { token?: string } | undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   JoinByCode: undefined;

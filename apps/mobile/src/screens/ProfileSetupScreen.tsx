@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
-import DisplayNameField from "../components/Profile/DisplayNameField";
+import ProfileFields from "../components/Profile/ProfileFields";
 import Screen from "../components/Screen";
 import TextLink from "../components/Session/TextLink";
 import { useProfileForm } from "../hooks/useProfileForm";
@@ -9,21 +9,26 @@ import { useSession } from "../hooks/useSession";
 
 export default function ProfileSetupScreen() {
   const { signOut } = useSession();
-  const { control, busy, submit } = useProfileForm();
+  const { fields, busy } = useProfileForm();
   return (
     <Screen
       background="surface"
       footer={
-        <Button label="Continue" variant="dark" busy={busy} onPress={submit} />
+        <Button
+          label="Continue"
+          variant="dark"
+          busy={busy}
+          onPress={fields.onSubmit}
+        />
       }
     >
       <View className="gap-1 pt-6">
         <AppText role="heading" variant="title">
-          What do your friends call you?
+          What do people call you?
         </AppText>
-        <AppText tone="muted">You can change this later in Atelier.</AppText>
+        <AppText tone="muted">Your name is all that a booth needs.</AppText>
       </View>
-      <DisplayNameField control={control} onSubmit={submit} />
+      <ProfileFields {...fields} />
       <View className="mt-auto">
         <TextLink label="Sign out" onPress={() => void signOut()} />
       </View>

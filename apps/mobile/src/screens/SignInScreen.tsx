@@ -2,25 +2,42 @@ import Banner from "../components/Banner";
 import Button from "../components/Button";
 import EmailField from "../components/Session/EmailField";
 import PasswordField from "../components/Session/PasswordField";
+import ProviderButtons from "../components/Session/ProviderButtons";
+import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
+import { LEGAL_PAGES } from "../config/legalPages";
+import { useForgottenPassword } from "../hooks/useForgottenPassword";
 import { useSignIn } from "../hooks/useSignIn";
+import { useSite } from "../hooks/useSite";
+import type { RootScreenProps } from "../navigation/types";
 import InviteNotice from "./booth/InviteNotice";
 
-export default function SignInScreen() {
-  const { control, failure, busy, isNew, toggleIsNew, focusPassword, submit } =
-    useSignIn();
+export default function SignInScreen({
+  navigation,
+}: RootScreenProps<"SignIn">) {
+  const site = useSite();
+  const { control, failure, busy, isNew, submit, ...signIn } = useSignIn();
+  const forgotten = useForgottenPassword(site, signIn.askForEmail);
+
   return (
     <WelcomePage
       notice={<InviteNotice />}
       title={isNew ? "Make your account" : "Shared Photo Booth"}
       subtitle="Four friends, one countdown, one strip."
+      links={LEGAL_PAGES.map(({ page, title }) => (
+        <TextLink
+          key={page}
+          label={title}
+          onPress={() => navigation.navigate("Legal", { page })}
+        />
+      ))}
     >
       <EmailField
         control={control}
         name="email"
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={focusPassword}
+        onSubmitEditing={signIn.focusPassword}
       />
       <PasswordField
         control={control}
@@ -28,7 +45,17 @@ export default function SignInScreen() {
         label="Password"
         isNew={isNew}
         onSubmitEditing={submit}
-      />
+      >
+        {!isNew && (
+          <TextLink
+            label={forgotten.busy ? "Sending…" : "Forgot password?"}
+            onPress={forgotten.ask}
+          />
+        )}
+      </PasswordField>
+      {!isNew && forgotten.notice && (
+        <Banner tone="info" message={forgotten.notice} />
+      )}
       {failure && <Banner tone="danger" message={failure} />}
       <Button
         label={isNew ? "Create account" : "Sign in"}
@@ -39,7 +66,12 @@ export default function SignInScreen() {
       <Button
         label={isNew ? "I already have an account" : "Create account"}
         variant="outline"
-        onPress={toggleIsNew}
+        onPress={signIn.toggleIsNew}
+      />
+      <ProviderButtons
+        providers={site?.providers ?? []}
+        busyId={signIn.busyProviderId}
+        onChoose={signIn.signInWith}
       />
     </WelcomePage>
   );

@@ -1,14 +1,22 @@
 import {
   accountApi,
+  siteApi,
+  socialApi,
   type Account,
   type ProfileForm,
   type Session,
   type SignInForm,
+  type Site,
+  type SocialProof,
 } from "@booth/protocol";
 import type { Http } from "./http";
 
 export class AccountService {
   constructor(private readonly http: Http) {}
+
+  site(): Promise<Site> {
+    return this.http.call(siteApi.site, {});
+  }
 
   signUp(body: SignInForm): Promise<Session> {
     return this.http.call(accountApi.signUp, { body });
@@ -16,6 +24,24 @@ export class AccountService {
 
   signIn(body: SignInForm): Promise<Session> {
     return this.http.call(accountApi.signIn, { body });
+  }
+
+  signInSocially(body: SocialProof): Promise<Session> {
+    return this.http.call(socialApi.socialSignIn, { body });
+  }
+
+  async askForReset(email: string): Promise<void> {
+    await this.http.call(accountApi.askForReset, { body: { email } });
+  }
+
+  resetPassword(token: string, password: string): Promise<Session> {
+    return this.http.call(accountApi.resetPassword, {
+      body: { token, password },
+    });
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.http.call(accountApi.deleteAccount, {});
   }
 
   async signOut(token: string): Promise<void> {

@@ -35,6 +35,8 @@ export async function restoreSession(): Promise<void> {
     client.credentials.set({ token, userId: remembered?.id ?? "" });
     if (remembered) showAccount(remembered);
     await refreshAccount();
+  } else if (remembered) {
+    await endSession();
   }
   if (useSessionStore.getState().stage === "restoring") {
     useSessionStore.setState({ stage: "signedOut" });
@@ -42,8 +44,15 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** Picks up changes made on another device. If the server is out of reach, what we have stands. */
-async function refreshAccount(): Promise<void> {
-  await changeAccount(() => client.accounts.me()).catch(() => undefined);
+export async function refreshAccount(): Promise<void> {
+  if (!client.credentials.token) return;
+  const before = useSessionStore.getState().account;
+  await changeAccount(async () => {
+    const fetched = await client.accounts.me();
+    // A save that was answered meanwhile may be the newer of the two.
+    const { account } = useSessionStore.getState();
+    return account && account !== before ? account : fetched;
+  }).catch(() => undefined);
 }
 
 export async function beginSession({ token, account }: Session): Promise<void> {

@@ -1,6 +1,7 @@
 import { resolve } from "node:path";
 import { PING_INTERVAL_MS, PING_TIMEOUT_MS } from "@booth/protocol";
 import { z } from "zod";
+import { readAccountSettings } from "./accountSettings";
 import { DEFAULT_LIMITS } from "./limits";
 import { isLoopback } from "./loopback";
 import {
@@ -118,6 +119,7 @@ export function readSettings(environment: Variables = process.env) {
       connections: env.MAX_CONNECTIONS,
       requestsAMinuteForAddress: env.MAX_REQUESTS_A_MINUTE,
     },
+    ...readAccountSettings(environment, env.PUBLIC_URL),
     pingIntervalMs: PING_INTERVAL_MS,
     pingTimeoutMs: PING_TIMEOUT_MS,
   };

@@ -27,4 +27,15 @@ export class SessionRepository {
       .executeTakeFirst();
     return row?.userId;
   }
+
+  async removeAllOf(userId: string): Promise<void> {
+    await this.db.deleteFrom("sessions").where("userId", "=", userId).execute();
+  }
+
+  async removeExpired(now: number): Promise<void> {
+    await this.db
+      .deleteFrom("sessions")
+      .where("expiresAt", "<=", now)
+      .execute();
+  }
 }

@@ -2,6 +2,7 @@ import type { Db } from "../db/connect";
 import { BlockRepository } from "./blockRepository";
 import { BoothRepository } from "./boothRepository";
 import { CensusRepository } from "./censusRepository";
+import { IdentityRepository } from "./identityRepository";
 import { InstanceRepository } from "./instanceRepository";
 import { LobbyRepository } from "./lobbyRepository";
 import { MediaKeyRepository } from "./mediaKeyRepository";
@@ -11,6 +12,7 @@ import { RelayRepository } from "./relayRepository";
 import { ReportRepository } from "./reportRepository";
 import { SessionRepository } from "./sessionRepository";
 import { StripRepository } from "./stripRepository";
+import { TicketRepository } from "./ticketRepository";
 import { TryRepository } from "./tryRepository";
 import { UserRepository } from "./userRepository";
 import { WalletRepository } from "./walletRepository";
@@ -19,6 +21,7 @@ const repositoriesOn = (db: Db) => ({
   blocks: new BlockRepository(db),
   booths: new BoothRepository(db),
   census: new CensusRepository(db),
+  identities: new IdentityRepository(db),
   instances: new InstanceRepository(db),
   lobby: new LobbyRepository(db),
   mediaKeys: new MediaKeyRepository(db),
@@ -28,6 +31,7 @@ const repositoriesOn = (db: Db) => ({
   reports: new ReportRepository(db),
   sessions: new SessionRepository(db),
   strips: new StripRepository(db),
+  tickets: new TicketRepository(db),
   tries: new TryRepository(db),
   users: new UserRepository(db),
   wallets: new WalletRepository(db),

@@ -63,6 +63,33 @@ export class UserRepository {
       : undefined;
   }
 
+  async changeStanding(
+    id: string,
+    from: User["standing"],
+    to: User["standing"],
+  ): Promise<void> {
+    await this.db
+      .updateTable("users")
+      .set({ standing: to })
+      .where((eb) => eb.and({ id, standing: from }))
+      .execute();
+  }
+
+  async idsBeingDeleted(): Promise<string[]> {
+    const users = await this.all().where("standing", "=", "deleting").execute();
+    return users.map(({ id }) => id);
+  }
+
+  /** Returns the portrait's file, which no row names any more. */
+  async remove(id: string): Promise<string | null | undefined> {
+    const row = await this.db
+      .deleteFrom("users")
+      .where("id", "=", id)
+      .returning("portraitKey")
+      .executeTakeFirst();
+    return row?.portraitKey;
+  }
+
   private all() {
     return this.db.selectFrom("users").selectAll();
   }

@@ -1,19 +1,34 @@
-import { accountApi } from "@booth/protocol";
+import { accountApi, siteApi, socialApi } from "@booth/protocol";
 import type { Services } from "../services";
 import type { Route } from "./router";
 
 export function accountRoutes(
   route: Route,
-  { passwords, profiles, sessions }: Services,
+  { passwords, profiles, resets, sessions, site, social, standings }: Services,
 ) {
+  route(siteApi.site, () => site.describe());
+
   route(accountApi.signUp, ({ body, address }) =>
     passwords.signUp(body, address),
   );
   route(accountApi.signIn, ({ body, address }) =>
     passwords.signIn(body, address),
   );
+  route(socialApi.socialSignIn, ({ body }) => social.signIn(body));
   route(accountApi.signOut, async ({ body }) => {
     await sessions.revoke(body.token);
+    return {};
+  });
+
+  route(accountApi.askForReset, async ({ body, address }) => {
+    await resets.mailLink(body.email, address);
+    return {};
+  });
+  route(accountApi.resetPassword, ({ body }) =>
+    resets.reset(body.token, body.password),
+  );
+  route(accountApi.deleteAccount, async ({ caller }) => {
+    await standings.delete(caller.userId);
     return {};
   });
 

@@ -15,6 +15,7 @@ import { addRequestHooks } from "./hooks";
 import { inviteRoutes } from "./inviteRoutes";
 import { operationRoutes } from "./operations";
 import { createRouter } from "./router";
+import { socialRoutes } from "./socialRoutes";
 import { walletRoutes } from "./walletRoutes";
 import { safetyRoutes } from "./safetyRoutes";
 import { stripRoutes } from "./stripRoutes";
@@ -60,6 +61,7 @@ export async function registerRoutes(
 
   const route = createRouter(app, entrance);
   accountRoutes(route, services);
+  socialRoutes(app, entrance);
   boothRoutes(route, services);
   inviteRoutes(app, route, settings);
   walletRoutes(route, services);

@@ -1,6 +1,8 @@
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Logger } from "pino";
 import type { Clock } from "../adapters/clock";
+import type { IdentityProvider } from "../adapters/identityProvider";
+import type { Mailer } from "../adapters/mailer";
 import type { MediaStore } from "../adapters/mediaStore";
 import type { ReceiptVerifier } from "../adapters/receiptVerifier";
 import type { Settings } from "../config/settings";
@@ -25,6 +27,8 @@ export interface Dependencies {
   settings: Settings;
   store: Store;
   media: MediaStore;
+  mailer: Mailer | null;
+  providers: IdentityProvider[];
   verifiers: ReceiptVerifier[];
   clock: Clock;
   publisher: Publisher;

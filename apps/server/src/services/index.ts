@@ -4,6 +4,7 @@ import { BoothService } from "./boothService";
 import { ConfirmService } from "./confirmService";
 import { CutRemovalService } from "./cutRemovalService";
 import type { Dependencies } from "./dependencies";
+import { IdentityService } from "./identityService";
 import { LimitService } from "./limitService";
 import { LobbyService } from "./lobbyService";
 import { MediaService } from "./mediaService";
@@ -12,8 +13,12 @@ import { OrphanService } from "./orphanService";
 import { PasswordService } from "./passwordService";
 import { PresenceService } from "./presenceService";
 import { ProfileService } from "./profileService";
+import { ResetService } from "./resetService";
 import { SafetyService } from "./safetyService";
 import { SessionService } from "./sessionService";
+import { SiteService } from "./siteService";
+import { SocialService } from "./socialService";
+import { StandingService } from "./standingService";
 import { StripPress } from "./stripPress";
 import { StripService } from "./stripService";
 import { TakeService } from "./takeService";
@@ -27,6 +32,10 @@ export function createServices(deps: Dependencies) {
   const sessions = new SessionService(deps);
   const passwords = new PasswordService(deps, sessions, tries);
   const profiles = new ProfileService(deps, files);
+  const resets = new ResetService(deps, sessions, tries);
+  const identities = new IdentityService(deps, sessions);
+  const social = new SocialService(deps, identities, tries);
+  const site = new SiteService(deps);
   const wallets = new WalletService(deps);
 
   const changes = new BoothChanges(deps, files);
@@ -38,7 +47,6 @@ export function createServices(deps: Dependencies) {
   const limits = new LimitService(deps);
   const metrics = new MetricsService(deps, changes);
   const orphans = new OrphanService(deps);
-  const upkeep = new UpkeepService(deps, changes, presence, orphans);
 
   const press = new StripPress(files);
   const strips = new StripService(deps, files);
@@ -51,6 +59,14 @@ export function createServices(deps: Dependencies) {
     strips,
   );
   const safety = new SafetyService(deps, files, strips, tries);
+  const standings = new StandingService(
+    deps,
+    sessions,
+    booths,
+    cutRemovals,
+    files,
+  );
+  const upkeep = new UpkeepService(deps, changes, presence, orphans, standings);
 
   return {
     arrivals,
@@ -65,8 +81,12 @@ export function createServices(deps: Dependencies) {
     passwords,
     presence,
     profiles,
+    resets,
     safety,
     sessions,
+    site,
+    social,
+    standings,
     strips,
     takes,
     upkeep,

@@ -42,6 +42,12 @@ export class SessionService {
     return { userId: session.userId };
   }
 
+  /** Voids reset links too. After the commit, the caller disconnects the user's sockets. */
+  async revokeAll(tx: Repositories, userId: string): Promise<void> {
+    await tx.sessions.removeAllOf(userId);
+    await tx.tickets.removeAllOf(userId);
+  }
+
   async revoke(token: string): Promise<void> {
     const userId = await this.deps.store.sessions.remove(hashOf(token));
     if (userId) this.deps.publisher.disconnect(userId);

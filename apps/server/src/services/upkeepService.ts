@@ -6,6 +6,7 @@ import type { OrphanService } from "./orphanService";
 import type { PresenceService } from "./presenceService";
 import { publishRelayed } from "./relay";
 import { Routine } from "./routine";
+import type { StandingService } from "./standingService";
 
 const DEADLINES_MS = 250;
 const BEAT_MS = 1000;
@@ -26,6 +27,7 @@ export class UpkeepService {
     private readonly changes: BoothChanges,
     private readonly presence: PresenceService,
     private readonly orphans: OrphanService,
+    private readonly standings: StandingService,
   ) {
     this.instance = new InstanceService(deps, changes, presence.instanceId);
   }
@@ -51,6 +53,7 @@ export class UpkeepService {
       every(BEAT_MS, "drops", () => this.presence.retryDrops()),
       every(BEAT_MS, "relay", () => publishRelayed(deps)),
       every(EXPIRY_MS, "expiry", () => this.removeExpired()),
+      every(EXPIRY_MS, "deletions", () => this.standings.finishDeletions()),
       every(ORPHANS_MS, "orphans", () => orphans.sweepIfDue(stopping.signal)),
     ];
     for (const routine of this.routines) routine.start();
@@ -76,5 +79,7 @@ export class UpkeepService {
     const { store, clock } = this.deps;
     const now = clock.now();
     await store.tries.removeExpired(now);
+    await store.sessions.removeExpired(now);
+    await store.tickets.removeExpired(now);
   }
 }

@@ -20,7 +20,6 @@ export default function PackTile({
 }: PackTileProps) {
   return (
     <Touchable
-      aria-label={`Buy ${pack.emulsion} Emulsion, ${pack.price}`}
       aria-busy={busy}
       disabled={disabled}
       onPress={() => onBuy()}
@@ -36,7 +35,16 @@ export default function PackTile({
           {pack.emulsion}
         </AppText>
       </View>
-      <AppText variant="small" tone="muted" center>
+      <AppText variant="caption" tone="muted">
+        Emulsion
+      </AppText>
+      <AppText
+        variant="small"
+        weight="semibold"
+        tone={disabled ? "muted" : "accent"}
+        center
+        className="mt-1"
+      >
         {pack.price}
       </AppText>
     </Touchable>

@@ -1,9 +1,13 @@
+import { useState } from "react";
 import Button from "../../components/Button";
+import ConfirmDialog from "../../components/ConfirmDialog";
 import MenuList from "../../components/MenuList";
 import WalletCard from "../../components/PrintLab/WalletCard";
 import ProfileCard from "../../components/Profile/ProfileCard";
 import Screen from "../../components/Screen";
 import TabHeader from "../../components/TabHeader";
+import { LEGAL_PAGES } from "../../config/legalPages";
+import { useAccountDeletion } from "../../hooks/useAccountDeletion";
 import { useEmulsion } from "../../hooks/useEmulsion";
 import { useSession } from "../../hooks/useSession";
 import type { TabScreenProps } from "../../navigation/types";
@@ -13,6 +17,9 @@ export default function AtelierScreen({
 }: TabScreenProps<"Atelier">) {
   const { wallet } = useEmulsion();
   const { account, signOut } = useSession();
+  const deletion = useAccountDeletion();
+  const [isAsking, setIsAsking] = useState(false);
+
   return (
     <Screen inTabs header={<TabHeader title="Atelier" />}>
       {account && <ProfileCard account={account} />}
@@ -26,11 +33,46 @@ export default function AtelierScreen({
       <MenuList
         items={[
           {
+            icon: "person-outline",
+            label: "Edit profile",
+            onPress: () => navigation.navigate("EditProfile"),
+          },
+          {
+            icon: "ban-outline",
+            label: "Blocked people",
+            onPress: () => navigation.navigate("BlockedPeople"),
+          },
+          ...LEGAL_PAGES.map(({ page, title, icon }) => ({
+            icon,
+            label: title,
+            onPress: () => navigation.navigate("Legal", { page }),
+          })),
+        ]}
+      />
+      <MenuList
+        items={[
+          {
             icon: "log-out-outline",
             label: "Sign out",
             onPress: () => void signOut(),
           },
+          {
+            icon: "trash-outline",
+            label: "Delete my account",
+            danger: true,
+            onPress: () => setIsAsking(true),
+          },
         ]}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        title="Delete your account?"
+        message="Your cut and voice tag are blanked in every strip, and your friends keep theirs. Your profile, Emulsion and additions go too. This can't be undone."
+        confirmLabel="Delete for good"
+        destructive
+        busy={deletion.busy}
+        onConfirm={() => void deletion.run()}
+        onCancel={() => setIsAsking(false)}
       />
     </Screen>
   );

@@ -1,6 +1,14 @@
 import { sql, type Kysely } from "kysely";
 import { MOMENT, ownedBy, primary, required } from "./columns";
 
+const INDEXES = [
+  ["users", "standing"],
+  ["sessions", "userId"],
+  ["sessions", "expiresAt"],
+  ["identities", "userId"],
+  ["tickets", "userId"],
+] as const;
+
 export async function up({ schema }: Kysely<unknown>): Promise<void> {
   await schema
     .createTable("users")
@@ -31,9 +39,31 @@ export async function up({ schema }: Kysely<unknown>): Promise<void> {
     .addColumn("userId", "text", ownedBy("users.id"))
     .addColumn("expiresAt", MOMENT, required)
     .execute();
+
   await schema
-    .createIndex("sessions_of_user")
-    .on("sessions")
-    .column("userId")
+    .createTable("identities")
+    .addColumn("issuer", "text", required)
+    .addColumn("authSubject", "text", required)
+    .addColumn("userId", "text", ownedBy("users.id"))
+    .addPrimaryKeyConstraint("identities_key", ["issuer", "authSubject"])
     .execute();
+
+  await schema
+    .createTable("tickets")
+    .addColumn("hash", "text", primary)
+    .addColumn("kind", "text", required)
+    .addColumn("userId", "text", (column) =>
+      column.references("users.id").onDelete("cascade"),
+    )
+    .addColumn("payload", "text", required)
+    .addColumn("expiresAt", MOMENT, required)
+    .execute();
+
+  for (const [table, column] of INDEXES) {
+    await schema
+      .createIndex(`${table}_by_${column}`)
+      .on(table)
+      .column(column)
+      .execute();
+  }
 }

@@ -21,4 +21,15 @@ export interface AccountTables {
     userId: string;
     expiresAt: number;
   };
+  /** Who a user is to a sign-in provider. */
+  identities: { issuer: string; authSubject: string; userId: string };
+  /** Reset links, and the steps of a social sign-in. */
+  tickets: {
+    hash: string;
+    kind: string;
+    userId: string | null;
+    /** JSON. */
+    payload: string;
+    expiresAt: number;
+  };
 }

@@ -1,0 +1,49 @@
+import {
+  DISPLAY_NAME_MAX,
+  displayNameLength,
+  type ProfileForm,
+} from "@booth/protocol";
+import { useWatch, type Control } from "react-hook-form";
+import { View } from "react-native";
+import FormField from "../FormField";
+import PortraitPicker from "./PortraitPicker";
+
+interface ProfileFieldsProps {
+  control: Control<ProfileForm>;
+  portrait: string | null;
+  isPortraitBusy: boolean;
+  onPortrait: (from: "camera" | "library" | null) => Promise<void>;
+  onSubmit: () => void;
+}
+
+/** The form of Profile setup and Edit profile. */
+export default function ProfileFields({
+  control,
+  portrait,
+  isPortraitBusy,
+  onPortrait,
+  onSubmit,
+}: ProfileFieldsProps) {
+  const displayName = useWatch({ control, name: "displayName" });
+  return (
+    <View className="gap-5">
+      <PortraitPicker
+        person={{ displayName, portrait }}
+        busy={isPortraitBusy}
+        onChoose={onPortrait}
+      />
+      <FormField
+        control={control}
+        name="displayName"
+        label="Display name"
+        hint="Others see it in booths and beside your strips."
+        counter={`${displayNameLength(displayName)}/${DISPLAY_NAME_MAX}`}
+        autoComplete="nickname"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={onSubmit}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useEffect } from "react";
+import Banner from "../components/Banner";
+import Button from "../components/Button";
+import PasswordField from "../components/Session/PasswordField";
+import TextLink from "../components/Session/TextLink";
+import WelcomePage from "../components/Session/WelcomePage";
+import { usePasswordReset } from "../hooks/usePasswordReset";
+import { useWayBack } from "../hooks/useWayBack";
+import type { RootScreenProps } from "../navigation/types";
+
+export default function ResetPasswordScreen({
+  route,
+}: RootScreenProps<"ResetPassword">) {
+  const { control, failure, busy, isDone, submit } = usePasswordReset(
+    route.params?.token,
+  );
+  const goBack = useWayBack();
+  useEffect(() => {
+    if (isDone) goBack();
+  }, [isDone, goBack]);
+
+  return (
+    <WelcomePage
+      title="Reset your password"
+      subtitle="Your other devices will be signed out."
+      links={<TextLink label="Cancel" onPress={goBack} />}
+    >
+      <PasswordField
+        control={control}
+        name="password"
+        label="New password"
+        isNew
+        onSubmitEditing={submit}
+      />
+      {failure && <Banner tone="danger" message={failure} />}
+      <Button
+        label="Save password"
+        variant="dark"
+        busy={busy}
+        onPress={submit}
+      />
+    </WelcomePage>
+  );
+}

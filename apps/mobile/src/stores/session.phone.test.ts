@@ -1,0 +1,90 @@
+import { Refusal } from "@booth/protocol";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import * as SecureStore from "expo-secure-store";
+import { client, media } from "../services/appClient";
+import {
+  beginSession,
+  changeAccount,
+  restoreSession,
+  signOut,
+  useSessionStore,
+} from "./session";
+
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+    deleteItemAsync: async (key) => void keychain.delete(key),
+  };
+});
+
+const ANN = {
+  id: "0b0e3f0e-6f0c-4c56-9d3e-3a4f1a2b7c11",
+  email: "ann@example.com",
+  displayName: "Ann",
+  portrait: null,
+};
+const everythingStored = async () =>
+  JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+function relaunch() {
+  client.credentials.set(null);
+  useSessionStore.setState(useSessionStore.getInitialState());
+  return restoreSession();
+}
+
+// This phone has no network.
+beforeEach(async () => {
+  jest.spyOn(client.http, "call").mockRejectedValue(new Refusal("offline"));
+  jest.spyOn(client.realtime, "connect").mockImplementation(() => undefined);
+  jest.spyOn(media, "clear").mockResolvedValue(undefined);
+  await beginSession({ token: "the token", account: ANN });
+  jest.clearAllMocks();
+});
+
+test("the token is in the keychain alone, and opens the app with no network", async () => {
+  expect(await SecureStore.getItemAsync("sessionToken")).toBe("the token");
+  expect(await everythingStored()).not.toContain("the token");
+
+  await relaunch();
+
+  expect(useSessionStore.getState()).toEqual({
+    stage: "signedIn",
+    account: ANN,
+  });
+  expect(client.credentials).toMatchObject({
+    token: "the token",
+    userId: ANN.id,
+  });
+  expect(client.realtime.connect).toHaveBeenCalledTimes(1);
+});
+
+test("a keychain that can't be read leads to Sign in, with the last person's things gone", async () => {
+  SecureStore.getItemAsync.mockRejectedValueOnce(
+    new Error("Could not decrypt"),
+  );
+  await relaunch();
+
+  expect(useSessionStore.getState().stage).toBe("signedOut");
+  expect(await everythingStored()).not.toContain(ANN.email);
+  expect(media.clear).toHaveBeenCalled();
+});
+
+test("signing out works offline, and a late answer does not sign the person in again", async () => {
+  let answer;
+  const saving = changeAccount(
+    () => new Promise((resolve) => (answer = resolve)),
+  );
+
+  await signOut();
+  answer(ANN);
+  await saving;
+
+  expect(useSessionStore.getState()).toEqual({
+    stage: "signedOut",
+    account: null,
+  });
+  expect(await SecureStore.getItemAsync("sessionToken")).toBeNull();
+  expect(await everythingStored()).not.toContain(ANN.email);
+});
