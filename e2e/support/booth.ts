@@ -38,3 +38,19 @@ export const seatNamed = ({ page }: BrowserPhone, name: string) =>
 
 export const dialogButton = ({ page }: BrowserPhone, name: string) =>
   page.getByRole("dialog").getByRole("button", { name, exact: true });
+
+export const clipboardOf = ({ page }: BrowserPhone) =>
+  page.evaluate(() => navigator.clipboard.readText());
+
+/** The tab going behind another app, or coming back. Headless pages are otherwise always in front. */
+export const setHidden = ({ page }: BrowserPhone, hidden: boolean) =>
+  page.evaluate(
+    (value) => {
+      Object.defineProperty(document, "visibilityState", {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event("visibilitychange"));
+    },
+    hidden ? "hidden" : "visible",
+  );

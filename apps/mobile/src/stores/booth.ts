@@ -35,20 +35,26 @@ export function goTo(destination: Destination): void {
 
 /** A new seat, a countdown and Strip Lab each call me to the room, wherever I am in the app. */
 export function showRoom(room: BoothRoom | null): void {
-  const { room: shown, offer } = useBoothStore.getState();
-  const before = shown?.booth;
+  const { room: shown, offer, conflict } = useBoothStore.getState();
   useBoothStore.setState({ room });
   if (!room) return;
   const { id, state, round } = room.booth;
-  const hasMovedOn = state !== before?.state || round !== before.round;
-  if (id !== before?.id || (hasMovedOn && state !== "waiting")) {
-    goTo({ to: "room" });
-  }
   if (offer?.boothId === id) useBoothStore.setState({ offer: null });
+
+  const before = shown?.booth;
+  const isCalled =
+    id !== before?.id ||
+    (state !== "waiting" && (state !== before.state || round !== before.round));
+  if (!isCalled) return;
+  // The question would lie over the countdown.
+  conflict?.choose("cancel");
+  goTo({ to: "room" });
 }
 
 export function leaveRoom({ boothId: stripId, reason }: Ending): void {
   goTo(reason === "archived" ? { to: "strip", stripId } : { to: "outside" });
+  // With no seat left to choose, the request goes ahead.
+  useBoothStore.getState().conflict?.choose("leave");
 }
 
 export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {

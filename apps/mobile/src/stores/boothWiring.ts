@@ -12,6 +12,9 @@ import { sessionEnded } from "./session";
 
 const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
 
+/** Only the news of an ending is then lost. */
+const withoutStorage = () => undefined;
+
 /** Feeds the booth store from the client. */
 export function wireBooth(): void {
   const { booths, tracker } = client;
@@ -28,9 +31,10 @@ export function wireBooth(): void {
           }
         : null,
     );
-    if (!booth || booth.id !== previous?.id) {
-      // Without storage, only the news of an ending is lost.
-      keyValue.write(LAST_BOOTH_KEY, booth?.id ?? null).catch(() => undefined);
+    if (!booth) {
+      keyValue.remove(LAST_BOOTH_KEY).catch(withoutStorage);
+    } else if (booth.id !== previous?.id) {
+      keyValue.write(LAST_BOOTH_KEY, booth.id).catch(withoutStorage);
     } else if (booth.seats.length > previous.seats.length) {
       if (booth.state === "waiting") haptics.tap();
       else haptics.success();

@@ -29,16 +29,16 @@ export const leaveLabelOf = (room: BoothRoom): string =>
 export function costOfLeaving(room: BoothRoom): string {
   const { booth, mySeat } = room;
   if (booth.state === "lab") {
-    return "The four cuts are kept. The roll waits in Rolls until one of you finishes it.";
+    return "Leaving keeps the four cuts. The roll waits in Rolls until one of you finishes it.";
   }
   if (closesBooth(room)) {
     return booth.seats.length > 1
-      ? "The booth closes for everyone in it, and its code stops working."
-      : "The booth closes, and its code stops working.";
+      ? "Leaving closes the booth for everyone in it, and its code stops working."
+      : "Leaving closes the booth, and its code stops working.";
   }
   const loss = mySeat.cut
-    ? "Your seat is freed and your cut is deleted."
-    : "Your seat is freed for someone else.";
+    ? "Leaving frees your seat and deletes your cut."
+    : "Leaving frees your seat for someone else.";
   return booth.state === "shooting"
     ? `${loss} The others go back to waiting.`
     : loss;

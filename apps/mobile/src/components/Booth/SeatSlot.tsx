@@ -6,6 +6,9 @@ import Portrait from "../Portrait";
 import Touchable from "../Touchable";
 import SitDown from "./SitDown";
 
+/** A longer name is set smaller, and may take two lines. */
+const SHORT_NAME = 8;
+
 const PRESENCE = {
   here: { word: "Here", icon: "ellipse", size: 8, tone: "success" },
   away: { word: "Away", icon: "moon", size: 11, tone: "warning" },
@@ -28,8 +31,9 @@ export default function SeatSlot({
 }: SeatSlotProps) {
   const state = seat?.awaySince === null ? "here" : "away";
   const { word, icon, size, tone } = PRESENCE[state];
+  const name = seat?.person.displayName ?? "Empty";
   const summary = seat
-    ? [seat.person.displayName, isMine && "you", isHost && "host", state]
+    ? [name, isMine && "you", isHost && "host", state]
     : ["empty"];
 
   return (
@@ -38,7 +42,7 @@ export default function SeatSlot({
         accessible
         role="group"
         aria-label={`Seat ${index + 1}: ${summary.filter(Boolean).join(", ")}`}
-        className="items-center px-0.5"
+        className="grow items-center px-0.5"
       >
         <SitDown personId={seat?.person.id}>
           {seat ? (
@@ -63,14 +67,14 @@ export default function SeatSlot({
           )}
         </View>
         <AppText
-          variant="small"
+          variant={name.length > SHORT_NAME ? "caption" : "small"}
           weight={seat ? "semibold" : "regular"}
           tone={seat ? "ink" : "muted"}
-          numberOfLines={1}
+          numberOfLines={2}
           center
-          className="self-stretch"
+          className="grow self-stretch"
         >
-          {seat?.person.displayName ?? "Empty"}
+          {name}
         </AppText>
         {seat && (
           <View className="flex-row items-center gap-1">

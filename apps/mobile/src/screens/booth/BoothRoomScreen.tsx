@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { View } from "react-native";
 import { useBoothRoom } from "../../hooks/useBoothRoom";
 import { useScreenAwake } from "../../hooks/useScreenAwake";
@@ -14,7 +15,11 @@ export default function BoothRoomScreen({
   useScreenAwake(room !== null);
   const handleBack = () => navigation.popTo("Tabs");
 
-  if (!room) return <NoRoomView onBack={handleBack} />;
+  // Once a seat has gone, the screen is on its way out and has nothing more to say.
+  const [hadRoom, setHadRoom] = useState(false);
+  if (room && !hadRoom) setHadRoom(true);
+
+  if (!room) return hadRoom ? null : <NoRoomView onBack={handleBack} />;
   // The shooting view keeps its place from waiting into shooting, so that its camera stays warm.
   return (
     <View key={room.booth.id} className="flex-1 bg-page">

@@ -13,7 +13,7 @@ export default function SeatConflictDialog() {
     <ConfirmDialog
       visible
       title="You are in another booth"
-      message={room ? `If you leave it: ${costOfLeaving(room)}` : undefined}
+      message={room ? costOfLeaving(room) : undefined}
       confirmLabel={
         request.type === "open" ? "Leave it and open" : "Leave it and join"
       }

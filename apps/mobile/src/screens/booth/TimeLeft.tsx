@@ -20,7 +20,7 @@ export default function TimeLeft({ closesAt }: { closesAt: number }) {
           icon="time-outline"
           tone={isSoon ? "warning" : "neutral"}
           label={`${minutes}:${seconds} left`}
-          className="min-w-[100px] justify-center"
+          className="min-w-[100px] justify-center border border-line"
         />
       </View>
       <Announcement

@@ -38,9 +38,13 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
     // The camera's bar lies below, and keeps clear of the home bar.
     <Screen
       inTabs
-      header={<PushedHeader title={TITLES[booth.kind]} onBack={onBack} />}
+      header={
+        <>
+          <PushedHeader title={TITLES[booth.kind]} onBack={onBack} />
+          <ReconnectingBanner className="mx-4 mt-4" />
+        </>
+      }
     >
-      <ReconnectingBanner />
       <View>
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <AppText role="heading" aria-level={2} variant="title">

@@ -2,7 +2,7 @@ import * as Clipboard from "expo-clipboard";
 import { Share } from "react-native";
 
 /** On plain HTTP, where a browser has no clipboard API, the library copies a selection instead. */
-export async function copyText(text: string): Promise<boolean> {
+export function copyText(text: string): Promise<boolean> {
   return Clipboard.setStringAsync(text);
 }
 

@@ -1,0 +1,22 @@
+import type { Seat } from "@booth/protocol";
+import { expect, test } from "vitest";
+import { seatNews } from "./seatNews";
+
+/** A name in brackets is away. */
+const seated = (...names: string[]) => ({
+  seats: names.map((name) => {
+    const displayName = name.replace(/[()]/g, "");
+    const awaySince = name === displayName ? null : 1;
+    return { person: { id: displayName, displayName }, awaySince } as Seat;
+  }),
+});
+
+test.each([
+  [["Ada"], ["Ada", "Ben"], "Ben sat down. 2 of 4 seats taken."],
+  [["Ada", "Ben"], ["Ada"], "Ben left. 1 of 4 seats taken."],
+  [["Ada", "Ben"], ["(Ada)", "Ben"], "Ada is away."],
+  [["(Ada)", "Ben"], ["Ada", "Cleo"], "Ben left. Ada is back. Cleo sat down."],
+  [["(Ada)", "Ben"], ["(Ada)", "Ben"], ""],
+])("from %j to %j a screen reader hears %j", (before, after, news) => {
+  expect(seatNews(seated(...before), seated(...after))).toBe(news);
+});
