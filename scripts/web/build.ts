@@ -22,9 +22,7 @@ const STAMP = `${WEB_BUILD}.stamp`;
 /** Everything that goes into the web build, as one hash. */
 function sourceHash(): string {
   const folders = [
-    ...["assets", "metro", "public", "src", "web"].map((name) =>
-      join(APP, name),
-    ),
+    ...["assets", "public", "src", "web"].map((name) => join(APP, name)),
     join(ROOT, "packages/protocol/src"),
     import.meta.dirname,
   ];

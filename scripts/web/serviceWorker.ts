@@ -1,12 +1,15 @@
 import { build as bundle } from "esbuild";
 import { readFileSync } from "node:fs";
-import { join, relative, sep } from "node:path";
+import { basename, join, relative, sep } from "node:path";
 import { APP } from "../paths";
 import { filesUnder, hashOf } from "./files";
 
 /** Bundles the service worker with the list of this build's files. */
 export async function writeServiceWorker(build: string): Promise<void> {
-  const files = filesUnder(build);
+  // The voice encoder is as large as the app, and of no use without a booth.
+  const files = filesUnder(build).filter(
+    (file) => !basename(file).startsWith("aacEncoder"),
+  );
   await bundle({
     entryPoints: [join(APP, "web/serviceWorker.ts")],
     outfile: join(build, "service-worker.js"),

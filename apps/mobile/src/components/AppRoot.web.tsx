@@ -3,15 +3,13 @@ import { createPortal } from "react-dom";
 import { View } from "react-native";
 import Column from "./Column";
 
-// With their gesture and animation libraries, toasts weigh as much as the rest of the app. The
-// first screen does not wait for them, and a browser needs no root view for gestures.
+const PAUSE_MS = 1000;
+
+// With their gesture and animation libraries, toasts weigh half as much as the rest of the app, so
+// they load after the first screen, and try until they do. A browser needs no root view for gestures.
 const Toasts = lazy(async function load(): Promise<typeof import("./Toasts")> {
-  try {
-    return await import("./Toasts");
-  } catch {
-    await new Promise((resolve) => setTimeout(resolve, 2000));
-    return load();
-  }
+  await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  return import("./Toasts").catch(load);
 });
 
 export default function AppRoot({ children }: PropsWithChildren) {
