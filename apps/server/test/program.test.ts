@@ -1,0 +1,113 @@
+import { once } from "node:events";
+import { writeFile } from "node:fs/promises";
+import { request } from "node:http";
+import { join } from "node:path";
+import { json } from "node:stream/consumers";
+import { expect, test } from "vitest";
+import { drawPicture, lockCut, NAMES, seat, type Four } from "./factories";
+import { createFolderPlace } from "./place";
+import { signUp, useProgram } from "./serverProcess";
+import { confirmStrip } from "./stripFactories";
+import { linkTo, placeForTest } from "./useServer";
+
+const program = useProgram();
+
+test("the built command serves the page and the API, makes a strip, and backs up beside itself", async () => {
+  const env = await placeForTest();
+  const { url } = await program.serve(env);
+  expect(await (await fetch(url)).text()).toContain("Shared Photo Booth");
+  expect(await (await fetch(`${url}/health`)).json()).toEqual({ ok: true });
+  const openApi = await (await fetch(`${url}/openapi.json`)).json();
+  expect(openApi.paths).toHaveProperty(["/api/lobby"]);
+
+  const phones = (await Promise.all(
+    NAMES.map((name) => signUp(url, name)),
+  )) as Four;
+  await seat(phones);
+  for (const phone of phones) await lockCut(phone);
+  await confirmStrip(phones[0]);
+
+  const backup = program.run(env, "backup", join(env.DATA_DIR, "copy"));
+  expect(await backup.ended).toBe(0);
+  expect(backup.stdout).toContain("Backed up the database and 7 files");
+});
+
+test(
+  "a wrong setting or command is named, with no stack and no secret",
+  { timeout: 180_000 },
+  async () => {
+    const env = await placeForTest(createFolderPlace);
+    const file = join(env.DATA_DIR, "a file");
+    await writeFile(file, "");
+    const { url } = await program.serve(await placeForTest(createFolderPlace));
+    const nothing = await linkTo({ url });
+    nothing.setDown(true);
+    const keys = { S3_ACCESS_KEY_ID: "booth", S3_SECRET_ACCESS_KEY: "hunter2" };
+    const database = `postgres://booth:hunter2@${new URL(nothing.url).host}/booth`;
+
+    const cases: [Record<string, string>, string[], RegExp][] = [
+      [{}, ["reports"], /^There is no database in/],
+      [{}, ["serve"], /^There is no command "serve"[^]*backup FOLDER/],
+      [{}, ["backup"], /^Usage: shared-photo-booth backup FOLDER/],
+      [{ PORT: "eighty" }, [], /^PORT must be a whole number/],
+      [
+        { PORT: new URL(url).port },
+        [],
+        /^HOST or PORT can't be used.*EADDRINUSE/,
+      ],
+      [{ DATA_DIR: file }, [], /^DATA_DIR can't be used/],
+      [{ DATABASE_URL: database }, [], /^DATABASE_URL can't be used/],
+      [
+        { S3_URL: nothing.url, ...keys },
+        [],
+        /^S3_URL or its keys can't be used/,
+      ],
+    ];
+    for (const [wrong, args, message] of cases) {
+      const run = program.run({ ...env, ...wrong }, ...args);
+      expect(await run.ended).toBe(1);
+      expect(run.stderr).toMatch(message);
+      expect(run.stderr).not.toMatch(/hunter2|^\s+at /m);
+    }
+  },
+);
+
+test("a second server on one data folder refuses to start, until the first is killed", async () => {
+  const env = await placeForTest(createFolderPlace);
+  const first = await program.serve(env);
+
+  const second = program.run(env);
+  expect(await second.ended).toBe(1);
+  expect(second.stderr).toContain("Another server is using DATA_DIR");
+  expect((await fetch(`${first.url}/health`)).status).toBe(200);
+
+  await first.kill();
+  const third = await program.serve(env);
+  expect((await fetch(`${third.url}/health`)).status).toBe(200);
+});
+
+test("a stop lets an upload finish, turns new requests away, and waits for no silent phone", async () => {
+  const server = await program.serve(await placeForTest());
+  const link = await linkTo(server);
+  const { token } = await signUp(link.url, "Ada");
+  link.silence();
+  const upload = request(`${server.url}/api/me/portrait`, {
+    method: "PUT",
+    headers: {
+      authorization: `Bearer ${token}`,
+      "content-type": "image/jpeg",
+      expect: "100-continue",
+    },
+  });
+  await once(upload, "continue");
+  const picture = await drawPicture("teal");
+
+  const ended = server.kill("SIGTERM");
+  await expect
+    .poll(async () => (await fetch(`${server.url}/health`)).status)
+    .toBe(503);
+  const [response] = await once(upload.end(picture), "response");
+  expect(await json(response)).toMatchObject({ portrait: expect.any(String) });
+  expect(await ended).toBe(0);
+  expect(server.stderr).toBe("");
+});
