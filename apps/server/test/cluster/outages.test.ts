@@ -134,13 +134,16 @@ test("a database or a store that falls silent is given up on, and then reached a
   await lockCut(phones[0]);
   await phones[0].booths.unlockCut();
 
-  database.link.silence();
-  store.link.silence();
+  for (const { link } of [database, store]) {
+    link.silence();
+    link.setDown(true);
+  }
   await Promise.all([
     expectRefusal(eve.strips.rolls(), "unavailable"),
     expectRefusal(lockCut(phones[0]), "unavailable"),
   ]);
 
+  for (const { link } of [database, store]) link.setDown(false);
   expect((await persist(() => eve.strips.rolls())).items).toEqual([]);
   await expect.poll(() => healthOf(one)).toBe(200);
   await finish(phones, env);
