@@ -1,7 +1,10 @@
+import { randomUUID } from "node:crypto";
 import {
   BLANK_CELL,
+  boothApi,
   COVER,
   cropFor,
+  DEFAULT_FRAME_ID,
   PRINT,
   type Booth,
   type Cut,
@@ -11,8 +14,18 @@ import {
 } from "@booth/protocol";
 import sharp from "sharp";
 import type { Client } from "../../mobile/src/services/client";
-import { boothOf, labBooth } from "./factories";
-import type { TestServer } from "./harness";
+import { newMediaKey } from "../src/adapters/mediaStore";
+import {
+  boothOf,
+  drawPicture,
+  labBooth,
+  lockTake,
+  SEAT_COLOURS,
+  shootingBooth,
+  uploadPicture,
+} from "./factories";
+import type { TestServer, TestUser } from "./harness";
+import { silence } from "./silence";
 
 export const regionOf = ({ x, y, width, height }: Rect) => ({
   left: Math.floor(x),
@@ -67,6 +80,57 @@ export async function archivedStrip(
 ) {
   const { phones } = await labBooth(server);
   return { phones, strip: await confirmStrip(phones[0], visibility) };
+}
+
+/** The same, with a voice tag from each of them. */
+export async function spokenStrip(server: TestServer, visibility: Visibility) {
+  const { phones, booth } = await shootingBooth(server);
+  for (const [index, phone] of phones.entries()) {
+    const params = { boothId: booth.id, takeId: randomUUID() };
+    await phone.http.call(boothApi.uploadVoice, {
+      params,
+      body: await silence(9),
+    });
+    const picture = await drawPicture(SEAT_COLOURS[index] ?? "black");
+    await lockTake(phone, await uploadPicture(phone, picture), params.takeId);
+  }
+  return { phones, strip: await confirmStrip(phones[0], visibility) };
+}
+
+/** Shown strips of one member, for filling pages. They have no booth. Gives their ids, newest first. */
+export async function storeStrips(
+  server: TestServer,
+  { userId }: TestUser,
+  moments: number[],
+): Promise<string[]> {
+  const { store, media } = server.app.deps;
+  const picture = await drawPicture("teal", 8, 8);
+  const stored = [];
+  for (const at of moments) {
+    const id = randomUUID();
+    const keys = {
+      cover: newMediaKey("jpg"),
+      print: newMediaKey("jpg"),
+      thumbnail: newMediaKey("jpg"),
+    };
+    await media.put(keys.thumbnail, picture);
+    const person = { id: userId, displayName: "", portrait: null };
+    await store.strips.insert({
+      id,
+      revision: 1,
+      edition: 1,
+      keys,
+      frameStyleId: DEFAULT_FRAME_ID,
+      shotOn: new Date(at).toISOString().slice(0, 10),
+      archivedAt: at,
+      shownAt: at,
+      members: [{ seatIndex: 0, person, voice: null }],
+    });
+    stored.push({ id, at });
+  }
+  return stored
+    .sort((a, b) => b.at - a.at || (a.id < b.id ? 1 : -1))
+    .map(({ id }) => id);
 }
 
 /** The average red, green and blue of part of a picture. */

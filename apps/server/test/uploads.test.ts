@@ -2,13 +2,6 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { join } from "node:path";
 import { boothApi, MAX_PICTURE_BYTES } from "@booth/protocol";
-import {
-  BufferTarget,
-  EncodedAudioPacketSource,
-  EncodedPacket,
-  Mp4OutputFormat,
-  Output,
-} from "mediabunny";
 import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import {
@@ -19,6 +12,7 @@ import {
   shootingBooth,
   uploadPicture,
 } from "./factories";
+import { silence } from "./silence";
 import { expectRefusal, useServer } from "./useServer";
 
 const t = useServer();
@@ -52,39 +46,6 @@ const distance = (a, b) =>
 function sendVoice(body, takeId = randomUUID()) {
   const params = { boothId: boothOf(ada).id, takeId };
   return ada.http.call(boothApi.uploadVoice, { params, body });
-}
-
-/** Silent AAC at 48 kHz, whose index claims `claimedSeconds`. */
-async function silence(seconds, claimedSeconds = seconds) {
-  const frames = Math.round((seconds * 48_000) / 1024);
-  const source = new EncodedAudioPacketSource("aac");
-  const output = new Output({
-    format: new Mp4OutputFormat(),
-    target: new BufferTarget(),
-  });
-  output.addAudioTrack(source);
-  output.setMetadataTags({ comment: "Recorded at home" });
-  await output.start();
-  const decoderConfig = {
-    codec: "mp4a.40.2",
-    sampleRate: 48_000,
-    numberOfChannels: 1,
-    description: Uint8Array.of(0x11, 0x88),
-  };
-  const step = claimedSeconds / frames;
-  for (let n = 0; n < frames; n += 1) {
-    await source.add(
-      new EncodedPacket(
-        Uint8Array.of(0x01, 0x18, 0x20, 0x07),
-        "key",
-        n * step,
-        step,
-      ),
-      { decoderConfig },
-    );
-  }
-  await output.finalize();
-  return new Uint8Array(output.target.buffer);
 }
 
 describe("pictures", () => {

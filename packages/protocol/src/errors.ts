@@ -92,7 +92,10 @@ const REFUSALS = {
   no_such_strip: [404, "This strip is private, or no longer here."],
   members_only: [403, "Only the people in a strip can change it."],
   strip_size: [422, "A cover is 1080×1080 and a print strip is 600×1800."],
-  strip_mismatch: [422, "The strip did not come out right. Confirm again."],
+  strip_mismatch: [
+    422,
+    "The strip did not come out right. Confirm again, or leave the booth so that a friend can.",
+  ],
 
   // Emulsion
   not_enough_emulsion: [402, "Not enough Emulsion"],

@@ -1,6 +1,5 @@
 import type { Strip, StripFormat } from "@booth/protocol";
 import { useState } from "react";
-import { Linking } from "react-native";
 import { media } from "../services/appClient";
 import { pictureExport } from "../services/device/pictureExport";
 import { showNotice, showSuccess } from "../utils/toast";
@@ -29,6 +28,6 @@ export function useStripExport(strip: Strip, format: StripFormat) {
     sharing,
     saving,
     isSaveDenied,
-    openSettings: () => void Linking.openSettings(),
+    openSettings: pictureExport.openSettings,
   };
 }

@@ -32,6 +32,8 @@ export class StripFeed {
   /** The request whose answer is wanted. Any other was overtaken, or was an earlier session's. */
   private request: object | null = null;
   private isFromServer = false;
+  /** A list asks for more only once, so the wish outlasts a refresh that comes between. */
+  private wantsMore = false;
 
   constructor(private readonly source: FeedSource) {}
 
@@ -43,6 +45,7 @@ export class StripFeed {
   reset(): void {
     this.request = null;
     this.isFromServer = false;
+    this.wantsMore = false;
     this.set(UNKNOWN);
   }
 
@@ -67,6 +70,7 @@ export class StripFeed {
 
   async loadMore(): Promise<void> {
     const { nextCursor } = this.state;
+    this.wantsMore = nextCursor !== null;
     if (this.request || !nextCursor) return;
     await this.fetch(nextCursor, (page) => ({
       ...page,
@@ -109,7 +113,9 @@ export class StripFeed {
 
     const pages = merge(result.page);
     this.isFromServer = true;
+    if (cursor) this.wantsMore = false;
     this.keep(pages, { loading: false, error: null });
+    if (this.wantsMore) await this.loadMore();
   }
 
   private keep(pages: StripPage, status?: Partial<FeedState>): void {

@@ -34,4 +34,6 @@ export interface PictureExport {
   /** A browser with no share sheet downloads instead. */
   share(picture: OutgoingPicture): Promise<"offered" | "downloaded">;
   save(picture: OutgoingPicture): Promise<"saved" | "downloaded" | "denied">;
+  /** Where a denial is undone. A browser never denies. */
+  openSettings?: () => void;
 }

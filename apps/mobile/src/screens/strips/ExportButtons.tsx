@@ -19,7 +19,9 @@ export default function ExportButtons({ strip, format }: ExportButtonsProps) {
       {isSaveDenied && (
         <Banner
           message="Allow Photos to save"
-          action={{ label: "Open Settings", onPress: openSettings }}
+          action={
+            openSettings && { label: "Open Settings", onPress: openSettings }
+          }
         />
       )}
       <View className="flex-row flex-wrap gap-3">

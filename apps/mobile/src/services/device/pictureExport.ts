@@ -4,6 +4,7 @@ import {
   saveToLibraryAsync,
 } from "expo-media-library";
 import { shareAsync } from "expo-sharing";
+import { Linking } from "react-native";
 import type { OutgoingPicture, PictureExport } from "../../types/strip";
 
 /** The copy stays, since another app may read it later. Beside the original, it goes at sign-out. */
@@ -31,4 +32,6 @@ export const pictureExport: PictureExport = {
     await saveToLibraryAsync(namedCopy(picture));
     return "saved";
   },
+
+  openSettings: () => void Linking.openSettings(),
 };
