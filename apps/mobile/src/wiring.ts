@@ -2,6 +2,7 @@
 import { client, media } from "./services/appClient";
 import { onForegroundChange } from "./services/device/foreground";
 import { watchNetwork } from "./services/device/network";
+import { whenInForeground } from "./services/device/whenInForeground";
 import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";
@@ -29,6 +30,9 @@ watchNetwork((hasNetwork) => {
 onForegroundChange((active) => {
   if (active) void client.realtime.wake();
 });
+// A tab can load without ever being on show.
+client.shutter.setInView(false);
+whenInForeground(() => client.shutter.setInView(true));
 onForegroundChange((active) => {
   client.shutter.setInView(active);
   if (active) client.clock.resync();
