@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { client } from "../services/appClient";
 import { camera } from "../services/appDevices";
+import { audio } from "../services/device/audio";
 import { cameraHelp } from "../services/device/camera";
 import { useShootStore } from "../stores/shoot";
 import type { BoothRoom } from "../types/booth";
@@ -33,6 +34,8 @@ export function useShoot(room: BoothRoom) {
     void camera.open({ mayAsk: false });
     return () => camera.close();
   }, [needsCamera]);
+
+  useEffect(() => audio.prepareTick(), []);
 
   // Once the shutter has its moment, a prompt would cover the countdown.
   const isAtFill = booth.state === "shooting" && booth.shutterAt === null;

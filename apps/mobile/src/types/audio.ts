@@ -13,6 +13,8 @@ export interface Recording {
 
 export interface DeviceAudio {
   play(uri: string): Playback;
+  /** Gets the tick ready for as long as a booth is on show. Returns how to stop. */
+  prepareTick(): () => void;
   /** The countdown's tick. It is decoration, so it never fails. */
   tick(): void;
   /** Never shows a prompt. */

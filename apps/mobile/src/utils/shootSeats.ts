@@ -6,6 +6,10 @@ import {
 } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
 
+/** The first countdown does not wait for this seat. */
+export const isReady = (seat: Seat): boolean =>
+  seat.cut !== null || (seat.ready && seat.awaySince === null);
+
 /** The other seats that have yet to lock a cut. */
 export const othersShooting = ({ booth, mySeat }: BoothRoom): Seat[] =>
   booth.seats.filter((seat) => seat.index !== mySeat.index && !seat.cut);

@@ -2,7 +2,7 @@ import type { Booth, Seat } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
 import type { ShootState, Stage } from "../types/shoot";
 import { isCameraProblem } from "./cameraWords";
-import { othersShooting } from "./shootSeats";
+import { isReady, othersShooting } from "./shootSeats";
 
 const PROGRESS = {
   posing: "Posing",
@@ -32,10 +32,7 @@ function waitingFor(room: BoothRoom, isAwaited: (seat: Seat) => boolean) {
 type Headline = [title: string, hint: string];
 
 function posingHeadline(room: BoothRoom, shoot: ShootState): Headline {
-  const awaited = waitingFor(
-    room,
-    (seat) => seat.awaySince !== null || !seat.ready,
-  );
+  const awaited = waitingFor(room, (seat) => !isReady(seat));
   const isFirstWait = room.booth.shutterAt === null;
   if (isCameraProblem(shoot.camera)) {
     const hint = isFirstWait ? awaited : null;
@@ -76,7 +73,10 @@ export function headlineOf(
     case "taking":
       return ["Hold still", "Taking your cut"];
     case "review":
-      return ["Keep this one?", "Nobody sees it until you lock it"];
+      return [
+        "Keep this one?",
+        "Drag to frame it.\nNobody sees it until you lock it",
+      ];
     case "posing":
       return posingHeadline(room, shoot);
   }

@@ -1,8 +1,8 @@
 import type { Seat } from "@booth/protocol";
 import { View } from "react-native";
 import type { ShownPicture } from "../../types/shoot";
-import Icon from "../Icon";
 import { useMediaUri } from "../MediaContext";
+import Portrait from "../Portrait";
 import CutThumbnail from "./CutThumbnail";
 
 function Cell({ seat, own }: { seat: Seat; own: ShownPicture | null }) {
@@ -20,7 +20,9 @@ function Cell({ seat, own }: { seat: Seat; own: ShownPicture | null }) {
             label={`${person.displayName}'s cut`}
           />
         ) : (
-          <Icon name="hourglass-outline" size={28} tone="fieldLine" />
+          <View className="opacity-50">
+            <Portrait person={person} size={48} />
+          </View>
         )}
       </View>
     </View>

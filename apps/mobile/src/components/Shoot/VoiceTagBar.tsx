@@ -1,107 +1,128 @@
-import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import type { RecorderState } from "../../types/audio";
 import AppText from "../AppText";
-import Button from "../Button";
+import Icon, { type IconName } from "../Icon";
 import IconButton from "../IconButton";
+import Spinner from "../Spinner";
+import Touchable from "../Touchable";
 import LevelMeter from "./LevelMeter";
-
-function Bar({ children }: PropsWithChildren) {
-  return (
-    <View className="min-h-touch flex-row items-center gap-1 rounded-control bg-white/20">
-      {children}
-    </View>
-  );
-}
 
 interface VoiceTagBarProps {
   state: RecorderState;
   /** The length of my voice tag, if there is one. */
   ms: number | null;
   isPlaying: boolean;
-  disabled: boolean;
+  isOffline: boolean;
   onRecord: () => void;
   onStop: () => void;
   onPlay: () => void;
   onRemove: () => void;
 }
 
-export default function VoiceTagBar({
-  state,
-  ms,
-  isPlaying,
-  disabled,
-  onRecord,
-  onStop,
-  onPlay,
-  onRemove,
-}: VoiceTagBarProps) {
-  const isDenied = state.phase === "denied";
-  const isBusy = state.phase === "starting" || state.phase === "saving";
+interface MainAction {
+  label: string;
+  /** Without one, it is busy. */
+  icon?: IconName;
+  note?: string;
+  disabled?: boolean;
+  onPress?: () => void;
+}
 
+function mainActionOf(props: VoiceTagBarProps): MainAction {
+  const { state, ms, isPlaying, isOffline, onRecord, onStop, onPlay } = props;
+  if (state.phase === "starting") return { label: "Starting the microphone" };
+  if (state.phase === "saving") return { label: "Saving voice tag" };
   if (state.phase === "recording") {
-    return (
-      <Bar>
-        <IconButton
-          icon="stop-circle"
-          label="Stop recording"
-          tone="accentBright"
-          onPress={onStop}
-        />
-        <LevelMeter level={state.level} />
-        <AppText variant="small" tone="white" className="min-w-20 px-3">
-          {`${Math.ceil(state.msLeft / 1000)} s left`}
-        </AppText>
-      </Bar>
-    );
+    return { label: "Stop", icon: "stop-circle", onPress: onStop };
   }
+  if (ms !== null) {
+    return {
+      label: isPlaying ? "Stop voice tag" : "Play voice tag",
+      icon: isPlaying ? "stop-circle" : "play-circle",
+      note: `${Math.max(1, Math.round(ms / 1000))} s`,
+      onPress: onPlay,
+    };
+  }
+  const isDenied = state.phase === "denied";
+  return {
+    label: "Add voice tag",
+    icon: isDenied ? "mic-off-outline" : "mic-outline",
+    note: isDenied ? "Microphone is off" : "Up to 10 s",
+    disabled: isDenied || isOffline,
+    onPress: onRecord,
+  };
+}
 
-  if (ms === null || isBusy) {
-    const label = isDenied
-      ? "Add voice tag (microphone is off)"
-      : "Add voice tag";
-    return (
-      <Button
-        label={state.phase === "saving" ? "Saving voice tag" : label}
-        icon={isDenied ? "mic-off-outline" : "mic-outline"}
-        variant="glass"
-        compact
-        busy={isBusy}
-        disabled={disabled || isDenied}
-        onPress={onRecord}
-      />
-    );
-  }
+/** One button goes from recording to playing, so the keyboard's focus stays where it is. */
+export default function VoiceTagBar(props: VoiceTagBarProps) {
+  const { state, ms, isOffline, onRecord, onRemove } = props;
+  const { label, icon, note, disabled, onPress } = mainActionOf(props);
+  const isRecording = state.phase === "recording";
+  const tone = disabled ? "fieldLine" : "white";
 
   return (
-    <Bar>
-      <IconButton
-        icon={isPlaying ? "stop-circle" : "play-circle"}
-        label={isPlaying ? "Stop voice tag" : "Play voice tag"}
-        tone="white"
-        onPress={onPlay}
-      />
-      <AppText
-        variant="small"
-        weight="semibold"
-        tone="white"
-        className="flex-1"
+    <View
+      className={`flex-row items-center rounded-control ${disabled ? "bg-white/10" : "bg-white/20"}`}
+    >
+      <Touchable
+        aria-label={isRecording ? "Stop recording" : undefined}
+        aria-busy={!icon}
+        disabled={disabled}
+        onPress={() => onPress?.()}
+        className={`min-h-touch flex-row items-center gap-2 rounded-control px-3 ${isRecording ? "" : "flex-1"}`}
       >
-        {`Voice tag, ${Math.max(1, Math.round(ms / 1000))} s`}
-      </AppText>
-      <IconButton
-        icon="mic-outline"
-        label="Redo voice tag"
-        tone="white"
-        disabled={disabled || isDenied}
-        onPress={onRecord}
-      />
-      <IconButton
-        icon="trash-outline"
-        label="Remove voice tag"
-        tone="white"
-        onPress={onRemove}
-      />
-    </Bar>
+        {icon ? (
+          <Icon name={icon} tone={isRecording ? "accentBright" : tone} />
+        ) : (
+          <Spinner tone="white" />
+        )}
+        <AppText
+          variant="small"
+          weight="semibold"
+          tone={tone}
+          className="shrink grow"
+        >
+          {label}
+        </AppText>
+      </Touchable>
+      {note && (
+        <AppText
+          className="px-3"
+          variant="small"
+          tone={disabled ? "fieldLine" : "line"}
+        >
+          {note}
+        </AppText>
+      )}
+      {isRecording && (
+        <>
+          <LevelMeter level={state.level} />
+          <AppText
+            variant="small"
+            tone="white"
+            className="min-w-20 pr-3 text-right"
+          >
+            {`${Math.ceil(state.msLeft / 1000)} s left`}
+          </AppText>
+        </>
+      )}
+      {ms !== null && icon && !isRecording && (
+        <>
+          <IconButton
+            icon="mic-outline"
+            label="Redo voice tag"
+            tone="white"
+            disabled={isOffline || state.phase === "denied"}
+            onPress={onRecord}
+          />
+          <IconButton
+            icon="trash-outline"
+            label="Remove voice tag"
+            tone="white"
+            onPress={onRemove}
+          />
+        </>
+      )}
+    </View>
   );
 }

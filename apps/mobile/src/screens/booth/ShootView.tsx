@@ -6,7 +6,7 @@ import Flash from "../../components/Shoot/Flash";
 import { COLORS, RADII } from "../../config/tokens";
 import { useCamera, useShoot } from "../../hooks/useShoot";
 import type { BoothRoom } from "../../types/booth";
-import { showsPreview } from "../../utils/cameraWords";
+import { isCameraProblem, showsPreview } from "../../utils/cameraWords";
 import CameraDock from "./shoot/CameraDock";
 import DockSquare from "./shoot/DockSquare";
 import ShootControls from "./shoot/ShootControls";
@@ -25,7 +25,12 @@ const LOOKS = {
       borderColor: COLORS.line,
       paddingTop: 12,
     },
-    row: { flexDirection: "row", alignItems: "center", gap: 12 },
+    row: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: 12,
+      minHeight: DOCK_SIDE,
+    },
     square: { borderRadius: RADII.card, backgroundColor: COLORS.fill },
   },
   viewer: {
@@ -48,6 +53,7 @@ export default function ShootView({ room }: { room: BoothRoom }) {
   const isShooting = room.booth.state === "shooting";
   const look = isShooting ? LOOKS.viewer : LOOKS.dock;
   const side = isShooting ? largestSide : DOCK_SIDE;
+  const isCovered = stage === "review" || stage === "locked";
   const parts = { room, shoot, stage };
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -57,6 +63,8 @@ export default function ShootView({ room }: { room: BoothRoom }) {
   return (
     <View
       collapsable={false}
+      // A phone's browser can be turned on its side.
+      className="web:overflow-y-auto"
       style={[
         look.page,
         isShooting && { paddingTop: insets.top },
@@ -67,6 +75,7 @@ export default function ShootView({ room }: { room: BoothRoom }) {
       <View
         collapsable={false}
         onLayout={handleLayout}
+        className="web:min-h-48"
         style={[look.row, { marginHorizontal: GUTTER }]}
       >
         <View
@@ -74,6 +83,9 @@ export default function ShootView({ room }: { room: BoothRoom }) {
           style={[
             look.square,
             { width: side, height: side, overflow: "hidden" },
+            isShooting && isCovered && { borderRadius: 0 },
+            // The advice needs the room.
+            !isShooting && isCameraProblem(shoot.camera) && { display: "none" },
           ]}
         >
           {showsPreview(shoot.camera) && (

@@ -10,6 +10,8 @@ import type { Sound } from "../../types/takes";
 
 const SAMPLE_RATE = 44_100;
 const BIT_RATE = 64_000;
+/** The encoder adds up to two frames of 1,024 samples, which count towards the limit. */
+const MOST_SAMPLES = (SAMPLE_RATE * VOICE_LIMIT_MS) / 1000 - 2 * 1024;
 
 // Browsers' own AAC encoders depend on the operating system. This one is the same everywhere.
 registerAacEncoder();
@@ -19,7 +21,7 @@ async function decode(recording: ArrayBuffer): Promise<AudioBuffer | null> {
   const decoder = new OfflineAudioContext(1, 1, SAMPLE_RATE);
   const buffer = await decoder.decodeAudioData(recording).catch(() => null);
   if (!buffer) return null;
-  const length = Math.min(buffer.length, (SAMPLE_RATE * VOICE_LIMIT_MS) / 1000);
+  const length = Math.min(buffer.length, MOST_SAMPLES);
   const mixer = new OfflineAudioContext(1, length, SAMPLE_RATE);
   const source = new AudioBufferSourceNode(mixer, { buffer });
   source.connect(mixer.destination);

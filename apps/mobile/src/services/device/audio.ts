@@ -33,6 +33,7 @@ const allowRecording = (allowsRecordingIOS: boolean) =>
   Audio.setAudioModeAsync({ allowsRecordingIOS, playsInSilentModeIOS: true });
 
 let tickSound: Promise<Audio.SoundObject> | undefined;
+const withoutTick = () => undefined;
 
 export const audio: DeviceAudio = {
   play(uri) {
@@ -54,9 +55,16 @@ export const audio: DeviceAudio = {
     return { ended, stop };
   },
 
+  prepareTick() {
+    const loaded = Audio.Sound.createAsync(TICK);
+    loaded.catch(withoutTick);
+    tickSound = loaded;
+    return () =>
+      void loaded.then(({ sound }) => sound.unloadAsync()).catch(withoutTick);
+  },
+
   tick() {
-    tickSound ??= Audio.Sound.createAsync(TICK);
-    tickSound.then(({ sound }) => sound.replayAsync()).catch(() => undefined);
+    tickSound?.then(({ sound }) => sound.replayAsync()).catch(withoutTick);
   },
 
   async isMicrophoneDenied() {

@@ -58,10 +58,20 @@ export const audio: DeviceAudio = {
     return { ended, stop };
   },
 
+  prepareTick() {
+    audioContext();
+    // Safari wakes a context only from within a touch.
+    addEventListener("click", audioContext, true);
+    return () => {
+      removeEventListener("click", audioContext, true);
+      void shared?.suspend();
+    };
+  },
+
   tick() {
     const context = audioContext();
     // Ticks that queued up in a suspended context would all sound at the first touch.
-    if (!navigator.userActivation.hasBeenActive) return;
+    if (context.state !== "running") return;
     const now = context.currentTime;
     const tone = new OscillatorNode(context, { frequency: TICK.hertz });
     const envelope = new GainNode(context);

@@ -6,7 +6,7 @@ import { useUnlocking } from "../../../hooks/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
 import { useCamera } from "../../../hooks/useShoot";
 import type { ShootParts } from "../../../types/shoot";
-import { CAMERA_PROBLEMS, isCameraProblem } from "../../../utils/cameraWords";
+import { explain, isCameraProblem } from "../../../utils/cameraWords";
 
 interface NoteProps extends PropsWithChildren {
   title: string;
@@ -67,10 +67,10 @@ export default function CameraDock({ room, shoot }: ShootParts) {
     );
   }
   if (isCameraProblem(camera)) {
-    const { title, advice } = CAMERA_PROBLEMS[camera];
+    const { title, message } = explain(camera, help);
     const openSettings = camera === "denied" ? help.openSettings : undefined;
     return (
-      <Note title={title} hint={camera === "denied" ? help.words : advice}>
+      <Note title={title} hint={message}>
         {camera !== "insecure" && (
           <Button
             label={openSettings ? "Open Settings" : "Try again"}

@@ -3,7 +3,6 @@ import Icon from "../../../components/Icon";
 import { useMediaUri } from "../../../components/MediaContext";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
 import type { ShootParts } from "../../../types/shoot";
-import { isCameraProblem } from "../../../utils/cameraWords";
 
 /** What the dock's small square holds when it is not the mirror. */
 export default function DockSquare({ room, shoot }: ShootParts) {
@@ -13,13 +12,7 @@ export default function DockSquare({ room, shoot }: ShootParts) {
   if (shoot.camera === "live") return null;
   return (
     <View className="flex-1 items-center justify-center">
-      <Icon
-        name={
-          isCameraProblem(shoot.camera) ? "images-outline" : "camera-outline"
-        }
-        size={28}
-        tone="muted"
-      />
+      <Icon name="camera-outline" size={28} tone="muted" />
     </View>
   );
 }

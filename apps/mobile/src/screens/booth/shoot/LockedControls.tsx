@@ -2,6 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
+import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
 import { useSeatFreeing, useUnlocking } from "../../../hooks/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
@@ -21,22 +22,28 @@ export default function LockedControls(parts: ShootParts) {
   const handleClose = () => setIsFreeing(false);
 
   return (
-    <View className="grow flex-row items-start justify-center">
-      <Tool
-        label="Unlock"
-        icon="lock-open-outline"
-        disabled={isOffline || !room.mySeat.cut}
-        onPress={() => void unlocking.run()}
+    <>
+      <SeatDial
+        seats={room.booth.seats.map((seat) => seat.cut !== null)}
+        word="locked"
       />
-      <AgainTogetherTool {...parts} />
-      {stalled.length > 0 && (
+      <View className="grow flex-row items-start justify-center">
         <Tool
-          label="Free a seat"
-          icon="person-remove-outline"
-          disabled={isOffline}
-          onPress={() => setIsFreeing(true)}
+          label="Unlock"
+          icon="lock-open-outline"
+          disabled={isOffline || !room.mySeat.cut}
+          onPress={() => void unlocking.run()}
         />
-      )}
+        <AgainTogetherTool {...parts} />
+        {stalled.length > 0 && (
+          <Tool
+            label="Free a seat"
+            icon="person-remove-outline"
+            disabled={isOffline}
+            onPress={() => setIsFreeing(true)}
+          />
+        )}
+      </View>
       <Sheet
         visible={isFreeing}
         title="Free a seat?"
@@ -55,6 +62,6 @@ export default function LockedControls(parts: ShootParts) {
           />
         ))}
       </Sheet>
-    </View>
+    </>
   );
 }

@@ -1,11 +1,13 @@
 import { View } from "react-native";
 import Button from "../../../components/Button";
+import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
 import { useCutActions } from "../../../hooks/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
 import { useCamera } from "../../../hooks/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import { isCameraProblem } from "../../../utils/cameraWords";
+import { isReady } from "../../../utils/shootSeats";
 import AgainTogetherTool from "./AgainTogetherTool";
 
 /** The ways to a first picture. */
@@ -41,16 +43,22 @@ export default function PosingControls(parts: ShootParts) {
         <Button
           label="Choose from library"
           icon="images-outline"
+          variant={isOffline ? "glass" : "accent"}
           disabled={isOffline}
           onPress={chooseFromLibrary}
-        />
+        />{" "}
       </>
     );
   }
 
   const needsPermission = camera === "unasked" || camera === "asking";
+  const canShoot = !isOffline && camera === "live";
+  const { seats, shutterAt } = parts.room.booth;
   return (
     <>
+      {shutterAt === null && !needsPermission && (
+        <SeatDial seats={seats.map(isReady)} word="ready" />
+      )}
       <View className="flex-row justify-center">
         <Tool
           label="Choose from library"
@@ -68,11 +76,12 @@ export default function PosingControls(parts: ShootParts) {
           onPress={ask}
         />
       ) : (
-        parts.room.booth.shutterAt !== null && (
+        shutterAt !== null && (
           <Button
             label="Start my 3-2-1"
             icon="timer-outline"
-            disabled={isOffline || camera !== "live"}
+            variant={canShoot ? "accent" : "glass"}
+            disabled={!canShoot}
             onPress={startOwnCountdown}
           />
         )

@@ -12,8 +12,8 @@ import { isCameraProblem } from "../../../utils/cameraWords";
 import AgainTogetherTool from "./AgainTogetherTool";
 
 /** On its own, so that the level meter redraws nothing else. */
-function MyVoiceTag({ disabled }: { disabled: boolean }) {
-  return <VoiceTagBar {...useVoiceTag()} disabled={disabled} />;
+function MyVoiceTag({ isOffline }: { isOffline: boolean }) {
+  return <VoiceTagBar {...useVoiceTag()} isOffline={isOffline} />;
 }
 
 export default function ReviewControls(parts: ShootParts) {
@@ -30,7 +30,7 @@ export default function ReviewControls(parts: ShootParts) {
         {camera !== "insecure" && (
           <Tool
             label={mayAsk ? "Try the camera" : "Retake"}
-            icon={mayAsk ? "camera-outline" : "camera-reverse-outline"}
+            icon={mayAsk ? "camera-outline" : "refresh"}
             disabled={
               mayAsk ? countdown !== null : isHeldUp || camera !== "live"
             }
@@ -54,10 +54,11 @@ export default function ReviewControls(parts: ShootParts) {
         )}
         <AgainTogetherTool {...parts} />
       </View>
-      <MyVoiceTag disabled={isOffline} />
+      <MyVoiceTag isOffline={isOffline} />
       <Button
         label="Lock cut"
         icon="lock-closed-outline"
+        variant={isHeldUp ? "glass" : "accent"}
         disabled={isHeldUp}
         onPress={actions.lock}
       />

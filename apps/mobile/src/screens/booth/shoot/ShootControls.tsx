@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import Button from "../../../components/Button";
+import CountdownDial from "../../../components/Shoot/CountdownDial";
 import { useCutActions } from "../../../hooks/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
 import { useCamera } from "../../../hooks/useShoot";
@@ -19,8 +20,21 @@ export default function ShootControls(parts: ShootParts) {
       {stage === "posing" && <PosingControls {...parts} />}
       {stage === "review" && <ReviewControls {...parts} />}
       {stage === "locked" && <LockedControls {...parts} />}
-      {stage === "counting" && shoot.countdown?.kind === "own" && (
-        <Button label="Cancel" variant="glass" onPress={cancelOwnCountdown} />
+      {(stage === "counting" || stage === "taking") && (
+        <View className="grow gap-2.5">
+          <CountdownDial
+            digit={shoot.isTaking ? 0 : (shoot.countdown?.digit ?? null)}
+          />
+          {shoot.countdown?.kind === "own" && (
+            <Button
+              label="Cancel"
+              variant="glass"
+              compact
+              className="min-w-32 self-center"
+              onPress={cancelOwnCountdown}
+            />
+          )}
+        </View>
       )}
       {stage === "elsewhere" && (
         <Button

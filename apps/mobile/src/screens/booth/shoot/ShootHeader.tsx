@@ -5,6 +5,7 @@ import Announcement from "../../../components/Announcement";
 import AppText from "../../../components/AppText";
 import IconButton from "../../../components/IconButton";
 import SeatStates from "../../../components/Shoot/SeatStates";
+import { useOnline } from "../../../hooks/useOnline";
 import { useServerTime } from "../../../hooks/useServerTime";
 import type { ShootParts } from "../../../types/shoot";
 import { headlineOf } from "../../../utils/shootWords";
@@ -18,6 +19,7 @@ const RESTING_MS = 60_000;
 export default function ShootHeader({ room, shoot, stage }: ShootParts) {
   const [opened, setOpened] = useState<"leave" | "guests" | null>(null);
   const now = useServerTime(shoot.countdown ? RESTING_MS : 1000);
+  const isOnline = useOnline();
   const [title, hint] = headlineOf(stage, room, shoot);
   const digit = shoot.countdown?.digit;
   const isCounting = stage === "counting";
@@ -31,12 +33,12 @@ export default function ShootHeader({ room, shoot, stage }: ShootParts) {
   }
 
   return (
-    <View className="gap-2">
+    <View className="gap-1">
       <StatusBar style="light" />
       <Announcement
         text={isCounting && digit ? `${digit}` : `${title}. ${hint}.`}
       />
-      <View className="flex-row items-center gap-2 px-4 pt-3">
+      <View className="min-h-[68px] flex-row items-start gap-2 px-4 pt-3">
         <IconButton
           icon="close"
           label="Leave booth"
@@ -62,8 +64,13 @@ export default function ShootHeader({ room, shoot, stage }: ShootParts) {
           <View className="w-touch" />
         )}
       </View>
-      <SeatStates booth={room.booth} mySeat={room.mySeat} now={now} />
-      <ReconnectingBanner className="mx-4" />
+      {/* Offline, what is known of the other seats is stale. */}
+      <View className="min-h-[72px] justify-center">
+        {isOnline && (
+          <SeatStates booth={room.booth} mySeat={room.mySeat} now={now} />
+        )}
+        <ReconnectingBanner className="mx-4" />
+      </View>
       <LeaveBoothDialog
         room={room}
         visible={opened === "leave"}

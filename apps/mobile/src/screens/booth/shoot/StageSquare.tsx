@@ -1,6 +1,4 @@
 import { View } from "react-native";
-import Pill from "../../../components/Pill";
-import CountdownDigit from "../../../components/Shoot/CountdownDigit";
 import CropReview from "../../../components/Shoot/CropReview";
 import LockedCuts from "../../../components/Shoot/LockedCuts";
 import SquareNotice from "../../../components/Shoot/SquareNotice";
@@ -12,7 +10,7 @@ import { useOnline } from "../../../hooks/useOnline";
 import { useCamera } from "../../../hooks/useShoot";
 import type { CameraState } from "../../../types/camera";
 import type { ShootParts } from "../../../types/shoot";
-import { CAMERA_PROBLEMS, isCameraProblem } from "../../../utils/cameraWords";
+import { explain, isCameraProblem } from "../../../utils/cameraWords";
 
 function CameraOverlay({
   camera,
@@ -24,13 +22,8 @@ function CameraOverlay({
   const { help } = useCamera();
   if (camera === "live") return <ViewfinderMarks side={side} />;
   if (isCameraProblem(camera)) {
-    const { title, advice } = CAMERA_PROBLEMS[camera];
     return (
-      <SquareNotice
-        icon="videocam-off-outline"
-        title={title}
-        message={camera === "denied" ? `${advice} ${help.words}` : advice}
-      />
+      <SquareNotice icon="videocam-off-outline" {...explain(camera, help)} />
     );
   }
   if (camera === "unasked" || camera === "asking") {
@@ -100,19 +93,5 @@ export default function StageSquare({
       </>
     );
   }
-  return (
-    <>
-      <CameraOverlay camera={shoot.camera} side={side} />
-      {stage === "counting" && (
-        <CountdownDigit digit={shoot.countdown?.digit ?? null} side={side} />
-      )}
-      {stage === "taking" && (
-        <Pill
-          label="Hold still"
-          tone="dark"
-          className="absolute bottom-4 self-center"
-        />
-      )}
-    </>
-  );
+  return <CameraOverlay camera={shoot.camera} side={side} />;
 }
