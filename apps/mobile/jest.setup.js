@@ -13,3 +13,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+// expo-av ships none. A test that needs answers from its native half assigns them to this.
+jest.mock("expo-av/build/ExponentAV", () => ({
+  addListener() {},
+  removeListeners() {},
+}));
+jest.mock("expo-av/build/ExpoVideoManager", () => ({}));
