@@ -47,6 +47,7 @@ test("acceptance: Pack purchase", async () => {
     .waitFor();
   await ada.screenshot("print-lab-stickers");
   await ada.button("Back").click();
+  await ada.tab("Atelier").click();
   await balanceOf(ada, 100).waitFor();
 });
 
@@ -71,7 +72,11 @@ test("a receipt that never reached the server is credited at the next launch, an
 
 test("a deployment with no store's verifier shows packs as unavailable", async () => {
   stage.server.app.deps.settings.isLocalRun = false;
-  const ada = await stage.openPhone({ path: "/print-lab" });
+  const ada = await stage.openPhone({
+    path: "/print-lab",
+    viewport: "desktop",
+  });
   await ada.sees("Packs are unavailable here.");
+  await ada.screenshot("print-lab-desktop");
   expect(await ada.button(/Test purchase/).count()).toBe(0);
 });

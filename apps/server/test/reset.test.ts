@@ -79,6 +79,15 @@ test("the person is told when the mail server refuses us", async () => {
   await expectRefusal(accounts.askForReset(ANN), "mail_failed");
 });
 
+test("no link is sent in the clear to a mail server that should offer TLS", async () => {
+  const { accounts } = await start({
+    SMTP_URL: `${mailbox.env.SMTP_URL}?requireTLS=true`,
+  });
+  server.app.deps.log.level = "silent";
+  await expectRefusal(accounts.askForReset(ANN), "mail_failed");
+  expect(mailbox.mails).toEqual([]);
+});
+
 test("with no mail server, the operator prints the link", async () => {
   const { ann, accounts } = await start({ SMTP_URL: "", MAIL_FROM: "" });
   await expectRefusal(accounts.askForReset(ANN), "no_mail");

@@ -1,7 +1,8 @@
 import { Refusal } from "@booth/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
-import { client, media } from "../services/appClient";
+import { client } from "../services/appClient";
+import { mediaCache } from "../services/device/mediaCache";
 import {
   beginSession,
   changeAccount,
@@ -18,6 +19,12 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+jest.mock("../services/device/mediaCache", () => ({
+  mediaCache: { clear: jest.fn() },
+}));
+
+jest.mock("../services/device/notifier", () => ({}));
 
 const ANN = {
   id: "0b0e3f0e-6f0c-4c56-9d3e-3a4f1a2b7c11",
@@ -38,7 +45,6 @@ function relaunch() {
 beforeEach(async () => {
   jest.spyOn(client.http, "call").mockRejectedValue(new Refusal("offline"));
   jest.spyOn(client.realtime, "connect").mockImplementation(() => undefined);
-  jest.spyOn(media, "clear").mockResolvedValue(undefined);
   await beginSession({ token: "the token", account: ANN });
   jest.clearAllMocks();
 });
@@ -68,7 +74,7 @@ test("a keychain that can't be read leads to Sign in, with the last person's thi
 
   expect(useSessionStore.getState().stage).toBe("signedOut");
   expect(await everythingStored()).not.toContain(ANN.email);
-  expect(media.clear).toHaveBeenCalled();
+  expect(mediaCache.clear).toHaveBeenCalled();
 });
 
 test("signing out works offline, and a late answer does not sign the person in again", async () => {

@@ -24,11 +24,20 @@ export const sessionBegan = new Signal<[Account]>();
 /** Whoever holds something of that person's in memory drops it now. */
 export const sessionEnded = new Signal();
 
+/** Android cannot decrypt a value once its key is lost, which is the same as having none. */
+const storedToken = () => sessionToken.read().catch(() => null);
+
+const clearDevice = () =>
+  Promise.allSettled([
+    sessionToken.remove(),
+    keyValue.removeAll(PRIVATE),
+    media.clear(),
+  ]);
+
 /** Opens from what the device remembers, so a launch never waits for the network. */
 export async function restoreSession(): Promise<void> {
   const [token, remembered] = await Promise.all([
-    // Android cannot decrypt a value once its key is lost, which is the same as having none.
-    sessionToken.read().catch(() => null),
+    storedToken(),
     keyValue.read(ACCOUNT_KEY, Account),
   ]);
   if (token) {
@@ -36,7 +45,7 @@ export async function restoreSession(): Promise<void> {
     if (remembered) showAccount(remembered);
     await refreshAccount();
   } else if (remembered) {
-    await endSession();
+    await clearDevice();
   }
   if (useSessionStore.getState().stage === "restoring") {
     useSessionStore.setState({ stage: "signedOut" });
@@ -57,6 +66,8 @@ export async function refreshAccount(): Promise<void> {
 
 export async function beginSession({ token, account }: Session): Promise<void> {
   if (useSessionStore.getState().account) await signOut();
+  // Another tab of this browser may have signed someone else in meanwhile.
+  await clearDevice();
   client.credentials.set({ token, userId: account.id });
   // A device that cannot store the token still has a session until the app closes.
   await Promise.allSettled([sessionToken.write(token)]);
@@ -94,15 +105,15 @@ export function signOut(): Promise<void> {
 
 /** The one way out, for Sign out, a 401 and a deleted account alike. */
 export async function endSession(): Promise<void> {
+  const { token } = client.credentials;
   client.credentials.set(null);
   client.realtime.disconnect();
   useSessionStore.setState({ stage: "signedOut", account: null });
   client.tracker.reset();
   useNetworkStore.setState({ socketLost: false });
   sessionEnded.emit();
-  await Promise.allSettled([
-    sessionToken.remove(),
-    keyValue.removeAll(PRIVATE),
-    media.clear(),
-  ]);
+
+  // A newer session, such as one from a reset link in another tab, owns the device now.
+  const stored = await storedToken();
+  if (stored === null || stored === token) await clearDevice();
 }

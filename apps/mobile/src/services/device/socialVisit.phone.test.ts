@@ -9,11 +9,11 @@ jest.mock("expo-constants", () => ({
   ...jest.requireActual("expo-constants"),
   default: {
     executionEnvironment: "standalone",
-    expoConfig: require("../../../app.json").expo,
+    expoConfig: jest.requireActual("../../../app.json").expo,
   },
 }));
 jest.mock("expo-crypto", () => {
-  const crypto = require("node:crypto");
+  const crypto = jest.requireActual("node:crypto");
   return {
     ...jest.requireActual("expo-crypto"),
     getRandomValues: (bytes) => crypto.randomFillSync(bytes),
