@@ -13,7 +13,7 @@ const CLIENT = { client_id: "booth", client_secret: "a secret for tests" };
 const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
 const LIFE_SECONDS = 600;
 
-export interface Claims {
+interface Claims {
   email?: string;
   email_verified?: boolean;
 }
@@ -98,4 +98,3 @@ export async function openProvider(people: Record<string, Claims>) {
     },
   };
 }
-export type LocalProvider = Awaited<ReturnType<typeof openProvider>>;

@@ -38,4 +38,3 @@ export async function openMailbox() {
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
-export type Mailbox = Awaited<ReturnType<typeof openMailbox>>;

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const DISPLAY_NAME_MIN = 2;
+const DISPLAY_NAME_MIN = 2;
 export const DISPLAY_NAME_MAX = 24;
 /** Room for 24 of the longest emoji, but not for a tower of accents. */
 const MAX_CODE_UNITS = 16 * DISPLAY_NAME_MAX;

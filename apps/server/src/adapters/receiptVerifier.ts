@@ -1,6 +1,6 @@
 import { TEST_STORE, type Receipt } from "@booth/protocol";
 
-export interface Payment {
+interface Payment {
   /** The store's own id for it: the same for every copy of its receipt. */
   id: string;
   /** What the store says was paid for. The receipt's own claim counts for nothing. */

@@ -13,7 +13,7 @@ import type { WalletTx } from "../repositories/walletRepository";
 import type { Dependencies } from "./dependencies";
 import type { Caller } from "./sessionService";
 
-export interface Buyer extends Caller {
+interface Buyer extends Caller {
   /** The request came from the server's own machine, through no proxy. */
   isLocal: boolean;
 }
