@@ -1,4 +1,4 @@
-import { inviteMessage, invitePath } from "@booth/protocol";
+import { inviteMessage, invitePath, PAGE_SIZE } from "@booth/protocol";
 import { expect, test } from "vitest";
 import { boothOf, seat, shootingBooth } from "../apps/server/test/factories";
 import { setStage, type BrowserPhone } from "./support";
@@ -149,4 +149,26 @@ test("someone in another booth returns to it or leaves it, and keeps it if the n
   await seatNamed(ada, "Seat 1: Gus, host").waitFor();
   expect(await shownCode(ada)).toBe(other.code);
   expect(boothOf(cleo).seats).toHaveLength(4);
+});
+
+test("the Lobby loads more as it is scrolled, and hides a host whom I block", async () => {
+  const { server } = stage;
+  for (let count = 1; count <= PAGE_SIZE + 1; count++) {
+    server.clock.skip(10);
+    await seat([await server.phone(`Host ${count}.`)], "lobby");
+  }
+  const ada = await stage.openPhone();
+  const newest = ada.button(new RegExp(`Host ${PAGE_SIZE + 1}\\.`));
+  await newest.waitFor();
+  await ada.button("Report or block the host").first().click();
+  await ada.button(/^Block/).click();
+  await newest.waitFor({ state: "detached" });
+
+  await ada.page.mouse.move(200, 500);
+  await expect
+    .poll(async () => {
+      await ada.page.mouse.wheel(0, 1000);
+      return ada.button(/Host 1\./).count();
+    })
+    .toBe(1);
 });

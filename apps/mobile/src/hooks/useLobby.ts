@@ -2,6 +2,7 @@ import { useFocusEffect } from "@react-navigation/native";
 import { useSyncExternalStore } from "react";
 import { client } from "../services/appClient";
 import { onForegroundChange } from "../services/device/foreground";
+import { useBlockedIds } from "./useBlockedPeople";
 
 const { lobby } = client;
 const subscribe = (listener: () => void) => lobby.changed.on(listener);
@@ -20,12 +21,13 @@ function watchWhileInFront(): () => void {
 /** The live Lobby, while the screen that calls this is in view. */
 export function useLobby() {
   useFocusEffect(watchWhileInFront);
+  const blockedIds = useBlockedIds();
   const { booths, hasMore, error } = useSyncExternalStore(
     subscribe,
     () => lobby.lobby,
   );
   return {
-    booths: booths ?? [],
+    booths: (booths ?? []).filter(({ host }) => !blockedIds.includes(host.id)),
     loading: booths === null,
     hasMore,
     error,

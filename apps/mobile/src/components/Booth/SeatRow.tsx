@@ -5,12 +5,14 @@ import SeatSlot from "./SeatSlot";
 
 interface SeatRowProps {
   room: BoothRoom;
+  onMore: (person: Person) => void;
   /** Offered to the host, for each guest. */
   onRemove: (guest: Person) => void;
 }
 
 export default function SeatRow({
   room: { booth, mySeat, isHost },
+  onMore,
   onRemove,
 }: SeatRowProps) {
   return (
@@ -22,19 +24,15 @@ export default function SeatRow({
     >
       {Array.from({ length: SEAT_COUNT }, (_, index) => {
         const seat = booth.seats.find((each) => each.index === index);
-        const isMine = index === mySeat.index;
         return (
           <SeatSlot
             key={index}
             index={index}
             seat={seat}
             isHost={seat?.person.id === booth.hostId}
-            isMine={isMine}
-            onRemove={
-              seat && isHost && !isMine
-                ? () => onRemove(seat.person)
-                : undefined
-            }
+            isMine={index === mySeat.index}
+            onMore={onMore}
+            onRemove={isHost ? onRemove : undefined}
           />
         );
       })}

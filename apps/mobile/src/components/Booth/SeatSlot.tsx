@@ -1,4 +1,4 @@
-import type { Seat } from "@booth/protocol";
+import type { Person, Seat } from "@booth/protocol";
 import { View } from "react-native";
 import AppText from "../AppText";
 import Icon from "../Icon";
@@ -19,7 +19,8 @@ interface SeatSlotProps {
   seat: Seat | undefined;
   isHost: boolean;
   isMine: boolean;
-  onRemove?: () => void;
+  onMore: (person: Person) => void;
+  onRemove?: (guest: Person) => void;
 }
 
 export default function SeatSlot({
@@ -27,6 +28,7 @@ export default function SeatSlot({
   seat,
   isHost,
   isMine,
+  onMore,
   onRemove,
 }: SeatSlotProps) {
   const state = seat?.awaySince === null ? "here" : "away";
@@ -85,10 +87,17 @@ export default function SeatSlot({
           </View>
         )}
       </View>
-      {seat && onRemove && (
+      {seat && !isMine && (
         <Touchable
-          aria-label={`Remove ${seat.person.displayName}`}
-          onPress={() => onRemove()}
+          aria-label={`Report or block ${name}`}
+          onPress={() => onMore(seat.person)}
+          className="absolute inset-0 rounded-control active:bg-surface/50"
+        />
+      )}
+      {seat && !isMine && onRemove && (
+        <Touchable
+          aria-label={`Remove ${name}`}
+          onPress={() => onRemove(seat.person)}
           className="absolute -top-3 left-1/2 size-touch items-center justify-center"
         >
           <View className="size-6 items-center justify-center rounded-full border-2 border-surface bg-line">

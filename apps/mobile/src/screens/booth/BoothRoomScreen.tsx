@@ -5,8 +5,8 @@ import { useScreenAwake } from "../../hooks/useScreenAwake";
 import type { RootScreenProps } from "../../navigation/types";
 import NoRoomView from "./NoRoomView";
 import ShootView from "./ShootView";
-import WaitingView from "./WaitingView";
 import StripLabView from "./StripLabView";
+import WaitingView from "./WaitingView";
 
 export default function BoothRoomScreen({
   navigation,

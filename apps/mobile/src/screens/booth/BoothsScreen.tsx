@@ -1,3 +1,4 @@
+import type { Person } from "@booth/protocol";
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
 import { View } from "react-native";
@@ -15,6 +16,7 @@ import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/useSeatTaking";
 import { useServerTime } from "../../hooks/useServerTime";
 import type { TabScreenProps } from "../../navigation/types";
+import PersonSheet from "../strips/PersonSheet";
 import InviteNotice from "./InviteNotice";
 import OpenBoothSheet from "./OpenBoothSheet";
 
@@ -27,9 +29,10 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
   const myBoothId = useBoothRoom()?.booth.id;
   const { takeSeat, busy } = useSeatTaking();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [isOpening, setIsOpening] = useState(false);
+  const [panel, setPanel] = useState<"open" | Person | null>(null);
+  const closePanel = () => setPanel(null);
   // A sheet would lie over the room, when a countdown calls me there.
-  if (!useIsFocused() && isOpening) setIsOpening(false);
+  if (!useIsFocused() && panel) closePanel();
 
   function handleJoin(boothId: string) {
     if (busy) return;
@@ -46,7 +49,7 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
           label="Open booth"
           variant="accent"
           disabled={!isOnline}
-          onPress={() => setIsOpening(true)}
+          onPress={() => setPanel("open")}
         />
         <ActionTile
           icon="keypad-outline"
@@ -83,6 +86,7 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
             isMine={booth.id === myBoothId}
             busy={busy && booth.id === chosenId}
             onPress={() => handleJoin(booth.id)}
+            onMore={() => setPanel(booth.host)}
           />
         )}
         loading={isOnline && lobby.loading}
@@ -101,7 +105,11 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
           ) : null
         }
       />
-      {isOpening && <OpenBoothSheet onClose={() => setIsOpening(false)} />}
+      {panel === "open" ? (
+        <OpenBoothSheet onClose={closePanel} />
+      ) : (
+        panel && <PersonSheet person={panel} onClose={closePanel} />
+      )}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useInviteSharing } from "../../hooks/useInviteSharing";
 import { useSeatNews } from "../../hooks/useSeatNews";
 import type { BoothRoom } from "../../types/booth";
 import { leaveLabelOf, waitingStatusOf } from "../../utils/boothWords";
+import PersonSheet from "../strips/PersonSheet";
 import LeaveBoothDialog from "./LeaveBoothDialog";
 import ReconnectingBanner from "./ReconnectingBanner";
 import RemoveGuestDialog from "./RemoveGuestDialog";
@@ -32,6 +33,7 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
   const news = useSeatNews(booth);
   const [isLeaving, setIsLeaving] = useState(false);
   const [guestToRemove, setGuestToRemove] = useState<Person | null>(null);
+  const [personInQuestion, setPersonInQuestion] = useState<Person | null>(null);
   const missing = SEAT_COUNT - booth.seats.length;
 
   return (
@@ -59,7 +61,11 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
         </AppText>
         <Announcement text={news} />
       </View>
-      <SeatRow room={room} onRemove={setGuestToRemove} />
+      <SeatRow
+        room={room}
+        onMore={setPersonInQuestion}
+        onRemove={setGuestToRemove}
+      />
       <InviteCard
         code={booth.code}
         link={link}
@@ -82,6 +88,12 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
         guest={guestToRemove}
         onClose={() => setGuestToRemove(null)}
       />
+      {personInQuestion && (
+        <PersonSheet
+          person={personInQuestion}
+          onClose={() => setPersonInQuestion(null)}
+        />
+      )}
     </Screen>
   );
 }
