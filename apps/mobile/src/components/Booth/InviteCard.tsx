@@ -53,7 +53,7 @@ export default function InviteCard({
         <View className="min-w-32 flex-1 gap-2">
           {isTall && (
             <AppText variant="small" tone="muted" center>
-              Friends can scan this. They need no app.
+              Friends can scan this.{"\n"}They need no app.
             </AppText>
           )}
           <Button

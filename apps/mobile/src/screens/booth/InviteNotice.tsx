@@ -14,7 +14,7 @@ export default function InviteNotice() {
       message={
         stage === "signedIn"
           ? `Taking your seat in booth ${invite.code}…`
-          : `You're invited to booth ${invite.code}. Your seat is the next step.`
+          : `You're invited to booth ${invite.code}.`
       }
       action={{ label: "Not now", onPress: invite.dismiss }}
     />

@@ -1,6 +1,7 @@
 import { act, render, screen, userEvent } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { AccessibilityInfo, Animated, Share } from "react-native";
+import QRCode from "react-native-qrcode-svg";
 import { MediaContext } from "../../components/MediaContext";
 import { media } from "../../services/appClient";
 import WaitingView from "./WaitingView";
@@ -39,11 +40,14 @@ async function show(room) {
   await act(async () => {});
 }
 
-test("the share sheet gets the code and the link, and the clipboard the code", async () => {
+test("the QR code holds the link, the share sheet gets the code too, and the clipboard the code alone", async () => {
   const share = jest
     .spyOn(Share, "share")
     .mockResolvedValue({ action: "sharedAction" });
   await show(roomOf("Ada"));
+  expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(
+    "https://booth.example.org/j/K7M2QX",
+  );
 
   await userEvent.press(screen.getByRole("button", { name: "Share invite" }));
   expect(share.mock.lastCall[0].message).toMatch(

@@ -6,9 +6,9 @@ import AppText from "../../components/AppText";
 import InviteCard from "../../components/Booth/InviteCard";
 import PlaceCard from "../../components/Booth/PlaceCard";
 import SeatRow from "../../components/Booth/SeatRow";
-import Button from "../../components/Button";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
+import Touchable from "../../components/Touchable";
 import { useInviteSharing } from "../../hooks/useInviteSharing";
 import { useSeatNews } from "../../hooks/useSeatNews";
 import type { BoothRoom } from "../../types/booth";
@@ -36,13 +36,30 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
   const [personInQuestion, setPersonInQuestion] = useState<Person | null>(null);
   const missing = SEAT_COUNT - booth.seats.length;
 
+  const leaveLabel = leaveLabelOf(room);
+  const leaveButton = (
+    <Touchable
+      aria-label={leaveLabel}
+      onPress={() => setIsLeaving(true)}
+      className="min-h-touch justify-center pr-2"
+    >
+      <AppText variant="small" weight="semibold" tone="accent">
+        {leaveLabel.replace(" booth", "")}
+      </AppText>
+    </Touchable>
+  );
+
   return (
     // The camera's bar lies below, and keeps clear of the home bar.
     <Screen
       inTabs
       header={
         <>
-          <PushedHeader title={TITLES[booth.kind]} onBack={onBack} />
+          <PushedHeader
+            title={TITLES[booth.kind]}
+            onBack={onBack}
+            action={leaveButton}
+          />
           <ReconnectingBanner className="mx-4 mt-4" />
         </>
       }
@@ -73,12 +90,6 @@ export default function WaitingView({ room, onBack }: WaitingViewProps) {
         onCopy={() => void copyCode()}
       />
       <PlaceCard frameStyleId={booth.frameStyleId} seatIndex={mySeat.index} />
-      <Button
-        label={leaveLabelOf(room)}
-        variant="quiet"
-        className="-my-2"
-        onPress={() => setIsLeaving(true)}
-      />
       <LeaveBoothDialog
         room={room}
         visible={isLeaving}
