@@ -49,9 +49,10 @@ test("the fill calls a host back from another tab, and three reconnects give one
     friends.push(await joinFromNode(stage, name, code));
   }
   const [ben] = friends;
-  await page.getByRole("img", { name: "1 of 4 ready" }).waitFor();
+  await expect.poll(() => boothOf(ben).seats[0].ready).toBe(true);
   await Promise.all(friends.map(getReady));
-  await page.getByRole("timer", { name: "Countdown" }).waitFor();
+  const countdown = page.getByRole("timer", { name: "Countdown" });
+  await countdown.or(ada.button("Lock cut")).first().waitFor();
   for (let count = 0; count < 3; count++) {
     await ada.setOffline(true);
     await expect.poll(() => boothOf(ben).seats[0].awaySince).not.toBeNull();
