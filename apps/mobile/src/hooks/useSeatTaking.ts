@@ -28,7 +28,8 @@ export async function takeSeat(request: SeatRequest): Promise<void> {
     if (choice === "cancel") return;
     if (choice === "leave") await send(request, { leaveCurrent: true });
   }
-  goTo({ to: "room" });
+  // The seat may be gone again already, and then the room would be empty.
+  if (useBoothStore.getState().room) goTo({ to: "room" });
 }
 
 /** Gets a seat and opens the room. Someone who sits elsewhere is asked which seat they want. */

@@ -11,7 +11,7 @@ import type { Realtime } from "./realtime";
 /** The pause between refreshes, for each later page: scrolling further costs no more a minute. */
 const REFRESH_MS = 4000;
 
-export interface Lobby {
+interface Lobby {
   /** Newest first. Null until the first page has come. */
   booths: LobbyBooth[] | null;
   hasMore: boolean;
