@@ -1,6 +1,20 @@
 import type { Person } from "@booth/protocol";
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
+
+const selectBetween = compiledOnce(
+  (db, { userId, otherIds }: { userId: string; otherIds: string[] }) =>
+    db
+      .selectFrom("blocks")
+      .select(["userId", "blockedId"])
+      .where((eb) =>
+        eb.or([
+          eb("userId", "=", userId).and("blockedId", "in", otherIds),
+          eb("blockedId", "=", userId).and("userId", "in", otherIds),
+        ]),
+      ),
+);
 
 export class BlockRepository {
   constructor(private readonly db: Db) {}
@@ -39,16 +53,7 @@ export class BlockRepository {
   /** Those of `otherIds` whom the user has blocked, or who have blocked the user. */
   async among(userId: string, otherIds: string[]): Promise<string[]> {
     if (otherIds.length === 0) return [];
-    const rows = await this.db
-      .selectFrom("blocks")
-      .select(["userId", "blockedId"])
-      .where((eb) =>
-        eb.or([
-          eb("userId", "=", userId).and("blockedId", "in", otherIds),
-          eb("blockedId", "=", userId).and("userId", "in", otherIds),
-        ]),
-      )
-      .execute();
+    const rows = await selectBetween(this.db, { userId, otherIds });
     return rows.map((row) =>
       row.userId === userId ? row.blockedId : row.userId,
     );

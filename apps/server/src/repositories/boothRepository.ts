@@ -2,8 +2,8 @@ import { sql } from "kysely";
 import type { Db } from "../db/connect";
 import type { BoothRow, SeatRow } from "../db/tables/booths";
 import type { BoothRecord } from "../domain/booth/record";
+import * as queries from "./boothQueries";
 import { toBoothRecord, toBoothRow, toSeatRow, toTakeRows } from "./boothRows";
-import { PERSON_COLUMNS } from "./personRow";
 
 /** Loads and saves a booth whole, with its seats and takes. */
 export class BoothRepository {
@@ -18,14 +18,9 @@ export class BoothRepository {
     return row && this.complete(row);
   }
 
-  /** Writing the row first makes every other change to this booth wait, in both databases. */
+  /** Every other change to this booth waits until the transaction ends. */
   async lock(id: string): Promise<BoothRecord | undefined> {
-    const row = await this.db
-      .updateTable("booths")
-      .set((eb) => ({ revision: eb.ref("revision") }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirst();
+    const [row] = await queries.lockBooth(this.db, { id });
     return row && this.complete(row);
   }
 
@@ -34,14 +29,7 @@ export class BoothRepository {
     code: string,
     closedAfter: number,
   ): Promise<string | undefined> {
-    const row = await this.db
-      .selectFrom("booths")
-      .select("id")
-      .where("code", "=", code)
-      .where((eb) =>
-        eb("closedAt", "is", null).or("closedAt", ">", closedAfter),
-      )
-      .executeTakeFirst();
+    const [row] = await queries.selectIdByCode(this.db, { code, closedAfter });
     return row?.id;
   }
 
@@ -59,13 +47,7 @@ export class BoothRepository {
     userId: string,
     statuses: SeatRow["status"][],
   ): Promise<string[]> {
-    const rows = await this.db
-      .selectFrom("seats")
-      .select("boothId")
-      .where("userId", "=", userId)
-      .where("status", "in", statuses)
-      .orderBy("joinedAt", "desc")
-      .execute();
+    const rows = await queries.selectIdsOfUser(this.db, { userId, statuses });
     return rows.map((row) => row.boothId);
   }
 
@@ -104,13 +86,10 @@ export class BoothRepository {
     const { db } = this;
     const row = toBoothRow(after);
     if (before) {
-      await db
-        .updateTable("booths")
-        .set(changedColumns(toBoothRow(before), row))
-        .where("id", "=", after.id)
-        .execute();
+      const changes = changedColumns(toBoothRow(before), row);
+      await queries.updateBooth(db, { ...changes, id: after.id });
     } else {
-      await db.insertInto("booths").values(row).execute();
+      await queries.insertBooth(db, row);
     }
 
     const oldSeats = before?.seats ?? [];
@@ -134,14 +113,9 @@ export class BoothRepository {
     for (const seat of after.seats) {
       const old = oldSeats.find(({ index }) => index === seat.index);
       if (!old) {
-        await db.insertInto("seats").values(toSeatRow(after, seat)).execute();
+        await queries.insertSeat(db, toSeatRow(after, seat));
       } else if (old !== seat || after.state === "closed") {
-        await db
-          .updateTable("seats")
-          .set(toSeatRow(after, seat))
-          .where("boothId", "=", after.id)
-          .where("index", "=", seat.index)
-          .execute();
+        await queries.updateSeat(db, toSeatRow(after, seat));
       }
     }
     for (const take of without(takes, oldTakes, "id")) {
@@ -150,25 +124,14 @@ export class BoothRepository {
   }
 
   private async complete(row: BoothRow): Promise<BoothRecord> {
-    const seats = await this.db
-      .selectFrom("seats")
-      .innerJoin("users", "users.id", "seats.userId")
-      .selectAll("seats")
-      .select(PERSON_COLUMNS)
-      .where("boothId", "=", row.id)
-      .orderBy("index")
-      .execute();
+    const which = { id: row.id };
+    const seats = await queries.selectSeats(this.db, which);
     // Nothing can be uploaded before the first fill, which spares each join a query.
     const hasNeverFilled =
       row.state === "waiting" && row.waitingSince === row.createdAt;
     const takes = hasNeverFilled
       ? []
-      : await this.db
-          .selectFrom("takes")
-          .selectAll()
-          .where("boothId", "=", row.id)
-          .orderBy("revision")
-          .execute();
+      : await queries.selectTakes(this.db, which);
     return toBoothRecord(row, seats, takes);
   }
 }

@@ -1,6 +1,17 @@
 import type { Offer } from "@booth/protocol";
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
+
+const selectOpen = compiledOnce((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom("offers")
+    .innerJoin("booths", "booths.id", "offers.boothId")
+    .innerJoin("users", "users.id", "booths.hostId")
+    .select(["offers.boothId", "booths.code", ...PERSON_COLUMNS])
+    .where("offers.userId", "=", userId)
+    .where("booths.state", "=", "waiting"),
+);
 
 /** A user holds at most one offer: the latest. */
 export class OfferRepository {
@@ -17,14 +28,7 @@ export class OfferRepository {
   }
 
   async findOpen(userId: string): Promise<Offer | null> {
-    const row = await this.db
-      .selectFrom("offers")
-      .innerJoin("booths", "booths.id", "offers.boothId")
-      .innerJoin("users", "users.id", "booths.hostId")
-      .select(["offers.boothId", "booths.code", ...PERSON_COLUMNS])
-      .where("offers.userId", "=", userId)
-      .where("booths.state", "=", "waiting")
-      .executeTakeFirst();
+    const [row] = await selectOpen(this.db, { userId });
     return row
       ? { boothId: row.boothId, code: row.code, host: toPerson(row) }
       : null;

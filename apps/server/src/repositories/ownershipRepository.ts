@@ -1,6 +1,11 @@
 import { ADDITIONS, type Addition } from "@booth/protocol";
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
 import type { Tables } from "../db/tables";
+
+const selectBought = compiledOnce((db, { userId }: { userId: string }) =>
+  db.selectFrom("ownerships").select("additionId").where("userId", "=", userId),
+);
 
 export class OwnershipRepository {
   constructor(private readonly db: Db) {}
@@ -11,11 +16,7 @@ export class OwnershipRepository {
 
   /** What the user has bought, and what is free. */
   async additionsOf(userId: string): Promise<Addition[]> {
-    const bought = await this.db
-      .selectFrom("ownerships")
-      .select("additionId")
-      .where("userId", "=", userId)
-      .execute();
+    const bought = await selectBought(this.db, { userId });
     return ADDITIONS.filter(
       ({ id, priceEmulsion }) =>
         priceEmulsion === 0 || bought.some((row) => row.additionId === id),

@@ -1,5 +1,16 @@
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
 import type { Tables } from "../db/tables";
+
+const selectLive = compiledOnce(
+  (db, { tokenHash, now }: { tokenHash: string; now: number }) =>
+    db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .select(["sessions.userId", "users.displayName"])
+      .where("tokenHash", "=", tokenHash)
+      .where("expiresAt", ">", now),
+);
 
 export class SessionRepository {
   constructor(private readonly db: Db) {}
@@ -8,14 +19,9 @@ export class SessionRepository {
     await this.db.insertInto("sessions").values(session).execute();
   }
 
-  findLive(tokenHash: string, now: number) {
-    return this.db
-      .selectFrom("sessions")
-      .innerJoin("users", "users.id", "sessions.userId")
-      .select(["sessions.userId", "users.displayName"])
-      .where("tokenHash", "=", tokenHash)
-      .where("expiresAt", ">", now)
-      .executeTakeFirst();
+  async findLive(tokenHash: string, now: number) {
+    const [session] = await selectLive(this.db, { tokenHash, now });
+    return session;
   }
 
   /** Returns whose session it was. */

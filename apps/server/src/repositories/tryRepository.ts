@@ -1,15 +1,20 @@
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
+
+const selectCounts = compiledOnce(
+  (db, { keys, now }: { keys: string[]; now: number }) =>
+    db
+      .selectFrom("tries")
+      .select(["key", "count"])
+      .where("key", "in", keys)
+      .where("resetAt", ">", now),
+);
 
 export class TryRepository {
   constructor(private readonly db: Db) {}
 
   counts(keys: string[], now: number) {
-    return this.db
-      .selectFrom("tries")
-      .select(["key", "count"])
-      .where("key", "in", keys)
-      .where("resetAt", ">", now)
-      .execute();
+    return selectCounts(this.db, { keys, now });
   }
 
   /** Counts one more in a single statement, starting a new window if the last has passed. */

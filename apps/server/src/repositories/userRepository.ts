@@ -1,5 +1,6 @@
 import type { Account, Person } from "@booth/protocol";
 import type { Insertable, Selectable, Updateable } from "kysely";
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/connect";
 import type { Tables } from "../db/tables";
 import { toPerson } from "./personRow";
@@ -11,6 +12,14 @@ export const toAccount = (user: User): Account => ({
   displayName: user.displayName,
   email: user.email,
 });
+
+const holdUser = compiledOnce((db, { id }: { id: string }) =>
+  db
+    .updateTable("users")
+    .set((eb) => ({ createdAt: eb.ref("createdAt") }))
+    .where("id", "=", id)
+    .returningAll(),
+);
 
 export class UserRepository {
   constructor(private readonly db: Db) {}
@@ -46,13 +55,9 @@ export class UserRepository {
   }
 
   /** Holds the user's row until the transaction ends. */
-  hold(id: string): Promise<User | undefined> {
-    return this.db
-      .updateTable("users")
-      .set((eb) => ({ createdAt: eb.ref("createdAt") }))
-      .where("id", "=", id)
-      .returningAll()
-      .executeTakeFirst();
+  async hold(id: string): Promise<User | undefined> {
+    const [user] = await holdUser(this.db, { id });
+    return user;
   }
 
   /** The same for taking a seat, which nobody suspended or being deleted may do. */

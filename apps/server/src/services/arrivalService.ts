@@ -34,6 +34,7 @@ type Options = Pick<CommandRequest<"booth:join">, "timeZone" | "leaveCurrent">;
 interface Move {
   tx: BoothTransaction;
   arrival: Arrival;
+  holdsSeat: boolean;
   /** Locks the booth that they are heading for, along with the one that they sit in. */
   lock: (boothId: string) => Promise<BoothRecord | undefined>;
   /** Gives up the seat that they hold in another booth, or refuses. */
@@ -152,6 +153,7 @@ export class ArrivalService {
       return toSeat({
         tx,
         arrival: { person, timeZone, connection },
+        holdsSeat: currentId !== undefined,
         async lock(boothId) {
           // Always in one order, so that two people who swap booths cannot deadlock.
           for (const id of new Set([boothId, currentId ?? boothId].sort())) {
@@ -178,15 +180,12 @@ export class ArrivalService {
     const action = { type, ...arrival } as const;
 
     if (!isSeated(booth, userId)) {
-      // Tried first, so that nobody is asked to leave a seat for a booth that is full.
-      reduce(booth, action, this.deps.clock.now());
-      if (type === "join") {
-        const blockedIds = await tx.blocks.among(
-          userId,
-          othersIn(booth, userId),
-        );
-        if (blockedIds.length > 0) throw new Refusal("barred");
-      }
+      const strangerIds = type === "join" ? othersIn(booth, userId) : [];
+      const isBarred = (await tx.blocks.among(userId, strangerIds)).length > 0;
+      // The booth's own refusal comes first, so nobody is asked to leave a seat for a full one.
+      if (isBarred || move.holdsSeat)
+        reduce(booth, action, this.deps.clock.now());
+      if (isBarred) throw new Refusal("barred");
       await move.standUp();
       if (booth.againOf) await tx.offers.remove(userId, booth.id);
     }
