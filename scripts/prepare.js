@@ -3,11 +3,11 @@
 import { execFileSync } from "node:child_process";
 import { realpathSync } from "node:fs";
 
-const { npm_command, npm_config_local_prefix, npm_config_global } = process.env;
-const isPacking = npm_command === "pack" || npm_command === "publish";
+const isPacking = ["pack", "publish"].includes(process.env.npm_command);
+const project = process.env.npm_config_local_prefix ?? ".";
 const isForAnotherProject =
-  npm_config_global === "true" ||
-  realpathSync(npm_config_local_prefix ?? ".") !== realpathSync(".");
+  process.env.npm_config_global === "true" ||
+  realpathSync(project) !== realpathSync(".");
 
 if (isPacking || isForAnotherProject) {
   execFileSync(

@@ -140,6 +140,28 @@ test("a socket that floods is refused and closed, and so is one that sends too m
   ).rejects.toThrow("disconnected");
 });
 
+test("a socket that talks on and never reads is let go", async () => {
+  const server = await startServer();
+  const ada = await server.createUser("Ada");
+  const { socket, outcome } = dial(server, ada);
+  await outcome;
+  const { ws } = socket.io.engine.transport;
+  ws.pause();
+  onTestFinished(() => ws.terminate());
+  const { deps, services } = server.app;
+  deps.publisher.toUsers([ada.userId], "cut:locked", {
+    picture: Buffer.alloc(50_000_000),
+  });
+
+  await expect
+    .poll(async () => {
+      server.clock.skip(MINUTE);
+      socket.emit(CLOCK_PROBE);
+      return (await services.metrics.connections.get()).values[0].value;
+    })
+    .toBe(0);
+});
+
 test("a body that is too large is refused before it is sent", async () => {
   const server = await startServer();
   const { refusal } = beginUpload(

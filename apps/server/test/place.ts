@@ -22,10 +22,10 @@ export async function createFolderPlace(): Promise<Place> {
 /** Under `npm run test:cluster`, a PostgreSQL database and a folder in its S3 bucket instead. */
 export async function createPlace(): Promise<Place> {
   const folder = await createFolderPlace();
-  const { BOOTH_TEST_CLUSTER } = process.env;
-  if (!BOOTH_TEST_CLUSTER) return folder;
+  const servers = process.env.BOOTH_TEST_CLUSTER;
+  if (!servers) return folder;
 
-  const cluster = JSON.parse(BOOTH_TEST_CLUSTER) as Record<string, string>;
+  const cluster = JSON.parse(servers) as Record<string, string>;
   const name = `booth_${randomUUID().replaceAll("-", "")}`;
   async function administer(statement: string): Promise<void> {
     const admin = new pg.Client(cluster.DATABASE_URL);

@@ -1,7 +1,9 @@
 import { pino, type DestinationStream, type Logger } from "pino";
 
 /** Libraries quote the input that they choked on, and name emails and addresses. */
-const MAY_BE_PRIVATE = /".*"|'.*'|\S+@\S+|\S*[/?]\S+|[\w-]{32,}/gs;
+const MAY_BE_PRIVATE = /".*"|'.*'|".*|\S+@\S+|\S*[/?]\S+|[\w-]{32,}/gs;
+
+const MAX_MESSAGE = 500;
 
 /** An error's other members hold rows, requests and recipients, so only these are kept. */
 function describeError(error: unknown): object {
@@ -10,7 +12,7 @@ function describeError(error: unknown): object {
   return {
     type: name,
     code: "code" in error ? error.code : undefined,
-    message: message.replace(MAY_BE_PRIVATE, "…"),
+    message: message.slice(0, MAX_MESSAGE).replace(MAY_BE_PRIVATE, "…"),
     frames: stack.replace(message, "").match(/(?<=^ {4}at ).*/gm),
     cause: cause === undefined ? undefined : describeError(cause),
   };

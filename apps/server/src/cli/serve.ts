@@ -9,6 +9,8 @@ export async function serve(
   settings: Settings,
   write: (line: string) => void,
 ): Promise<void> {
+  // The log may be a file on the very disk that has filled.
+  process.stderr.on("error", () => undefined);
   const log = createLog(settings.logLevel, process.stderr);
   const app = await startApp({ settings, log });
 

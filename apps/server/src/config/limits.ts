@@ -10,6 +10,8 @@ export const DEFAULT_LIMITS = {
   requestsAMinuteForAccount: 3000,
   eventsAMinuteForConnection: 3000,
   queuedCommandsForConnection: 32,
+  /** How long a connection may leave what it is sent unread. */
+  unreadMs: MINUTE,
   connections: 20_000,
   connectionsForAccount: 16,
   uploadsForAccount: 8,

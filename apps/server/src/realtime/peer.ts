@@ -18,7 +18,9 @@ export interface PeerContext extends Entrance {
 }
 
 const BUSY: { error: RefusalBody } = { error: new Refusal("busy").toJSON() };
-const UNKNOWN = { error: new Refusal("bad_request", "No such command.").toJSON() };
+const UNKNOWN = {
+  error: new Refusal("bad_request", "No such command.").toJSON(),
+};
 
 const isCommand = (event: unknown): event is Command =>
   typeof event === "string" && Object.hasOwn(commands, event);
@@ -29,6 +31,7 @@ export class Peer {
   private queued = 0;
   private boothId: string | undefined;
   private heardAt: number;
+  private stuckSince: number | undefined;
 
   constructor(
     private readonly socket: Socket,
@@ -36,8 +39,10 @@ export class Peer {
     private readonly context: PeerContext,
   ) {
     this.heardAt = context.clock.now();
-    socket.conn.on("heartbeat", () => (this.heardAt = context.clock.now()));
-    socket.onAny((event: unknown, ...args: unknown[]) => this.receive(event, args));
+    socket.conn.on("heartbeat", () => this.hear());
+    socket.onAny((event: unknown, ...args: unknown[]) =>
+      this.receive(event, args),
+    );
     socket.on("disconnect", (reason) => this.drop(reason));
     context.services.metrics.connections.inc();
   }
@@ -46,14 +51,26 @@ export class Peer {
   async catchUp(): Promise<void> {
     const { boothId, socket, caller, context } = this;
     if (!boothId || !socket.connected) return;
-    const booth = await context.services.presence.seatedIn(caller, boothId).catch(() => null);
+    const booth = await context.services.presence
+      .seatedIn(caller, boothId)
+      .catch(() => null);
     if (booth) socket.emit("booth:changed", { booth });
     else socket.disconnect(true);
   }
 
-  private receive(event: unknown, args: unknown[]): void {
-    const { clock, services, settings, underWay } = this.context;
+  /** A device that keeps talking and never reads would make us hold all that is sent to it. */
+  private hear(): void {
+    const { conn } = this.socket;
+    const { clock, settings } = this.context;
     const now = (this.heardAt = clock.now());
+    if (conn.transport.writable) this.stuckSince = undefined;
+    else if (now - (this.stuckSince ??= now) > settings.limits.unreadMs)
+      conn.close(true);
+  }
+
+  private receive(event: unknown, args: unknown[]): void {
+    const { services, settings, underWay } = this.context;
+    this.hear();
     const last = args.at(-1);
     const acknowledge = (reply: Acknowledgement | number) => {
       if (typeof last === "function") (last as (reply: unknown) => void)(reply);
@@ -63,7 +80,7 @@ export class Peer {
       acknowledge(BUSY);
       this.socket.disconnect(true);
     } else if (event === CLOCK_PROBE) {
-      acknowledge(now);
+      acknowledge(this.heardAt);
     } else if (!isCommand(event)) {
       acknowledge(UNKNOWN);
     } else if (this.queued >= settings.limits.queuedCommandsForConnection) {
@@ -74,7 +91,10 @@ export class Peer {
     }
   }
 
-  private async run<C extends Command>(command: C, input: unknown): Promise<Acknowledgement> {
+  private async run<C extends Command>(
+    command: C,
+    input: unknown,
+  ): Promise<Acknowledgement> {
     const { handlers, services, log } = this.context;
     try {
       const request = commands[command].input.parse(input) as CommandRequest<C>;
@@ -102,7 +122,8 @@ export class Peer {
     this.enqueue(async () => {
       const { boothId } = this;
       const connectionId = this.caller.connection.id;
-      if (boothId) await services.presence.drop({ boothId, connectionId, heardAt });
+      if (boothId)
+        await services.presence.drop({ boothId, connectionId, heardAt });
     });
   }
 

@@ -14,7 +14,9 @@ export class Routine {
   ) {}
 
   start(): void {
-    this.timer = setTimeout(() => (this.running = this.run()), this.pauseMs);
+    this.timer = setTimeout(() => {
+      this.running = this.run();
+    }, this.pauseMs);
   }
 
   stop(): Promise<void> {
