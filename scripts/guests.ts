@@ -1,10 +1,9 @@
 // Fills a booth's seats with practice guests, so that one person can try the whole shoot.
 import { join } from "node:path";
 import { parseArgs } from "node:util";
-import { readInviteCode, SEAT_COUNT } from "@booth/protocol";
+import { isRefusal, readInviteCode, SEAT_COUNT } from "@booth/protocol";
 import { readSettings } from "../apps/server/src/config/settings";
 import { sendGuests } from "./guests/party";
-import { refusedWith } from "./guests/refusedWith";
 import { ROOT } from "./paths";
 import { loadSettingsFile } from "./settingsFile";
 
@@ -44,7 +43,7 @@ async function run(): Promise<void> {
     say: console.log,
     signal: stopping.signal,
   }).catch((error: unknown) => {
-    if (!refusedWith(error, "offline")) throw error;
+    if (!isRefusal(error, "offline")) throw error;
     throw new Error(
       `No server answers at ${party.baseUrl}. Start one with npm start, or set PORT.`,
     );

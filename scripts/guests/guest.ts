@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import {
+  isRefusal,
   AWAY_LIMIT_MS,
   Refusal,
   type Booth,
@@ -11,7 +12,6 @@ import {
   type Client,
 } from "../../apps/mobile/src/services/client";
 import { drawPicture } from "./picture";
-import { refusedWith } from "./refusedWith";
 import type { Member } from "./roster";
 
 const TITLE = "(practice guest)";
@@ -114,7 +114,7 @@ export class PracticeGuest {
     const { token, account } = await accounts
       .signIn({ email, password })
       .catch((error: unknown) => {
-        if (!refusedWith(error, "wrong_password")) throw error;
+        if (!isRefusal(error, "wrong_password")) throw error;
         return accounts.signUp({ email, password });
       });
     credentials.set({ token, userId: account.id });
@@ -133,7 +133,7 @@ export class PracticeGuest {
       this.say(`${this.name} locked a cut.`);
     } catch (error) {
       // If someone left meanwhile, the refill brings another countdown.
-      const hasMovedOn = refusedWith(error, "booth_moved_on");
+      const hasMovedOn = isRefusal(error, "booth_moved_on");
       if (!hasMovedOn && tracker.booth?.state === "shooting") throw error;
     }
   }

@@ -1,5 +1,5 @@
+import { isRefusal } from "@booth/protocol";
 import { PracticeGuest } from "./guest";
-import { refusedWith } from "./refusedWith";
 import { freeMembers } from "./roster";
 
 export interface Party {
@@ -52,9 +52,9 @@ async function seatGuests(
       await guest.sit(code);
     } catch (error) {
       await guest.dismiss();
-      if (refusedWith(error, "barred") && ++turnedAway <= MAX_TURNED_AWAY)
+      if (isRefusal(error, "barred") && ++turnedAway <= MAX_TURNED_AWAY)
         continue;
-      if (!refusedWith(error, "booth_full") || guests.length === 0) throw error;
+      if (!isRefusal(error, "booth_full") || guests.length === 0) throw error;
       say(`The booth had room for ${guests.length} of ${count} guests.`);
       return;
     }

@@ -1,0 +1,264 @@
+import { randomUUID } from "node:crypto";
+import { CENTRED, TEST_STORE } from "@booth/protocol";
+import { silence } from "./silence";
+import { drawPicture } from "./factories";
+import { renderStrip } from "./stripFactories";
+
+// Each row gives the outcome for a signed-out person, a stranger, a member and the host, tried in
+// that order on a private booth or strip. `at` is the stage that they find it in, and `send` makes
+// the request from the scene and from who is asking.
+
+const OK = "ok";
+const ALL = (outcome) => [outcome, outcome, outcome, outcome];
+const SIGNED_IN = ["unauthorized", OK, OK, OK];
+const members = (refusal) => ["unauthorized", refusal, OK, OK];
+const HOST_ONLY = ["unauthorized", "no_such_booth", "host_only", OK];
+
+const PASSWORD = "a long password";
+const take = ({ boothId }) => ({ boothId, takeId: randomUUID() });
+const strip = ({ boothId }) => ({ params: { stripId: boothId } });
+const outsider = (scene) => ({ params: { personId: scene.outsiderId } });
+
+export const ROUTES = {
+  "GET /*": { outcomes: ALL(OK), send: () => ({ path: "/" }) },
+  "GET /health": { outcomes: ALL(OK) },
+  "GET /metrics": { outcomes: ALL("not_found") },
+  "GET /openapi.json": { outcomes: ALL(OK) },
+  "GET /j/*": {
+    at: "waiting",
+    outcomes: ALL(OK),
+    send: ({ code }) => ({ path: `/j/${code}` }),
+  },
+  "GET /invite.png": { outcomes: ALL(OK) },
+  "GET /.well-known/apple-app-site-association": { outcomes: ALL("not_found") },
+  "GET /.well-known/assetlinks.json": { outcomes: ALL("not_found") },
+  "GET /api/site": { outcomes: ALL(OK) },
+  "GET /api/invite-origin": { outcomes: ALL(OK) },
+
+  "POST /api/accounts": {
+    outcomes: ALL(OK),
+    send: () => ({
+      body: { email: `${randomUUID()}@example.test`, password: PASSWORD },
+    }),
+  },
+  "POST /api/sessions": {
+    outcomes: ALL("wrong_password"),
+    send: ({ emails }) => ({ body: { email: emails[0], password: PASSWORD } }),
+  },
+  "POST /api/sessions/revoke": {
+    outcomes: ALL(OK),
+    send: () => ({ body: { token: "unknown" } }),
+  },
+  "POST /api/password/reset-links": {
+    outcomes: ALL("no_mail"),
+    send: ({ emails }) => ({ body: { email: emails[0] } }),
+  },
+  "POST /api/password/resets": {
+    outcomes: ALL("link_expired"),
+    send: () => ({ body: { token: "unknown", password: PASSWORD } }),
+  },
+  "GET /api/social/start": { outcomes: ALL("bad_request") },
+  "GET /api/social/callback": { outcomes: ALL("not_found") },
+  "POST /api/social/sessions": {
+    outcomes: ALL("social_failed"),
+    send: () => ({ body: { code: "unknown", codeVerifier: "unknown" } }),
+  },
+  "GET /api/me": { outcomes: SIGNED_IN },
+  "DELETE /api/me": { at: "archived", outcomes: SIGNED_IN },
+  "PUT /api/me/profile": {
+    outcomes: SIGNED_IN,
+    send: () => ({ body: { displayName: "Renamed" } }),
+  },
+  "PUT /api/me/portrait": {
+    outcomes: SIGNED_IN,
+    send: async () => ({ body: await drawPicture("red") }),
+  },
+  "DELETE /api/me/portrait": { outcomes: SIGNED_IN },
+  "GET /api/people/:personId/portraits/:portraitId": {
+    outcomes: SIGNED_IN,
+    send: ({ portrait }) => ({ path: portrait }),
+  },
+
+  "GET /api/wallet": { outcomes: SIGNED_IN },
+  "POST /api/wallet/receipts": {
+    outcomes: SIGNED_IN,
+    send: () => ({
+      body: { store: TEST_STORE, packId: "emulsion_50", proof: randomUUID() },
+    }),
+  },
+  "PUT /api/wallet/additions/:additionId": {
+    outcomes: ["unauthorized", ...ALL("not_enough_emulsion").slice(1)],
+    send: () => ({ params: { additionId: "heart" } }),
+  },
+
+  "GET /api/lobby": { at: "waiting", outcomes: SIGNED_IN },
+  "GET /api/rolls/unfinished": { at: "lab", outcomes: SIGNED_IN },
+  "PUT /api/booths/:boothId/pictures/:takeId": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: async (scene) => ({
+      params: take(scene),
+      body: await drawPicture("red"),
+    }),
+  },
+  "PUT /api/booths/:boothId/voices/:takeId": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: async (scene) => ({ params: take(scene), body: await silence(1) }),
+  },
+  "GET /api/booths/:boothId/pictures/:takeId": {
+    at: "lab",
+    outcomes: members("not_found"),
+    send: ({ cut }) => ({ path: cut.picture }),
+  },
+  "GET /api/booths/:boothId/voices/:takeId": {
+    at: "lab",
+    outcomes: members("not_found"),
+    send: ({ cut }) => ({ path: cut.voice.path }),
+  },
+
+  "PUT /api/strips/:stripId": {
+    at: "lab",
+    outcomes: HOST_ONLY,
+    send: async (scene) => ({
+      ...strip(scene),
+      body: {
+        ...(await renderStrip(scene.last)),
+        visibility: "private",
+        stickers: [null, null, null],
+      },
+    }),
+  },
+  "GET /api/rolls": { at: "archived", outcomes: SIGNED_IN },
+  "GET /api/archive": { at: "archived", outcomes: SIGNED_IN },
+  "GET /api/strips/:stripId": {
+    at: "archived",
+    outcomes: members("no_such_strip"),
+    send: strip,
+  },
+  "GET /api/strips/:stripId/pictures/:edition/:picture": {
+    at: "archived",
+    outcomes: members("no_such_strip"),
+    send: (scene) => ({ path: scene.strip.print }),
+  },
+  "GET /api/strips/:stripId/voices/:voiceId": {
+    at: "archived",
+    outcomes: members("no_such_strip"),
+    send: (scene) => ({ path: scene.strip.members[3].voice.path }),
+  },
+  "PUT /api/strips/:stripId/visibility": {
+    at: "archived",
+    outcomes: members("no_such_strip"),
+    send: (scene) => ({ ...strip(scene), body: { visibility: "shown" } }),
+  },
+  "DELETE /api/strips/:stripId/cut": {
+    at: "archived",
+    outcomes: SIGNED_IN,
+    send: strip,
+  },
+
+  "POST /api/reports": {
+    at: "archived",
+    outcomes: members("no_such_strip"),
+    send: ({ boothId }) => ({
+      body: {
+        subject: { kind: "strip", id: boothId },
+        reason: "other",
+        note: "",
+      },
+    }),
+  },
+  "GET /api/blocks": { outcomes: SIGNED_IN },
+  "PUT /api/blocks/:personId": { outcomes: SIGNED_IN, send: outsider },
+  "DELETE /api/blocks/:personId": { outcomes: SIGNED_IN, send: outsider },
+};
+
+const inBooth =
+  (more = {}) =>
+  ({ boothId }) => ({ boothId, ...more });
+const arriving = { timeZone: "UTC" };
+const againstLast = ({ boothId, last }) => ({ boothId, userId: last.userId });
+
+export const COMMANDS = {
+  "clock:probe": { outcomes: SIGNED_IN },
+  "lobby:watch": { at: "waiting", outcomes: SIGNED_IN },
+  "lobby:unwatch": { outcomes: SIGNED_IN },
+  "booth:sync": {
+    at: "waiting",
+    outcomes: SIGNED_IN,
+    send: ({ boothId }) => ({ lastBoothId: boothId, takeCamera: true }),
+  },
+  "booth:open": {
+    at: "waiting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ kind: "private", frameStyleId: "paper", ...arriving }),
+  },
+  "booth:join": {
+    at: "waiting",
+    outcomes: ["unauthorized", ...ALL("no_such_booth").slice(1)],
+    send: ({ boothId }) => ({ to: { boothId }, ...arriving }),
+  },
+  "booth:again": {
+    at: "archived",
+    outcomes: members("not_found"),
+    send: ({ boothId }) => ({
+      boothId: randomUUID(),
+      stripId: boothId,
+      ...arriving,
+    }),
+  },
+  "booth:resume": {
+    at: "lab",
+    outcomes: members("no_such_booth"),
+    send: inBooth(arriving),
+  },
+  "booth:leave": { at: "waiting", outcomes: SIGNED_IN, send: inBooth() },
+  "offer:decline": { at: "waiting", outcomes: SIGNED_IN, send: inBooth() },
+  "seat:status": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ ready: true, progress: "posing", roundTripMs: 0 }),
+  },
+  "seat:remove": { at: "shooting", outcomes: HOST_ONLY, send: againstLast },
+  "seat:free": {
+    at: "shooting",
+    outcomes: ["unauthorized", "no_such_booth", "lock_first", "lock_first"],
+    send: againstLast,
+  },
+  "shoot:again": {
+    at: "shooting",
+    outcomes: HOST_ONLY,
+    send: inBooth({ round: 0 }),
+  },
+  "shoot:fired": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ round: 0, firedAt: 0 }),
+  },
+  "cut:lock": {
+    at: "shooting",
+    outcomes: ["unauthorized", "no_such_booth", "take_missing", "take_missing"],
+    send: ({ boothId, cut }) => ({
+      boothId,
+      pictureId: cut.id,
+      voiceId: null,
+      source: "camera",
+      focus: CENTRED,
+    }),
+  },
+  "cut:unlock": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth(),
+  },
+  "lab:choose": {
+    at: "lab",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ visibility: "shown" }),
+  },
+  "lab:decorate": {
+    at: "lab",
+    outcomes: HOST_ONLY,
+    send: inBooth({ stickers: [null, null, null] }),
+  },
+};
