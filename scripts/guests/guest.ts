@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import {
   isRefusal,
   AWAY_LIMIT_MS,
+  isRefusal,
   Refusal,
   type Booth,
   type EndReason,

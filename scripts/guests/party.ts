@@ -1,4 +1,5 @@
 import { isRefusal } from "@booth/protocol";
+import { isRefusal } from "@booth/protocol";
 import { PracticeGuest } from "./guest";
 import { freeMembers } from "./roster";
 
