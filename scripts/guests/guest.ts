@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import {
   isRefusal,
   AWAY_LIMIT_MS,
-  isRefusal,
   Refusal,
   type Booth,
   type EndReason,

@@ -1,5 +1,4 @@
 import { isRefusal } from "@booth/protocol";
-import { isRefusal } from "@booth/protocol";
 import { PracticeGuest } from "./guest";
 import { freeMembers } from "./roster";
 
