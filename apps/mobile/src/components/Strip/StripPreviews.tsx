@@ -10,10 +10,19 @@ import StripCanvas from "./StripCanvas";
 /** The page's gutters, the card's padding and the gap between the two. */
 const MARGINS = 5 * 16;
 const PRINT_SHARE = 0.3;
+/** On a short screen the pictures shrink, so that both choices stay in view below them. */
+const ROOM_PER_HEIGHT = 0.38;
+const MIN_ROOM = 240;
 
 /** The cover and the print side by side. They are sized without measuring, to be in the first frame. */
 export default function StripPreviews({ content }: { content: StripContent }) {
-  const room = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - MARGINS;
+  const window = useWindowDimensions();
+  const room = Math.round(
+    Math.min(
+      Math.min(window.width, COLUMN_WIDTH) - MARGINS,
+      Math.max(MIN_ROOM, window.height * ROOM_PER_HEIGHT),
+    ),
+  );
   const printWidth = Math.round(room * PRINT_SHARE);
 
   const preview = (format: StripFormat, width: number) => (

@@ -2,6 +2,7 @@ import { STRIP_LAYOUTS, type Strip, type StripFormat } from "@booth/protocol";
 import { useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH } from "../../config/tokens";
 import { FORMAT_LABELS } from "../../utils/stripWords";
+import AppText from "../AppText";
 import { useMediaUri } from "../MediaContext";
 import Picture from "../Picture";
 import Segments from "./Segments";
@@ -48,6 +49,11 @@ export default function StripStage({
             }
           />
         </View>
+        {failed && (
+          <AppText variant="small" tone="muted" center className="mt-3">
+            The full picture didn&apos;t load. This is a preview.
+          </AppText>
+        )}
       </View>
       <Segments
         label="Picture"
