@@ -38,8 +38,12 @@ async function openLibrary() {
   };
 }
 
-const pixelsOf = (picture: Uint8Array, width: number) =>
-  sharp(picture).resize({ width, fastShrinkOnLoad: false }).raw().toBuffer();
+/** By way of a PNG: sharp shrinks a JPEG as it loads, and drops a few rows in doing so. */
+const pixelsOf = async (picture: Uint8Array, width: number) =>
+  sharp(await sharp(picture).autoOrient().png().toBuffer())
+    .resize(width)
+    .raw()
+    .toBuffer();
 
 async function pixelAt(picture: Uint8Array, left: number, top: number) {
   const area = { left, top, width: 1, height: 1 };
@@ -107,10 +111,7 @@ if (folder) {
     };
     /** How far a cut is from the file as an independent decoder turns it upright and into sRGB. */
     const errorOf = async (name: string, size: number[]) => {
-      const wanted = await sharp(await sample(name))
-        .autoOrient()
-        .png()
-        .toBuffer();
+      const wanted = await sample(name);
       return distance(
         await pixelsOf(await cutOf(name, size), 48),
         await pixelsOf(wanted, 48),

@@ -116,8 +116,10 @@ test("the cut is the mirrored square, and Retake and Again together keep the ear
   await ada.screenshot("shoot-locked");
 
   await ada.button("Unlock").click();
-  await ada.button("Retake").click();
-  await ada.button("Cancel").click();
+  await Promise.all([
+    ada.button("Cancel").dispatchEvent("click"),
+    ada.button("Retake").click(),
+  ]);
   expect((await lockAndFetch(ada, ben)).id).toBe(first.id);
 
   await ada.button("Unlock").click();

@@ -37,6 +37,9 @@ export function useShoot(room: BoothRoom) {
 
   useEffect(() => audio.prepareTick(), []);
 
+  // A countdown of my own that is no longer on show would fire by surprise.
+  useEffect(() => () => client.shutter.cancelOwn(), [booth.state]);
+
   // Once the shutter has its moment, a prompt would cover the countdown.
   const isAtFill = booth.state === "shooting" && booth.shutterAt === null;
   const shouldAsk = isAtFill && shoot.camera === "unasked";
@@ -51,7 +54,6 @@ export function useShoot(room: BoothRoom) {
   }, [ready, progress]);
   useEffect(
     () => () => {
-      client.shutter.cancelOwn();
       if (client.tracker.booth) client.shutter.setStatus({ ready: false });
     },
     [],

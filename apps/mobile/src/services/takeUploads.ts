@@ -3,7 +3,7 @@ import type { Take, Upload } from "../types/takes";
 import { Signal } from "../utils/signal";
 import type { Http } from "./http";
 
-export interface UploadTiming {
+interface UploadTiming {
   /** The pause before each retry. */
   pausesMs: number[];
   /** A try ends once nothing has moved for this long. */

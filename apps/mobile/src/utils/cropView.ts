@@ -10,7 +10,7 @@ import {
 const [COVER_CELL] = COVER.cells;
 const [PRINT_CELL] = PRINT.cells;
 
-export interface CropView {
+interface CropView {
   picture: Rect;
   cover: Rect;
   print: Rect;

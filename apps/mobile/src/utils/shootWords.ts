@@ -63,19 +63,18 @@ export function headlineOf(
     }
     case "elsewhere":
       return ["The shoot is on", "You are here on two devices"];
-    case "counting":
-      return [
-        "Get ready",
-        shoot.countdown?.kind === "own"
-          ? "This one is just for you"
-          : "Everyone shoots at the same moment",
-      ];
+    case "counting": {
+      // The digit is here too, since a short window can leave the dial out of view.
+      const { kind, digit } = shoot.countdown ?? {};
+      const who = kind === "own" ? "Just you" : "All together";
+      return ["Get ready", digit ? `${who} in ${digit}` : who];
+    }
     case "taking":
       return ["Hold still", "Taking your cut"];
     case "review":
       return [
         "Keep this one?",
-        "Drag to frame it.\nNobody sees it until you lock it",
+        "Drag to frame it.\nNobody sees it until you lock it.",
       ];
     case "posing":
       return posingHeadline(room, shoot);

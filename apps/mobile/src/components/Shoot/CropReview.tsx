@@ -78,6 +78,8 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
     nudge(nativeEvent.actionName === "increment" ? STEP : -STEP);
   }
 
+  const cover = placeAt(view.cover, 1);
+  const print = placeAt(view.print, 1);
   const percent = Math.round(focus[axis] * 100);
   return (
     <View
@@ -110,16 +112,15 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
         />
         <Shade rect={view.cover} side={side} />
         <Shade rect={view.print} side={side} />
+        <View className="border-2 border-white" style={cover} />
         <View
-          className="items-start justify-end border-2 border-white p-1.5"
-          style={placeAt(view.cover, 1)}
-        >
+          className="border-2 border-dashed border-accentBright"
+          style={print}
+        />
+        <View className="items-start justify-end p-2" style={cover}>
           <Pill label="Cover" tone="dark" icon="grid-outline" />
         </View>
-        <View
-          className="items-end justify-end border-2 border-dashed border-accentBright p-1.5"
-          style={placeAt(view.print, 1)}
-        >
+        <View className="items-end justify-end p-2" style={print}>
           <Pill label="Print" tone="accent" icon="film-outline" />
         </View>
       </View>

@@ -109,3 +109,14 @@ test("one mirrored front camera stays mounted from the dock to the shutter, whic
   ]);
   expect(mockCamera.mounts).toBe(1);
 });
+
+test("a countdown of my own ends when the booth goes back to waiting", async () => {
+  answerPrompt("denied");
+  render(<ShootView room={roomIn("shooting")} />);
+  await settle();
+  const cancelOwn = jest.spyOn(client.shutter, "cancelOwn");
+  screen.rerender(<ShootView room={roomIn("shooting")} />);
+  expect(cancelOwn).not.toHaveBeenCalled();
+  screen.rerender(<ShootView room={roomIn("waiting")} />);
+  expect(cancelOwn).toHaveBeenCalled();
+});
