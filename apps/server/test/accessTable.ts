@@ -111,6 +111,11 @@ export const ROUTES = {
     outcomes: members("not_found"),
     send: ({ cut }) => ({ path: cut.picture }),
   },
+  "GET /api/booths/:boothId/previews/:takeId": {
+    at: "lab",
+    outcomes: members("not_found"),
+    send: ({ cut }) => ({ path: cut.preview }),
+  },
   "GET /api/booths/:boothId/voices/:takeId": {
     at: "lab",
     outcomes: members("not_found"),

@@ -37,12 +37,18 @@ test("nobody can fetch a take until it is locked, and then only members", async 
 
   const takeId = await uploadPicture(ben, await drawPicture("red"));
   const path = pathOf(boothApi.cutPicture, { boothId: booth.id, takeId });
+  const preview = pathOf(boothApi.cutPreview, { boothId: booth.id, takeId });
   await expectRefusal(ada.http.download(path), "not_found");
+  await expectRefusal(ada.http.download(preview), "not_found");
 
   await lockTake(ben, takeId);
   await expect
     .poll(() => pushed)
-    .toEqual([[path, await ada.http.download(path)]]);
+    .toEqual([[preview, await ada.http.download(preview)]]);
+  expect(pushed[0][1].length).toBeLessThan(
+    (await ada.http.download(path)).length,
+  );
+  await expectRefusal(eve.http.download(preview), "not_found");
   await expectRefusal(eve.http.download(path), "not_found");
 
   await ben.booths.unlockCut();

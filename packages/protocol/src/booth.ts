@@ -47,6 +47,8 @@ export const Cut = z.object({
   id: Id,
   source: CutSource,
   picture: MediaPath,
+  /** The same picture, small enough to cross a slow link at once. */
+  preview: MediaPath,
   width: z.int(),
   height: z.int(),
   focus: Focus,
@@ -173,6 +175,14 @@ export const boothApi = {
     method: "GET",
     path: "/api/booths/:boothId/pictures/:takeId",
     summary: "A locked cut's picture, for the booth's members",
+    access: "person",
+    params: TakeParams,
+    reply: Bytes,
+  },
+  cutPreview: {
+    method: "GET",
+    path: "/api/booths/:boothId/previews/:takeId",
+    summary: "A small copy of a locked cut's picture, for the booth's members",
     access: "person",
     params: TakeParams,
     reply: Bytes,

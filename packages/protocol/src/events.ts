@@ -40,10 +40,10 @@ export const serverEvents = {
   "seat:joined": Snapshot.extend({ userId: Id }),
   "seat:left": Snapshot.extend({ userId: Id, reason: EndReason }),
   "shoot:start": Snapshot.extend({ shutterAt: Moment }),
-  /** The picture rides along, so that Strip Lab opens without another round trip. */
+  /** The preview rides along, so that Strip Lab opens without another round trip. */
   "cut:locked": Snapshot.extend({
     seatIndex: SeatIndex,
-    picture: Attachment.optional(),
+    preview: Attachment.optional(),
   }),
   "lab:ready": Snapshot,
   "visibility:changed": z.union([Snapshot, z.object({ strip: Strip })]),

@@ -1,6 +1,6 @@
 import type { Booth, Visibility } from "@booth/protocol";
-import { useState } from "react";
-import { client } from "../services/appClient";
+import { useEffect, useState } from "react";
+import { client, media } from "../services/appClient";
 import { showError } from "../utils/toast";
 import { useStripRenderer } from "./useStripRenderer";
 import { useTask } from "./useTask";
@@ -13,6 +13,15 @@ export function useStripLab(booth: Booth) {
     setFailure(null);
     return client.strips.confirm(booth, () => render(booth));
   }, setFailure);
+
+  // The screen shows previews, so the host fetches the pictures ahead of Confirm.
+  const isHost = booth.hostId === client.credentials.userId;
+  useEffect(() => {
+    if (!isHost) return;
+    for (const { cut } of booth.seats) {
+      if (cut) media.uriOf(cut.picture).catch(() => undefined);
+    }
+  }, [isHost, booth.seats]);
 
   function placeSticker(place: number, id: string | null): void {
     const stickers = booth.stickers.map((old, index) =>

@@ -42,7 +42,7 @@ export class BoothService {
   /** The server has said whether I have a seat. Emits after each reconnect. */
   readonly synced = new Signal();
   readonly offered = new Signal<[Offer | null]>();
-  /** A locked cut's picture came with its event. Emits before the snapshot that names it. */
+  /** A locked cut's preview came with its event. Emits before the snapshot that names it. */
   readonly pictureArrived = new Signal<[path: string, bytes: Uint8Array]>();
   private wantsCamera = true;
 
@@ -65,9 +65,9 @@ export class BoothService {
     realtime.on("seat:left", ({ booth, reason }) =>
       tracker.accept(booth, reason),
     );
-    realtime.on("cut:locked", ({ booth, seatIndex, picture }) => {
+    realtime.on("cut:locked", ({ booth, seatIndex, preview }) => {
       const cut = booth.seats.find(({ index }) => index === seatIndex)?.cut;
-      if (cut && picture) this.pictureArrived.emit(cut.picture, picture);
+      if (cut && preview) this.pictureArrived.emit(cut.preview, preview);
       tracker.accept(booth);
     });
     realtime.on("visibility:changed", (change) => {

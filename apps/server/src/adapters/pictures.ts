@@ -9,18 +9,24 @@ import sharp, { type ResizeOptions } from "sharp";
 
 const FORMATS = ["jpeg", "png", "webp"];
 const MAX_QUEUED = 200;
-
-// Two at a time leave the rest of libuv's four threads to file reads and password hashing.
-const limit = pLimit(2);
+const PREVIEW_SHORT_SIDE = 400;
+const PREVIEW_QUALITY = 75;
 
 // Each upload is seen once, so libvips' cache would only hold memory.
 sharp.cache(false);
 
-/** Every use of sharp waits its turn here. */
-export function queuePictureWork<T>(work: () => Promise<T>): Promise<T> {
-  if (limit.pendingCount >= MAX_QUEUED) throw new Refusal("busy");
-  return limit(work);
+function lane(atOnce: number) {
+  const limit = pLimit(atOnce);
+  return <T>(work: () => Promise<T>): Promise<T> => {
+    if (limit.pendingCount >= MAX_QUEUED) throw new Refusal("busy");
+    return limit(work);
+  };
 }
+
+/** Two at a time leave the rest of libuv's four threads to file reads and password hashing. */
+export const queuePictureWork = lane(2);
+/** A preview is quick and a lock waits for it, so it does not queue behind uploads. */
+const queuePreview = lane(1);
 
 export interface CleanPicture extends Size {
   bytes: Uint8Array;
@@ -67,3 +73,15 @@ export async function checkHeader(upload: Uint8Array): Promise<Size> {
   }
   return { width, height };
 }
+
+/** A small copy of a picture that has been cleaned. */
+export const previewOf = (picture: Uint8Array): Promise<Uint8Array> =>
+  queuePreview(() =>
+    sharp(picture)
+      .resize(PREVIEW_SHORT_SIDE, PREVIEW_SHORT_SIDE, {
+        fit: "outside",
+        withoutEnlargement: true,
+      })
+      .jpeg({ quality: PREVIEW_QUALITY })
+      .toBuffer(),
+  );

@@ -16,6 +16,9 @@ export function boothRoutes(route: Route, { lobby, booths, takes }: Services) {
   route(boothApi.cutPicture, ({ caller, params }) =>
     takes.readLocked(caller, params, "picture"),
   );
+  route(boothApi.cutPreview, ({ caller, params }) =>
+    takes.readPreview(caller, params),
+  );
   route(boothApi.cutVoice, ({ caller, params }) =>
     takes.readLocked(caller, params, "voice"),
   );

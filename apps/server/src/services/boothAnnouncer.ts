@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
+import { previewOf } from "../adapters/pictures";
 import type { BoothRecord, SeatRecord } from "../domain/booth/record";
 import { isSeated, pictureOf, seatOf } from "../domain/booth/seats";
 import { endingFor, snapshotOf } from "../domain/booth/snapshot";
@@ -53,8 +54,8 @@ export class BoothAnnouncer {
     }
     for (const seat of after.seats) {
       if (!seat.cut || seatOf(before, seat.person.id)?.cut) continue;
-      const picture = await this.pictureBytes(seat);
-      tell("cut:locked", { booth, seatIndex: seat.index, picture });
+      const preview = await this.previewFor(seat).catch(() => undefined);
+      tell("cut:locked", { booth, seatIndex: seat.index, preview });
     }
     if (after.state === "lab" && before.state !== "lab") {
       tell("lab:ready", { booth });
@@ -70,10 +71,10 @@ export class BoothAnnouncer {
     if (!hasSpoken && !looksTheSame()) tell("booth:changed", { booth });
   }
 
-  /** The lock is committed whether or not this works; without it, members fetch the picture. */
-  private async pictureBytes(seat: SeatRecord) {
+  /** The lock is committed whether or not this works; without it, members fetch the preview. */
+  private async previewFor(seat: SeatRecord) {
     const key = pictureOf(seat)?.mediaKey;
-    const bytes = key && (await this.deps.media.get(key).catch(() => null));
-    return bytes || undefined;
+    const bytes = key && (await this.deps.media.get(key));
+    return bytes ? previewOf(bytes) : undefined;
   }
 }

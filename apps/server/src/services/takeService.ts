@@ -1,5 +1,5 @@
 import { CUT_LONG_SIDE, Refusal } from "@booth/protocol";
-import { cleanPicture } from "../adapters/pictures";
+import { cleanPicture, previewOf } from "../adapters/pictures";
 import { cleanVoice } from "../adapters/voices";
 import { findTake, requireOpenSeat } from "../domain/booth/cuts";
 import type { PictureTake, Take, VoiceTake } from "../domain/booth/record";
@@ -55,6 +55,11 @@ export class TakeService {
       .find((locked) => locked?.id === takeId);
     if (!take) throw new Refusal("not_found");
     return this.files.read(take.mediaKey);
+  }
+
+  async readPreview(caller: Caller, address: TakeAddress): Promise<MediaFile> {
+    const file = await this.readLocked(caller, address, "picture");
+    return { ...file, bytes: await previewOf(file.bytes) };
   }
 
   private async add<T extends Take>(

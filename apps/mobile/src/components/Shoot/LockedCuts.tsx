@@ -7,7 +7,7 @@ import CutThumbnail from "./CutThumbnail";
 
 function Cell({ seat, own }: { seat: Seat; own: ShownPicture | null }) {
   const { cut, person } = seat;
-  const { uri } = useMediaUri(cut?.picture);
+  const { uri } = useMediaUri(cut?.preview);
   const isOwn = own && (!cut || cut.id === own.id);
   const picture = isOwn ? own : cut && { uri, focus: cut.focus };
   return (

@@ -4,6 +4,8 @@ import { Image, View } from "react-native";
 import { useMediaUri } from "../MediaContext";
 import { placeAt } from "./placeAt";
 
+export type CutCopy = "picture" | "preview";
+
 export interface CutEvents {
   onCutLoad?: (path: string) => void;
   onCutError?: () => void;
@@ -13,6 +15,7 @@ interface CutCellProps extends CutEvents {
   cut: Cut;
   cell: Rect;
   scale: number;
+  copy: CutCopy;
 }
 
 /** The whole picture, evenly scaled and moved so that its crop shows through the cell. */
@@ -20,10 +23,11 @@ export default function CutCell({
   cut,
   cell,
   scale,
+  copy,
   onCutLoad,
   onCutError,
 }: CutCellProps) {
-  const { uri, failed } = useMediaUri(cut.picture);
+  const { uri, failed } = useMediaUri(cut[copy]);
   useEffect(() => {
     if (failed) onCutError?.();
   }, [failed, onCutError]);

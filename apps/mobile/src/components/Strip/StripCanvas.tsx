@@ -4,7 +4,7 @@ import { StyleSheet, Text, View } from "react-native";
 import { TYPEFACES } from "../../config/typefaces";
 import type { StripContent } from "../../types/strip";
 import { shootDay } from "../../utils/shootDay";
-import CutCell, { type CutEvents } from "./CutCell";
+import CutCell, { type CutCopy, type CutEvents } from "./CutCell";
 import FrameArt from "./FrameArt";
 import { frameOf } from "./frames";
 import { placeAt } from "./placeAt";
@@ -16,6 +16,8 @@ interface StripCanvasProps extends CutEvents {
   format: StripFormat;
   content: StripContent;
   width: number;
+  /** Previews are enough on screen. A saved strip needs the pictures. */
+  copy?: CutCopy;
   ref?: Ref<View>;
 }
 
@@ -24,6 +26,7 @@ export default function StripCanvas({
   format,
   content: { frameStyleId, seats, stickers, shotOn },
   width,
+  copy = "preview",
   ref,
   ...cutEvents
 }: StripCanvasProps) {
@@ -50,6 +53,7 @@ export default function StripCanvas({
               cut={cut}
               cell={cell}
               scale={scale}
+              copy={copy}
               {...cutEvents}
             />
           )

@@ -31,6 +31,7 @@ function StripRenderer({ job }: { job: RenderJob }) {
       <StripCanvas
         ref={cover}
         format="cover"
+        copy="picture"
         content={content}
         width={widthOf(COVER)}
         onCutLoad={(path) => handleLoad(`cover ${path}`)}
@@ -39,6 +40,7 @@ function StripRenderer({ job }: { job: RenderJob }) {
       <StripCanvas
         ref={print}
         format="print"
+        copy="picture"
         content={content}
         width={widthOf(PRINT)}
         onCutLoad={(path) => handleLoad(`print ${path}`)}

@@ -50,6 +50,7 @@ function cutOf(boothId: string, seat: SeatRecord): Cut | null {
     id: picture.id,
     source: seat.cut.source,
     picture: pathOf(boothApi.cutPicture, { boothId, takeId: picture.id }),
+    preview: pathOf(boothApi.cutPreview, { boothId, takeId: picture.id }),
     width: picture.width,
     height: picture.height,
     focus: seat.cut.focus,
