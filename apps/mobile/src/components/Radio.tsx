@@ -9,6 +9,32 @@ export interface RadioProps {
   className?: string;
 }
 
+const STEPS: Record<string, number> = {
+  " ": 0,
+  ArrowUp: -1,
+  ArrowLeft: -1,
+  ArrowDown: 1,
+  ArrowRight: 1,
+};
+
+/** Gives a browser's radios the keys that its own have: Space chooses, and arrows move the choice. */
+function handleKeyDown(event: KeyboardEvent) {
+  const step = STEPS[event.key];
+  if (step === undefined) return;
+  event.preventDefault();
+  const radio = event.currentTarget as HTMLElement;
+  const radios = Array.from(
+    radio
+      .closest("[role=radiogroup]")
+      ?.querySelectorAll<HTMLElement>(
+        "[role=radio]:not([aria-disabled=true])",
+      ) ?? [radio],
+  );
+  const next = radios.at((radios.indexOf(radio) + step) % radios.length);
+  next?.focus();
+  next?.click();
+}
+
 /** A choice with no look of its own. */
 export default function Radio({
   label,
@@ -16,13 +42,6 @@ export default function Radio({
   onSelect,
   ...props
 }: PropsWithChildren<RadioProps>) {
-  // In a browser, Space presses only buttons.
-  function handleKeyDown(event: KeyboardEvent) {
-    if (event.key !== " " || props.disabled) return;
-    event.preventDefault();
-    onSelect();
-  }
-
   return (
     <Touchable
       {...props}
