@@ -38,6 +38,20 @@ async function pageFor(request: Request): Promise<Response> {
   return (await kept(PAGE)) ?? fresh;
 }
 
+async function showApp(): Promise<void> {
+  const [page] = await self.clients.matchAll({
+    type: "window",
+    includeUncontrolled: true,
+  });
+  await (page ? page.focus() : self.clients.openWindow("/"));
+}
+
+// Browsers on Android show notifications through the worker, and report taps only here.
+self.addEventListener("notificationclick", (event) => {
+  event.notification.close();
+  event.waitUntil(showApp());
+});
+
 self.addEventListener("install", (event) => event.waitUntil(keepFiles()));
 self.addEventListener("activate", (event) => event.waitUntil(takeOver()));
 
