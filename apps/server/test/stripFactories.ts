@@ -99,12 +99,13 @@ export async function spokenStrip(server: TestServer, visibility: Visibility) {
 
 /** Shown strips of one member, for filling pages. They have no booth. Gives their ids, newest first. */
 export async function storeStrips(
-  server: TestServer,
+  server: Pick<TestServer, "app">,
   { userId }: TestUser,
   moments: number[],
+  thumbnail?: Uint8Array,
 ): Promise<string[]> {
   const { store, media } = server.app.deps;
-  const picture = await drawPicture("teal", 8, 8);
+  const picture = thumbnail ?? (await drawPicture("teal", 8, 8));
   const stored = [];
   for (const at of moments) {
     const id = randomUUID();
