@@ -46,6 +46,10 @@ export default function PagedList<Item>({
   endLabel,
   skeletonHeight,
 }: PagedListProps<Item>) {
+  // Drawing the last item, a few screens ahead, asks for more. FlatList's own `onEndReached` is
+  // missed in a browser when a fling gets to the end before the rows do.
+  const trigger = hasMore && !error ? items.at(-1) : undefined;
+
   function placeholder() {
     if (error) return <ErrorState error={error} onRetry={onRetry} />;
     return loading ? <Skeleton height={skeletonHeight} /> : empty;
@@ -71,6 +75,7 @@ export default function PagedList<Item>({
       renderItem={({ item }) => (
         <View className={`px-1.5 pb-3 ${columns === 2 ? "w-1/2" : ""}`}>
           {renderItem(item)}
+          {item === trigger && <View onLayout={() => onEndReached?.()} />}
         </View>
       )}
       windowSize={7}
@@ -80,8 +85,6 @@ export default function PagedList<Item>({
       }
       ListEmptyComponent={<View className="grow px-1.5">{placeholder()}</View>}
       ListFooterComponent={<View className="px-1.5 pt-2">{footer()}</View>}
-      onEndReached={hasMore && !error ? () => onEndReached?.() : undefined}
-      onEndReachedThreshold={2}
       refreshControl={
         onRefresh && (
           <RefreshControl
