@@ -150,7 +150,7 @@ test("a socket that talks on and never reads is let go", async () => {
   onTestFinished(() => ws.terminate());
   const { deps, services } = server.app;
   deps.publisher.toUsers([ada.userId], "cut:locked", {
-    picture: Buffer.alloc(50_000_000),
+    preview: Buffer.alloc(50_000_000),
   });
 
   await expect

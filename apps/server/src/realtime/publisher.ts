@@ -6,8 +6,19 @@ import type { Publisher } from "../services/dependencies";
 /** Events go to people, not booths, so a lost seat hears nothing more and no room goes stale. */
 export const userRoom = (userId: string): string => `user:${userId}`;
 
+/** A picture would be written to the database on its way, and overtaken. Phones fetch it instead. */
+const withoutFiles = (payload: object): object =>
+  Object.fromEntries(
+    Object.entries(payload).filter(
+      ([, value]) => !(value instanceof Uint8Array),
+    ),
+  );
+
 /** Our own sockets hear at once, whatever becomes of the message to the other instances. */
-export class SocketPublisher extends EventEmitter<{ catchUp: [] }> implements Publisher {
+export class SocketPublisher
+  extends EventEmitter<{ catchUp: [] }>
+  implements Publisher
+{
   constructor(
     private readonly io: Server,
     private readonly hasPeers: boolean,
@@ -19,13 +30,16 @@ export class SocketPublisher extends EventEmitter<{ catchUp: [] }> implements Pu
     io.on("catchUp", () => this.emit("catchUp"));
   }
 
-  toUsers<E extends ServerEvent>(userIds: string[], event: E, payload: ServerPayload<E>): void {
+  toUsers<E extends ServerEvent>(
+    userIds: string[],
+    event: E,
+    payload: ServerPayload<E>,
+  ): void {
     // With no room named, Socket.IO would send to everyone.
     if (userIds.length === 0) return;
     this.deliver(userIds, event, payload);
     if (!this.hasPeers) return;
-    // A picture would be written to the database on its way, and overtaken. Phones fetch it instead.
-    this.io.serverSideEmit("deliver", userIds, event, { ...payload, picture: undefined });
+    this.io.serverSideEmit("deliver", userIds, event, withoutFiles(payload));
   }
 
   catchUp(): void {
@@ -41,7 +55,11 @@ export class SocketPublisher extends EventEmitter<{ catchUp: [] }> implements Pu
     this.io.local.disconnectSockets(true);
   }
 
-  private deliver(userIds: string[], event: ServerEvent, payload: object): void {
+  private deliver(
+    userIds: string[],
+    event: ServerEvent,
+    payload: object,
+  ): void {
     this.io.local.to(userIds.map(userRoom)).emit(event, payload);
   }
 }
