@@ -11,7 +11,7 @@ import { Signal } from "../src/utils/signal";
 const PROBE_TIMEOUT_MS = 4000;
 
 export function runOnFakeTime(): void {
-  beforeEach(() => void vi.runOnFakeTimers());
+  beforeEach(() => void vi.useFakeTimers());
   afterEach(() => void vi.useRealTimers());
 }
 
