@@ -146,13 +146,15 @@ test.each(Object.entries(COMMANDS))("%s", (name, row) =>
 test("the table holds every route and every command", () => {
   const served = [];
   const stems = [];
-  for (const line of t.server.app.http
-    .printRoutes()
-    .split("\n")) {
+  for (const line of t.server.app.http.printRoutes().split("\n")) {
     const [, indent, part, methods] =
       /^(.*?)── (.+?)(?: \(([A-Z, ]+)\))?$/.exec(line) ?? [];
     if (!part) continue;
-    stems.splice((indent.length - 1) / 4, Infinity, part.replace("(empty root node)", ""));
+    stems.splice(
+      (indent.length - 1) / 4,
+      Infinity,
+      part.replace("(empty root node)", ""),
+    );
     const path = stems.join("");
     for (const method of methods?.split(", ") ?? []) {
       if (method !== "HEAD") served.push(`${method} ${path}`);

@@ -1,4 +1,10 @@
-import { addProbe, estimateClock, remoteTime, roundTripAt, type ClockProbe } from "@booth/protocol";
+import {
+  addProbe,
+  estimateClock,
+  remoteTime,
+  roundTripAt,
+  type ClockProbe,
+} from "@booth/protocol";
 import { systemClock, type Clock } from "./clock";
 
 const BURST = 12;

@@ -14,7 +14,10 @@ export function createAddressReader(trustedProxies: string[]): AddressReader {
     const address = ipaddr.process(text);
     // One IPv6 subscriber has a whole /64 to choose from.
     return address instanceof ipaddr.IPv6
-      ? `${address.parts.slice(0, 4).map((part) => part.toString(16)).join(":")}::/64`
+      ? `${address.parts
+          .slice(0, 4)
+          .map((part) => part.toString(16))
+          .join(":")}::/64`
       : address.toString();
   };
 }

@@ -1,7 +1,12 @@
 import { join } from "node:path";
 import { Kysely, Migrator, PostgresDialect } from "kysely";
 import { migrations } from "./migrations";
-import { connectionTo, createAdapterTable, createPatientPool, createPool } from "./postgres";
+import {
+  connectionTo,
+  createAdapterTable,
+  createPatientPool,
+  createPool,
+} from "./postgres";
 import { sqliteDialect } from "./sqlite/dialect";
 import type { Tables } from "./tables";
 
@@ -9,10 +14,13 @@ export type Db = Kysely<Tables>;
 
 const POOL_SIZE = 10;
 
-export const sqliteFileIn = (folder: string): string => join(folder, "booth.sqlite");
+export const sqliteFileIn = (folder: string): string =>
+  join(folder, "booth.sqlite");
 
 export async function openSqlite(folder: string): Promise<Db> {
-  const db = new Kysely<Tables>({ dialect: sqliteDialect(sqliteFileIn(folder)) });
+  const db = new Kysely<Tables>({
+    dialect: sqliteDialect(sqliteFileIn(folder)),
+  });
   try {
     await migrate(db);
     return db;
@@ -24,7 +32,9 @@ export async function openSqlite(folder: string): Promise<Db> {
 
 export async function openPostgres(url: string): Promise<Db> {
   const pool = createPatientPool(connectionTo(url));
-  const forMigrating = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const forMigrating = new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+  });
   try {
     await migrate(forMigrating);
     await createAdapterTable(forMigrating);

@@ -19,7 +19,8 @@ export class EventChannel extends EventEmitter<{ listening: [] }> {
 
   /** The adapter uses these two members and no other. */
   get asPool(): pg.Pool {
-    const query = (text: string, values?: unknown[]) => this.sender.query(text, values);
+    const query = (text: string, values?: unknown[]) =>
+      this.sender.query(text, values);
     return { query, connect: () => this.listen() } as unknown as pg.Pool;
   }
 
@@ -36,7 +37,10 @@ export class EventChannel extends EventEmitter<{ listening: [] }> {
     const client = new pg.Client(connectionTo(this.url));
     // The adapter hears the "end" that follows, and asks for another.
     client.on("error", () => undefined);
-    const failure = await client.connect().then(() => null, (error: Error) => error);
+    const failure = await client.connect().then(
+      () => null,
+      (error: Error) => error,
+    );
     if (this.isClosed) {
       await client.end();
       return new Promise<never>(() => undefined);
@@ -47,7 +51,10 @@ export class EventChannel extends EventEmitter<{ listening: [] }> {
     // By then the adapter has sent its LISTEN, so this is answered once that holds.
     setImmediate()
       .then(() => client.query("select 1"))
-      .then(() => this.emit("listening"), () => undefined);
+      .then(
+        () => this.emit("listening"),
+        () => undefined,
+      );
     return Object.assign(client, { release: () => undefined });
   }
 }

@@ -49,7 +49,9 @@ export function createPool(url: string, max: number): pg.Pool {
 /** The Socket.IO adapter passes an event too long for NOTIFY through this table. */
 export function createAdapterTable(db: Db): Promise<void> {
   return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('socket_io_attachments'))`.execute(trx);
+    await sql`select pg_advisory_xact_lock(hashtext('socket_io_attachments'))`.execute(
+      trx,
+    );
     await sql`create unlogged table if not exists socket_io_attachments (
       id bigserial primary key,
       created_at timestamptz default now(),
@@ -60,7 +62,11 @@ export function createAdapterTable(db: Db): Promise<void> {
 
 export async function readDatabaseClock(db: Db): Promise<number> {
   const { now } = await db
-    .selectNoFrom(sql<number>`(extract(epoch from clock_timestamp()) * 1000)::float8`.as("now"))
+    .selectNoFrom(
+      sql<number>`(extract(epoch from clock_timestamp()) * 1000)::float8`.as(
+        "now",
+      ),
+    )
     .executeTakeFirstOrThrow();
   return now;
 }

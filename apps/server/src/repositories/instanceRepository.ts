@@ -15,12 +15,19 @@ export class InstanceRepository {
       .where("id", "=", id)
       .executeTakeFirstOrThrow();
     if (numUpdatedRows > 0) return true;
-    await this.db.insertInto("instances").values({ id, beatAt, stopped: 0 }).execute();
+    await this.db
+      .insertInto("instances")
+      .values({ id, beatAt, stopped: 0 })
+      .execute();
     return false;
   }
 
   async stop(id: string, beatAt?: number): Promise<void> {
-    await this.db.updateTable("instances").set({ stopped: 1, beatAt }).where("id", "=", id).execute();
+    await this.db
+      .updateTable("instances")
+      .set({ stopped: 1, beatAt })
+      .where("id", "=", id)
+      .execute();
   }
 
   async remove(ids: string[]): Promise<void> {

@@ -25,7 +25,10 @@ export function addRequestHooks(
     const labels = { method: request.method, route, status: reply.statusCode };
     services.metrics.requests.observe(labels, reply.elapsedTime / 1000);
     if (route !== HEALTH_PATH) {
-      request.log.info({ ...labels, ms: Math.round(reply.elapsedTime) }, "Request");
+      request.log.info(
+        { ...labels, ms: Math.round(reply.elapsedTime) },
+        "Request",
+      );
     }
     done();
   });

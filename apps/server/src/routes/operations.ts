@@ -28,7 +28,10 @@ export function operationRoutes(
     if (!metricsToken) throw new Refusal("not_found");
     const given = digestOf(request.headers.authorization ?? "");
     if (!timingSafeEqual(given, digestOf(`Bearer ${metricsToken}`))) {
-      throw new Refusal("unauthorized", "Send METRICS_TOKEN as a bearer token.");
+      throw new Refusal(
+        "unauthorized",
+        "Send METRICS_TOKEN as a bearer token.",
+      );
     }
     const { contentType, text } = await metrics.report();
     return reply.type(contentType).send(text);

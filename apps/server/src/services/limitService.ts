@@ -34,7 +34,10 @@ export class LimitService {
   reserveUpload(userId: string, bytes: number): () => void {
     const { uploadsForAccount, uploadBytes } = this.limits;
     const underWay = this.uploads.get(userId) ?? 0;
-    if (underWay >= uploadsForAccount || this.uploadBytes + bytes > uploadBytes) {
+    if (
+      underWay >= uploadsForAccount ||
+      this.uploadBytes + bytes > uploadBytes
+    ) {
       throw new Refusal("busy");
     }
     this.uploads.set(userId, underWay + 1);
@@ -50,7 +53,8 @@ export class LimitService {
 
   private count(source: string): number {
     const now = this.deps.clock.now();
-    const hasMinuteEnded = now >= this.minuteEndsAt || now < this.minuteEndsAt - MINUTE_MS;
+    const hasMinuteEnded =
+      now >= this.minuteEndsAt || now < this.minuteEndsAt - MINUTE_MS;
     if (hasMinuteEnded || this.counts.size >= MAX_SOURCES) {
       this.counts.clear();
       this.minuteEndsAt = now + MINUTE_MS;

@@ -1,5 +1,11 @@
 import { BoothState } from "@booth/protocol";
-import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from "prom-client";
+import {
+  collectDefaultMetrics,
+  Counter,
+  Gauge,
+  Histogram,
+  Registry,
+} from "prom-client";
 import { spreadOf } from "../domain/booth/countdown";
 import type { BoothChange } from "./boothAnnouncer";
 import type { BoothChanges } from "./boothChanges";
@@ -60,18 +66,27 @@ export class MetricsService {
     changes: BoothChanges,
   ) {
     changes.observe((change) => this.record(change));
-    if (deps.settings.metricsToken) collectDefaultMetrics({ register: this.registry });
+    if (deps.settings.metricsToken)
+      collectDefaultMetrics({ register: this.registry });
   }
 
   async report(): Promise<{ contentType: string; text: string }> {
     const { booths, registry, deps } = this;
     // The rest matters most when the database is away, so then only the booths are left out.
-    const counts = await deps.store.census.openBoothsByState().catch(() => null);
+    const counts = await deps.store.census
+      .openBoothsByState()
+      .catch(() => null);
     booths.reset();
     for (const state of counts ? OPEN_STATES : []) {
-      booths.set({ state }, counts?.find((row) => row.state === state)?.count ?? 0);
+      booths.set(
+        { state },
+        counts?.find((row) => row.state === state)?.count ?? 0,
+      );
     }
-    return { contentType: registry.contentType, text: await registry.metrics() };
+    return {
+      contentType: registry.contentType,
+      text: await registry.metrics(),
+    };
   }
 
   private record({ before, after }: BoothChange): void {
@@ -80,6 +95,7 @@ export class MetricsService {
       this.fills.observe((after.filledAt - before.waitingSince) / 1000);
     }
     const spread = spreadOf(after);
-    if (spread !== null && spreadOf(before) === null) this.spreads.observe(spread / 1000);
+    if (spread !== null && spreadOf(before) === null)
+      this.spreads.observe(spread / 1000);
   }
 }

@@ -44,7 +44,9 @@ export class OrphanService {
     for await (const files of media.list()) {
       if (signal?.aborted) break;
       const old = files.filter(({ writtenAt }) => writtenAt < before);
-      for (const key of await store.mediaKeys.unused(old.map(({ key }) => key))) {
+      for (const key of await store.mediaKeys.unused(
+        old.map(({ key }) => key),
+      )) {
         await media.remove(key);
         removed += 1;
       }

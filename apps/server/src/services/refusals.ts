@@ -14,7 +14,8 @@ const OUTAGE_CODE = new RegExp(
   ].join("|")})`,
 );
 /** pg gives its own failures no code. */
-const OUTAGE_MESSAGE = /^Connection terminated|^timeout exceeded|is not queryable$/;
+const OUTAGE_MESSAGE =
+  /^Connection terminated|^timeout exceeded|is not queryable$/;
 /** PostgreSQL's text cannot hold a NUL. */
 const UNSTORABLE_CODE = "22021";
 
@@ -31,7 +32,8 @@ export function toRefusal(error: unknown, log: Pick<Logger, "error">): Refusal {
     );
   }
 
-  const { code = "", message = "" }: Partial<NodeJS.ErrnoException> = error instanceof Error ? error : {};
+  const { code = "", message = "" }: Partial<NodeJS.ErrnoException> =
+    error instanceof Error ? error : {};
   if (code === UNSTORABLE_CODE) return new Refusal("bad_request");
   log.error({ err: error }, "A request failed");
   const isOutage = OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message);

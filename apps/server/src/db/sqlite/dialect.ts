@@ -75,8 +75,10 @@ function createDriver(file: string): Driver {
     init: () => Promise.resolve(),
     acquireConnection: () => Promise.resolve(new Lease(writer, reader)),
     beginTransaction: (lease: Lease, settings) => lease.begin(settings),
-    commitTransaction: (lease: Lease) => Promise.resolve(lease.finish("commit")),
-    rollbackTransaction: (lease: Lease) => Promise.resolve(lease.finish("rollback")),
+    commitTransaction: (lease: Lease) =>
+      Promise.resolve(lease.finish("commit")),
+    rollbackTransaction: (lease: Lease) =>
+      Promise.resolve(lease.finish("rollback")),
     // Kysely awaits this before it gives the caller a result, so acknowledged means durable.
     releaseConnection: (lease: Lease) => lease.release(),
     destroy() {
