@@ -1,7 +1,10 @@
 import { lazy, Suspense, type PropsWithChildren } from "react";
 import { createPortal } from "react-dom";
-import { View } from "react-native";
+import { InteractionManager, View } from "react-native";
 import Column from "./Column";
+
+// With no deadline, lists draw their next rows only when the browser is idle, which a busy one never is.
+InteractionManager.setDeadline(16);
 
 const PAUSE_MS = 1000;
 
