@@ -1,7 +1,6 @@
 import { rmSync } from "node:fs";
 import { join } from "node:path";
 import { bundleServer } from "./package/bundle";
-import { writeNotices } from "./package/notices";
 import { ROOT } from "./paths";
 import { buildWeb } from "./web/build";
 
@@ -10,4 +9,3 @@ const DIST = join(ROOT, "apps/server/dist");
 await buildWeb();
 rmSync(DIST, { recursive: true, force: true });
 await bundleServer(ROOT);
-writeNotices(join(DIST, "THIRD-PARTY-NOTICES.txt"));

@@ -15,6 +15,7 @@ import { APP, ROOT, WEB_BUILD } from "../paths";
 import { exportApp } from "../tools";
 import { filesUnder, hashOf } from "./files";
 import { writeFonts } from "./fonts";
+import { writeLicences } from "./licences";
 import { writeServiceWorker } from "./serviceWorker";
 
 const STAMP = `${WEB_BUILD}.stamp`;
@@ -69,6 +70,8 @@ export async function buildWeb(): Promise<void> {
     rmSync(join(build, "metadata.json"));
     await addFonts(build);
     await writeServiceWorker(build);
+    // After the service worker, which need not keep it for offline use.
+    writeLicences(join(build, "licences.txt"));
     await Promise.all(
       filesUnder(build)
         .filter((file) => /\.(css|js)$/.test(file))

@@ -65,6 +65,7 @@ const TERMS = [
     heading: "The service",
     paragraphs: [
       "It is offered as it is, and may be interrupted or end, so save the strips that you care about. Nothing here limits the rights that the law gives you.",
+      "The app is built from open-source libraries. Their licences are at /licences.txt on this service's address.",
     ],
   },
 ];

@@ -1,5 +1,5 @@
-import { createHash } from "node:crypto";
 import { Refusal } from "@booth/protocol";
+import { hashOf } from "../adapters/secrets";
 import type { Dependencies } from "./dependencies";
 
 export interface TryLimit {
@@ -10,8 +10,7 @@ export interface TryLimit {
 }
 
 // Keys hold emails and addresses, which need not be kept.
-const storedKey = ({ key }: TryLimit) =>
-  createHash("sha256").update(key).digest("base64url");
+const storedKey = ({ key }: TryLimit) => hashOf(key);
 
 /** Counts tries in the database, so that a limit holds across instances and restarts. */
 export class TryLimiter {

@@ -9,8 +9,12 @@ interface LockedPackage {
   link?: boolean;
 }
 
-const HEADING = `The server and the web app in this package are built from some of the packages below.
-Each is unmodified, and its source is published on npm under the name and version given.`;
+const HEADING = `This server and its web app are built from some of the packages below.
+Each is unmodified, and its source is published on npm under the name and version given.
+
+@mediabunny/aac-encoder holds a WebAssembly build of FFmpeg's AAC encoder. FFmpeg is under the GNU Lesser
+General Public License 2.1 or later (https://www.gnu.org/licenses/old-licenses/lgpl-2.1.html), and its
+source is at https://ffmpeg.org. That package's README says how to build it again.`;
 const RULE = `\n\n${"-".repeat(80)}\n\n`;
 
 const noticesIn = (folder: string): string =>
@@ -23,7 +27,7 @@ const noticesIn = (folder: string): string =>
     .join("\n\n");
 
 /** The licences of everything that the app and the server depend on, each text once. */
-export function writeNotices(file: string): void {
+export function writeLicences(file: string): void {
   const { packages } = JSON.parse(
     readFileSync(join(ROOT, "package-lock.json"), "utf8"),
   ) as {
