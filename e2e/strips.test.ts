@@ -384,6 +384,27 @@ test("the Archive loads pages as it is scrolled, and remembers the list view", a
     .toBeLessThan(days.length);
 });
 
+test("pulling the Archive down brings in a strip that was shown meanwhile", async () => {
+  const eve = await stage.openPhone({ name: "Eve", path: null });
+  await storeStrips(stage.server, eve.user, [Date.now()]);
+  await eve.page.goto("/archive");
+  await expect.poll(() => loadedPictures(eve)).toBe(1);
+  await archivedStrip(stage.server, "shown");
+
+  const finger = await eve.context.newCDPSession(eve.page);
+  const touch = (type, ...ys) =>
+    finger.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: ys.map((y) => ({ x: 300, y })),
+    });
+  await touch("touchStart", 400);
+  for (const y of [440, 480, 520, 560]) await touch("touchMove", y);
+  await eve.screenshot("archive-pulled");
+  expect(await loadedPictures(eve)).toBe(1);
+  await touch("touchEnd");
+  await expect.poll(() => loadedPictures(eve)).toBe(2);
+});
+
 test("a viewer reports a strip and blocks a member, and a member removes their cut", async () => {
   const { phones, strip } = await archivedStrip(stage.server, "shown");
   const eve = await stage.openPhone({

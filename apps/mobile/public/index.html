@@ -16,6 +16,8 @@
       body,
       #root {
         height: 100%;
+        /* Pulling down refreshes a list, and must not reload the page. */
+        overscroll-behavior-y: none;
       }
       body {
         overflow: hidden;

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { FlatList, RefreshControl, View } from "react-native";
-import { COLORS } from "../config/tokens";
+import { FlatList, View } from "react-native";
 import { wordsOf } from "../utils/wordsOf";
 import AppText from "./AppText";
 import Banner from "./Banner";
 import ErrorState from "./ErrorState";
+import PullToRefresh from "./PullToRefresh";
 import Skeleton from "./Skeleton";
 import Spinner from "./Spinner";
 
@@ -87,12 +87,7 @@ export default function PagedList<Item>({
       ListFooterComponent={<View className="px-1.5 pt-2">{footer()}</View>}
       refreshControl={
         onRefresh && (
-          <RefreshControl
-            refreshing={refreshing}
-            onRefresh={onRefresh}
-            tintColor={COLORS.accentBright}
-            colors={[COLORS.accentBright]}
-          />
+          <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
         )
       }
     />
