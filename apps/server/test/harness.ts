@@ -6,6 +6,7 @@ import { startApp, type App } from "../src/app";
 import { runCommand } from "../src/cli";
 import { DEFAULT_LIMITS, type Limits } from "../src/config/limits";
 import { readSettings, type Settings } from "../src/config/settings";
+import { createUser } from "./createUser";
 import { createPlace, type Place } from "./place";
 
 /** Real time, plus whatever a test has skipped. */
@@ -69,17 +70,8 @@ export class TestServer {
     return this.app.url;
   }
 
-  /** An account with a profile and a session, without the cost of hashing a password. */
-  async createUser(displayName: string): Promise<TestUser> {
-    const userId = randomUUID();
-    await this.app.deps.store.users.insert({
-      id: userId,
-      email: `${userId}@example.test`,
-      displayName,
-      portraitId: null,
-      createdAt: this.clock.now(),
-    });
-    return { userId, token: await this.app.services.sessions.issue(userId) };
+  createUser(displayName: string): Promise<TestUser> {
+    return createUser(this.app, displayName);
   }
 
   /** A signed-out client. */
