@@ -45,7 +45,7 @@ const REACT = {
 };
 const DEVICE = {
   regex:
-    "^(socket\\.io-client|idb-keyval|@react-native-(async-storage|community)|expo-(auth-session|av|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|keep-awake|media-library|notifications|secure-store|sharing|web-browser))",
+    "^(socket\\.io-client|idb-keyval|@react-native-(async-storage|community)|expo-(audio|auth-session|clipboard|crypto|file-system|haptics|image-manipulator|image-picker|keep-awake|media-library|notifications|secure-store|sharing|web-browser))",
   message: "Only services/ touches the socket, storage and device APIs.",
 };
 const NAVIGATOR = {

@@ -7,7 +7,7 @@ import AppRoot from "./src/components/AppRoot";
 import CrashGuard from "./src/components/CrashGuard";
 import { MediaContext } from "./src/components/MediaContext";
 import { useBundledFonts } from "./src/hooks/useBundledFonts";
-import { useMedia } from "./src/hooks/useMedia";
+import { useMedia } from "./src/hooks/strips/useMedia";
 import Navigation from "./src/navigation/Navigation";
 
 export default function App() {

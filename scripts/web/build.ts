@@ -48,9 +48,15 @@ async function addFonts(build: string): Promise<void> {
   writeFileSync(page, html.replace("</head>", `${tags}\n</head>`));
 }
 
-async function compress(file: string): Promise<void> {
+async function compress(build: string, file: string): Promise<void> {
   const content = readFileSync(file);
-  writeFileSync(`${file}.br`, await promisify(brotliCompress)(content));
+  // Brotli takes most of a rebuild's time, and most files have not changed.
+  const last = join(WEB_BUILD, relative(build, file));
+  const brotli =
+    existsSync(last) && readFileSync(last).equals(content)
+      ? readFileSync(`${last}.br`)
+      : await promisify(brotliCompress)(content);
+  writeFileSync(`${file}.br`, brotli);
   writeFileSync(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
 }
 
@@ -75,7 +81,7 @@ export async function buildWeb(): Promise<void> {
     await Promise.all(
       filesUnder(build)
         .filter((file) => /\.(css|js)$/.test(file))
-        .map(compress),
+        .map((file) => compress(build, file)),
     );
     rmSync(WEB_BUILD, { recursive: true, force: true });
     renameSync(build, WEB_BUILD);

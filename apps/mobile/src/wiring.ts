@@ -1,8 +1,8 @@
 // The one place where services report upwards to stores. It runs before the first render.
 import { client, media } from "./services/appClient";
-import { onForegroundChange } from "./services/device/foreground";
-import { watchNetwork } from "./services/device/network";
-import { whenInForeground } from "./services/device/whenInForeground";
+import { onForegroundChange } from "./services/device/system/foreground";
+import { watchNetwork } from "./services/device/system/network";
+import { whenInForeground } from "./services/device/system/whenInForeground";
 import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";

@@ -1,11 +1,14 @@
 import type { Booth, Seat } from "@booth/protocol";
 import { afterEach, beforeEach, vi } from "vitest";
-import { BoothTracker } from "../src/services/boothTracker";
-import { ClockService } from "../src/services/clockService";
-import { Credentials } from "../src/services/credentials";
-import { deviceClock, type DeviceClock } from "../src/services/deviceClock";
-import { Shutter, type ShutterState } from "../src/services/shutter";
-import { StatusReporter } from "../src/services/statusReporter";
+import { BoothTracker } from "../src/services/booth/boothTracker";
+import { ClockService } from "../src/services/shoot/clockService";
+import { Credentials } from "../src/services/transport/credentials";
+import {
+  deviceClock,
+  type DeviceClock,
+} from "../src/services/shoot/deviceClock";
+import { Shutter, type ShutterState } from "../src/services/shoot/shutter";
+import { StatusReporter } from "../src/services/shoot/statusReporter";
 import { Signal } from "../src/utils/signal";
 
 const PROBE_TIMEOUT_MS = 4000;

@@ -13,7 +13,7 @@ import { SocketPublisher } from "./realtime/publisher";
 import { registerRoutes } from "./routes";
 import { sendFailure } from "./routes/failures";
 import { webRoutes } from "./routes/web";
-import { UnderWay } from "./services/underWay";
+import { PendingRequests } from "./services/runtime/pendingRequests";
 import { lockStorage, openStorage } from "./storage";
 
 const FINISH_WITHIN_MS = 5000;
@@ -73,15 +73,15 @@ async function build(
     );
   }
 
-  await services.upkeep.start(given ? undefined : storage.clock);
-  onStop(() => services.upkeep.stop());
+  await services.jobs.start(given ? undefined : storage.clock);
+  onStop(() => services.jobs.stop());
 
-  const underWay = new UnderWay();
+  const pending = new PendingRequests();
   const addressOf = createAddressReader(settings.trustedProxies);
-  const entrance = { settings, log, clock, services, addressOf, underWay };
-  await registerRoutes(http, entrance);
+  const context = { settings, log, clock, services, addressOf, pending };
+  await registerRoutes(http, context);
   await webRoutes(http, settings.webRoot);
-  onStop(serveRealtime(io, publisher, entrance));
+  onStop(serveRealtime(io, publisher, context));
   await http.ready();
 
   onStop(close);
@@ -89,7 +89,7 @@ async function build(
   const url = await blameSetting("HOST or PORT", () =>
     http.listen({ host, port }),
   );
-  onStop(() => underWay.stop(FINISH_WITHIN_MS));
+  onStop(() => pending.stop(FINISH_WITHIN_MS));
   return { url, http, db: storage.db, deps, services };
 }
 

@@ -118,7 +118,7 @@ describe("sessions", () => {
     const ann = await signUp(context.server, ANN);
     await app.services.resets.makeLink(ann.userId);
     const rowCounts = async () => {
-      await app.services.upkeep.removeExpired();
+      await app.services.jobs.removeExpired();
       const tables = ["sessions", "tickets"].map((table) =>
         app.db.selectFrom(table).selectAll().execute(),
       );

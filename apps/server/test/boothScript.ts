@@ -10,7 +10,7 @@ const connectionOf = (name, device = "phone") => ({
   deviceId: `${name}-${device}`,
   instanceId: "one",
 });
-const arrivalOf = (name, timeZone = "UTC") => ({
+const joinerOf = (name, timeZone = "UTC") => ({
   person: { id: name, displayName: name, portrait: null },
   timeZone,
   connection: connectionOf(name),
@@ -29,7 +29,7 @@ export class BoothScript {
       frameStyleId: "paper",
       againOf: null,
     };
-    this.booth = openBooth(plan, arrivalOf(host, timeZone), this.now);
+    this.booth = openBooth(plan, joinerOf(host, timeZone), this.now);
   }
 
   static full() {
@@ -59,12 +59,12 @@ export class BoothScript {
 
   join(...names) {
     return this.act(
-      ...names.map((name) => ({ type: "join", ...arrivalOf(name) })),
+      ...names.map((name) => ({ type: "join", ...joinerOf(name) })),
     );
   }
 
   resume(name) {
-    return this.act({ type: "resume", ...arrivalOf(name) });
+    return this.act({ type: "resume", ...joinerOf(name) });
   }
 
   leave(...names) {

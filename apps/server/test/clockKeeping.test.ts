@@ -1,7 +1,7 @@
 import { AWAY_LIMIT_MS, COUNTDOWN_MS } from "@booth/protocol";
 import { expect, test } from "vitest";
 import { FollowingClock } from "../src/adapters/followingClock";
-import { InstanceService } from "../src/services/instanceService";
+import { InstanceService } from "../src/services/runtime/instanceService";
 import { boothOf, getReady, shootingBooth } from "./factories";
 import { useServer } from "./useServer";
 
@@ -39,8 +39,8 @@ test("a lone machine that slept takes the right date after the countdown, and ho
   phones[3].realtime.disconnect();
   await expect.poll(() => boothOf(phones[0]).seats[3].awaySince).not.toBeNull();
 
-  // The server's own upkeep gives way to one whose clock this test holds still.
-  await services.upkeep.stop();
+  // The server's own job gives way to one whose clock this test holds still.
+  await services.jobs.stop();
   let [local, slept] = [shutterAt - COUNTDOWN_MS, 0];
   const clock = new FollowingClock(() => Promise.resolve(local + slept), {
     now: () => local,

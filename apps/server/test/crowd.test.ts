@@ -57,7 +57,7 @@ test("a crowd acting at once holds one seat each, and every device ends up showi
     );
     const faults = results
       .map(({ reason }) => reason)
-      .filter((reason) => reason instanceof Refusal && reason.isPassing);
+      .filter((reason) => reason instanceof Refusal && reason.isRetryable);
     expect(faults).toEqual([]);
 
     for (const { userId, tracker } of devices) {

@@ -1,8 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { AWAY_LIMIT_MS, DEFAULT_FRAME_ID } from "@booth/protocol";
 import { expect, test } from "vitest";
-import { CutService } from "../../mobile/src/services/cutService";
-import { TakeUploads } from "../../mobile/src/services/takeUploads";
+import { CutService } from "../../mobile/src/services/shoot/cutService";
+import { TakeUploads } from "../../mobile/src/services/shoot/takeUploads";
 import {
   boothOf,
   drawPicture,

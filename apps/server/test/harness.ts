@@ -110,7 +110,7 @@ export class TestServer {
   /** Moves the clock on, and fires the deadlines that have come due. */
   async pass(ms: number): Promise<void> {
     this.clock.skip(ms);
-    await this.app.services.upkeep.fireDeadlines();
+    await this.app.services.jobs.fireDeadlines();
   }
 
   /** Stops the server, lets time pass, and starts it again on the same port and data. */

@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { LocalPush } from "../../mobile/src/services/localPush";
+import { LocalPush } from "../../mobile/src/services/booth/localPush";
 import { fourPhones, lockCut, seat } from "./factories";
 import { reconnect, type Phone } from "./harness";
 import { confirmStrip } from "./stripFactories";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { PAGE_SIZE } from "@booth/protocol";
 import { describe, expect, test, vi } from "vitest";
-import { StripFeed } from "../../mobile/src/services/stripFeed";
+import { StripFeed } from "../../mobile/src/services/strips/stripFeed";
 import { archivedStrip, spokenStrip, storeStrips } from "./stripFactories";
 import { expectRefusal, useServer } from "./useServer";
 

@@ -131,7 +131,7 @@ describe("receipts", () => {
     const receipt = { ...receiptFor("emulsion_800"), store: "shop" };
 
     await expect(ada.emulsion.redeem(receipt)).rejects.toMatchObject({
-      isPassing: true,
+      isRetryable: true,
     });
     answer = () => Promise.resolve(null);
     await expectRefusal(ada.emulsion.redeem(receipt), "receipt_refused");

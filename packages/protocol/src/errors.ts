@@ -131,7 +131,7 @@ export class Refusal extends Error {
   }
 
   /** Whether sending the same request again could succeed. */
-  get isPassing(): boolean {
+  get isRetryable(): boolean {
     return this.status >= 500 || this.code === "busy";
   }
 

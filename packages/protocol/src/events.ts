@@ -58,7 +58,7 @@ export type ServerPayload<E extends ServerEvent> = z.output<
 >;
 
 const InBooth = z.object({ boothId: Id });
-const Arrival = z.object({
+const Seating = z.object({
   /** An IANA name. The host's decides the date on the print. */
   timeZone: z.string().max(64),
   /** Give up a seat held elsewhere, but only if this succeeds. */
@@ -82,7 +82,7 @@ export const commands = {
     }),
   },
   "booth:open": {
-    input: Arrival.extend({
+    input: Seating.extend({
       /** Chosen by the caller, so that a repeat finds the first result. */
       boothId: Id,
       kind: BoothKind,
@@ -92,11 +92,11 @@ export const commands = {
   },
   /** "Same four again". If another member asked first, the caller joins their booth. */
   "booth:again": {
-    input: Arrival.extend({ boothId: Id, stripId: Id }),
+    input: Seating.extend({ boothId: Id, stripId: Id }),
     reply: Snapshot,
   },
   "booth:join": {
-    input: Arrival.extend({
+    input: Seating.extend({
       /** A code in any form that `readInviteCode` takes, or a Lobby booth's id. */
       to: z.union([z.object({ code: z.string().max(2000) }), InBooth]),
     }),
@@ -104,7 +104,7 @@ export const commands = {
   },
   /** Steps back into the Strip Lab of an unfinished roll. */
   "booth:resume": {
-    input: Arrival.extend({ boothId: Id }),
+    input: Seating.extend({ boothId: Id }),
     reply: Snapshot,
   },
   /** Leaves, steps out of Strip Lab or, for a waiting host, closes the booth. */

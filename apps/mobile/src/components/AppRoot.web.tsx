@@ -1,6 +1,7 @@
 import { lazy, Suspense, type PropsWithChildren } from "react";
 import { createPortal } from "react-dom";
-import { InteractionManager, View } from "react-native";
+import { View } from "react-native";
+import { InteractionManager } from "react-native-web";
 import Column from "./Column";
 
 // With no deadline, lists draw their next rows only when the browser is idle, which a busy one never is.

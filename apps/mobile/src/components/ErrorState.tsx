@@ -1,5 +1,5 @@
 import { isRefusal } from "@booth/protocol";
-import { wordsOf } from "../utils/wordsOf";
+import { wordsOf } from "../utils/words/wordsOf";
 import EmptyState from "./EmptyState";
 
 interface ErrorStateProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
-import { wordsOf } from "../utils/wordsOf";
+import { wordsOf } from "../utils/words/wordsOf";
 import AppText from "./AppText";
 import Banner from "./Banner";
 import ErrorState from "./ErrorState";
@@ -81,7 +81,7 @@ export default function PagedList<Item>({
       windowSize={7}
       contentContainerClassName="grow px-2.5 py-4"
       ListHeaderComponent={
-        header && <View className="px-1.5 pb-4">{header}</View>
+        header ? <View className="px-1.5 pb-4">{header}</View> : undefined
       }
       ListEmptyComponent={<View className="grow px-1.5">{placeholder()}</View>}
       ListFooterComponent={<View className="px-1.5 pt-2">{footer()}</View>}

@@ -1,5 +1,10 @@
 import { useId, useState, type Ref } from "react";
-import { TextInput, View, type TextInputProps } from "react-native";
+import {
+  TextInput,
+  View,
+  type TextInputInstance,
+  type TextInputProps,
+} from "react-native";
 import { COLORS, TYPE } from "../config/tokens";
 import { TYPEFACES } from "../config/typefaces";
 import AppText from "./AppText";
@@ -10,7 +15,7 @@ interface TextFieldProps extends TextInputProps {
   hint?: string;
   /** Such as "3/24". */
   counter?: string;
-  ref?: Ref<TextInput>;
+  ref?: Ref<TextInputInstance>;
 }
 
 export default function TextField({

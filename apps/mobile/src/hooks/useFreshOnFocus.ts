@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
 import { client } from "../services/appClient";
-import { onForegroundChange } from "../services/device/foreground";
+import { onForegroundChange } from "../services/device/system/foreground";
 
 /** Runs `refresh` when its screen comes to the front, and then whenever the app or the network comes back. */
 export function useFreshOnFocus(refresh: () => unknown): void {

@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
-import { useDestination } from "../hooks/useDestination";
-import { useInviteFollowing } from "../hooks/useInvite";
+import { useDestination } from "../hooks/booth/useDestination";
+import { useInviteFollowing } from "../hooks/booth/useInvite";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
 import type { Destination } from "../types/booth";

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
-import { useSession } from "../hooks/useSession";
+import { useSession } from "../hooks/account/useSession";
 import EditProfileScreen from "../screens/atelier/EditProfileScreen";
 import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";

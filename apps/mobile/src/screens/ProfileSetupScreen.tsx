@@ -4,8 +4,8 @@ import Button from "../components/Button";
 import ProfileFields from "../components/Profile/ProfileFields";
 import Screen from "../components/Screen";
 import TextLink from "../components/Session/TextLink";
-import { useProfileForm } from "../hooks/useProfileForm";
-import { useSession } from "../hooks/useSession";
+import { useProfileForm } from "../hooks/account/useProfileForm";
+import { useSession } from "../hooks/account/useSession";
 
 export default function ProfileSetupScreen() {
   const { signOut } = useSession();

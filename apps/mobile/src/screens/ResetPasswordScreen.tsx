@@ -4,7 +4,7 @@ import Button from "../components/Button";
 import PasswordField from "../components/Session/PasswordField";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
-import { usePasswordReset } from "../hooks/usePasswordReset";
+import { usePasswordReset } from "../hooks/account/usePasswordReset";
 import { useWayBack } from "../hooks/useWayBack";
 import type { RootScreenProps } from "../navigation/types";
 

@@ -6,9 +6,9 @@ import ProviderButtons from "../components/Session/ProviderButtons";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { LEGAL_PAGES } from "../config/legalPages";
-import { useForgottenPassword } from "../hooks/useForgottenPassword";
-import { useSignIn } from "../hooks/useSignIn";
-import { useSite } from "../hooks/useSite";
+import { useForgottenPassword } from "../hooks/account/useForgottenPassword";
+import { useSignIn } from "../hooks/account/useSignIn";
+import { useSite } from "../hooks/account/useSite";
 import type { RootScreenProps } from "../navigation/types";
 import InviteNotice from "./booth/InviteNotice";
 

@@ -1,12 +1,12 @@
 import { SERVER_URL } from "../config/environment";
 import type { Push } from "../types/push";
 import { createClient } from "./client";
-import { mediaCache } from "./device/mediaCache";
-import { newId } from "./device/newId";
-import { uploader } from "./device/uploader";
-import { notifier } from "./device/notifier";
-import { LocalPush } from "./localPush";
-import { MediaService } from "./mediaService";
+import { mediaCache } from "./device/storage/mediaCache";
+import { newId } from "./device/system/newId";
+import { uploader } from "./device/system/uploader";
+import { notifier } from "./device/system/notifier";
+import { LocalPush } from "./booth/localPush";
+import { MediaService } from "./strips/mediaService";
 
 /** The app's one set of services, on this device. */
 export const client = createClient({ baseUrl: SERVER_URL, newId, uploader });

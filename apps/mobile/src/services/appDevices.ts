@@ -1,7 +1,7 @@
-import { CameraService } from "./cameraService";
-import { audio } from "./device/audio";
-import { cameraDriver } from "./device/camera";
-import { VoiceRecorder } from "./voiceRecorder";
+import { CameraService } from "./shoot/cameraService";
+import { audio } from "./device/audio/audio";
+import { cameraDriver } from "./device/camera/camera";
+import { VoiceRecorder } from "./shoot/voiceRecorder";
 
 /** This device's one camera and one microphone. */
 export const camera = new CameraService(cameraDriver);

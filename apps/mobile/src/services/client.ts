@@ -1,20 +1,20 @@
-import { AccountService } from "./accountService";
-import { BoothService } from "./boothService";
-import { BoothTracker } from "./boothTracker";
-import { ClockService } from "./clockService";
-import { Credentials } from "./credentials";
-import { CutService } from "./cutService";
-import { deviceClock, type DeviceClock } from "./deviceClock";
-import { EmulsionService } from "./emulsionService";
-import { Http, type Uploader } from "./http";
-import { InviteService } from "./inviteService";
-import { LobbyService } from "./lobbyService";
-import { Realtime } from "./realtime";
-import { SafetyService } from "./safetyService";
-import { StripService } from "./stripService";
-import { Shutter } from "./shutter";
-import { StatusReporter } from "./statusReporter";
-import { TakeUploads } from "./takeUploads";
+import { AccountService } from "./account/accountService";
+import { BoothService } from "./booth/boothService";
+import { BoothTracker } from "./booth/boothTracker";
+import { ClockService } from "./shoot/clockService";
+import { Credentials } from "./transport/credentials";
+import { CutService } from "./shoot/cutService";
+import { deviceClock, type DeviceClock } from "./shoot/deviceClock";
+import { EmulsionService } from "./account/emulsionService";
+import { Http, type Uploader } from "./transport/http";
+import { InviteService } from "./booth/inviteService";
+import { LobbyService } from "./booth/lobbyService";
+import { Realtime } from "./transport/realtime";
+import { SafetyService } from "./account/safetyService";
+import { StripService } from "./strips/stripService";
+import { Shutter } from "./shoot/shutter";
+import { StatusReporter } from "./shoot/statusReporter";
+import { TakeUploads } from "./shoot/takeUploads";
 
 export interface ClientOptions {
   baseUrl: string;

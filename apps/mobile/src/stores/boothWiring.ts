@@ -1,11 +1,11 @@
 import { Id } from "@booth/protocol";
 import { PRIVATE } from "../config/storage";
 import { client } from "../services/appClient";
-import { onForegroundChange } from "../services/device/foreground";
-import { haptics } from "../services/device/haptics";
-import { keyValue } from "../services/device/keyValue";
-import { whenInForeground } from "../services/device/whenInForeground";
-import { ENDING_WORDS } from "../utils/boothWords";
+import { onForegroundChange } from "../services/device/system/foreground";
+import { haptics } from "../services/device/system/haptics";
+import { keyValue } from "../services/device/storage/keyValue";
+import { whenInForeground } from "../services/device/system/whenInForeground";
+import { ENDING_WORDS } from "../utils/words/boothWords";
 import { showNotice } from "../utils/toast";
 import { leaveRoom, resetBooth, showRoom, useBoothStore } from "./booth";
 import { sessionEnded } from "./session";

@@ -4,7 +4,7 @@ import { presentToastsWith } from "../utils/toast";
 import { settleInvite, useInviteStore, wireInvites } from "./invite";
 
 jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
-jest.mock("../services/device/mediaCache", () => ({}));
+jest.mock("../services/device/storage/mediaCache", () => ({}));
 
 const pending = () => useInviteStore.getState().pending;
 

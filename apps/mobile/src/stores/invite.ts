@@ -3,8 +3,8 @@ import { z } from "zod";
 import { create } from "zustand";
 import { SERVER_URL } from "../config/environment";
 import { client } from "../services/appClient";
-import { keyValue } from "../services/device/keyValue";
-import { watchOpenedLinks } from "../services/device/openedLinks";
+import { keyValue } from "../services/device/storage/keyValue";
+import { watchOpenedLinks } from "../services/device/sharing/openedLinks";
 import { showError } from "../utils/toast";
 
 const KEY = "invite";

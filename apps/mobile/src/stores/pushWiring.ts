@@ -1,5 +1,5 @@
 import { push } from "../services/appClient";
-import { notifier } from "../services/device/notifier";
+import { notifier } from "../services/device/system/notifier";
 import type { PushMessage } from "../types/push";
 
 /** They name nobody, since a lock screen shows them to anyone. */

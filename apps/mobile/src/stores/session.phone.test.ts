@@ -2,7 +2,7 @@ import { Refusal } from "@booth/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 import { client } from "../services/appClient";
-import { mediaCache } from "../services/device/mediaCache";
+import { mediaCache } from "../services/device/storage/mediaCache";
 import {
   beginSession,
   changeAccount,
@@ -20,11 +20,11 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
-jest.mock("../services/device/mediaCache", () => ({
+jest.mock("../services/device/storage/mediaCache", () => ({
   mediaCache: { clear: jest.fn() },
 }));
 
-jest.mock("../services/device/notifier", () => ({}));
+jest.mock("../services/device/system/notifier", () => ({}));
 
 const ANN = {
   id: "0b0e3f0e-6f0c-4c56-9d3e-3a4f1a2b7c11",

@@ -2,8 +2,8 @@ import { Account, type Session } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
-import { keyValue } from "../services/device/keyValue";
-import { sessionToken } from "../services/device/sessionToken";
+import { keyValue } from "../services/device/storage/keyValue";
+import { sessionToken } from "../services/device/storage/sessionToken";
 import { Signal } from "../utils/signal";
 import { useNetworkStore } from "./network";
 

@@ -1,12 +1,12 @@
 import { client, media } from "../services/appClient";
 import { camera, recorder } from "../services/appDevices";
-import { audio } from "../services/device/audio";
-import { onForegroundChange } from "../services/device/foreground";
-import { haptics } from "../services/device/haptics";
-import { takeShelf } from "../services/device/takeShelf";
+import { audio } from "../services/device/audio/audio";
+import { onForegroundChange } from "../services/device/system/foreground";
+import { haptics } from "../services/device/system/haptics";
+import { draftStorage } from "../services/device/storage/draftStorage";
 import type { ShownPicture } from "../types/shoot";
 import type { PictureTake } from "../types/takes";
-import { isCameraProblem } from "../utils/cameraWords";
+import { isCameraProblem } from "../utils/words/cameraWords";
 import { showError } from "../utils/toast";
 import { sessionEnded } from "./session";
 import { useRecorderStore, useShootStore } from "./shoot";
@@ -75,7 +75,7 @@ function wireRecorder(): void {
 function shown(take?: PictureTake | null): ShownPicture | null {
   if (!take) return null;
   const { id, width, height, focus } = take;
-  return { id, width, height, focus, uri: takeShelf.uriOf(take) };
+  return { id, width, height, focus, uri: draftStorage.uriOf(take) };
 }
 
 function wireDraft(): void {
@@ -97,15 +97,15 @@ function wireDraft(): void {
     useShootStore.setState({
       picture: shown(draft?.picture),
       earlier: shown(draft?.earlier),
-      voice: voice ? { uri: takeShelf.uriOf(voice), ms: voice.ms } : null,
+      voice: voice ? { uri: draftStorage.uriOf(voice), ms: voice.ms } : null,
     });
     showUpload();
-    takeShelf.save(draft).catch(withoutStorage);
+    draftStorage.save(draft).catch(withoutStorage);
   });
   cuts.locking.on((path, bytes) => media.prime(path, bytes));
   sessionEnded.on(() => cuts.discard());
 
-  void takeShelf
+  void draftStorage
     .load()
     .catch(withoutStorage)
     .then((draft) => cuts.restore(draft));

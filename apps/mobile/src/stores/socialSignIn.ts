@@ -1,8 +1,11 @@
 import type { SocialProof } from "@booth/protocol";
 import { create } from "zustand";
 import { client } from "../services/appClient";
-import { resumeVisit, visitProvider } from "../services/device/socialVisit";
-import { wordsOf } from "../utils/wordsOf";
+import {
+  resumeVisit,
+  visitProvider,
+} from "../services/device/sharing/socialVisit";
+import { wordsOf } from "../utils/words/wordsOf";
 import { beginSession } from "./session";
 
 interface SocialState {

@@ -3,8 +3,8 @@ import { z } from "zod";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
-import { keyValue } from "../services/device/keyValue";
-import { StripFeed } from "../services/stripFeed";
+import { keyValue } from "../services/device/storage/keyValue";
+import { StripFeed } from "../services/strips/stripFeed";
 import { sessionBegan, sessionEnded } from "./session";
 
 const ARCHIVE_VIEW_KEY = "archiveView";

@@ -2,9 +2,9 @@ import { isRefusal, Refusal, Wallet, type Receipt } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client } from "../services/appClient";
-import { billing } from "../services/device/billing";
-import { keyValue } from "../services/device/keyValue";
-import { uncreditedReceipts } from "../services/device/uncreditedReceipts";
+import { billing } from "../services/device/system/billing";
+import { keyValue } from "../services/device/storage/keyValue";
+import { uncreditedReceipts } from "../services/device/storage/uncreditedReceipts";
 import { showError, showSuccess } from "../utils/toast";
 
 const WALLET_KEY = `${PRIVATE}wallet`;

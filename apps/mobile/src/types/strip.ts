@@ -1,5 +1,5 @@
 import type { Booth, Size, StripFormat } from "@booth/protocol";
-import type { View } from "react-native";
+import type { ViewInstance } from "react-native";
 
 /** What is drawn on a strip. */
 export type StripContent = Pick<
@@ -13,7 +13,7 @@ export interface RenderJob {
   key: number;
   content: StripContent;
   widthOf: (size: Size) => number;
-  onDrawn: (views: Record<StripFormat, View>) => void;
+  onDrawn: (views: Record<StripFormat, ViewInstance>) => void;
   onFail: () => void;
 }
 
@@ -21,7 +21,7 @@ export interface ViewCapture {
   /** How wide to lay out a view, so that capturing it enlarges nothing. */
   widthOf: (size: Size) => number;
   /** A JPEG of exactly this size, as base64. */
-  capture(view: View, size: Size): Promise<string>;
+  capture(view: ViewInstance, size: Size): Promise<string>;
 }
 
 /** A picture in the media cache, and the name that it leaves the app under. */

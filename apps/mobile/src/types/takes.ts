@@ -41,7 +41,7 @@ export type Upload =
   | { phase: "failed"; refusal: Refusal };
 
 /** Where the draft outlives a reload or a killed app. */
-export interface TakeShelf {
+export interface DraftStorage {
   load(): Promise<Draft | null>;
   /** Also deletes every take that the draft no longer holds. */
   save(draft: Draft | null): Promise<void>;

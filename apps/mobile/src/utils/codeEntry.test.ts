@@ -1,7 +1,7 @@
 import { inviteMessage } from "@booth/protocol";
 import { expect, test } from "vitest";
 import { enterCode } from "./codeEntry";
-import { wordsOf } from "./wordsOf";
+import { wordsOf } from "./words/wordsOf";
 
 const LINK = "https://booth.example.org/j/K7M2QX";
 const FORMS = [

@@ -1,7 +1,7 @@
 import type { SeatProgress } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
 import type { ShootState, Stage } from "../types/shoot";
-import { isCameraProblem } from "./cameraWords";
+import { isCameraProblem } from "./words/cameraWords";
 
 export function stageOf(room: BoothRoom, shoot: ShootState): Stage {
   if (room.mySeat.cut || shoot.isLocking) return "locked";

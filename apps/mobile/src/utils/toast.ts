@@ -1,4 +1,4 @@
-import { wordsOf } from "./wordsOf";
+import { wordsOf } from "./words/wordsOf";
 
 interface Toast {
   kind: "success" | "info" | "error";

@@ -1,6 +1,6 @@
 import pLimit from "p-limit";
 import type { MediaStore } from "../adapters/mediaStore";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import { MediaKeyRepository } from "../repositories/mediaKeyRepository";
 
 const FILES_AT_ONCE = 8;

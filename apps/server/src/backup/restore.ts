@@ -7,7 +7,7 @@ import { OperatorError } from "../config/operatorError";
 import { sqliteFileIn } from "../db/connect";
 import { copyRows, tablesOf } from "../db/copyRows";
 import { createStore } from "../repositories/store";
-import { DEAD_AFTER_MS } from "../services/instanceService";
+import { DEAD_AFTER_MS } from "../services/runtime/instanceService";
 import { mediaFolderIn, openFolder, type Storage } from "../storage";
 import { copyFiles, type FileCount } from "./copyFiles";
 
@@ -48,8 +48,8 @@ export async function restore(
 }
 
 async function requireUnused({ db, clock }: Storage): Promise<void> {
-  const { census, instances } = createStore(db);
-  if (await census.hasUsers()) {
+  const { counts, instances } = createStore(db);
+  if (await counts.hasUsers()) {
     throw new OperatorError(
       "This database has accounts. Restore into a new DATA_DIR or an empty database.",
     );

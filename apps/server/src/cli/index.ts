@@ -2,7 +2,7 @@ import { createLog } from "../adapters/log";
 import { assemble } from "../assemble";
 import { OperatorError } from "../config/operatorError";
 import { readSettings, type Settings } from "../config/settings";
-import { RelayPublisher } from "../services/relay";
+import { OutboxPublisher } from "../services/runtime/outbox";
 import { hasDatabase, openStorage } from "../storage";
 import type { OperatorCommand } from "./command";
 import { operatorCommands } from "./commands";
@@ -36,7 +36,7 @@ export async function runCommand(
 
   const log = createLog("warn", process.stderr);
   const storage = await openStorage(settings);
-  const publisher = new RelayPublisher();
+  const publisher = new OutboxPublisher();
   const { deps, services } = assemble({
     settings,
     log,

@@ -1,5 +1,5 @@
 import type { Compilable, CompiledQuery } from "kysely";
-import type { Db } from "./connect";
+import type { Db } from "./tables";
 
 type Values = Record<string, unknown>;
 

@@ -8,9 +8,7 @@ import {
   createPool,
 } from "./postgres";
 import { sqliteDialect } from "./sqlite/dialect";
-import type { Tables } from "./tables";
-
-export type Db = Kysely<Tables>;
+import type { Db, Tables } from "./tables";
 
 const POOL_SIZE = 10;
 

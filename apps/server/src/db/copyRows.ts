@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Db } from "./connect";
+import type { Db } from "./tables";
 
 const ROWS_A_PAGE = 500;
 /** Each database keeps its own. */

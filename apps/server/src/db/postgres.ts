@@ -1,7 +1,7 @@
 import { Socket } from "node:net";
 import { sql } from "kysely";
 import pg from "pg";
-import type { Db } from "./connect";
+import type { Db } from "./tables";
 
 const CONNECT_MS = 5000;
 const STATEMENT_MS = 8000;

@@ -1,7 +1,7 @@
 import type { Command, CommandReply, CommandRequest } from "@booth/protocol";
 import type { Socket } from "socket.io";
 import type { Services } from "../services";
-import type { ConnectedCaller } from "../services/presenceService";
+import type { ConnectedCaller } from "../services/booth/presenceService";
 import type { LobbyFeed } from "./lobbyFeed";
 
 export type Handlers = {
@@ -15,18 +15,18 @@ export type Handlers = {
 const done = () => ({});
 
 export const createHandlers = (
-  { arrivals, booths, presence }: Services,
+  { seating, booths, presence }: Services,
   lobbyFeed: LobbyFeed,
 ): Handlers => ({
   "booth:sync": (caller, request) => presence.sync(caller, request),
-  "booth:open": (caller, request) => arrivals.open(caller, request),
-  "booth:again": (caller, request) => arrivals.again(caller, request),
-  "booth:join": (caller, request) => arrivals.join(caller, request),
-  "booth:resume": (caller, request) => arrivals.resume(caller, request),
+  "booth:open": (caller, request) => seating.open(caller, request),
+  "booth:again": (caller, request) => seating.again(caller, request),
+  "booth:join": (caller, request) => seating.join(caller, request),
+  "booth:resume": (caller, request) => seating.resume(caller, request),
   "booth:leave": (caller, { boothId }) =>
     booths.leave(caller, boothId).then(done),
   "offer:decline": (caller, { boothId }) =>
-    arrivals.declineOffer(caller, boothId).then(done),
+    seating.declineOffer(caller, boothId).then(done),
   "seat:status": ({ userId, connection }, { boothId, ...status }) =>
     booths.act(boothId, {
       type: "status",

@@ -1,9 +1,9 @@
 import type { IncomingMessage } from "node:http";
 import { Handshake, Refusal } from "@booth/protocol";
 import type { Server, Socket } from "socket.io";
-import type { Entrance } from "../services/entrance";
-import type { ConnectedCaller } from "../services/presenceService";
-import { toRefusal } from "../services/refusals";
+import type { RequestContext } from "../services/runtime/requestContext";
+import type { ConnectedCaller } from "../services/booth/presenceService";
+import { toRefusal } from "../services/runtime/refusals";
 import { createHandlers } from "./handlers";
 import { LobbyFeed } from "./lobbyFeed";
 import { Peer, type PeerContext } from "./peer";
@@ -15,13 +15,13 @@ const CROWDED = "This account is open on too many devices. Close one of them.";
 export function serveRealtime(
   io: Server,
   publisher: SocketPublisher,
-  entrance: Entrance,
+  requestContext: RequestContext,
 ): () => void {
-  const { services, settings, log, addressOf, underWay } = entrance;
+  const { services, settings, log, addressOf, pending } = requestContext;
   const { sessions, presence, lobby, limits } = services;
   const lobbyFeed = new LobbyFeed(io, lobby, log);
   const context: PeerContext = {
-    ...entrance,
+    ...requestContext,
     handlers: createHandlers(services, lobbyFeed),
   };
 
@@ -29,7 +29,7 @@ export function serveRealtime(
   io.engine.use(
     (request: IncomingMessage, _: unknown, next: (error?: Error) => void) => {
       const hasRoom =
-        !underWay.isStopping &&
+        !pending.isStopping &&
         io.engine.clientsCount < settings.limits.connections;
       next(
         hasRoom && limits.admitAddress(addressOf(request))

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { LobbyPage } from "@booth/protocol";
 import type { Logger } from "pino";
 import type { Server, Socket } from "socket.io";
-import type { LobbyService } from "../services/lobbyService";
+import type { LobbyService } from "../services/booth/lobbyService";
 
 const ROOM = "lobby";
 const GATHER_MS = 500;

@@ -8,12 +8,12 @@ import {
   type RefusalBody,
 } from "@booth/protocol";
 import type { Socket } from "socket.io";
-import type { Entrance } from "../services/entrance";
-import type { ConnectedCaller } from "../services/presenceService";
-import { toRefusal } from "../services/refusals";
+import type { RequestContext } from "../services/runtime/requestContext";
+import type { ConnectedCaller } from "../services/booth/presenceService";
+import { toRefusal } from "../services/runtime/refusals";
 import type { Handlers } from "./handlers";
 
-export interface PeerContext extends Entrance {
+export interface PeerContext extends RequestContext {
   handlers: Handlers;
 }
 
@@ -69,7 +69,7 @@ export class Peer {
   }
 
   private receive(event: unknown, args: unknown[]): void {
-    const { services, settings, underWay } = this.context;
+    const { services, settings, pending } = this.context;
     this.hear();
     const last = args.at(-1);
     const acknowledge = (reply: Acknowledgement | number) => {
@@ -85,7 +85,7 @@ export class Peer {
       acknowledge(UNKNOWN);
     } else if (this.queued >= settings.limits.queuedCommandsForConnection) {
       acknowledge(BUSY);
-    } else if (typeof last === "function" && !underWay.isStopping) {
+    } else if (typeof last === "function" && !pending.isStopping) {
       // During a stop it goes unanswered, so the device sends it again to the next instance.
       this.enqueue(async () => acknowledge(await this.run(event, args[0])));
     }
@@ -113,10 +113,10 @@ export class Peer {
   }
 
   private drop(reason: string): void {
-    const { clock, services, underWay } = this.context;
+    const { clock, services, pending } = this.context;
     services.metrics.connections.dec();
     // On a stop, the next instance to run frees all our connections in one pass.
-    if (underWay.isStopping) return;
+    if (pending.isStopping) return;
     const heardAt = reason === "ping timeout" ? this.heardAt : clock.now();
     // Queued, so that a join which is still under way is dropped too.
     this.enqueue(async () => {
@@ -128,12 +128,12 @@ export class Peer {
   }
 
   private enqueue(work: () => Promise<void>): void {
-    const { underWay } = this.context;
-    underWay.begin();
+    const { pending } = this.context;
+    pending.begin();
     this.queued += 1;
     this.queue = this.queue.then(work).finally(() => {
       this.queued -= 1;
-      underWay.end();
+      pending.end();
     });
   }
 }

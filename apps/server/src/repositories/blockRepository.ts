@@ -1,6 +1,6 @@
 import type { Person } from "@booth/protocol";
 import { compiledOnce } from "../db/compiledOnce";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
 
 const selectBetween = compiledOnce(

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import type { BoothRow, SeatRow } from "../db/tables/booths";
 import type { BoothRecord } from "../domain/booth/record";
 import * as queries from "./boothQueries";

@@ -1,4 +1,4 @@
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 
 export class InstanceRepository {
   constructor(private readonly db: Db) {}

@@ -1,6 +1,6 @@
 import { PAGE_SIZE, type LobbyPage } from "@booth/protocol";
 import { sql } from "kysely";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import { readCursor, toPage } from "./cursor";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
 

@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import { mediaColumns } from "../db/mediaColumns";
 
 const KEYS_A_QUERY = 200;

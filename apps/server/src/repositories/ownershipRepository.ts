@@ -1,7 +1,6 @@
 import { ADDITIONS, type Addition } from "@booth/protocol";
 import { compiledOnce } from "../db/compiledOnce";
-import type { Db } from "../db/connect";
-import type { Tables } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 
 const selectBought = compiledOnce((db, { userId }: { userId: string }) =>
   db.selectFrom("ownerships").select("additionId").where("userId", "=", userId),

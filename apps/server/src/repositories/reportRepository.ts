@@ -1,4 +1,4 @@
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import type { ReportRow } from "../db/tables/safety";
 
 export class ReportRepository {

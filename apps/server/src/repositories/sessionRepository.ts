@@ -1,6 +1,5 @@
 import { compiledOnce } from "../db/compiledOnce";
-import type { Db } from "../db/connect";
-import type { Tables } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 
 const selectLive = compiledOnce(
   (db, { tokenHash, now }: { tokenHash: string; now: number }) =>

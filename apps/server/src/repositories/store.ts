@@ -1,18 +1,18 @@
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import { BlockRepository } from "./blockRepository";
 import { BoothRepository } from "./boothRepository";
-import { CensusRepository } from "./censusRepository";
+import { CountRepository } from "./countRepository";
 import { IdentityRepository } from "./identityRepository";
 import { InstanceRepository } from "./instanceRepository";
 import { LobbyRepository } from "./lobbyRepository";
 import { MediaKeyRepository } from "./mediaKeyRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
-import { RelayRepository } from "./relayRepository";
+import { OutboxRepository } from "./outboxRepository";
 import { ReportRepository } from "./reportRepository";
 import { SessionRepository } from "./sessionRepository";
 import { StripRepository } from "./stripRepository";
-import { TicketRepository } from "./ticketRepository";
+import { OneTimeSecretRepository } from "./oneTimeSecretRepository";
 import { TryRepository } from "./tryRepository";
 import { UserRepository } from "./userRepository";
 import { WalletRepository } from "./walletRepository";
@@ -20,18 +20,18 @@ import { WalletRepository } from "./walletRepository";
 const repositoriesOn = (db: Db) => ({
   blocks: new BlockRepository(db),
   booths: new BoothRepository(db),
-  census: new CensusRepository(db),
+  counts: new CountRepository(db),
   identities: new IdentityRepository(db),
   instances: new InstanceRepository(db),
   lobby: new LobbyRepository(db),
   mediaKeys: new MediaKeyRepository(db),
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
-  relay: new RelayRepository(db),
+  outbox: new OutboxRepository(db),
   reports: new ReportRepository(db),
   sessions: new SessionRepository(db),
   strips: new StripRepository(db),
-  tickets: new TicketRepository(db),
+  oneTimeSecrets: new OneTimeSecretRepository(db),
   tries: new TryRepository(db),
   users: new UserRepository(db),
   wallets: new WalletRepository(db),

@@ -1,5 +1,5 @@
 import { PAGE_SIZE, type Page } from "@booth/protocol";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 import type { StripRow } from "../db/tables/strips";
 import type { StripRecord } from "../domain/strip/record";
 import { readCursor, toPage } from "./cursor";

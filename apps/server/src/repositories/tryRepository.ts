@@ -1,5 +1,5 @@
 import { compiledOnce } from "../db/compiledOnce";
-import type { Db } from "../db/connect";
+import type { Db } from "../db/tables";
 
 const selectCounts = compiledOnce(
   (db, { keys, now }: { keys: string[]; now: number }) =>

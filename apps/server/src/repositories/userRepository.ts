@@ -1,8 +1,7 @@
 import type { Account, Person } from "@booth/protocol";
 import type { Insertable, Selectable, Updateable } from "kysely";
 import { compiledOnce } from "../db/compiledOnce";
-import type { Db } from "../db/connect";
-import type { Tables } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 import { toPerson } from "./personRow";
 
 export type User = Selectable<Tables["users"]>;
@@ -68,7 +67,7 @@ export class UserRepository {
       : undefined;
   }
 
-  async changeStanding(
+  async changeStatus(
     id: string,
     from: User["standing"],
     to: User["standing"],

@@ -1,5 +1,4 @@
-import type { Db } from "../db/connect";
-import type { Tables } from "../db/tables";
+import type { Db, Tables } from "../db/tables";
 
 export type WalletTx = Tables["walletTxs"];
 

@@ -4,7 +4,15 @@ import type { Route } from "./router";
 
 export function accountRoutes(
   route: Route,
-  { passwords, profiles, resets, sessions, site, social, standings }: Services,
+  {
+    passwords,
+    profiles,
+    resets,
+    sessions,
+    site,
+    social,
+    accountStatus,
+  }: Services,
 ) {
   route(siteApi.site, () => site.describe());
 
@@ -28,7 +36,7 @@ export function accountRoutes(
     resets.reset(body.token, body.password),
   );
   route(accountApi.deleteAccount, async ({ caller }) => {
-    await standings.delete(caller.userId);
+    await accountStatus.delete(caller.userId);
     return {};
   });
 

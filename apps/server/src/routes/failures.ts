@@ -1,6 +1,6 @@
 import { Refusal } from "@booth/protocol";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
-import { toRefusal } from "../services/refusals";
+import { toRefusal } from "../services/runtime/refusals";
 
 /** Every failure leaves as a stable code and words that a person can act on. */
 export function sendFailure(

@@ -27,7 +27,8 @@ export async function addSecurityHeaders(
         mediaSrc: IN_MEMORY,
         connectSrc: IN_MEMORY,
         objectSrc: [NONE],
-        baseUri: [NONE],
+        // The strip's renderer copies the page into a frame, with a <base>.
+        baseUri: [SELF],
         formAction: [SELF],
         frameAncestors: [NONE],
       },

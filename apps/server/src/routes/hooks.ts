@@ -1,17 +1,17 @@
 import { Refusal } from "@booth/protocol";
 import type { FastifyInstance } from "fastify";
-import type { Entrance } from "../services/entrance";
+import type { RequestContext } from "../services/runtime/requestContext";
 import { HEALTH_PATH } from "./operations";
 
 /** What every request passes through: the limit for its address, the metrics and the log. */
 export function addRequestHooks(
   app: FastifyInstance,
-  { services, addressOf, underWay }: Entrance,
+  { services, addressOf, pending }: RequestContext,
 ): void {
   app.addHook("onRequest", (request, reply, done) => {
-    if (underWay.isStopping) return done(new Refusal("unavailable"));
-    underWay.begin();
-    reply.raw.once("close", underWay.end);
+    if (pending.isStopping) return done(new Refusal("unavailable"));
+    pending.begin();
+    reply.raw.once("close", pending.end);
 
     const isAdmitted =
       request.routeOptions.url === HEALTH_PATH ||

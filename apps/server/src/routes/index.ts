@@ -6,7 +6,7 @@ import {
   serializerCompiler,
 } from "fastify-type-provider-zod";
 import type { ZodType } from "zod";
-import type { Entrance } from "../services/entrance";
+import type { RequestContext } from "../services/runtime/requestContext";
 import { accountRoutes } from "./accountRoutes";
 import { boothRoutes } from "./boothRoutes";
 import { sendFailure } from "./failures";
@@ -22,11 +22,11 @@ import { stripRoutes } from "./stripRoutes";
 
 export async function registerRoutes(
   app: FastifyInstance,
-  entrance: Entrance,
+  context: RequestContext,
 ): Promise<void> {
-  const { services, settings } = entrance;
+  const { services, settings } = context;
   await addSecurityHeaders(app, settings);
-  addRequestHooks(app, entrance);
+  addRequestHooks(app, context);
 
   // Hands on zod's own error, so that routes and socket commands word it alike.
   app.setValidatorCompiler<ZodType>(({ schema }) => (input) => {
@@ -59,9 +59,9 @@ export async function registerRoutes(
   app.get("/openapi.json", { schema: { hide: true } }, () => app.swagger());
   operationRoutes(app, services, settings);
 
-  const route = createRouter(app, entrance);
+  const route = createRouter(app, context);
   accountRoutes(route, services);
-  socialRoutes(app, entrance);
+  socialRoutes(app, context);
   boothRoutes(route, services);
   inviteRoutes(app, route, settings);
   walletRoutes(route, services);

@@ -12,7 +12,7 @@ const digestOf = (text: string) => createHash("sha256").update(text).digest();
 /** What the operator's load balancer and Prometheus ask. */
 export function operationRoutes(
   app: FastifyInstance,
-  { upkeep, metrics }: Services,
+  { jobs, metrics }: Services,
   { metricsToken }: Settings,
 ): void {
   const schema = {
@@ -20,7 +20,7 @@ export function operationRoutes(
     response: { 200: z.object({ ok: z.literal(true) }), default: RefusalBody },
   };
   app.get(HEALTH_PATH, { schema }, () => {
-    if (!upkeep.isHealthy) throw new Refusal("unavailable");
+    if (!jobs.isHealthy) throw new Refusal("unavailable");
     return { ok: true };
   });
 

@@ -7,11 +7,11 @@ import {
   type EndpointRequest,
 } from "@booth/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
-import type { Entrance } from "../services/entrance";
-import type { MediaFile } from "../services/mediaService";
-import type { Caller } from "../services/sessionService";
+import type { RequestContext } from "../services/runtime/requestContext";
+import type { MediaFile } from "../services/media/mediaService";
+import type { Caller } from "../services/account/sessionService";
 import { sendFailure } from "./failures";
-import { UploadRoom } from "./uploadRoom";
+import { UploadReservation } from "./uploadReservation";
 import { isLocalRequest } from "./locality";
 
 type Call<E extends Endpoint> = EndpointRequest<E> & {
@@ -31,11 +31,11 @@ export type Route = <E extends Endpoint>(
 
 export function createRouter(
   app: FastifyInstance,
-  { services, addressOf }: Entrance,
+  { services, addressOf }: RequestContext,
 ): Route {
   const { sessions, limits, metrics } = services;
   const callers = new WeakMap<FastifyRequest, Caller>();
-  const rooms = new WeakMap<FastifyRequest, UploadRoom>();
+  const reservations = new WeakMap<FastifyRequest, UploadReservation>();
 
   return <E extends Endpoint>(
     endpoint: E,
@@ -55,9 +55,9 @@ export function createRouter(
         if (!limits.admitAccount(caller.userId)) throw new Refusal("busy");
         callers.set(request, caller);
         if (maxBytes)
-          rooms.set(
+          reservations.set(
             request,
-            new UploadRoom(limits, caller.userId, request, reply),
+            new UploadReservation(limits, caller.userId, request, reply),
           );
       },
       errorHandler(error, request, reply) {
@@ -78,8 +78,8 @@ export function createRouter(
           address,
           isLocal,
         } as Call<E>;
-        const room = rooms.get(request);
-        const result = await (room?.holdFor(() => handle(call)) ??
+        const reservation = reservations.get(request);
+        const result = await (reservation?.holdFor(() => handle(call)) ??
           handle(call));
 
         // Access is checked on every request, so no cache may answer for us.

@@ -4,7 +4,7 @@ import {
   SocialStart,
 } from "@booth/protocol";
 import type { FastifyInstance, FastifyReply } from "fastify";
-import type { Entrance } from "../services/entrance";
+import type { RequestContext } from "../services/runtime/requestContext";
 
 const sendOn = (reply: FastifyReply, url: string) =>
   reply.header("cache-control", "no-store").redirect(url);
@@ -12,7 +12,7 @@ const sendOn = (reply: FastifyReply, url: string) =>
 /** The two steps of social sign-in that a browser visits. Both answer with a redirect. */
 export function socialRoutes(
   app: FastifyInstance,
-  { services: { social }, addressOf }: Entrance,
+  { services: { social }, addressOf }: RequestContext,
 ): void {
   app.get<{ Querystring: SocialStart }>(
     SOCIAL_START_PATH,

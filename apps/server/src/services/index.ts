@@ -1,30 +1,30 @@
-import { ArrivalService } from "./arrivalService";
-import { BoothChanges } from "./boothChanges";
-import { BoothService } from "./boothService";
-import { ConfirmService } from "./confirmService";
-import { CutRemovalService } from "./cutRemovalService";
+import { SeatingService } from "./booth/seatingService";
+import { BoothChanges } from "./booth/boothChanges";
+import { BoothService } from "./booth/boothService";
+import { ConfirmService } from "./strip/confirmService";
+import { CutRemovalService } from "./strip/cutRemovalService";
 import type { Dependencies } from "./dependencies";
-import { IdentityService } from "./identityService";
-import { LimitService } from "./limitService";
-import { LobbyService } from "./lobbyService";
-import { MediaService } from "./mediaService";
-import { MetricsService } from "./metricsService";
-import { OrphanService } from "./orphanService";
-import { PasswordService } from "./passwordService";
-import { PresenceService } from "./presenceService";
-import { ProfileService } from "./profileService";
-import { ResetService } from "./resetService";
-import { SafetyService } from "./safetyService";
-import { SessionService } from "./sessionService";
-import { SiteService } from "./siteService";
-import { SocialService } from "./socialService";
-import { StandingService } from "./standingService";
-import { StripPress } from "./stripPress";
-import { StripService } from "./stripService";
-import { TakeService } from "./takeService";
-import { TryLimiter } from "./tryLimiter";
-import { UpkeepService } from "./upkeepService";
-import { WalletService } from "./walletService";
+import { IdentityService } from "./account/identityService";
+import { LimitService } from "./runtime/limitService";
+import { LobbyService } from "./booth/lobbyService";
+import { MediaService } from "./media/mediaService";
+import { MetricsService } from "./runtime/metricsService";
+import { OrphanService } from "./media/orphanService";
+import { PasswordService } from "./account/passwordService";
+import { PresenceService } from "./booth/presenceService";
+import { ProfileService } from "./account/profileService";
+import { ResetService } from "./account/resetService";
+import { SafetyService } from "./account/safetyService";
+import { SessionService } from "./account/sessionService";
+import { SiteService } from "./account/siteService";
+import { SocialService } from "./account/socialService";
+import { AccountStatusService } from "./account/accountStatusService";
+import { StripPictureService } from "./strip/stripPictureService";
+import { StripService } from "./strip/stripService";
+import { TakeService } from "./booth/takeService";
+import { TryLimiter } from "./runtime/tryLimiter";
+import { JobService } from "./runtime/jobService";
+import { WalletService } from "./account/walletService";
 
 export function createServices(deps: Dependencies) {
   const tries = new TryLimiter(deps);
@@ -41,35 +41,35 @@ export function createServices(deps: Dependencies) {
   const changes = new BoothChanges(deps, files);
   const presence = new PresenceService(deps, changes);
   const booths = new BoothService(deps, changes);
-  const arrivals = new ArrivalService(deps, changes, tries);
+  const seating = new SeatingService(deps, changes, tries);
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
   const limits = new LimitService(deps);
   const metrics = new MetricsService(deps, changes);
   const orphans = new OrphanService(deps);
 
-  const press = new StripPress(files);
+  const pictures = new StripPictureService(files);
   const strips = new StripService(deps, files);
-  const confirms = new ConfirmService(deps, changes, press, strips);
+  const confirms = new ConfirmService(deps, changes, pictures, strips);
   const cutRemovals = new CutRemovalService(
     deps,
     changes,
     booths,
-    press,
+    pictures,
     strips,
   );
   const safety = new SafetyService(deps, files, strips, tries);
-  const standings = new StandingService(
+  const accountStatus = new AccountStatusService(
     deps,
     sessions,
     booths,
     cutRemovals,
     files,
   );
-  const upkeep = new UpkeepService(deps, changes, presence, orphans, standings);
+  const jobs = new JobService(deps, changes, presence, orphans, accountStatus);
 
   return {
-    arrivals,
+    seating,
     booths,
     changes,
     confirms,
@@ -86,10 +86,10 @@ export function createServices(deps: Dependencies) {
     sessions,
     site,
     social,
-    standings,
+    accountStatus,
     strips,
     takes,
-    upkeep,
+    jobs,
     wallets,
   };
 }

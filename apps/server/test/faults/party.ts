@@ -35,7 +35,7 @@ export async function persist<T>(attempt: () => Promise<T>): Promise<T> {
     try {
       return await attempt();
     } catch (error) {
-      if (!(error instanceof Refusal && error.isPassing)) throw error;
+      if (!(error instanceof Refusal && error.isRetryable)) throw error;
       await setTimeout(20);
     }
   }

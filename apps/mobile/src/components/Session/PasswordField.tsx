@@ -1,12 +1,13 @@
 import { PASSWORD_MIN } from "@booth/protocol";
-import { useState, type PropsWithChildren } from "react";
+import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { View } from "react-native";
 import FormField, { type FormFieldProps } from "../FormField";
 import TextLink from "./TextLink";
 
-interface PasswordFieldProps<Values extends FieldValues>
-  extends FormFieldProps<Values>, PropsWithChildren {
+interface PasswordFieldProps<
+  Values extends FieldValues,
+> extends FormFieldProps<Values> {
   /** Tells the person the rule, and their password manager to suggest one. */
   isNew: boolean;
 }

@@ -1,7 +1,7 @@
 import type { Booth, Seat } from "@booth/protocol";
 import { View } from "react-native";
 import { secondsUntilFreed } from "../../utils/shootSeats";
-import { seatStateOf } from "../../utils/shootWords";
+import { seatStateOf } from "../../utils/words/shootWords";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Portrait from "../Portrait";

@@ -1,7 +1,7 @@
 import type { Strip } from "@booth/protocol";
 import { View } from "react-native";
-import { shootDay } from "../../utils/shootDay";
-import { namesOf } from "../../utils/stripWords";
+import { shootDay } from "../../utils/words/shootDay";
+import { namesOf } from "../../utils/words/stripWords";
 import AppText from "../AppText";
 import Picture from "../Picture";
 import Touchable from "../Touchable";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { shootDay } from "../../utils/shootDay";
+import { shootDay } from "../../utils/words/shootDay";
 import AppText from "../AppText";
 import Card from "../Card";
 import Icon from "../Icon";

@@ -1,9 +1,9 @@
 import { STRIP_LAYOUTS, type StripFormat } from "@booth/protocol";
 import type { Ref } from "react";
-import { StyleSheet, Text, View } from "react-native";
+import { StyleSheet, Text, View, type ViewInstance } from "react-native";
 import { TYPEFACES } from "../../config/typefaces";
 import type { StripContent } from "../../types/strip";
-import { shootDay } from "../../utils/shootDay";
+import { shootDay } from "../../utils/words/shootDay";
 import CutCell, { type CutCopy, type CutEvents } from "./CutCell";
 import FrameArt from "./FrameArt";
 import { frameOf } from "./frames";
@@ -18,7 +18,7 @@ interface StripCanvasProps extends CutEvents {
   width: number;
   /** Previews are enough on screen. A saved strip needs the pictures. */
   copy?: CutCopy;
-  ref?: Ref<View>;
+  ref?: Ref<ViewInstance>;
 }
 
 /** Draws a cover or a print at any width: the preview and the saved picture are both this. */

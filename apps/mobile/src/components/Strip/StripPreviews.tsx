@@ -2,7 +2,7 @@ import type { StripFormat } from "@booth/protocol";
 import { useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH } from "../../config/tokens";
 import type { StripContent } from "../../types/strip";
-import { FORMAT_LABELS } from "../../utils/stripWords";
+import { FORMAT_LABELS } from "../../utils/words/stripWords";
 import AppText from "../AppText";
 import Card from "../Card";
 import StripCanvas from "./StripCanvas";

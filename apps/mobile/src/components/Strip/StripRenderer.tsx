@@ -1,14 +1,14 @@
 import { COVER, PRINT } from "@booth/protocol";
 import { memo, useRef } from "react";
-import { View } from "react-native";
+import { View, type ViewInstance } from "react-native";
 import type { RenderJob } from "../../types/strip";
 import StripCanvas from "./StripCanvas";
 
 /** Draws both pictures at full size beside the screen, and hands them over once every cut has loaded. */
 function StripRenderer({ job }: { job: RenderJob }) {
   const { content, widthOf, onDrawn, onFail } = job;
-  const cover = useRef<View>(null);
-  const print = useRef<View>(null);
+  const cover = useRef<ViewInstance>(null);
+  const print = useRef<ViewInstance>(null);
   const loaded = useRef(new Set<string>());
 
   // view-shot does not wait for pictures.

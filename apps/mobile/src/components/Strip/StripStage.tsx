@@ -1,7 +1,7 @@
 import { STRIP_LAYOUTS, type Strip, type StripFormat } from "@booth/protocol";
 import { useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH } from "../../config/tokens";
-import { FORMAT_LABELS } from "../../utils/stripWords";
+import { FORMAT_LABELS } from "../../utils/words/stripWords";
 import AppText from "../AppText";
 import { useMediaUri } from "../MediaContext";
 import Picture from "../Picture";

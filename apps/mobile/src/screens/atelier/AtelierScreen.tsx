@@ -7,9 +7,9 @@ import ProfileCard from "../../components/Profile/ProfileCard";
 import Screen from "../../components/Screen";
 import TabHeader from "../../components/TabHeader";
 import { LEGAL_PAGES } from "../../config/legalPages";
-import { useAccountDeletion } from "../../hooks/useAccountDeletion";
-import { useEmulsion } from "../../hooks/useEmulsion";
-import { useSession } from "../../hooks/useSession";
+import { useAccountDeletion } from "../../hooks/account/useAccountDeletion";
+import { useEmulsion } from "../../hooks/account/useEmulsion";
+import { useSession } from "../../hooks/account/useSession";
 import type { TabScreenProps } from "../../navigation/types";
 
 export default function AtelierScreen({

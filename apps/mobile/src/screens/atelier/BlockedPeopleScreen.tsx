@@ -7,7 +7,10 @@ import PagedList from "../../components/PagedList";
 import Portrait from "../../components/Portrait";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
-import { useBlockedPeople, useBlocking } from "../../hooks/useBlockedPeople";
+import {
+  useBlockedPeople,
+  useBlocking,
+} from "../../hooks/account/useBlockedPeople";
 import type { RootScreenProps } from "../../navigation/types";
 
 export default function BlockedPeopleScreen({

@@ -9,7 +9,7 @@ import ConfirmDialog from "../../components/ConfirmDialog";
 import ProfileFields from "../../components/Profile/ProfileFields";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
-import { useProfileForm } from "../../hooks/useProfileForm";
+import { useProfileForm } from "../../hooks/account/useProfileForm";
 import type { RootScreenProps } from "../../navigation/types";
 import { showSuccess } from "../../utils/toast";
 

@@ -3,7 +3,7 @@ import AppText from "../../components/AppText";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import { LEGAL_PAGES } from "../../config/legalPages";
-import { useSite } from "../../hooks/useSite";
+import { useSite } from "../../hooks/account/useSite";
 import { useWayBack } from "../../hooks/useWayBack";
 import type { RootScreenProps } from "../../navigation/types";
 

@@ -10,7 +10,7 @@ import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
 import Spinner from "../../components/Spinner";
 import { useOnline } from "../../hooks/useOnline";
-import { usePrintLab } from "../../hooks/usePrintLab";
+import { usePrintLab } from "../../hooks/account/usePrintLab";
 import type { RootScreenProps } from "../../navigation/types";
 
 const SHELVES = [

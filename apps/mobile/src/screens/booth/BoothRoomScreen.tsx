@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { useBoothRoom } from "../../hooks/useBoothRoom";
-import { useScreenAwake } from "../../hooks/useScreenAwake";
+import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
+import { useScreenAwake } from "../../hooks/booth/useScreenAwake";
 import type { RootScreenProps } from "../../navigation/types";
 import NoRoomView from "./NoRoomView";
 import ShootView from "./ShootView";

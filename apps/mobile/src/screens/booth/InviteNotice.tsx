@@ -1,6 +1,6 @@
 import Banner from "../../components/Banner";
-import { usePendingInvite } from "../../hooks/useInvite";
-import { useSession } from "../../hooks/useSession";
+import { usePendingInvite } from "../../hooks/booth/useInvite";
+import { useSession } from "../../hooks/account/useSession";
 
 /** An opened invite link that has yet to become a seat. It knows nothing of the booth but its code. */
 export default function InviteNotice() {

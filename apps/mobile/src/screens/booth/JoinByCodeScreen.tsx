@@ -7,7 +7,7 @@ import OfflineBanner from "../../components/OfflineBanner";
 import PanelTitle from "../../components/PanelTitle";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
-import { useJoinByCode } from "../../hooks/useJoinByCode";
+import { useJoinByCode } from "../../hooks/booth/useJoinByCode";
 import type { RootScreenProps } from "../../navigation/types";
 
 export default function JoinByCodeScreen({

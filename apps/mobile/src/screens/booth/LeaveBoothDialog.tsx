@@ -1,7 +1,7 @@
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useLeaving } from "../../hooks/useSeatActions";
+import { useLeaving } from "../../hooks/booth/useSeatActions";
 import type { BoothRoom } from "../../types/booth";
-import { costOfLeaving, leaveLabelOf } from "../../utils/boothWords";
+import { costOfLeaving, leaveLabelOf } from "../../utils/words/boothWords";
 
 interface LeaveBoothDialogProps {
   room: BoothRoom;

@@ -4,8 +4,8 @@ import AppText from "../../components/AppText";
 import SeatDots from "../../components/Booth/SeatDots";
 import Icon from "../../components/Icon";
 import Touchable from "../../components/Touchable";
-import { returnToRoom, useBoothRoom } from "../../hooks/useBoothRoom";
-import { waitingStatusOf } from "../../utils/boothWords";
+import { returnToRoom, useBoothRoom } from "../../hooks/booth/useBoothRoom";
+import { waitingStatusOf } from "../../utils/words/boothWords";
 
 /** Above the tabs, the way back to the booth that I sit in. */
 export default function MyBoothBar() {

@@ -3,7 +3,7 @@ import EmptyState from "../../components/EmptyState";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import Spinner from "../../components/Spinner";
-import { useIsSeatKnown } from "../../hooks/useBoothRoom";
+import { useIsSeatKnown } from "../../hooks/booth/useBoothRoom";
 import ReconnectingBanner from "./ReconnectingBanner";
 
 /** The room's address was opened before the server has answered, or without a seat. */

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import Button from "../../components/Button";
 import Portrait from "../../components/Portrait";
 import Sheet from "../../components/Sheet";
-import { useOffer } from "../../hooks/useOffer";
+import { useOffer } from "../../hooks/booth/useOffer";
 import { useOnline } from "../../hooks/useOnline";
 
 export default function OfferSheet() {

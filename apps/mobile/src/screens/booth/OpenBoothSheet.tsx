@@ -7,10 +7,13 @@ import ChoiceGroup from "../../components/ChoiceGroup";
 import ChoiceRow from "../../components/ChoiceRow";
 import OfflineBanner from "../../components/OfflineBanner";
 import Sheet from "../../components/Sheet";
-import { useOwnedAdditions } from "../../hooks/useEmulsion";
+import { useOwnedAdditions } from "../../hooks/account/useEmulsion";
 import { useOnline } from "../../hooks/useOnline";
-import { useSeatConflict, useSeatTaking } from "../../hooks/useSeatTaking";
-import { wordsOf } from "../../utils/wordsOf";
+import {
+  useSeatConflict,
+  useSeatTaking,
+} from "../../hooks/booth/useSeatTaking";
+import { wordsOf } from "../../utils/words/wordsOf";
 
 export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
   // Strangers get a seat only where the host has asked for them.

@@ -1,6 +1,6 @@
 import type { Person } from "@booth/protocol";
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useGuestRemoval } from "../../hooks/useSeatActions";
+import { useGuestRemoval } from "../../hooks/booth/useSeatActions";
 
 interface RemoveGuestDialogProps {
   guest: Person | null;

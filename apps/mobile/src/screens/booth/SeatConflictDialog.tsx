@@ -1,8 +1,8 @@
 import Button from "../../components/Button";
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useBoothRoom } from "../../hooks/useBoothRoom";
-import { useSeatConflict } from "../../hooks/useSeatTaking";
-import { costOfLeaving } from "../../utils/boothWords";
+import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
+import { useSeatConflict } from "../../hooks/booth/useSeatTaking";
+import { costOfLeaving } from "../../utils/words/boothWords";
 
 export default function SeatConflictDialog() {
   const conflict = useSeatConflict();

@@ -11,12 +11,12 @@ import StickerPicker from "../../components/Strip/StickerPicker";
 import StripPreviews from "../../components/Strip/StripPreviews";
 import StripRenderer from "../../components/Strip/StripRenderer";
 import VisibilityChoice from "../../components/Strip/VisibilityChoice";
-import { useOwnedAdditions } from "../../hooks/useEmulsion";
+import { useOwnedAdditions } from "../../hooks/account/useEmulsion";
 import { useOnline } from "../../hooks/useOnline";
-import { useStripLab } from "../../hooks/useStripLab";
+import { useStripLab } from "../../hooks/strips/useStripLab";
 import type { BoothRoom } from "../../types/booth";
-import { leaveLabelOf } from "../../utils/boothWords";
-import { wordsOf } from "../../utils/wordsOf";
+import { leaveLabelOf } from "../../utils/words/boothWords";
+import { wordsOf } from "../../utils/words/wordsOf";
 import LeaveBoothDialog from "./LeaveBoothDialog";
 import ReconnectingBanner from "./ReconnectingBanner";
 

@@ -2,7 +2,7 @@ import { WAITING_LIMIT_MS } from "@booth/protocol";
 import { View } from "react-native";
 import Announcement from "../../components/Announcement";
 import Pill from "../../components/Pill";
-import { useServerTime } from "../../hooks/useServerTime";
+import { useServerTime } from "../../hooks/booth/useServerTime";
 
 const SOON_MINUTES = 5;
 

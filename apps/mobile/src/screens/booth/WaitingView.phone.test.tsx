@@ -7,7 +7,7 @@ import { media } from "../../services/appClient";
 import WaitingView from "./WaitingView";
 
 jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
-jest.mock("../../services/device/mediaCache", () => ({}));
+jest.mock("../../services/device/storage/mediaCache", () => ({}));
 jest.mock("expo-clipboard", () => ({
   setStringAsync: jest.fn(async () => true),
 }));

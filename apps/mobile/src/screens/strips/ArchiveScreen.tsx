@@ -6,7 +6,7 @@ import ArchiveCard from "../../components/Strip/ArchiveCard";
 import Segments from "../../components/Strip/Segments";
 import TabHeader from "../../components/TabHeader";
 import { useOnline } from "../../hooks/useOnline";
-import { useArchive } from "../../hooks/useStripLists";
+import { useArchive } from "../../hooks/strips/useStripLists";
 import type { TabScreenProps } from "../../navigation/types";
 
 export default function ArchiveScreen({

@@ -2,7 +2,7 @@ import type { Strip, StripFormat } from "@booth/protocol";
 import { View } from "react-native";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
-import { useStripExport } from "../../hooks/useStripExport";
+import { useStripExport } from "../../hooks/strips/useStripExport";
 
 interface ExportButtonsProps {
   strip: Strip;

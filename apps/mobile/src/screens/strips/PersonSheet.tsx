@@ -2,7 +2,10 @@ import type { Person } from "@booth/protocol";
 import { useState } from "react";
 import Sheet from "../../components/Sheet";
 import SheetAction from "../../components/SheetAction";
-import { useBlockedIds, useBlocking } from "../../hooks/useBlockedPeople";
+import {
+  useBlockedIds,
+  useBlocking,
+} from "../../hooks/account/useBlockedPeople";
 import { showSuccess } from "../../utils/toast";
 import ReportSheet from "./ReportSheet";
 

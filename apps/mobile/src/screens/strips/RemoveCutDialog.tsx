@@ -1,5 +1,5 @@
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useCutRemoval } from "../../hooks/useSafetyActions";
+import { useCutRemoval } from "../../hooks/account/useSafetyActions";
 import { showSuccess } from "../../utils/toast";
 
 interface RemoveCutDialogProps {

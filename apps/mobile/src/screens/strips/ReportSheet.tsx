@@ -10,7 +10,7 @@ import ChoiceRow from "../../components/ChoiceRow";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import Sheet from "../../components/Sheet";
 import TextField from "../../components/TextField";
-import { useReporting } from "../../hooks/useSafetyActions";
+import { useReporting } from "../../hooks/account/useSafetyActions";
 import { showSuccess } from "../../utils/toast";
 
 const REASONS: Record<ReportReason, string> = {

@@ -10,10 +10,10 @@ import StripCanvas from "../../components/Strip/StripCanvas";
 import VisibilityPill from "../../components/Strip/VisibilityPill";
 import TabHeader from "../../components/TabHeader";
 import { useOnline } from "../../hooks/useOnline";
-import { useSeatTaking } from "../../hooks/useSeatTaking";
-import { useRolls } from "../../hooks/useStripLists";
+import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
+import { useRolls } from "../../hooks/strips/useStripLists";
 import type { TabScreenProps } from "../../navigation/types";
-import { namesOf } from "../../utils/stripWords";
+import { namesOf } from "../../utils/words/stripWords";
 
 export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
   const { list, unfinished } = useRolls();

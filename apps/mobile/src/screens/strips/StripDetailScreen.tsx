@@ -3,7 +3,7 @@ import ErrorState from "../../components/ErrorState";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
-import { useStrip } from "../../hooks/useStrip";
+import { useStrip } from "../../hooks/strips/useStrip";
 import type { RootScreenProps } from "../../navigation/types";
 import StripView from "./StripView";
 

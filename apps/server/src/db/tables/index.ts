@@ -1,8 +1,9 @@
+import type { Kysely } from "kysely";
 import type { AccountTables } from "./accounts";
 import type { BoothTables } from "./booths";
 import type { SafetyTables } from "./safety";
 import type { StripTables } from "./strips";
-import type { UpkeepTables } from "./upkeep";
+import type { RuntimeTables } from "./runtime";
 import type { WalletTables } from "./wallet";
 
 // Column types are those that SQLite and PostgreSQL share: moments are milliseconds, flags are
@@ -11,5 +12,7 @@ export type Tables = AccountTables &
   BoothTables &
   SafetyTables &
   StripTables &
-  UpkeepTables &
+  RuntimeTables &
   WalletTables;
+
+export type Db = Kysely<Tables>;

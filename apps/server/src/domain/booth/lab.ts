@@ -5,7 +5,7 @@ import {
   type Visibility,
 } from "@booth/protocol";
 import { attend } from "./presence";
-import type { Arrival, BoothRecord } from "./record";
+import type { Joiner, BoothRecord } from "./record";
 import { close } from "./seating";
 import {
   isPresent,
@@ -80,7 +80,7 @@ export function confirm(
 
 export function resume(
   booth: BoothRecord,
-  { person, connection }: Arrival,
+  { person, connection }: Joiner,
   now: number,
 ): void {
   const seat = seatOf(booth, person.id);

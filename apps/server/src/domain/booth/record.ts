@@ -92,7 +92,7 @@ export interface BoothRecord {
 }
 
 /** Someone who is about to sit down. */
-export interface Arrival {
+export interface Joiner {
   person: Person;
   timeZone: string;
   connection: Connection;

@@ -21,11 +21,11 @@ import {
   type Decoration,
 } from "./lab";
 import { attend, drop, excuseOutage, type Attendance } from "./presence";
-import type { Arrival, BoothRecord, CutRecord, Take } from "./record";
+import type { Joiner, BoothRecord, CutRecord, Take } from "./record";
 import { erase, freeStalled, join, leave, remove } from "./seating";
 
 export type BoothAction =
-  | ({ type: "join" | "resume" } & Arrival)
+  | ({ type: "join" | "resume" } & Joiner)
   | { type: "leave" | "erase" | "unlock"; userId: string }
   | { type: "remove" | "freeStalled"; userId: string; targetId: string }
   | ({ type: "attend" } & Attendance)
@@ -49,7 +49,7 @@ export type BoothPlan = Pick<
 
 export function openBooth(
   plan: BoothPlan,
-  host: Arrival,
+  host: Joiner,
   now: number,
 ): BoothRecord {
   const empty: BoothRecord = {

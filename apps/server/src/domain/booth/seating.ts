@@ -5,7 +5,7 @@ import {
   type EndReason,
 } from "@booth/protocol";
 import { attend } from "./presence";
-import type { Arrival, BoothRecord, SeatRecord } from "./record";
+import type { Joiner, BoothRecord, SeatRecord } from "./record";
 import {
   isSeated,
   longestSeated,
@@ -15,8 +15,8 @@ import {
   seatOf,
 } from "./seats";
 
-export function join(booth: BoothRecord, arrival: Arrival, now: number): void {
-  const { person, timeZone, connection } = arrival;
+export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
+  const { person, timeZone, connection } = joiner;
   if (!isSeated(booth, person.id)) {
     if (booth.state === "closed") throw new Refusal("booth_ended");
     if (booth.departures[person.id] === "removed") {

@@ -1,5 +1,5 @@
 import Tool from "../../../components/Shoot/Tool";
-import { useAgainTogether } from "../../../hooks/useCutActions";
+import { useAgainTogether } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
 import type { ShootParts } from "../../../types/shoot";
 

@@ -2,11 +2,11 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
-import { useUnlocking } from "../../../hooks/useCutActions";
+import { useUnlocking } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/useShoot";
+import { useCamera } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
-import { explain, isCameraProblem } from "../../../utils/cameraWords";
+import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
 
 interface NoteProps extends PropsWithChildren {
   title: string;

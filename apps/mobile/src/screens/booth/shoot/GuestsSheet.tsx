@@ -3,7 +3,7 @@ import { useState } from "react";
 import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
 import type { BoothRoom } from "../../../types/booth";
-import { seatStateOf } from "../../../utils/shootWords";
+import { seatStateOf } from "../../../utils/words/shootWords";
 import RemoveGuestDialog from "../RemoveGuestDialog";
 
 interface GuestsSheetProps {

@@ -4,12 +4,15 @@ import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
 import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
-import { useSeatFreeing, useUnlocking } from "../../../hooks/useCutActions";
+import {
+  useSeatFreeing,
+  useUnlocking,
+} from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useServerTime } from "../../../hooks/useServerTime";
+import { useServerTime } from "../../../hooks/booth/useServerTime";
 import type { ShootParts } from "../../../types/shoot";
 import { stalledSeats } from "../../../utils/shootSeats";
-import { seatStateOf } from "../../../utils/shootWords";
+import { seatStateOf } from "../../../utils/words/shootWords";
 import AgainTogetherTool from "./AgainTogetherTool";
 
 export default function LockedControls(parts: ShootParts) {

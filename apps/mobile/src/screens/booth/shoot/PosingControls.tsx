@@ -2,11 +2,11 @@ import { View } from "react-native";
 import Button from "../../../components/Button";
 import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
-import { useCutActions } from "../../../hooks/useCutActions";
+import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/useShoot";
+import { useCamera } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
-import { isCameraProblem } from "../../../utils/cameraWords";
+import { isCameraProblem } from "../../../utils/words/cameraWords";
 import { isReady } from "../../../utils/shootSeats";
 import AgainTogetherTool from "./AgainTogetherTool";
 

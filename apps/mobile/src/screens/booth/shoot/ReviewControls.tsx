@@ -3,12 +3,12 @@ import Button from "../../../components/Button";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
 import Tool from "../../../components/Shoot/Tool";
 import VoiceTagBar from "../../../components/Shoot/VoiceTagBar";
-import { useCutActions } from "../../../hooks/useCutActions";
+import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/useShoot";
-import { useIsRecording, useVoiceTag } from "../../../hooks/useVoiceTag";
+import { useCamera } from "../../../hooks/shoot/useShoot";
+import { useIsRecording, useVoiceTag } from "../../../hooks/shoot/useVoiceTag";
 import type { ShootParts } from "../../../types/shoot";
-import { isCameraProblem } from "../../../utils/cameraWords";
+import { isCameraProblem } from "../../../utils/words/cameraWords";
 import AgainTogetherTool from "./AgainTogetherTool";
 
 /** On its own, so that the level meter redraws nothing else. */

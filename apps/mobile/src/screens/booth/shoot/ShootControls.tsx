@@ -1,9 +1,9 @@
 import { View } from "react-native";
 import Button from "../../../components/Button";
 import CountdownDial from "../../../components/Shoot/CountdownDial";
-import { useCutActions } from "../../../hooks/useCutActions";
+import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/useShoot";
+import { useCamera } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import LockedControls from "./LockedControls";
 import PosingControls from "./PosingControls";

@@ -5,12 +5,12 @@ import SquareNotice from "../../../components/Shoot/SquareNotice";
 import UploadStatus from "../../../components/Shoot/UploadStatus";
 import ViewfinderMarks from "../../../components/Shoot/ViewfinderMarks";
 import Spinner from "../../../components/Spinner";
-import { useCutActions } from "../../../hooks/useCutActions";
+import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/useShoot";
+import { useCamera } from "../../../hooks/shoot/useShoot";
 import type { CameraState } from "../../../types/camera";
 import type { ShootParts } from "../../../types/shoot";
-import { explain, isCameraProblem } from "../../../utils/cameraWords";
+import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
 
 function CameraOverlay({
   camera,

@@ -1,0 +1,21 @@
+import { ADDITIONS, type Addition } from "@booth/protocol";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { refreshWallet, useWalletStore } from "../../stores/wallet";
+
+/** The wallet, fetched afresh whenever its screen comes to the front. */
+export function useEmulsion() {
+  const refresh = useCallback(() => void refreshWallet(), []);
+  useFocusEffect(refresh);
+  return { ...useWalletStore(), refresh };
+}
+
+/** The free ones are there before the wallet is. */
+export function useOwnedAdditions(kind: Addition["kind"]): Addition[] {
+  const ownedIds = useWalletStore(({ wallet }) => wallet?.ownedIds);
+  return ADDITIONS.filter(
+    (addition) =>
+      addition.kind === kind &&
+      (addition.priceEmulsion === 0 || ownedIds?.includes(addition.id)),
+  );
+}

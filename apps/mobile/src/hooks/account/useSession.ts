@@ -1,0 +1,5 @@
+import { signOut, useSessionStore } from "../../stores/session";
+
+export function useSession() {
+  return { ...useSessionStore(), signOut };
+}

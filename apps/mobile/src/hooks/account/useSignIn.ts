@@ -1,0 +1,60 @@
+import { Email, isRefusal, SignInForm, SignUpForm } from "@booth/protocol";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm } from "react-hook-form";
+import { client } from "../../services/appClient";
+import { beginSession } from "../../stores/session";
+import {
+  dismissSocialFailure,
+  signInWith,
+  useSocialStore,
+} from "../../stores/socialSignIn";
+import { wordsOf } from "../../utils/words/wordsOf";
+
+/** One form for signing in and for a new account, so that switching loses nothing typed. */
+export function useSignIn() {
+  const [isNew, setIsNew] = useState(false);
+  const social = useSocialStore();
+  const form = useForm<SignInForm>({
+    resolver: zodResolver(isNew ? SignUpForm : SignInForm),
+    defaultValues: { email: "", password: "" },
+  });
+  const { errors, isSubmitting: busy } = form.formState;
+
+  const submit = form.handleSubmit(async (values) => {
+    const { accounts } = client;
+    dismissSocialFailure();
+    try {
+      await beginSession(
+        await (isNew ? accounts.signUp(values) : accounts.signIn(values)),
+      );
+    } catch (error) {
+      const field = isRefusal(error, "email_taken") ? "email" : "root";
+      form.setError(field, { message: wordsOf(error) });
+    }
+  });
+
+  function toggleIsNew() {
+    form.reset(form.getValues());
+    setIsNew(!isNew);
+  }
+
+  /** The email as typed so far. If it is not one, its field says so. */
+  function askForEmail(): string | undefined {
+    void form.trigger("email", { shouldFocus: true });
+    return Email.safeParse(form.getValues("email")).data;
+  }
+
+  return {
+    control: form.control,
+    failure: social.failure ?? errors.root?.message,
+    busy,
+    isNew,
+    toggleIsNew,
+    askForEmail,
+    focusPassword: () => form.setFocus("password"),
+    submit: () => void (busy || submit()),
+    busyProviderId: social.busyId,
+    signInWith: (providerId: string) => void signInWith(providerId),
+  };
+}

@@ -1,0 +1,13 @@
+import { goTo, useBoothStore } from "../../stores/booth";
+import type { BoothRoom } from "../../types/booth";
+
+export function useBoothRoom(): BoothRoom | null {
+  return useBoothStore((state) => state.room);
+}
+
+/** Until this is true, having no room means only that the server has yet to answer. */
+export function useIsSeatKnown(): boolean {
+  return useBoothStore((state) => state.isKnown);
+}
+
+export const returnToRoom = (): void => goTo({ to: "room" });

@@ -1,0 +1,38 @@
+import { CODE_LENGTH, readInviteCode } from "@booth/protocol";
+import { useEffect, useState } from "react";
+import { useInviteStore } from "../../stores/invite";
+import { enterCode, type CodeEntry } from "../../utils/codeEntry";
+import { wordsOf } from "../../utils/words/wordsOf";
+import { useOnline } from "../useOnline";
+import { takeSeat } from "./useSeatTaking";
+import { useTask } from "../useTask";
+
+export function useJoinByCode() {
+  const isOnline = useOnline();
+  const [{ code, error }, setEntry] = useState<CodeEntry>(
+    () => useInviteStore.getState().refused ?? { code: "", error: null },
+  );
+  useEffect(() => useInviteStore.setState({ refused: null }), []);
+
+  const { run, busy } = useTask(
+    () => takeSeat({ type: "join", to: { code: readInviteCode(code) } }),
+    (refusal) => setEntry((entry) => ({ ...entry, error: refusal })),
+  );
+  const canJoin = isOnline && code.length === CODE_LENGTH;
+
+  function join() {
+    if (!canJoin) return;
+    setEntry({ code, error: null });
+    void run();
+  }
+
+  return {
+    code,
+    failure: error ? wordsOf(error) : null,
+    isOnline,
+    canJoin,
+    busy,
+    enter: (text: string) => setEntry(enterCode(code, text)),
+    join,
+  };
+}

@@ -1,7 +1,0 @@
-import { client } from "../services/appClient";
-import { useTask } from "./useTask";
-
-export const useLeaving = () => useTask(() => client.booths.leave());
-
-export const useGuestRemoval = () =>
-  useTask((userId: string) => client.booths.removeGuest(userId));

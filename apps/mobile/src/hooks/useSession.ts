@@ -1,5 +1,0 @@
-import { signOut, useSessionStore } from "../stores/session";
-
-export function useSession() {
-  return { ...useSessionStore(), signOut };
-}

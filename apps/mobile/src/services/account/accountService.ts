@@ -1,0 +1,65 @@
+import {
+  accountApi,
+  siteApi,
+  socialApi,
+  type Account,
+  type ProfileForm,
+  type Session,
+  type SignInForm,
+  type Site,
+  type SocialProof,
+} from "@booth/protocol";
+import type { Http } from "../transport/http";
+
+export class AccountService {
+  constructor(private readonly http: Http) {}
+
+  site(): Promise<Site> {
+    return this.http.call(siteApi.site, {});
+  }
+
+  signUp(body: SignInForm): Promise<Session> {
+    return this.http.call(accountApi.signUp, { body });
+  }
+
+  signIn(body: SignInForm): Promise<Session> {
+    return this.http.call(accountApi.signIn, { body });
+  }
+
+  signInSocially(body: SocialProof): Promise<Session> {
+    return this.http.call(socialApi.socialSignIn, { body });
+  }
+
+  async askForReset(email: string): Promise<void> {
+    await this.http.call(accountApi.askForReset, { body: { email } });
+  }
+
+  resetPassword(token: string, password: string): Promise<Session> {
+    return this.http.call(accountApi.resetPassword, {
+      body: { token, password },
+    });
+  }
+
+  async deleteAccount(): Promise<void> {
+    await this.http.call(accountApi.deleteAccount, {});
+  }
+
+  async signOut(token: string): Promise<void> {
+    await this.http.call(accountApi.signOut, { body: { token } });
+  }
+
+  me(): Promise<Account> {
+    return this.http.call(accountApi.me, {});
+  }
+
+  saveProfile(body: ProfileForm): Promise<Account> {
+    return this.http.call(accountApi.saveProfile, { body });
+  }
+
+  /** Null removes the portrait. */
+  savePortrait(body: Uint8Array | null): Promise<Account> {
+    return body
+      ? this.http.call(accountApi.savePortrait, { body })
+      : this.http.call(accountApi.removePortrait, {});
+  }
+}

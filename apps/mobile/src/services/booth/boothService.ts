@@ -1,0 +1,195 @@
+import {
+  Refusal,
+  type Booth,
+  type BoothKind,
+  type Command,
+  type CommandInput,
+  type CommandReply,
+  type Offer,
+  type Stickers,
+  type Visibility,
+} from "@booth/protocol";
+import { Signal } from "../../utils/signal";
+import type { BoothTracker } from "./boothTracker";
+import type { Realtime } from "../transport/realtime";
+
+const SYNC_RETRY_MS = 2000;
+
+const SNAPSHOT_EVENTS = [
+  "seat:joined",
+  "shoot:start",
+  "lab:ready",
+  "booth:closed",
+  "booth:changed",
+] as const;
+
+type SnapshotCommand = {
+  [C in Command]: CommandReply<C> extends { booth: Booth } ? C : never;
+}[Command];
+
+export interface SeatingOptions {
+  /** Give up the seat that I hold, if and only if I get the new one. */
+  leaveCurrent?: boolean;
+}
+
+const seating = (options: SeatingOptions) => ({
+  ...options,
+  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+});
+
+/** Everything that I can do to a booth. The results, and everyone else's, go to the tracker. */
+export class BoothService {
+  /** The server has said whether I have a seat. Emits after each reconnect. */
+  readonly synced = new Signal();
+  readonly offered = new Signal<[Offer | null]>();
+  /** A locked cut's preview came with its event. Emits before the snapshot that names it. */
+  readonly pictureArrived = new Signal<[path: string, bytes: Uint8Array]>();
+  private wantsCamera = true;
+
+  constructor(
+    private readonly realtime: Realtime,
+    private readonly tracker: BoothTracker,
+    private readonly newId: () => string,
+  ) {
+    realtime.connection.on((isConnected) => {
+      if (isConnected) void this.sync();
+    });
+    for (const event of SNAPSHOT_EVENTS) {
+      realtime.on(event, ({ booth }) => tracker.accept(booth));
+    }
+    realtime.on("seat:joined", ({ userId }) => {
+      // I sat down on another device; this one counts as present too.
+      if (userId === tracker.mySeat?.person.id && !this.holdsCamera)
+        void this.sync();
+    });
+    realtime.on("seat:left", ({ booth, reason }) =>
+      tracker.accept(booth, reason),
+    );
+    realtime.on("cut:locked", ({ booth, seatIndex, preview }) => {
+      const cut = booth.seats.find(({ index }) => index === seatIndex)?.cut;
+      if (cut && preview) this.pictureArrived.emit(cut.preview, preview);
+      tracker.accept(booth);
+    });
+    realtime.on("visibility:changed", (change) => {
+      if ("booth" in change) tracker.accept(change.booth);
+    });
+    realtime.on("booth:offered", (offer) => this.offered.emit(offer));
+  }
+
+  /** False only while another of my devices has the camera. */
+  get holdsCamera(): boolean {
+    const holder = this.tracker.mySeat?.cameraDeviceId;
+    return !holder || holder === this.realtime.deviceId;
+  }
+
+  /** Says that this is the device in use. Connecting for the first time says so too. */
+  takeCamera(): Promise<void> {
+    this.wantsCamera = true;
+    return this.sync();
+  }
+
+  open(kind: BoothKind, frameStyleId: string, options: SeatingOptions = {}) {
+    const boothId = this.newId();
+    return this.send("booth:open", {
+      boothId,
+      kind,
+      frameStyleId,
+      ...seating(options),
+    });
+  }
+
+  join(to: CommandInput<"booth:join">["to"], options: SeatingOptions = {}) {
+    return this.send("booth:join", { to, ...seating(options) });
+  }
+
+  sameFourAgain(stripId: string, options: SeatingOptions = {}) {
+    const boothId = this.newId();
+    return this.send("booth:again", { boothId, stripId, ...seating(options) });
+  }
+
+  resume(boothId: string, options: SeatingOptions = {}) {
+    return this.send("booth:resume", { boothId, ...seating(options) });
+  }
+
+  async declineOffer(boothId: string): Promise<void> {
+    this.offered.emit(null);
+    await this.realtime.request("offer:decline", { boothId });
+  }
+
+  async leave(): Promise<void> {
+    const { boothId } = this.here();
+    await this.realtime.request("booth:leave", { boothId });
+    this.tracker.end({ boothId, reason: "left" });
+  }
+
+  removeGuest(userId: string) {
+    return this.send("seat:remove", { ...this.here(), userId });
+  }
+
+  freeSeat(userId: string) {
+    return this.send("seat:free", { ...this.here(), userId });
+  }
+
+  reportStatus(status: Omit<CommandInput<"seat:status">, "boothId">) {
+    return this.send("seat:status", { ...this.here(), ...status });
+  }
+
+  shootAgain() {
+    const round = this.tracker.booth?.round ?? 0;
+    return this.send("shoot:again", { ...this.here(), round });
+  }
+
+  lockCut(cut: Omit<CommandInput<"cut:lock">, "boothId">) {
+    return this.send("cut:lock", { ...this.here(), ...cut });
+  }
+
+  unlockCut() {
+    return this.send("cut:unlock", this.here());
+  }
+
+  choose(visibility: Visibility) {
+    return this.send("lab:choose", { ...this.here(), visibility });
+  }
+
+  decorate(stickers: Stickers) {
+    return this.send("lab:decorate", { ...this.here(), stickers });
+  }
+
+  private here(): { boothId: string } {
+    const { booth } = this.tracker;
+    if (!booth) throw new Refusal("no_such_booth");
+    return { boothId: booth.id };
+  }
+
+  private async send<C extends SnapshotCommand>(
+    command: C,
+    input: CommandInput<C>,
+  ): Promise<Booth> {
+    const { booth } = await this.realtime.request<SnapshotCommand>(
+      command,
+      input,
+    );
+    this.tracker.accept(booth);
+    return booth;
+  }
+
+  private async sync(): Promise<void> {
+    const { realtime, tracker } = this;
+    if (!realtime.isConnected) return;
+    const takeCamera = this.wantsCamera;
+    const reply = await realtime
+      .request("booth:sync", { lastBoothId: tracker.lastBoothId, takeCamera })
+      .catch(() => null);
+    if (!reply) {
+      // Until a sync gets through, the server counts this device as away.
+      if (realtime.isConnected)
+        setTimeout(() => void this.sync(), SYNC_RETRY_MS);
+      return;
+    }
+    if (takeCamera) this.wantsCamera = false;
+    if (reply.booth) tracker.accept(reply.booth);
+    if (reply.ending) tracker.end(reply.ending);
+    this.offered.emit(reply.offer);
+    this.synced.emit();
+  }
+}

@@ -1,0 +1,30 @@
+import { Refusal } from "@booth/protocol";
+import { RENDER_QUALITY } from "../../../config/stripQuality";
+import type { ViewCapture } from "../../../types/strip";
+
+// html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
+const BASELINE_FIX = "body > div > img { display: inline }";
+
+export const viewCapture: ViewCapture = {
+  // html2canvas draws pictures at their size in CSS pixels, whatever the screen's density.
+  widthOf: ({ width }) => width,
+
+  async capture(view, { width, height }) {
+    const { captureRef } = await import("react-native-view-shot").catch(() => {
+      throw new Refusal("offline");
+    });
+    const style = document.head.appendChild(document.createElement("style"));
+    style.textContent = BASELINE_FIX;
+    try {
+      return await captureRef(view, {
+        format: "jpg",
+        quality: RENDER_QUALITY,
+        result: "base64",
+        width,
+        height,
+      });
+    } finally {
+      style.remove();
+    }
+  },
+};

@@ -1,0 +1,50 @@
+import { randomUUID } from "node:crypto";
+import { disk } from "../../../../test/fakeDisk";
+import { draftStorage } from "./draftStorage";
+
+jest.mock("expo-file-system", () =>
+  jest.requireActual("../../../../test/fakeDisk"),
+);
+
+const picture = (mark) => ({
+  kind: "picture",
+  id: randomUUID(),
+  source: "camera",
+  focus: { x: 0.5, y: 0.2 },
+  width: 1080,
+  height: 1080,
+  bytes: Uint8Array.of(0xff, 0xd8, mark),
+});
+const draft = {
+  boothId: randomUUID(),
+  picture: picture(1),
+  earlier: picture(2),
+  voice: {
+    kind: "voice",
+    id: randomUUID(),
+    ms: 2000,
+    bytes: Uint8Array.from(Buffer.from("\0\0\0\x18ftypM4A ")),
+  },
+};
+
+beforeEach(() => draftStorage.save(draft));
+
+test("a draft is found again whole, outside the cache folder", async () => {
+  expect(await draftStorage.load()).toEqual(draft);
+  expect(draftStorage.uriOf(draft.picture)).toMatch(
+    /^file:\/\/\/documents\/.*\.jpg$/,
+  );
+  expect(draftStorage.uriOf(draft.voice)).toMatch(/\.m4a$/);
+});
+
+test("takes that the draft no longer holds are deleted", async () => {
+  await draftStorage.save({ ...draft, earlier: null, voice: null });
+  expect([...disk.values()]).toEqual([draft.picture.bytes]);
+  await draftStorage.save(null);
+  expect([disk.size, await draftStorage.load()]).toEqual([0, null]);
+});
+
+test("a take whose file has gone is left out", async () => {
+  disk.delete(draftStorage.uriOf(draft.voice));
+  expect(await draftStorage.load()).toEqual({ ...draft, voice: null });
+});

@@ -1,0 +1,105 @@
+import { Refusal } from "@booth/protocol";
+import type { CameraDriver, CameraState } from "../../types/camera";
+import type { Photo } from "../../types/takes";
+import { showsPreview } from "../../utils/words/cameraWords";
+import { Signal } from "../../utils/signal";
+
+/** Shorter than the countdown's wait for a camera, so the seat turns to the library in time. */
+const START_LIMIT_MS = 12_000;
+/** Android can need 2.5 s. */
+const TAKE_LIMIT_MS = 8000;
+
+/** Keeps one camera warm, and makes sure that a press of the shutter ends in one picture or none. */
+export class CameraService<Preview> {
+  state: CameraState = "off";
+  /** From the shutter until the picture is there. */
+  isTaking = false;
+  /** Counts openings, so that each gets a preview of its own and late answers are dropped. */
+  opening = 0;
+  readonly changed = new Signal();
+  readonly taken = new Signal<[Photo]>();
+  readonly failed = new Signal<[Refusal]>();
+  private startTimer: ReturnType<typeof setTimeout> | undefined;
+  private shots = 0;
+
+  constructor(private readonly driver: CameraDriver<Preview>) {}
+
+  /** Starts the camera. Without `mayAsk`, only if that shows no prompt. */
+  async open({ mayAsk }: { mayAsk: boolean }): Promise<void> {
+    if (this.state === "asking" || showsPreview(this.state)) return;
+    const opening = (this.opening += 1);
+    const report = (state: CameraState) => {
+      if (opening === this.opening) this.show(state);
+    };
+
+    try {
+      const permission = await this.driver.permission();
+      if (opening !== this.opening) return;
+      if (permission === "granted") this.limitStart();
+      else if (permission === "insecure" || !mayAsk) return report(permission);
+      else report("asking");
+      report(await this.driver.start(() => report("busy")));
+    } catch {
+      report("busy");
+    }
+  }
+
+  close(): void {
+    this.opening += 1;
+    this.show("off");
+  }
+
+  readonly setPreview = (preview: Preview | null) => this.driver.show(preview);
+
+  /** A preview can say so more than once. */
+  readonly reportLive = () => {
+    if (this.state === "starting") this.show("live");
+  };
+
+  readonly reportFailure = () => {
+    if (showsPreview(this.state)) this.show("busy");
+  };
+
+  /** Call it straight from the shutter: the camera hears of it before any listener does. */
+  shoot(): void {
+    if (this.state !== "live") return;
+    const picture = this.driver.take();
+    const shot = (this.shots += 1);
+    const settle = (photo: Photo | null) => {
+      clearTimeout(timer);
+      if (shot !== this.shots || !this.isTaking) return;
+      if (photo) this.taken.emit(photo);
+      this.isTaking = false;
+      this.changed.emit();
+      if (!photo) this.recover();
+    };
+    const timer = setTimeout(() => settle(null), TAKE_LIMIT_MS);
+    picture.then(settle, () => settle(null));
+    this.isTaking = true;
+    this.changed.emit();
+  }
+
+  /** A camera that failed once is started anew before the next go. */
+  private recover(): void {
+    if (this.state === "off") return;
+    this.failed.emit(new Refusal("camera_failed"));
+    this.close();
+    void this.open({ mayAsk: false });
+  }
+
+  private limitStart(): void {
+    clearTimeout(this.startTimer);
+    this.startTimer = setTimeout(() => {
+      this.opening += 1;
+      this.show("busy");
+    }, START_LIMIT_MS);
+  }
+
+  private show(state: CameraState): void {
+    clearTimeout(this.startTimer);
+    if (state === "starting") this.limitStart();
+    if (state !== "asking" && !showsPreview(state)) this.driver.stop();
+    this.state = state;
+    this.changed.emit();
+  }
+}

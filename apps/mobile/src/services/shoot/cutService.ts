@@ -1,0 +1,155 @@
+import {
+  boothApi,
+  CENTRED,
+  isRefusal,
+  pathOf,
+  Refusal,
+  type Booth,
+  type CutSource,
+  type EndReason,
+  type Focus,
+} from "@booth/protocol";
+import type { Draft, Photo, Sound, Take } from "../../types/takes";
+import { Signal } from "../../utils/signal";
+import { takesOf } from "../../utils/takesOf";
+import type { BoothService } from "../booth/boothService";
+import type { BoothTracker } from "../booth/boothTracker";
+import type { TakeUploads } from "./takeUploads";
+
+/** After these the booth goes on, and whoever comes back can lock their picture again. */
+const MAY_RETURN: EndReason[] = ["left", "away", "stalled"];
+
+/** The takes that a lock would name. */
+const chosenOf = (draft: Draft): Take[] => takesOf({ ...draft, earlier: null });
+
+/** My cut before it is locked. Each take is uploaded as soon as it exists, so locking is one message. */
+export class CutService {
+  draft: Draft | null = null;
+  readonly changed = new Signal<[Draft | null]>();
+  /** My picture is about to be locked, and will have this path. */
+  readonly locking = new Signal<[path: string, bytes: Uint8Array]>();
+  private isUntouched = true;
+  private couldUpload = false;
+
+  constructor(
+    readonly uploads: TakeUploads,
+    private readonly booths: BoothService,
+    private readonly tracker: BoothTracker,
+    private readonly newId: () => string,
+  ) {
+    tracker.changed.on(() => this.followBooth());
+    tracker.ended.on(({ reason }) => {
+      if (!MAY_RETURN.includes(reason)) this.discard();
+    });
+    booths.synced.on(() => this.upload());
+  }
+
+  /** The picture before it stays within reach of `swapPictures`. */
+  setPicture(photo: Photo, source: CutSource): void {
+    const id = this.newId();
+    this.edit(({ picture }) => ({
+      picture: { ...photo, kind: "picture", id, source, focus: CENTRED },
+      earlier: picture,
+    }));
+    this.upload();
+  }
+
+  swapPictures(): void {
+    this.edit(({ picture, earlier }) =>
+      earlier ? { picture: earlier, earlier: picture } : {},
+    );
+    this.upload();
+  }
+
+  setFocus(focus: Focus): void {
+    this.edit(({ picture }) => ({ picture: picture && { ...picture, focus } }));
+  }
+
+  setVoice(sound: Sound | null): void {
+    const id = this.newId();
+    this.edit(() => ({ voice: sound && { ...sound, kind: "voice", id } }));
+    this.upload();
+  }
+
+  /** Sends what the server lacks. Failures show in `uploads`. */
+  upload(): void {
+    const { draft } = this;
+    if (draft && this.canUpload) this.sendTakes(draft).catch(() => undefined);
+  }
+
+  async lock(): Promise<Booth> {
+    const { draft } = this;
+    if (!draft?.picture) throw new Refusal("take_missing");
+    const { id: pictureId, source, focus, bytes } = draft.picture;
+    const params = { boothId: draft.boothId, takeId: pictureId };
+    this.locking.emit(pathOf(boothApi.cutPicture, params), bytes);
+
+    const sendAndLock = async () => {
+      await this.sendTakes(draft);
+      const voiceId = draft.voice?.id ?? null;
+      return this.booths.lockCut({ pictureId, voiceId, source, focus });
+    };
+    return sendAndLock().catch((error: unknown) => {
+      if (!isRefusal(error, "take_missing")) throw error;
+      // The server deletes the takes of a freed seat, and all but a seat's last few.
+      this.uploads.keepOnly([]);
+      return sendAndLock();
+    });
+  }
+
+  /** Takes up the draft of an earlier launch, unless something newer has happened. */
+  restore(draft: Draft | null): void {
+    if (!draft || !this.isUntouched) return;
+    this.keep(draft);
+    this.followBooth();
+    this.upload();
+  }
+
+  discard(): void {
+    this.keep(null);
+  }
+
+  private get canUpload(): boolean {
+    const { booth, mySeat } = this.tracker;
+    return booth?.state === "shooting" && !mySeat?.cut;
+  }
+
+  private async sendTakes(draft: Draft): Promise<void> {
+    await Promise.all(
+      chosenOf(draft).map((take) => this.uploads.send(draft.boothId, take)),
+    );
+  }
+
+  private followBooth(): void {
+    const { booth } = this.tracker;
+    // A picture taken for one booth is never offered to another.
+    const isSpent =
+      booth && (booth.id !== this.draft?.boothId || booth.state === "lab");
+    if (this.draft && isSpent) this.discard();
+    if (!booth) this.uploads.keepOnly([]);
+
+    const hasOpened = this.canUpload && !this.couldUpload;
+    this.couldUpload = this.canUpload;
+    if (hasOpened) this.upload();
+  }
+
+  private edit(change: (draft: Draft) => Partial<Draft>): void {
+    const boothId = this.tracker.booth?.id;
+    // The seat can go while a camera or a picker is still at work.
+    if (!boothId) return;
+    const draft = this.draft ?? {
+      boothId,
+      picture: null,
+      earlier: null,
+      voice: null,
+    };
+    this.keep({ ...draft, ...change(draft) });
+  }
+
+  private keep(draft: Draft | null): void {
+    this.isUntouched = false;
+    this.draft = draft;
+    this.uploads.keepOnly(takesOf(draft));
+    this.changed.emit(draft);
+  }
+}

@@ -1,0 +1,97 @@
+import {
+  boothApi,
+  isRefusal,
+  stripApi,
+  type Booth,
+  type Strip,
+  type StripPage,
+  type StripProof,
+  type Visibility,
+} from "@booth/protocol";
+import { Signal } from "../../utils/signal";
+import type { BoothTracker } from "../booth/boothTracker";
+import type { Http } from "../transport/http";
+import type { Realtime } from "../transport/realtime";
+
+const MAX_RENDERS = 3;
+
+/** A cover and a print, as base64. */
+export type Renders = Pick<StripProof, "cover" | "print">;
+
+export class StripService {
+  /** The server has described one strip. It may be an older revision than one seen before. */
+  readonly seen = new Signal<[Strip]>();
+  /** A strip that I can no longer open, or am no longer in. */
+  readonly lost = new Signal<[stripId: string]>();
+
+  constructor(
+    private readonly http: Http,
+    realtime: Realtime,
+    private readonly tracker: BoothTracker,
+  ) {
+    realtime.on("visibility:changed", (change) => {
+      if ("strip" in change) this.seen.emit(change.strip);
+    });
+  }
+
+  /** Archives the booth as the host saw it. A render that the server refuses is made again. */
+  async confirm(booth: Booth, render: () => Promise<Renders>): Promise<Strip> {
+    const params = { stripId: booth.id };
+    const choices = {
+      visibility: booth.visibilityDraft,
+      stickers: booth.stickers,
+    };
+    for (let renders = 1; ; renders += 1) {
+      try {
+        const body = { ...(await render()), ...choices };
+        const strip = this.report(
+          await this.http.call(stripApi.confirm, { params, body }),
+        );
+        // The socket says so too, but it may be down.
+        this.tracker.end({ boothId: booth.id, reason: "archived" });
+        return strip;
+      } catch (error) {
+        if (!isRefusal(error, "strip_mismatch") || renders === MAX_RENDERS)
+          throw error;
+      }
+    }
+  }
+
+  rolls(cursor?: string): Promise<StripPage> {
+    return this.http.call(stripApi.rolls, { query: { cursor } });
+  }
+
+  archive(cursor?: string): Promise<StripPage> {
+    return this.http.call(stripApi.archive, { query: { cursor } });
+  }
+
+  async unfinishedRolls(): Promise<Booth[]> {
+    return (await this.http.call(boothApi.unfinishedRolls, {})).booths;
+  }
+
+  async find(stripId: string): Promise<Strip> {
+    try {
+      return this.report(
+        await this.http.call(stripApi.find, { params: { stripId } }),
+      );
+    } catch (error) {
+      if (isRefusal(error, "no_such_strip")) this.lost.emit(stripId);
+      throw error;
+    }
+  }
+
+  async setVisibility(stripId: string, visibility: Visibility): Promise<Strip> {
+    const input = { params: { stripId }, body: { visibility } };
+    return this.report(await this.http.call(stripApi.setVisibility, input));
+  }
+
+  async removeCut(stripId: string): Promise<void> {
+    await this.http.call(stripApi.removeCut, { params: { stripId } });
+    this.lost.emit(stripId);
+  }
+
+  private report(strip: Strip): Strip {
+    this.seen.emit(strip);
+    return strip;
+  }
+}

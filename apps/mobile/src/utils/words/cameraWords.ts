@@ -1,0 +1,41 @@
+import type {
+  CameraProblem,
+  CameraState,
+  PermissionHelp,
+} from "../../types/camera";
+
+const CAMERA_PROBLEMS: Record<
+  CameraProblem,
+  { title: string; advice: string }
+> = {
+  denied: {
+    title: "The camera is off",
+    advice: "You can use a photo from your library.",
+  },
+  busy: {
+    title: "The camera is busy",
+    advice:
+      "A video call or another app may be using it. Close that, or use a photo from your library.",
+  },
+  missing: {
+    title: "No camera found",
+    advice: "You can use a photo from your library.",
+  },
+  insecure: {
+    title: "The camera needs HTTPS",
+    advice:
+      "Browsers give no camera to a page on plain HTTP. You can use a photo from your library.",
+  },
+};
+
+export function explain(problem: CameraProblem, help: PermissionHelp) {
+  const { title, advice } = CAMERA_PROBLEMS[problem];
+  const message = problem === "denied" ? `${advice} ${help.words}` : advice;
+  return { title, message };
+}
+
+export const isCameraProblem = (state: CameraState): state is CameraProblem =>
+  state in CAMERA_PROBLEMS;
+
+export const showsPreview = (state: CameraState): boolean =>
+  state === "starting" || state === "live";

@@ -1,0 +1,63 @@
+import { randomUUID } from "node:crypto";
+import { PORTRAIT_SIDE, Refusal, type Account } from "@booth/protocol";
+import { cleanPicture } from "../../adapters/pictures";
+import { toAccount, type User } from "../../repositories/userRepository";
+import type { Dependencies } from "../dependencies";
+import type { MediaFile, MediaService } from "../media/mediaService";
+import type { Caller } from "./sessionService";
+
+/** A caller's row is gone only if they were deleted in the middle of their request. */
+function accountOf(user: User | undefined): Account {
+  if (!user) throw new Refusal("unauthorized");
+  return toAccount(user);
+}
+
+/** A person's display name and portrait. */
+export class ProfileService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly files: MediaService,
+  ) {}
+
+  async me({ userId }: Caller): Promise<Account> {
+    return accountOf(await this.deps.store.users.find(userId));
+  }
+
+  async rename({ userId }: Caller, displayName: string): Promise<Account> {
+    return accountOf(
+      await this.deps.store.users.update(userId, { displayName }),
+    );
+  }
+
+  /** Null removes the portrait. */
+  async setPortrait(
+    { userId }: Caller,
+    upload: Uint8Array | null,
+  ): Promise<Account> {
+    const portraitKey = upload && (await this.savePicture(upload));
+    const portraitId = portraitKey && randomUUID();
+    const { before, after } = await this.deps.store.transaction(
+      async ({ users }) => ({
+        before: await users.hold(userId),
+        after: await users.update(userId, { portraitId, portraitKey }),
+      }),
+    );
+    const unused = before ? before.portraitKey : portraitKey;
+    if (unused) await this.files.discard([unused]);
+    return accountOf(after);
+  }
+
+  async readPortrait(personId: string, portraitId: string): Promise<MediaFile> {
+    const user = await this.deps.store.users.find(personId);
+    if (user?.portraitId !== portraitId || !user.portraitKey) {
+      throw new Refusal("not_found");
+    }
+    return this.files.read(user.portraitKey);
+  }
+
+  private async savePicture(upload: Uint8Array): Promise<string> {
+    const square = { width: PORTRAIT_SIDE, height: PORTRAIT_SIDE };
+    const { bytes } = await cleanPicture(upload, { ...square, fit: "cover" });
+    return this.files.save(bytes, "jpg");
+  }
+}

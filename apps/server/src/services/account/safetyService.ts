@@ -1,0 +1,88 @@
+import { Refusal, type Person, type Report } from "@booth/protocol";
+import type { Repositories } from "../../repositories/store";
+import type { Dependencies } from "../dependencies";
+import type { MediaService } from "../media/mediaService";
+import type { Caller } from "./sessionService";
+import type { StripService } from "../strip/stripService";
+import type { TryLimiter } from "../runtime/tryLimiter";
+
+const REPORTS = { max: 20, windowMs: 10 * 60_000 };
+
+/** Reports and blocks. The other person is told of neither. */
+export class SafetyService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly files: MediaService,
+    private readonly strips: StripService,
+    private readonly tries: TryLimiter,
+  ) {}
+
+  async report(
+    caller: Caller,
+    { subject, reason, note }: Report,
+  ): Promise<void> {
+    const { store, clock } = this.deps;
+    if (subject.kind === "strip")
+      await this.strips.requireVisible(caller, subject.id);
+    else await requireOther(store, caller, subject.id);
+
+    await this.tries.spend([{ key: `report:${caller.userId}`, ...REPORTS }]);
+    await store.reports.file({
+      reporterId: caller.userId,
+      subjectKind: subject.kind,
+      subjectId: subject.id,
+      reason,
+      note,
+      createdAt: clock.now(),
+    });
+  }
+
+  async blocked({ userId }: Caller): Promise<{ people: Person[] }> {
+    return { people: await this.deps.store.blocks.blockedBy(userId) };
+  }
+
+  async block(caller: Caller, personId: string) {
+    const { store, clock } = this.deps;
+    await store.transaction(async (tx) => {
+      await requireOther(tx, caller, personId);
+      await tx.blocks.add(caller.userId, personId, clock.now());
+    });
+    return this.blocked(caller);
+  }
+
+  async unblock(caller: Caller, personId: string) {
+    await this.deps.store.blocks.remove(caller.userId, personId);
+    return this.blocked(caller);
+  }
+
+  /** For the operator. */
+  openReports() {
+    return this.deps.store.reports.open();
+  }
+
+  /** For the operator, to judge a report. It opens no strip that nobody has reported. */
+  async reportedStrip(stripId: string) {
+    const { strips, reports } = this.deps.store;
+    const strip = await strips.find(stripId);
+    if (!strip || !(await reports.areOpenOn(stripId))) {
+      throw new Refusal("not_found", "No reported strip has this id.");
+    }
+    const { bytes } = await this.files.read(strip.keys.print);
+    return { members: strip.members, picture: bytes };
+  }
+
+  /** For the operator: closes the reports of a strip or a person, and says how many there were. */
+  dismissReports(subjectId: string): Promise<number> {
+    return this.deps.store.reports.close(subjectId);
+  }
+}
+
+async function requireOther(
+  { users }: Repositories,
+  { userId }: Caller,
+  personId: string,
+): Promise<void> {
+  if (personId === userId)
+    throw new Refusal("bad_request", "You can't do that to yourself.");
+  if (!(await users.lock(personId))) throw new Refusal("no_such_person");
+}

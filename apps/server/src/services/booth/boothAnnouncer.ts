@@ -1,0 +1,80 @@
+import { isDeepStrictEqual } from "node:util";
+import type { ServerEvent, ServerPayload } from "@booth/protocol";
+import { previewOf } from "../../adapters/pictures";
+import type { BoothRecord, SeatRecord } from "../../domain/booth/record";
+import { isSeated, pictureOf, seatOf } from "../../domain/booth/seats";
+import { endingFor, snapshotOf } from "../../domain/booth/snapshot";
+import type { Dependencies } from "../dependencies";
+
+export interface BoothChange {
+  /** Null for a booth that has just opened. */
+  before: BoothRecord | null;
+  after: BoothRecord;
+}
+
+const seatedIn = (booth: BoothRecord | null) =>
+  booth?.seats.filter((seat) => !seat.left).map((seat) => seat.person.id) ?? [];
+
+/** Turns the difference between two revisions into the socket events that name it. */
+export class BoothAnnouncer {
+  constructor(private readonly deps: Dependencies) {}
+
+  async announce({ before, after }: BoothChange): Promise<void> {
+    const { publisher } = this.deps;
+    const booth = snapshotOf(after);
+    const wereSeated = seatedIn(before);
+    const seated = seatedIn(after);
+    const departed = wereSeated.filter((userId) => !isSeated(after, userId));
+    let hasSpoken = false;
+    const tell = <E extends ServerEvent>(
+      event: E,
+      payload: ServerPayload<E>,
+      audience = seated,
+    ) => {
+      hasSpoken = true;
+      publisher.toUsers(audience, event, payload);
+    };
+
+    if (after.state === "closed" && before?.state !== "closed") {
+      const members = after.seats.map((seat) => seat.person.id);
+      tell("booth:closed", { booth }, members);
+    }
+    for (const userId of departed) {
+      if (after.state === "closed" && seatOf(after, userId)) continue;
+      const { reason } = endingFor(after, userId);
+      tell("seat:left", { booth, userId, reason }, [...seated, userId]);
+    }
+    for (const userId of seated) {
+      if (!wereSeated.includes(userId)) tell("seat:joined", { booth, userId });
+    }
+    if (!before) return;
+
+    if (after.shutterAt !== null && after.round !== before.round) {
+      tell("shoot:start", { booth, shutterAt: after.shutterAt });
+    }
+    for (const seat of after.seats) {
+      if (!seat.cut || seatOf(before, seat.person.id)?.cut) continue;
+      const preview = await this.previewFor(seat).catch(() => undefined);
+      tell("cut:locked", { booth, seatIndex: seat.index, preview });
+    }
+    if (after.state === "lab" && before.state !== "lab") {
+      tell("lab:ready", { booth });
+    }
+    if (after.visibilityDraft !== before.visibilityDraft) {
+      tell("visibility:changed", { booth });
+    }
+    const looksTheSame = () =>
+      isDeepStrictEqual(
+        booth,
+        snapshotOf({ ...before, revision: after.revision }),
+      );
+    if (!hasSpoken && !looksTheSame()) tell("booth:changed", { booth });
+  }
+
+  /** The lock is committed whether or not this works; without it, members fetch the preview. */
+  private async previewFor(seat: SeatRecord) {
+    const key = pictureOf(seat)?.mediaKey;
+    const bytes = key && (await this.deps.media.get(key));
+    return bytes ? previewOf(bytes) : undefined;
+  }
+}

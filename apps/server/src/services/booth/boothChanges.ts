@@ -1,0 +1,91 @@
+import { Refusal } from "@booth/protocol";
+import type { BoothRecord } from "../../domain/booth/record";
+import { reduce, type BoothAction } from "../../domain/booth/reduce";
+import type { Repositories } from "../../repositories/store";
+import { BoothAnnouncer, type BoothChange } from "./boothAnnouncer";
+import type { Dependencies } from "../dependencies";
+import type { MediaService } from "../media/mediaService";
+
+const BOOTHS_AT_ONCE = 8;
+
+export interface BoothTransaction extends Repositories {
+  /** Reduces and saves a booth that this transaction has locked. */
+  apply(booth: BoothRecord, action: BoothAction): Promise<BoothRecord>;
+  insert(booth: BoothRecord): Promise<void>;
+}
+
+const mediaKeysOf = (booth: BoothRecord | null) =>
+  booth?.seats.flatMap(({ takes }) => takes.map((take) => take.mediaKey)) ?? [];
+
+/** The one way that a booth changes: lock, reduce, save, commit, and only then publish. */
+export class BoothChanges {
+  private readonly announcer: BoothAnnouncer;
+  private readonly observers: ((change: BoothChange) => void)[] = [];
+
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly files: MediaService,
+  ) {
+    this.announcer = new BoothAnnouncer(deps);
+  }
+
+  /** Hears of each change that this instance commits. */
+  observe(observer: (change: BoothChange) => void): void {
+    this.observers.push(observer);
+  }
+
+  dispatch(boothId: string, action: BoothAction): Promise<BoothRecord> {
+    return this.transact(async (tx) => {
+      const booth = await tx.booths.lock(boothId);
+      if (!booth) throw new Refusal("no_such_booth");
+      return tx.apply(booth, action);
+    });
+  }
+
+  /** A few booths at a time, so that they share commits. One that fails does not stop the rest. */
+  async dispatchAll(boothIds: string[], action: BoothAction): Promise<void> {
+    const failures: unknown[] = [];
+    const waiting = boothIds.values();
+    const work = async () => {
+      for (const id of waiting) {
+        // That many failures are an outage, and not one booth's fault.
+        if (failures.length >= BOOTHS_AT_ONCE) return;
+        await this.dispatch(id, action).catch((error) => failures.push(error));
+      }
+    };
+    await Promise.all(Array.from({ length: BOOTHS_AT_ONCE }, work));
+    if (failures.length > 0) throw failures[0];
+  }
+
+  /** For a change that spans two booths, or other rows besides. */
+  async transact<T>(work: (tx: BoothTransaction) => Promise<T>): Promise<T> {
+    const { store, clock } = this.deps;
+    const changes: BoothChange[] = [];
+    const result = await store.transaction((repositories) => {
+      const save = async (before: BoothRecord | null, after: BoothRecord) => {
+        await repositories.booths.save(before, after);
+        changes.push({ before, after });
+      };
+      return work({
+        ...repositories,
+        insert: (booth) => save(null, booth),
+        async apply(booth, action) {
+          const next = reduce(booth, action, clock.now());
+          if (next !== booth) await save(booth, next);
+          return next;
+        },
+      });
+    });
+
+    // Last first: someone who moves hears of the new seat before the old one ends.
+    for (const change of changes.toReversed()) {
+      await this.announcer.announce(change);
+      for (const observer of this.observers) observer(change);
+      const kept = mediaKeysOf(change.after);
+      await this.files.discard(
+        mediaKeysOf(change.before).filter((key) => !kept.includes(key)),
+      );
+    }
+    return result;
+  }
+}

@@ -1,0 +1,71 @@
+import {
+  Refusal,
+  type Booth,
+  type CommandRequest,
+  type Stickers,
+} from "@booth/protocol";
+import type { BoothAction } from "../../domain/booth/reduce";
+import { seatOf } from "../../domain/booth/seats";
+import { snapshotOf } from "../../domain/booth/snapshot";
+import type { BoothChanges } from "./boothChanges";
+import type { Dependencies } from "../dependencies";
+import type { Caller } from "../account/sessionService";
+
+/** What a member can do in a booth. The reducer checks their seat and role. */
+export class BoothService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
+  ) {}
+
+  async act(
+    boothId: string,
+    action: BoothAction & Caller,
+  ): Promise<{ booth: Booth }> {
+    const booth = await this.changes.dispatch(boothId, action);
+    if (!seatOf(booth, action.userId)) throw new Refusal("no_such_booth");
+    return { booth: snapshotOf(booth) };
+  }
+
+  /** Leaving is the same to a stranger as to a member who has already left. */
+  async leave({ userId }: Caller, boothId: string): Promise<void> {
+    await this.changes.transact(async (tx) => {
+      const booth = await tx.booths.lock(boothId);
+      if (booth) await tx.apply(booth, { type: "leave", userId });
+    });
+  }
+
+  lock({ userId }: Caller, { boothId, ...cut }: CommandRequest<"cut:lock">) {
+    return this.act(boothId, { type: "lock", userId, cut });
+  }
+
+  async decorate({ userId }: Caller, boothId: string, stickers: Stickers) {
+    const owned = await this.deps.store.ownerships.additionsOf(userId);
+    const ownedStickers = owned
+      .filter(({ kind }) => kind === "sticker")
+      .map(({ id }) => id);
+    return this.act(boothId, {
+      type: "decorate",
+      userId,
+      stickers,
+      ownedStickers,
+    });
+  }
+
+  async unfinishedRolls({ userId }: Caller): Promise<Booth[]> {
+    const { booths } = this.deps.store;
+    const ids = await booths.idsOf(userId, ["seated", "out"]);
+    const found = await Promise.all(ids.map((id) => booths.find(id)));
+    return found.flatMap((booth) =>
+      booth?.state === "lab" ? [snapshotOf(booth)] : [],
+    );
+  }
+
+  /** Deletes a person's seat, takes and cut from every booth that they were ever in. */
+  async eraseEverywhere(userId: string): Promise<void> {
+    const { booths } = this.deps.store;
+    for (const id of await booths.idsOf(userId, ["seated", "out", "done"])) {
+      await this.changes.dispatch(id, { type: "erase", userId });
+    }
+  }
+}

@@ -1,0 +1,230 @@
+import { randomInt } from "node:crypto";
+import {
+  CODE_ALPHABET,
+  CODE_LENGTH,
+  CODE_REST_MS,
+  DEFAULT_FRAME_ID,
+  readInviteCode,
+  Refusal,
+  type Booth,
+  type CommandRequest,
+  type Person,
+} from "@booth/protocol";
+import type { Joiner, BoothRecord } from "../../domain/booth/record";
+import { openBooth, reduce, type BoothPlan } from "../../domain/booth/reduce";
+import { isSeated, seatOf } from "../../domain/booth/seats";
+import { snapshotOf } from "../../domain/booth/snapshot";
+import type { Repositories } from "../../repositories/store";
+import type { BoothChanges, BoothTransaction } from "./boothChanges";
+import type { Dependencies } from "../dependencies";
+import type { ConnectedCaller } from "./presenceService";
+import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
+
+const WRONG_CODE_WINDOW_MS = 10 * 60 * 1000;
+
+/** Looser for an address, since a whole party shares one. */
+const wrongCodeLimits = ({ userId, address }: ConnectedCaller): TryLimit[] => [
+  { key: `code:${userId}`, max: 10, windowMs: WRONG_CODE_WINDOW_MS },
+  { key: `code:${address}`, max: 100, windowMs: WRONG_CODE_WINDOW_MS },
+];
+
+type Options = Pick<CommandRequest<"booth:join">, "timeZone" | "leaveCurrent">;
+
+/** Someone on their way to a seat, with their row locked. */
+interface Move {
+  tx: BoothTransaction;
+  joiner: Joiner;
+  holdsSeat: boolean;
+  /** Locks the booth that they are heading for, along with the one that they sit in. */
+  lock: (boothId: string) => Promise<BoothRecord | undefined>;
+  /** Gives up the seat that they hold in another booth, or refuses. */
+  standUp: () => Promise<void>;
+}
+
+/** Every way to take a seat. Each is one transaction, so a move that fails keeps the old seat. */
+export class SeatingService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
+    private readonly tries: TryLimiter,
+  ) {}
+
+  open(caller: ConnectedCaller, request: CommandRequest<"booth:open">) {
+    const { boothId: id, kind, frameStyleId } = request;
+    return this.move(caller, request, async (move) => {
+      if (!(await ownsFrame(move.tx, caller.userId, frameStyleId))) {
+        throw new Refusal("not_owned");
+      }
+      return this.openOnce(move, { id, kind, frameStyleId, againOf: null });
+    });
+  }
+
+  async join(caller: ConnectedCaller, request: CommandRequest<"booth:join">) {
+    const { to } = request;
+    const boothId =
+      "code" in to ? await this.lookUp(caller, to.code) : to.boothId;
+    return this.move(caller, request, async (move) => {
+      const booth = await move.lock(boothId);
+      const isReachable = booth?.kind === "lobby" || "code" in to;
+      if (!booth || !isReachable) throw new Refusal("no_such_booth");
+      return this.sit(move, booth);
+    });
+  }
+
+  resume(caller: ConnectedCaller, request: CommandRequest<"booth:resume">) {
+    return this.move(caller, request, async (move) => {
+      const booth = await move.lock(request.boothId);
+      if (!booth || !seatOf(booth, caller.userId)) {
+        throw new Refusal("no_such_booth");
+      }
+      return this.sit(move, booth);
+    });
+  }
+
+  async again(caller: ConnectedCaller, request: CommandRequest<"booth:again">) {
+    const { userId } = caller;
+    const offeredIds: string[] = [];
+    const reply = await this.move(caller, request, async (move) => {
+      const { tx } = move;
+      // The finished booth's lock makes two members who ask at once take turns.
+      const finished = await tx.booths.lock(request.stripId);
+      if (finished?.endReason !== "archived" || !seatOf(finished, userId)) {
+        throw new Refusal("not_found");
+      }
+      const waitingId = await tx.booths.idWaitingAgain(finished.id);
+      const waiting = waitingId && (await move.lock(waitingId));
+      if (waiting) return this.sit(move, waiting);
+
+      const keepsFrame = await ownsFrame(tx, userId, finished.frameStyleId);
+      const booth = await this.openOnce(move, {
+        id: request.boothId,
+        kind: "private",
+        frameStyleId: keepsFrame ? finished.frameStyleId : DEFAULT_FRAME_ID,
+        againOf: finished.id,
+      });
+      const friendIds = othersIn(finished, userId);
+      const blockedIds = await tx.blocks.among(userId, friendIds);
+      offeredIds.push(...friendIds.filter((id) => !blockedIds.includes(id)));
+      for (const id of offeredIds) await tx.offers.make(id, booth.id);
+      return booth;
+    });
+
+    const { id: boothId, code, seats } = reply.booth;
+    const host: Person | undefined = seats[0]?.person;
+    if (host) {
+      this.deps.publisher.toUsers(offeredIds, "booth:offered", {
+        boothId,
+        code,
+        host,
+      });
+    }
+    return reply;
+  }
+
+  declineOffer({ userId }: ConnectedCaller, boothId: string): Promise<void> {
+    return this.deps.store.offers.remove(userId, boothId);
+  }
+
+  private async lookUp(caller: ConnectedCaller, text: string): Promise<string> {
+    const code = readInviteCode(text);
+    const limits = wrongCodeLimits(caller);
+    await this.tries.check(limits);
+    const boothId = await this.holderOf(this.deps.store, code);
+    if (boothId) return boothId;
+    await this.tries.spend(limits);
+    throw new Refusal("no_such_code");
+  }
+
+  private holderOf({ booths }: Repositories, code: string) {
+    return booths.idByCode(code, this.deps.clock.now() - CODE_REST_MS);
+  }
+
+  private async move(
+    { userId, connection }: ConnectedCaller,
+    { timeZone, leaveCurrent }: Options,
+    toSeat: (move: Move) => Promise<BoothRecord>,
+  ): Promise<{ booth: Booth }> {
+    const booth = await this.changes.transact(async (tx) => {
+      const person = await tx.users.lock(userId);
+      if (!person) throw new Refusal("unauthorized");
+      const [currentId] = await tx.booths.idsOf(userId, ["seated"]);
+      const locked = new Map<string, BoothRecord | undefined>();
+
+      return toSeat({
+        tx,
+        joiner: { person, timeZone, connection },
+        holdsSeat: currentId !== undefined,
+        async lock(boothId) {
+          // Always in one order, so that two people who swap booths cannot deadlock.
+          for (const id of new Set([boothId, currentId ?? boothId].sort())) {
+            locked.set(id, await tx.booths.lock(id));
+          }
+          return locked.get(boothId);
+        },
+        async standUp() {
+          const current = currentId && locked.get(currentId);
+          if (!current || !isSeated(current, userId)) return;
+          if (!leaveCurrent) throw new Refusal("in_another_booth");
+          await tx.apply(current, { type: "leave", userId });
+        },
+      });
+    });
+    return { booth: snapshotOf(booth) };
+  }
+
+  private async sit(move: Move, booth: BoothRecord): Promise<BoothRecord> {
+    const { tx, joiner } = move;
+    const userId = joiner.person.id;
+    // A member who stepped out of Strip Lab still has their seat, however they come back.
+    const type = seatOf(booth, userId) ? "resume" : "join";
+    const action = { type, ...joiner } as const;
+
+    if (!isSeated(booth, userId)) {
+      const strangerIds = type === "join" ? othersIn(booth, userId) : [];
+      const isBarred = (await tx.blocks.among(userId, strangerIds)).length > 0;
+      // The booth's own refusal comes first, so nobody is asked to leave a seat for a full one.
+      if (isBarred || move.holdsSeat)
+        reduce(booth, action, this.deps.clock.now());
+      if (isBarred) throw new Refusal("barred");
+      await move.standUp();
+      if (booth.againOf) await tx.offers.remove(userId, booth.id);
+    }
+    return tx.apply(booth, action);
+  }
+
+  private async openOnce(
+    move: Move,
+    plan: Omit<BoothPlan, "code">,
+  ): Promise<BoothRecord> {
+    const { tx, joiner } = move;
+    const opened = await move.lock(plan.id);
+    if (opened) {
+      if (isSeated(opened, joiner.person.id)) return this.sit(move, opened);
+      throw new Refusal("no_such_booth");
+    }
+
+    await move.standUp();
+    let code = randomCode();
+    while (await this.holderOf(tx, code)) code = randomCode();
+    const booth = openBooth({ ...plan, code }, joiner, this.deps.clock.now());
+    await tx.insert(booth);
+    return booth;
+  }
+}
+
+const randomCode = (): string =>
+  Array.from({ length: CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
+  ).join("");
+
+const othersIn = (booth: BoothRecord, userId: string): string[] =>
+  booth.seats.map((seat) => seat.person.id).filter((id) => id !== userId);
+
+async function ownsFrame(
+  { ownerships }: Repositories,
+  userId: string,
+  frameStyleId: string,
+): Promise<boolean> {
+  const owned = await ownerships.additionsOf(userId);
+  return owned.some(({ id, kind }) => kind === "frame" && id === frameStyleId);
+}

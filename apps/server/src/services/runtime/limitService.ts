@@ -1,0 +1,63 @@
+import { Refusal } from "@booth/protocol";
+import type { Dependencies } from "../dependencies";
+
+const MINUTE_MS = 60 * 1000;
+/** A flood from this many sources starts the minute again, instead of taking more memory. */
+const MAX_SOURCES = 200_000;
+
+/** Limits that protect this instance's memory and time, so it counts them for itself. */
+export class LimitService {
+  private readonly counts = new Map<string, number>();
+  private minuteEndsAt = 0;
+  private readonly uploads = new Map<string, number>();
+  private uploadBytes = 0;
+
+  constructor(private readonly deps: Dependencies) {}
+
+  private get limits() {
+    return this.deps.settings.limits;
+  }
+
+  admitAddress(address: string): boolean {
+    return this.count(address) <= this.limits.requestsAMinuteForAddress;
+  }
+
+  admitAccount(userId: string): boolean {
+    return this.count(userId) <= this.limits.requestsAMinuteForAccount;
+  }
+
+  admitEvent(connectionId: string): boolean {
+    return this.count(connectionId) <= this.limits.eventsAMinuteForConnection;
+  }
+
+  /** Sets memory aside for a body before it is read, or refuses. Returns how to give it back. */
+  reserveUpload(userId: string, bytes: number): () => void {
+    const { uploadsForAccount, uploadBytes } = this.limits;
+    const count = this.uploads.get(userId) ?? 0;
+    if (count >= uploadsForAccount || this.uploadBytes + bytes > uploadBytes) {
+      throw new Refusal("busy");
+    }
+    this.uploads.set(userId, count + 1);
+    this.uploadBytes += bytes;
+
+    return () => {
+      const left = (this.uploads.get(userId) ?? 1) - 1;
+      if (left > 0) this.uploads.set(userId, left);
+      else this.uploads.delete(userId);
+      this.uploadBytes -= bytes;
+    };
+  }
+
+  private count(source: string): number {
+    const now = this.deps.clock.now();
+    const hasMinuteEnded =
+      now >= this.minuteEndsAt || now < this.minuteEndsAt - MINUTE_MS;
+    if (hasMinuteEnded || this.counts.size >= MAX_SOURCES) {
+      this.counts.clear();
+      this.minuteEndsAt = now + MINUTE_MS;
+    }
+    const count = (this.counts.get(source) ?? 0) + 1;
+    this.counts.set(source, count);
+    return count;
+  }
+}

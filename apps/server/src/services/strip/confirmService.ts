@@ -1,0 +1,100 @@
+import {
+  isRefusal,
+  Refusal,
+  type Strip,
+  type StripProof,
+} from "@booth/protocol";
+import type { BoothRecord } from "../../domain/booth/record";
+import { reduce, type BoothAction } from "../../domain/booth/reduce";
+import { membersFrom, type PictureKeys } from "../../domain/strip/record";
+import type { BoothChanges } from "../booth/boothChanges";
+import type { Dependencies } from "../dependencies";
+import type { Caller } from "../account/sessionService";
+import type { StripPictureService } from "./stripPictureService";
+import type { StripService } from "./stripService";
+
+/** Turns a booth in Strip Lab into a strip. */
+export class ConfirmService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
+    private readonly pictures: StripPictureService,
+    private readonly strips: StripService,
+  ) {}
+
+  async confirm(
+    caller: Caller,
+    boothId: string,
+    proof: StripProof,
+  ): Promise<Strip> {
+    const { visibility, stickers } = proof;
+    const action: BoothAction = {
+      type: "confirm",
+      userId: caller.userId,
+      visibility,
+      stickers,
+    };
+
+    // Pictures are made outside the booth's lock, so a member can go meanwhile: then again.
+    for (;;) {
+      const booth = await this.find(boothId);
+      // A dry run, so that whoever the reducer would refuse costs no decoding.
+      reduce(booth, action, this.deps.clock.now());
+      if (booth.state === "closed") return this.strips.find(caller, boothId);
+
+      const keys = await this.pictures
+        .fromProof(booth, proof)
+        .catch(async (error: unknown) => {
+          if (
+            isRefusal(error, "not_found") &&
+            !isAsDrawn(await this.find(boothId), booth)
+          )
+            return null;
+          throw error;
+        });
+      if (!keys) continue;
+      await this.pictures.keepIf(keys, () => this.archive(booth, action, keys));
+    }
+  }
+
+  private async find(boothId: string): Promise<BoothRecord> {
+    const booth = await this.deps.store.booths.find(boothId);
+    if (!booth) throw new Refusal("no_such_booth");
+    return booth;
+  }
+
+  /** False if the pictures no longer fit the booth. */
+  private archive(
+    drawn: BoothRecord,
+    action: BoothAction,
+    keys: PictureKeys,
+  ): Promise<boolean> {
+    return this.changes.transact(async (tx) => {
+      const locked = await tx.booths.lock(drawn.id);
+      if (!locked || !isAsDrawn(locked, drawn)) return false;
+      const booth = await tx.apply(locked, action);
+      const { id, frameStyleId, shotOn, closedAt, visibilityDraft } = booth;
+      if (shotOn === null || closedAt === null)
+        throw new Error("An archived booth has its dates.");
+      await tx.strips.insert({
+        id,
+        revision: 1,
+        edition: 1,
+        keys,
+        frameStyleId,
+        shotOn,
+        archivedAt: closedAt,
+        shownAt:
+          visibilityDraft === "shown"
+            ? await tx.strips.topOfArchive(closedAt)
+            : null,
+        members: membersFrom(booth),
+      });
+      return true;
+    });
+  }
+}
+
+/** In Strip Lab a cut never changes and a seat never comes, so counting the seats is enough. */
+const isAsDrawn = (booth: BoothRecord, drawn: BoothRecord): boolean =>
+  booth.state === "lab" && booth.seats.length === drawn.seats.length;

@@ -1,0 +1,114 @@
+import {
+  Refusal,
+  type Page,
+  type Strip,
+  type StripPage,
+  type StripPicture,
+  type Visibility,
+} from "@booth/protocol";
+import { voiceOf } from "../../domain/booth/seats";
+import {
+  memberIdsOf,
+  memberOf,
+  viewOf,
+  type StripRecord,
+} from "../../domain/strip/record";
+import type { Dependencies } from "../dependencies";
+import type { MediaFile, MediaService } from "../media/mediaService";
+import type { Caller } from "../account/sessionService";
+
+const viewOfPage = ({ items, nextCursor }: Page<StripRecord>): StripPage => ({
+  items: items.map(viewOf),
+  nextCursor,
+});
+
+/** Finished strips: who may see them, and where they are listed. */
+export class StripService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly files: MediaService,
+  ) {}
+
+  async rolls({ userId }: Caller, cursor?: string): Promise<StripPage> {
+    return viewOfPage(await this.deps.store.strips.rolls(userId, cursor));
+  }
+
+  async archive({ userId }: Caller, cursor?: string): Promise<StripPage> {
+    return viewOfPage(await this.deps.store.strips.archive(userId, cursor));
+  }
+
+  async find(caller: Caller, stripId: string): Promise<Strip> {
+    return viewOf(await this.requireVisible(caller, stripId));
+  }
+
+  async picture(
+    caller: Caller,
+    address: { stripId: string; edition: number; picture: StripPicture },
+  ): Promise<MediaFile> {
+    const strip = await this.requireVisible(caller, address.stripId);
+    if (address.edition !== strip.edition) throw new Refusal("not_found");
+    return this.files.read(strip.keys[address.picture]);
+  }
+
+  async voice(
+    caller: Caller,
+    { stripId, voiceId }: { stripId: string; voiceId: string },
+  ): Promise<MediaFile> {
+    await this.requireVisible(caller, stripId);
+    const booth = await this.deps.store.booths.find(stripId);
+    const take = booth?.seats
+      .map(voiceOf)
+      .find((voice) => voice?.id === voiceId);
+    if (!take) throw new Refusal("not_found");
+    return this.files.read(take.mediaKey);
+  }
+
+  async setVisibility(
+    caller: Caller,
+    stripId: string,
+    visibility: Visibility,
+  ): Promise<Strip> {
+    const { store, clock } = this.deps;
+    if (!memberOf(await this.requireVisible(caller, stripId), caller.userId)) {
+      throw new Refusal("members_only");
+    }
+    const { strip, hasChanged } = await store.transaction(
+      async ({ strips }) => {
+        const before = await strips.lock(stripId);
+        if (!before || !memberOf(before, caller.userId))
+          throw new Refusal("no_such_strip");
+        const isShown = visibility === "shown";
+        if (isShown === (before.shownAt !== null))
+          return { strip: before, hasChanged: false };
+        const shownAt = isShown ? await strips.topOfArchive(clock.now()) : null;
+        const after = { ...before, shownAt, revision: before.revision + 1 };
+        await strips.update(after);
+        return { strip: after, hasChanged: true };
+      },
+    );
+    if (hasChanged) this.announce(strip);
+    return viewOf(strip);
+  }
+
+  /** Tells the members of a change that has been committed. */
+  announce(strip: StripRecord): void {
+    this.deps.publisher.toUsers(memberIdsOf(strip), "visibility:changed", {
+      strip: viewOf(strip),
+    });
+  }
+
+  /** A strip that is private, or hidden by a block, is refused like one that never was. */
+  async requireVisible(
+    { userId }: Caller,
+    stripId: string,
+  ): Promise<StripRecord> {
+    const { strips, blocks } = this.deps.store;
+    const strip = await strips.find(stripId);
+    if (strip && memberOf(strip, userId)) return strip;
+    if (strip && strip.shownAt !== null) {
+      const blocked = await blocks.among(userId, memberIdsOf(strip));
+      if (blocked.length === 0) return strip;
+    }
+    throw new Refusal("no_such_strip");
+  }
+}
