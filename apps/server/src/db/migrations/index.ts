@@ -4,6 +4,7 @@ import * as booths from "./booths";
 import * as safety from "./safety";
 import * as strips from "./strips";
 import * as upkeep from "./upkeep";
+import * as userKinds from "./userKinds";
 import * as wallet from "./wallet";
 
 /** They run in order of name. A released migration is never edited: add another. */
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   "0004-wallet": wallet,
   "0005-strips": strips,
   "0006-safety": safety,
+  "0007-user-kinds": userKinds,
 };

@@ -3,6 +3,8 @@ import type { Generated } from "kysely";
 export interface AccountTables {
   users: {
     id: string;
+    /** An account has an email or a provider. Someone who came by an invite may have only a name. */
+    kind: Generated<"account" | "nameOnly">;
     email: string | null;
     /** 1 once a provider or a mailed link has shown that the email is theirs. */
     emailVerified: Generated<number>;
