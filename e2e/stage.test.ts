@@ -17,6 +17,17 @@ test("a page that throws, or asks another host, is reported", async () => {
   );
 });
 
+test("a call of console.error is reported, and a request that fails is not", async () => {
+  const { page } = await stage.openPhone(BARE_PAGE);
+  await page.evaluate(
+    `fetch("/api/nothing").then(() => console.error("oops"))`,
+  );
+  await expect.poll(() => stage.offences).not.toEqual([]);
+  expect(stage.offences.splice(0)).toEqual([
+    "Ada's page logged an error: oops",
+  ]);
+});
+
 test("going offline ends a WebSocket that is open", async () => {
   const { page, setOffline } = await stage.openPhone(BARE_PAGE);
   await page.evaluate(`new Promise((resolve) => {

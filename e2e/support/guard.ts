@@ -1,6 +1,6 @@
 import type { BrowserContext } from "playwright-core";
 
-/** Collects what must never happen in a page: another host, an uncaught error, a broken security policy. */
+/** Collects what must never happen in a page: another host, an error thrown or logged, a broken security policy. */
 export async function guard(
   context: BrowserContext,
   origins: string[],
@@ -22,6 +22,12 @@ export async function guard(
   context.on("weberror", (failure) => {
     const { stack, message } = failure.error();
     report(`threw: ${stack || message}`);
+  });
+  context.on("console", (message) => {
+    // The browser's own lines, such as a failed request's, are no calls and have no arguments.
+    if (message.type() === "error" && message.args().length > 0) {
+      report(`logged an error: ${message.text()}`);
+    }
   });
   await context.exposeFunction("reportViolation", (what: string) =>
     report(`broke the content security policy: ${what}`),

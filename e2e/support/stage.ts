@@ -6,7 +6,7 @@ import { openPhone, type BrowserPhone, type PhoneOptions } from "./phone";
 
 /**
  * Call it at the top of a test file. Each test gets a fresh server, and fails if one of its pages
- * asks another host, throws, or breaks the content security policy.
+ * asks another host, throws, calls `console.error`, or breaks the content security policy.
  */
 export function setStage(
   options: ServerOptions | (() => ServerOptions | Promise<ServerOptions>) = {},
