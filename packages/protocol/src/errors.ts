@@ -10,8 +10,9 @@ const REFUSALS = {
   too_many_tries: [429, "Too many tries. Wait a few minutes and try again."],
   busy: [429, "Too much at once. Wait a moment and try again."],
   internal: [500, "Something went wrong on our side. Try again."],
-  unavailable: [503, "The server can't save right now. Try again in a moment."],
+  unavailable: [503, "The server is having trouble. Try again in a moment."],
   offline: [503, "You're offline."],
+  cancelled: [409, "That was stopped, because its session ended."],
 
   // Accounts
   profile_needed: [403, "Choose a display name first."],

@@ -1,3 +1,5 @@
+import { reportError } from "./reportError";
+
 /** How a service reports upwards without knowing who listens. */
 export class Signal<Args extends unknown[] = []> {
   private readonly listeners = new Set<(...args: Args) => void>();
@@ -8,7 +10,14 @@ export class Signal<Args extends unknown[] = []> {
     return () => void this.listeners.delete(listener);
   }
 
+  /** Never throws, and a listener that does stops no other. */
   emit(...args: Args): void {
-    for (const listener of [...this.listeners]) listener(...args);
+    for (const listener of [...this.listeners]) {
+      try {
+        listener(...args);
+      } catch (error) {
+        reportError(error);
+      }
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { isRefusal } from "@booth/protocol";
 import { wordsOf } from "./words/wordsOf";
 
 interface Toast {
@@ -29,5 +30,6 @@ export function showNotice(words: string): void {
 
 /** Takes a caught error, or the words themselves. */
 export function showError(error: unknown): void {
+  if (isRefusal(error, "cancelled")) return;
   present({ kind: "error", words: wordsOf(error) });
 }

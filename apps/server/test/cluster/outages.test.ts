@@ -159,7 +159,7 @@ test("the store goes away: uploads get a clear error while booths still fill, th
   link.cut();
   await seat(phones);
   await expect(lockCut(phones[0])).rejects.toThrow(
-    "The server can't save right now",
+    "The server is having trouble",
   );
   expect(await healthOf(server)).toBe(200);
 

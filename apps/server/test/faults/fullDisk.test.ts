@@ -96,7 +96,7 @@ if (process.platform === "linux") {
     limitFiles("100");
     await expectRefusal(lockTake(ada, takeId), "unavailable");
     await expect(lockCut(ben)).rejects.toThrow(
-      "The server can't save right now",
+      "The server is having trouble",
     );
     await expect.poll(health).toBe(503);
     expect((await ada.strips.rolls()).items).toEqual([]);

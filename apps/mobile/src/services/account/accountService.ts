@@ -41,7 +41,11 @@ export class AccountService {
   }
 
   async deleteAccount(): Promise<void> {
-    await this.http.call(accountApi.deleteAccount, {});
+    await this.http.call(
+      accountApi.deleteAccount,
+      {},
+      { outlivesSession: true },
+    );
   }
 
   async signOut(token: string): Promise<void> {

@@ -10,6 +10,7 @@ import type { Credentials } from "./credentials";
 
 const TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
+const UNREACHED = "The server can't be reached. Check your connection.";
 
 export interface Outgoing {
   method: string;
@@ -30,6 +31,14 @@ export type Uploader = (request: Outgoing) => Promise<Incoming>;
 export interface CallOptions {
   signal?: AbortSignal;
   onProgress?: Outgoing["onProgress"];
+  /** For a request that ends its own session, and whose answer is still wanted. */
+  outlivesSession?: boolean;
+}
+
+interface Limits {
+  timeoutMs: number;
+  signal?: AbortSignal;
+  ofSession: boolean;
 }
 
 interface Parts {
@@ -61,7 +70,7 @@ export class Http {
   async call<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
-    { signal: cancel, onProgress }: CallOptions = {},
+    { signal, onProgress, outlivesSession }: CallOptions = {},
   ): Promise<EndpointReply<E>> {
     const { params, query = {}, body } = input as Parts;
     const search = Object.entries(query)
@@ -77,7 +86,9 @@ export class Http {
 
     const send = onProgress ? this.uploader : sendByFetch;
     const timeoutMs = endpoint.maxBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
-    const incoming = await within(timeoutMs, cancel, (signal) =>
+    const ofSession = token !== null && !outlivesSession;
+    const limits = { timeoutMs, signal, ofSession };
+    const incoming = await this.within(limits, (signal) =>
       send({
         method: endpoint.method,
         url: this.baseUrl + pathOf(endpoint, params) + (search && `?${search}`),
@@ -100,13 +111,38 @@ export class Http {
   /** Fetches a picture or a voice tag by its `MediaPath`. */
   download(path: string): Promise<Uint8Array> {
     const { token } = this.credentials;
-    return within(UPLOAD_TIMEOUT_MS, undefined, async (signal) => {
+    const limits = { timeoutMs: UPLOAD_TIMEOUT_MS, ofSession: true };
+    return this.within(limits, async (signal) => {
       const headers = bearer(token);
       const response = await fetch(this.baseUrl + path, { headers, signal });
       if (response.ok) return new Uint8Array(await response.arrayBuffer());
       const { status } = response;
       throw this.refusalOf({ status, text: await response.text() }, token);
     });
+  }
+
+  /** Android's HTTP stack never times out by itself, and Hermes lacks `AbortSignal.timeout`. */
+  private within<T>(
+    { timeoutMs, signal, ofSession }: Limits,
+    work: (signal: AbortSignal) => Promise<T>,
+  ): Promise<T> {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const timer = setTimeout(abort, timeoutMs);
+    signal?.addEventListener("abort", abort);
+    if (signal?.aborted) abort();
+
+    const answer = work(controller.signal).catch((error: unknown) => {
+      throw error instanceof Refusal
+        ? error
+        : new Refusal("offline", UNREACHED);
+    });
+    return (ofSession ? this.credentials.guard(answer, abort) : answer).finally(
+      () => {
+        clearTimeout(timer);
+        signal?.removeEventListener("abort", abort);
+      },
+    );
   }
 
   private refusalOf({ status, text }: Incoming, token: string | null): Refusal {
@@ -126,30 +162,5 @@ function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch {
     return undefined;
-  }
-}
-
-/** Android's HTTP stack never times out by itself, and Hermes lacks `AbortSignal.timeout`. */
-async function within<T>(
-  timeoutMs: number,
-  cancel: AbortSignal | undefined,
-  work: (signal: AbortSignal) => Promise<T>,
-): Promise<T> {
-  const controller = new AbortController();
-  const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  cancel?.addEventListener("abort", abort);
-  if (cancel?.aborted) abort();
-  try {
-    return await work(controller.signal);
-  } catch (error) {
-    if (error instanceof Refusal) throw error;
-    throw new Refusal(
-      "offline",
-      "The server can't be reached. Check your connection.",
-    );
-  } finally {
-    clearTimeout(timer);
-    cancel?.removeEventListener("abort", abort);
   }
 }

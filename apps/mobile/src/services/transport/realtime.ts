@@ -100,8 +100,15 @@ export class Realtime {
     return () => void this.socket.off(name, receive);
   }
 
+  request<C extends Command>(
+    command: C,
+    input: CommandInput<C>,
+  ): Promise<CommandReply<C>> {
+    return this.credentials.guard(this.insist(command, input));
+  }
+
   /** Every command is safe to repeat, so one whose answer is lost is sent again. */
-  async request<C extends Command>(
+  private async insist<C extends Command>(
     command: C,
     input: CommandInput<C>,
   ): Promise<CommandReply<C>> {
