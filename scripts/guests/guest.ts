@@ -11,6 +11,7 @@ import {
   createClient,
   type Client,
 } from "../../apps/mobile/src/services/client";
+import { headlessShoot } from "../../apps/mobile/src/services/shoot/headlessShoot";
 import { drawPicture } from "./picture";
 import type { Member } from "./roster";
 
@@ -54,7 +55,7 @@ export class PracticeGuest {
 
   /** Shoots and locks whenever asked to. Settles when the seat is gone, or it cannot go on. */
   play(): Promise<void> {
-    const { credentials, realtime, shutter, tracker } = this.client;
+    const { credentials, realtime, tracker } = this.client;
     let giveUp: NodeJS.Timeout | undefined;
 
     return new Promise<void>((resolve, reject) => {
@@ -65,10 +66,6 @@ export class PracticeGuest {
       tracker.ended.on(({ reason }) => {
         this.say(`${this.name} ${FAREWELLS[reason]}`);
         resolve();
-      });
-      shutter.fired.on(() => void this.shoot().catch(reject));
-      shutter.changed.on(({ phase }) => {
-        if (phase === "missed") shutter.startOwn();
       });
       credentials.rejected.on(() => reject(new Refusal("unauthorized")));
       realtime.connection.on((isConnected) => {
@@ -81,8 +78,7 @@ export class PracticeGuest {
         }
       });
 
-      shutter.setStatus({ ready: true });
-      if (shutter.state.phase === "missed") shutter.startOwn();
+      this.shoot(reject);
       if (tracker.booth) follow(tracker.booth);
       else resolve();
     });
@@ -125,16 +121,25 @@ export class PracticeGuest {
       await accounts.savePortrait((await drawPicture(animal)).bytes);
   }
 
-  private async shoot(): Promise<void> {
-    const { cuts, tracker } = this.client;
-    cuts.setPicture(await drawPicture(this.member.animal), "camera");
-    try {
-      await cuts.lock();
-      this.say(`${this.name} locked a cut.`);
-    } catch (error) {
+  private shoot(onFailure: (error: unknown) => void): void {
+    const { client } = this;
+    const session = headlessShoot(client, () =>
+      drawPicture(this.member.animal),
+    );
+    session.changed.on(() => {
+      const { hasMissed, camera } = session.snapshot;
+      if (hasMissed && camera === "live") session.startOwnCountdown();
+    });
+    session.camera.taken.on(() => {
+      void session.lock().then(() => {
+        if (client.tracker.mySeat?.cut) this.say(`${this.name} locked a cut.`);
+      });
+    });
+    session.failed.on((error) => {
       // If someone left meanwhile, the refill brings another countdown.
       const hasMovedOn = isRefusal(error, "booth_moved_on");
-      if (!hasMovedOn && tracker.booth?.state === "shooting") throw error;
-    }
+      if (!hasMovedOn && client.tracker.booth?.state === "shooting")
+        onFailure(error);
+    });
   }
 }

@@ -1,5 +1,6 @@
 // The one place where services report upwards to stores. It runs before the first render.
 import { client, media } from "./services/appClient";
+import { shootSession } from "./services/appShoot";
 import { onForegroundChange } from "./services/device/system/foreground";
 import { watchNetwork } from "./services/device/system/network";
 import { whenInForeground } from "./services/device/system/whenInForeground";
@@ -15,10 +16,10 @@ import {
   sessionBegan,
   sessionEnded,
 } from "./stores/session";
-import { wireShoot } from "./stores/shootWiring";
 import { wireStrips } from "./stores/strips";
 import { resumeSocialSignIn } from "./stores/socialSignIn";
 import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
+import { showError } from "./utils/toast";
 
 client.realtime.connection.on((isConnected) =>
   useNetworkStore.setState({ socketLost: !isConnected }),
@@ -30,17 +31,16 @@ watchNetwork((hasNetwork) => {
 onForegroundChange((active) => {
   if (active) void client.realtime.wake();
 });
+
 // A tab can load without ever being on show.
-client.shutter.setInView(false);
-whenInForeground(() => client.shutter.setInView(true));
-onForegroundChange((active) => {
-  client.shutter.setInView(active);
-  if (active) client.clock.resync();
-});
+whenInForeground(() => shootSession.setInForeground(true));
+onForegroundChange((active) => shootSession.setInForeground(active));
+shootSession.failed.on(showError);
+sessionEnded.on(() => client.cuts.discard());
+client.cuts.locking.on((path, bytes) => media.prime(path, bytes));
 
 client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 wireBooth();
-wireShoot();
 wireInvites();
 wirePush();
 

@@ -66,6 +66,7 @@ export class FakePhone {
   };
   readonly tracker: BoothTracker;
   readonly clock: ClockService;
+  readonly status: StatusReporter;
   readonly shutter: Shutter;
 
   constructor() {
@@ -74,13 +75,12 @@ export class FakePhone {
     credentials.set({ token: "token", userId: "me" });
     const tracker = (this.tracker = new BoothTracker(credentials));
     const clock = (this.clock = new ClockService(realtime, tracker, device));
-    const status = new StatusReporter(realtime, booths, tracker, clock);
+    this.status = new StatusReporter(realtime, booths, tracker, clock);
     this.shutter = new Shutter({
       realtime,
       booths,
       tracker,
       clock,
-      status,
       device,
     });
     this.shutter.fired.on((kind) =>

@@ -31,7 +31,7 @@ test("four phones a day behind the server fire once at its moment, and again tog
   const phones = await fourPhones(server);
   const [ada, ben] = phones;
   const shots = phones.map(shotsOf);
-  for (const phone of phones) phone.shutter.setStatus({ ready: true });
+  for (const phone of phones) phone.status.set({ ready: true });
   const { id } = await seat(phones);
   await countdownEnds(phones, 1);
 
@@ -60,7 +60,7 @@ test("the device used last shoots, a lost network stops no shot, and a reload re
   const adasTablet = await server.phone(ada);
   const devices = [ada, adasTablet, ben, cleo, dev];
   const shots = devices.map(shotsOf);
-  for (const device of devices) device.shutter.setStatus({ ready: true });
+  for (const device of devices) device.status.set({ ready: true });
 
   ben.realtime.on("shoot:start", () => ben.realtime.disconnect());
   await dev.booths.join({ code: boothOf(ada).code });
@@ -76,7 +76,7 @@ test("an unanswered probe finds a silent link, and the new connection is ready a
   const link = await linkTo(server);
   const ada = await server.phone("Ada", link.url);
   const { id } = await seat([ada]);
-  ada.shutter.setStatus({ ready: true });
+  ada.status.set({ ready: true });
   const readiness = async () =>
     (await server.app.deps.store.booths.find(id))?.seats[0].connections.map(
       ({ ready }) => ready,

@@ -39,14 +39,7 @@ export function createClient({
   const clock = new ClockService(realtime, tracker, device);
   const booths = new BoothService(realtime, tracker, newId);
   const status = new StatusReporter(realtime, booths, tracker, clock);
-  const shutter = new Shutter({
-    realtime,
-    booths,
-    tracker,
-    clock,
-    status,
-    device,
-  });
+  const shutter = new Shutter({ realtime, booths, tracker, clock, device });
   const cuts = new CutService(new TakeUploads(http), booths, tracker, newId);
   const strips = new StripService(http, realtime, tracker);
   const safety = new SafetyService(http);
@@ -64,6 +57,7 @@ export function createClient({
     realtime,
     shutter,
     safety,
+    status,
     strips,
     tracker,
   };

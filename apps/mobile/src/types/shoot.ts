@@ -10,22 +10,27 @@ export interface ShownPicture extends Size {
   focus: Focus;
 }
 
-export interface ShootState {
+export interface ShownDraft {
+  picture: ShownPicture | null;
+  earlier: ShownPicture | null;
+  voice: { uri: string; ms: number } | null;
+}
+
+/** The shoot session's snapshot. */
+export interface Shoot extends ShownDraft {
+  stage: Stage;
   camera: CameraState;
+  /** Changes when the camera starts anew, and needs a new preview. */
   cameraOpening: number;
-  isTaking: boolean;
   /** `digit` is null before the 3. While "watching", only the others shoot. */
   countdown: {
     kind: "shared" | "own" | "watching";
     digit: number | null;
   } | null;
   hasMissed: boolean;
-  picture: ShownPicture | null;
-  earlier: ShownPicture | null;
-  voice: { uri: string; ms: number } | null;
-  /** The picture's upload or the voice tag's, whichever needs attention. */
+  /** The microphone is at work, so the cut is not yet complete. */
+  isRecording: boolean;
   upload: Upload | null;
-  isLocking: boolean;
 }
 
 /** What the square in the middle of the shooting view is for. */
@@ -42,6 +47,5 @@ export type Stage =
 /** What each part of the shooting view draws from. */
 export interface ShootParts {
   room: BoothRoom;
-  shoot: ShootState;
-  stage: Stage;
+  shoot: Shoot;
 }

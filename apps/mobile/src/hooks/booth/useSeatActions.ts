@@ -5,3 +5,6 @@ export const useLeaving = () => useTask(() => client.booths.leave());
 
 export const useGuestRemoval = () =>
   useTask((userId: string) => client.booths.removeGuest(userId));
+
+export const useSeatFreeing = () =>
+  useTask((userId: string) => client.booths.freeSeat(userId));

@@ -1,25 +1,16 @@
-import { useEffect } from "react";
-import { client } from "../../services/appClient";
-import { recorder } from "../../services/appDevices";
-import { useRecorderStore, useShootStore } from "../../stores/shoot";
+import { useSyncExternalStore } from "react";
+import { shootSession } from "../../services/appShoot";
+import type { Shoot } from "../../types/shoot";
 import { useVoicePlayer } from "../strips/useVoicePlayer";
 
-/** Whether the microphone is at work, so that the cut is not yet complete. */
-export const useIsRecording = () =>
-  useRecorderStore(
-    ({ recorder: { phase } }) => phase !== "idle" && phase !== "denied",
-  );
+const { recorder } = shootSession;
+const subscribe = (listener: () => void) => recorder.changed.on(listener);
 
 /** Recording, hearing, redoing and removing my voice tag. */
-export function useVoiceTag() {
-  const state = useRecorderStore((store) => store.recorder);
-  const voice = useShootStore((store) => store.voice);
+export function useVoiceTag(voice: Shoot["voice"]) {
+  // Apart from the shoot's snapshot, since the level meter changes many times a second.
+  const state = useSyncExternalStore(subscribe, () => recorder.state);
   const player = useVoicePlayer((uri) => uri);
-
-  useEffect(() => {
-    void recorder.checkPermission();
-    return () => void recorder.stop();
-  }, []);
 
   return {
     state,
@@ -33,7 +24,7 @@ export function useVoiceTag() {
     onStop: () => void recorder.stop(),
     onRemove() {
       player.stop();
-      client.cuts.setVoice(null);
+      shootSession.removeVoice();
     },
   };
 }

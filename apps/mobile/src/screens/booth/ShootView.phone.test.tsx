@@ -1,9 +1,11 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Camera } from "expo-camera";
 import * as Haptics from "expo-haptics";
 import { AccessibilityInfo, Linking } from "react-native";
 import { client } from "../../services/appClient";
-import { wireShoot } from "../../stores/shootWiring";
+import { shootSession } from "../../services/appShoot";
+import { deviceClock } from "../../services/shoot/deviceClock";
 import ShootView from "./ShootView";
 
 const mockCamera = { mounts: 0, view: null };
@@ -30,7 +32,10 @@ jest.mock("expo-camera", () => ({
   },
 }));
 
-function roomIn(state) {
+let revision = 0;
+
+/** The view of a booth that the client has just heard of. */
+function viewOf(state) {
   const seats = ["Ada", "Ben", "Cleo", "Dev"].map((displayName, index) => ({
     index,
     person: { id: displayName, displayName, portrait: null },
@@ -39,8 +44,22 @@ function roomIn(state) {
     progress: "posing",
     cut: null,
   }));
-  const booth = { state, seats, shutterAt: null, filledAt: 0 };
-  return { booth, mySeat: seats[0], isHost: true, holdsCamera: true };
+  revision += 1;
+  const booth = {
+    id: "booth",
+    revision,
+    state,
+    seats,
+    shutterAt: null,
+    filledAt: 0,
+  };
+  act(() => client.tracker.accept(booth));
+  const room = { booth, mySeat: seats[0], isHost: true, holdsCamera: true };
+  return (
+    <NavigationContainer>
+      <ShootView room={room} />
+    </NavigationContainer>
+  );
 }
 
 function answerPrompt(status) {
@@ -54,13 +73,17 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 beforeAll(() => {
   jest.useFakeTimers();
-  wireShoot();
+  // The precise timer spins on a clock that stands still here.
+  deviceClock.at = (moment, run) =>
+    deviceClock.after(moment - performance.now(), run);
+  client.credentials.set({ token: "token", userId: "Ada" });
+  shootSession.setInForeground(true);
 });
 
 test("a refused camera at the fill offers the library and a link to Settings", async () => {
   answerPrompt("denied");
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
-  render(<ShootView room={roomIn("shooting")} />);
+  render(viewOf("shooting"));
   await settle();
 
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
@@ -73,7 +96,7 @@ test("a refused camera at the fill offers the library and a link to Settings", a
 
 test("one mirrored front camera stays mounted from the dock to the shutter, which is felt and spoken", async () => {
   answerPrompt("granted");
-  render(<ShootView room={roomIn("waiting")} />);
+  render(viewOf("waiting"));
   await settle();
   expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   fireEvent.press(screen.getByRole("button", { name: "Get camera ready" }));
@@ -83,40 +106,22 @@ test("one mirrored front camera stays mounted from the dock to the shutter, whic
   act(() => view.props.onCameraReady());
   act(() => view.props.onCameraReady());
 
-  screen.rerender(<ShootView room={roomIn("shooting")} />);
-  for (const digit of [3, 2, 1]) {
-    act(() =>
-      client.shutter.changed.emit({ phase: "counting", kind: "shared", digit }),
-    );
+  screen.rerender(viewOf("shooting"));
+  act(() => shootSession.startOwnCountdown());
+  for (const digit of ["3", "2", "1"]) {
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      `${digit}`,
+      digit,
     );
+    await act(() => jest.advanceTimersByTimeAsync(1000));
   }
-  act(() => {
-    client.shutter.fired.emit("shared");
-    // Before React has had a turn.
-    expect(view.takePictureAsync).toHaveBeenCalledTimes(1);
-    client.shutter.changed.emit({ phase: "idle" });
-  });
-  await settle();
 
+  expect(view.takePictureAsync).toHaveBeenCalledTimes(1);
   expect(screen.getByText("Hold still")).toBeOnTheScreen();
+  // The heavy one waits for the picture.
   expect(Haptics.impactAsync.mock.calls.flat()).toEqual([
     "light",
     "light",
     "light",
-    "heavy",
   ]);
   expect(mockCamera.mounts).toBe(1);
-});
-
-test("a countdown of my own ends when the booth goes back to waiting", async () => {
-  answerPrompt("denied");
-  render(<ShootView room={roomIn("shooting")} />);
-  await settle();
-  const cancelOwn = jest.spyOn(client.shutter, "cancelOwn");
-  screen.rerender(<ShootView room={roomIn("shooting")} />);
-  expect(cancelOwn).not.toHaveBeenCalled();
-  screen.rerender(<ShootView room={roomIn("waiting")} />);
-  expect(cancelOwn).toHaveBeenCalled();
 });

@@ -45,7 +45,8 @@ const LOOKS = {
  * place in the tree through that change, so it is warm when the countdown starts.
  */
 export default function ShootView({ room }: { room: BoothRoom }) {
-  const { shoot, stage } = useShoot(room);
+  const shoot = useShoot();
+  const { stage } = shoot;
   const { preview } = useCamera();
   const insets = useSafeAreaInsets();
   const [largestSide, setLargestSide] = useState(DOCK_SIDE);
@@ -54,7 +55,7 @@ export default function ShootView({ room }: { room: BoothRoom }) {
   const look = isShooting ? LOOKS.viewer : LOOKS.dock;
   const side = isShooting ? largestSide : DOCK_SIDE;
   const isCovered = stage === "review" || stage === "locked";
-  const parts = { room, shoot, stage };
+  const parts = { room, shoot };
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setLargestSide(Math.floor(Math.min(layout.width, layout.height)));
@@ -100,7 +101,7 @@ export default function ShootView({ room }: { room: BoothRoom }) {
         {!isShooting && <CameraDock {...parts} />}
       </View>
       {isShooting && <ShootControls {...parts} />}
-      {isShooting && <Flash isTaking={shoot.isTaking} />}
+      {isShooting && <Flash isTaking={stage === "taking"} />}
     </View>
   );
 }

@@ -21,12 +21,15 @@ export class CameraService<Preview> {
   readonly failed = new Signal<[Refusal]>();
   private startTimer: ReturnType<typeof setTimeout> | undefined;
   private shots = 0;
+  private isOpening = false;
+  private wasAllowed = false;
 
   constructor(private readonly driver: CameraDriver<Preview>) {}
 
   /** Starts the camera. Without `mayAsk`, only if that shows no prompt. */
   async open({ mayAsk }: { mayAsk: boolean }): Promise<void> {
-    if (this.state === "asking" || showsPreview(this.state)) return;
+    if (this.isOpening || showsPreview(this.state)) return;
+    this.isOpening = true;
     const opening = (this.opening += 1);
     const report = (state: CameraState) => {
       if (opening === this.opening) this.show(state);
@@ -35,9 +38,13 @@ export class CameraService<Preview> {
     try {
       const permission = await this.driver.permission();
       if (opening !== this.opening) return;
+      // Some browsers never admit to a permission that they have given.
+      const isResuming = permission === "unasked" && this.wasAllowed;
       if (permission === "granted") this.limitStart();
-      else if (permission === "insecure" || !mayAsk) return report(permission);
-      else report("asking");
+      else if (permission === "insecure") return report(permission);
+      else if (mayAsk || isResuming) report("asking");
+      // A refusal stands until the person asks or the next booth does, though the system would ask again.
+      else return report(this.state === "denied" ? "denied" : permission);
       report(await this.driver.start(() => report("busy")));
     } catch {
       report("busy");
@@ -45,8 +52,14 @@ export class CameraService<Preview> {
   }
 
   close(): void {
+    if (this.state === "off" && !this.isOpening) return;
     this.opening += 1;
     this.show("off");
+  }
+
+  /** Lets go of a running camera, and leaves a prompt or a problem as it is. */
+  pause(): void {
+    if (showsPreview(this.state)) this.close();
   }
 
   readonly setPreview = (preview: Preview | null) => this.driver.show(preview);
@@ -68,8 +81,8 @@ export class CameraService<Preview> {
     const settle = (photo: Photo | null) => {
       clearTimeout(timer);
       if (shot !== this.shots || !this.isTaking) return;
-      if (photo) this.taken.emit(photo);
       this.isTaking = false;
+      if (photo) this.taken.emit(photo);
       this.changed.emit();
       if (!photo) this.recover();
     };
@@ -99,6 +112,9 @@ export class CameraService<Preview> {
     clearTimeout(this.startTimer);
     if (state === "starting") this.limitStart();
     if (state !== "asking" && !showsPreview(state)) this.driver.stop();
+    this.isOpening = state === "asking";
+    this.wasAllowed =
+      state === "starting" || (this.wasAllowed && state !== "denied");
     this.state = state;
     this.changed.emit();
   }

@@ -9,7 +9,7 @@ import {
   type EndReason,
   type Focus,
 } from "@booth/protocol";
-import type { Draft, Photo, Sound, Take } from "../../types/takes";
+import type { Draft, Photo, Sound, Take, Upload } from "../../types/takes";
 import { Signal } from "../../utils/signal";
 import { takesOf } from "../../utils/takesOf";
 import type { BoothService } from "../booth/boothService";
@@ -42,6 +42,16 @@ export class CutService {
       if (!MAY_RETURN.includes(reason)) this.discard();
     });
     booths.synced.on(() => this.upload());
+  }
+
+  /** The picture's upload or the voice tag's, whichever needs attention. */
+  get uploadState(): Upload | null {
+    const both = [this.draft?.picture, this.draft?.voice].map((take) =>
+      this.uploads.of(take),
+    );
+    const inPhase = (phase: Upload["phase"]) =>
+      both.find((each) => each?.phase === phase);
+    return inPhase("failed") ?? inPhase("sending") ?? both[0] ?? null;
   }
 
   /** The picture before it stays within reach of `swapPictures`. */

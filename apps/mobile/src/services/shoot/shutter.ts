@@ -6,7 +6,6 @@ import type { ClockService } from "./clockService";
 import { Countdown, type Digit } from "./countdown";
 import type { DeviceClock } from "./deviceClock";
 import type { Realtime } from "../transport/realtime";
-import type { SeatStatus, StatusReporter } from "./statusReporter";
 
 /** The report waits, so that it competes with nobody's camera. */
 const REPORT_DELAY_MS = 50;
@@ -31,7 +30,6 @@ export interface ShutterParts {
   booths: Pick<BoothService, "holdsCamera">;
   tracker: Pick<BoothTracker, "booth" | "changed" | "mySeat">;
   clock: ClockService;
-  status: StatusReporter;
   device: DeviceClock;
 }
 
@@ -52,10 +50,6 @@ export class Shutter {
       this.follow();
     });
     parts.clock.probed.on(() => this.aim());
-  }
-
-  setStatus(change: Partial<SeatStatus>): void {
-    this.parts.status.set(change);
   }
 
   /** A device that is out of view never shoots. */

@@ -10,16 +10,16 @@ const reportsOf = ({ booths }: FakePhone) =>
 
 async function readyPhone() {
   const phone = await FakePhone.settled();
-  phone.shutter.setStatus({ ready: true });
+  phone.status.set({ ready: true });
   phone.hear({ state: "waiting" });
   return phone;
 }
 
 test("a status is sent once there is a seat, and again only when it changes", async () => {
   const phone = await readyPhone();
-  phone.shutter.setStatus({ ready: true });
+  phone.status.set({ ready: true });
   await pass(60_000);
-  phone.shutter.setStatus({ progress: "uploading" });
+  phone.status.set({ progress: "uploading" });
   expect(reportsOf(phone)).toEqual([
     READY,
     { ...READY, progress: "uploading" },
@@ -36,7 +36,7 @@ test("a waiting seat tells of a link that has turned slow", async () => {
 test("a report that fails is sent again", async () => {
   const phone = await readyPhone();
   phone.booths.reportStatus.mockRejectedValueOnce(new Error("unavailable"));
-  phone.shutter.setStatus({ ready: false });
+  phone.status.set({ ready: false });
   await pass(60_000);
   expect(reportsOf(phone).map(({ ready }) => ready)).toEqual([
     true,

@@ -10,7 +10,7 @@ const STOP_AFTER_MS = VOICE_LIMIT_MS - 150;
 export class VoiceRecorder {
   state: RecorderState = { phase: "idle" };
   readonly changed = new Signal<[RecorderState]>();
-  readonly recorded = new Signal<[Sound]>();
+  readonly recorded = new Signal<[Sound, isCutOff: boolean]>();
   readonly failed = new Signal<[error: unknown]>();
   private recording: Recording | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -19,6 +19,10 @@ export class VoiceRecorder {
   constructor(
     private readonly audio: Pick<DeviceAudio, "isMicrophoneDenied" | "record">,
   ) {}
+
+  get isBusy(): boolean {
+    return this.state.phase !== "idle" && this.state.phase !== "denied";
+  }
 
   /** Never shows a prompt. */
   async checkPermission(): Promise<void> {
@@ -52,25 +56,31 @@ export class VoiceRecorder {
     this.timer = setTimeout(() => void this.stop(), STOP_AFTER_MS);
     showLevel(0);
     // The person moved on while the permission's prompt was up.
-    if (!this.isWanted) await this.finish({ keep: false });
+    if (!this.isWanted) await this.finish("unwanted");
   }
 
-  /** Keeps what has been said so far. */
   stop(): Promise<void> {
-    this.isWanted = false;
-    return this.finish({ keep: true });
+    return this.finish("whole");
   }
 
-  private async finish({ keep }: { keep: boolean }): Promise<void> {
+  /** Stops a recording that the person had not finished. */
+  cutOff(): Promise<void> {
+    return this.finish("cutOff");
+  }
+
+  private async finish(result: "whole" | "cutOff" | "unwanted"): Promise<void> {
     const { recording } = this;
+    this.isWanted = false;
     if (!recording) return;
     this.recording = null;
     clearTimeout(this.timer);
     this.show({ phase: "saving" });
     try {
       const sound = await recording.finish();
-      if (keep && sound) this.recorded.emit(sound);
-      else if (keep) this.failed.emit("That was too short. Record it again.");
+      if (sound && result !== "unwanted")
+        this.recorded.emit(sound, result === "cutOff");
+      else if (result === "whole")
+        this.failed.emit("That was too short. Record it again.");
     } catch (error) {
       this.failed.emit(error);
     }

@@ -1,6 +1,6 @@
 import type { Booth, Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
-import type { ShootState, Stage } from "../../types/shoot";
+import type { Shoot } from "../../types/shoot";
 import { isCameraProblem } from "./cameraWords";
 import { isReady, othersShooting } from "../shootSeats";
 
@@ -31,7 +31,7 @@ function waitingFor(room: BoothRoom, isAwaited: (seat: Seat) => boolean) {
 
 type Headline = [title: string, hint: string];
 
-function posingHeadline(room: BoothRoom, shoot: ShootState): Headline {
+function posingHeadline(room: BoothRoom, shoot: Shoot): Headline {
   const awaited = waitingFor(room, (seat) => !isReady(seat));
   const isFirstWait = room.booth.shutterAt === null;
   if (isCameraProblem(shoot.camera)) {
@@ -48,12 +48,8 @@ function posingHeadline(room: BoothRoom, shoot: ShootState): Headline {
 }
 
 /** The two lines above the seats. */
-export function headlineOf(
-  stage: Stage,
-  room: BoothRoom,
-  shoot: ShootState,
-): Headline {
-  switch (stage) {
+export function headlineOf(room: BoothRoom, shoot: Shoot): Headline {
+  switch (shoot.stage) {
     case "locked": {
       const awaited = waitingFor(room, () => true);
       return [

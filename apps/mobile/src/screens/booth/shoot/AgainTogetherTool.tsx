@@ -1,11 +1,12 @@
 import Tool from "../../../components/Shoot/Tool";
-import { useAgainTogether } from "../../../hooks/shoot/useCutActions";
+import { useShootSession } from "../../../hooks/shoot/useShoot";
+import { useTask } from "../../../hooks/useTask";
 import { useOnline } from "../../../hooks/useOnline";
 import type { ShootParts } from "../../../types/shoot";
 
 /** The host's new shared countdown, once the first has run. */
 export default function AgainTogetherTool({ room, shoot }: ShootParts) {
-  const again = useAgainTogether();
+  const again = useTask(useShootSession().shootAgain);
   const isOnline = useOnline();
   if (!room.isHost || room.booth.shutterAt === null) return null;
   return (

@@ -2,9 +2,9 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
-import { useUnlocking } from "../../../hooks/shoot/useCutActions";
+import { useTask } from "../../../hooks/useTask";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/shoot/useShoot";
+import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
 
@@ -31,8 +31,9 @@ function Note({ title, hint, children }: NoteProps) {
 
 /** The words and the button beside the small mirror, while the booth waits. */
 export default function CameraDock({ room, shoot }: ShootParts) {
-  const { ask, help, takeOver } = useCamera();
-  const unlocking = useUnlocking();
+  const { askForCamera, takeCamera, unlock } = useShootSession();
+  const { help } = useCamera();
+  const unlocking = useTask(unlock);
   const isOnline = useOnline();
   const { camera } = shoot;
 
@@ -61,7 +62,7 @@ export default function CameraDock({ room, shoot }: ShootParts) {
           variant="outline"
           compact
           disabled={!isOnline}
-          onPress={takeOver}
+          onPress={takeCamera}
         />
       </Note>
     );
@@ -76,7 +77,7 @@ export default function CameraDock({ room, shoot }: ShootParts) {
             label={openSettings ? "Open Settings" : "Try again"}
             variant="outline"
             compact
-            onPress={openSettings ?? ask}
+            onPress={openSettings ?? askForCamera}
           />
         )}
       </Note>
@@ -90,7 +91,7 @@ export default function CameraDock({ room, shoot }: ShootParts) {
           variant="dark"
           compact
           busy={camera === "asking"}
-          onPress={ask}
+          onPress={askForCamera}
         />
         <AppText variant="caption" tone="muted" center>
           The 3-2-1 starts when all four are in.

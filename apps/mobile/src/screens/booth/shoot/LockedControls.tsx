@@ -4,10 +4,9 @@ import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
 import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
-import {
-  useSeatFreeing,
-  useUnlocking,
-} from "../../../hooks/shoot/useCutActions";
+import { useSeatFreeing } from "../../../hooks/booth/useSeatActions";
+import { useShootSession } from "../../../hooks/shoot/useShoot";
+import { useTask } from "../../../hooks/useTask";
 import { useOnline } from "../../../hooks/useOnline";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import type { ShootParts } from "../../../types/shoot";
@@ -18,7 +17,7 @@ import AgainTogetherTool from "./AgainTogetherTool";
 export default function LockedControls(parts: ShootParts) {
   const { room } = parts;
   const [isFreeing, setIsFreeing] = useState(false);
-  const unlocking = useUnlocking();
+  const unlocking = useTask(useShootSession().unlock);
   const freeing = useSeatFreeing();
   const isOffline = !useOnline();
   const stalled = stalledSeats(room, useServerTime(1000));

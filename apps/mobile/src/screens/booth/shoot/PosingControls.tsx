@@ -2,9 +2,8 @@ import { View } from "react-native";
 import Button from "../../../components/Button";
 import SeatDial from "../../../components/Shoot/SeatDial";
 import Tool from "../../../components/Shoot/Tool";
-import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/shoot/useShoot";
+import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import { isCameraProblem } from "../../../utils/words/cameraWords";
 import { isReady } from "../../../utils/shootSeats";
@@ -13,8 +12,8 @@ import AgainTogetherTool from "./AgainTogetherTool";
 /** The ways to a first picture. */
 export default function PosingControls(parts: ShootParts) {
   const { camera, countdown } = parts.shoot;
-  const { chooseFromLibrary, startOwnCountdown } = useCutActions();
-  const { ask, help } = useCamera();
+  const { askForCamera, startOwnCountdown } = useShootSession();
+  const { chooseFromLibrary, help } = useCamera();
   const isOffline = !useOnline();
 
   if (isCameraProblem(camera)) {
@@ -35,7 +34,7 @@ export default function PosingControls(parts: ShootParts) {
               icon="camera-outline"
               // A prompt never comes up during a countdown.
               disabled={countdown !== null}
-              onPress={ask}
+              onPress={askForCamera}
             />
           )}
           <AgainTogetherTool {...parts} />
@@ -46,7 +45,7 @@ export default function PosingControls(parts: ShootParts) {
           variant={isOffline ? "glass" : "accent"}
           disabled={isOffline}
           onPress={chooseFromLibrary}
-        />{" "}
+        />
       </>
     );
   }
@@ -73,7 +72,7 @@ export default function PosingControls(parts: ShootParts) {
           label="Get camera ready"
           icon="camera-outline"
           busy={camera === "asking"}
-          onPress={ask}
+          onPress={askForCamera}
         />
       ) : (
         shutterAt !== null && (

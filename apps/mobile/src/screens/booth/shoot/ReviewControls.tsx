@@ -3,25 +3,30 @@ import Button from "../../../components/Button";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
 import Tool from "../../../components/Shoot/Tool";
 import VoiceTagBar from "../../../components/Shoot/VoiceTagBar";
-import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/shoot/useShoot";
-import { useIsRecording, useVoiceTag } from "../../../hooks/shoot/useVoiceTag";
-import type { ShootParts } from "../../../types/shoot";
+import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
+import { useVoiceTag } from "../../../hooks/shoot/useVoiceTag";
+import type { Shoot, ShootParts } from "../../../types/shoot";
 import { isCameraProblem } from "../../../utils/words/cameraWords";
 import AgainTogetherTool from "./AgainTogetherTool";
 
 /** On its own, so that the level meter redraws nothing else. */
-function MyVoiceTag({ isOffline }: { isOffline: boolean }) {
-  return <VoiceTagBar {...useVoiceTag()} isOffline={isOffline} />;
+function MyVoiceTag({
+  voice,
+  isOffline,
+}: {
+  voice: Shoot["voice"];
+  isOffline: boolean;
+}) {
+  return <VoiceTagBar {...useVoiceTag(voice)} isOffline={isOffline} />;
 }
 
 export default function ReviewControls(parts: ShootParts) {
-  const { camera, countdown, earlier } = parts.shoot;
-  const actions = useCutActions();
-  const { ask } = useCamera();
+  const { camera, countdown, earlier, isRecording, voice } = parts.shoot;
+  const session = useShootSession();
+  const { chooseFromLibrary } = useCamera();
   const isOffline = !useOnline();
-  const isHeldUp = useIsRecording() || isOffline;
+  const isHeldUp = isRecording || isOffline;
   const mayAsk = camera === "unasked" || isCameraProblem(camera);
 
   return (
@@ -34,33 +39,33 @@ export default function ReviewControls(parts: ShootParts) {
             disabled={
               mayAsk ? countdown !== null : isHeldUp || camera !== "live"
             }
-            onPress={mayAsk ? ask : actions.startOwnCountdown}
+            onPress={mayAsk ? session.askForCamera : session.startOwnCountdown}
           />
         )}
         <Tool
           label="Choose from library"
           icon="images-outline"
           disabled={isHeldUp}
-          onPress={actions.chooseFromLibrary}
+          onPress={chooseFromLibrary}
         />
         {earlier && (
           <Tool
             label="Use other shot"
             disabled={false}
-            onPress={actions.swapPictures}
+            onPress={session.swapPictures}
           >
             <CutThumbnail uri={earlier.uri} focus={earlier.focus} />
           </Tool>
         )}
         <AgainTogetherTool {...parts} />
       </View>
-      <MyVoiceTag isOffline={isOffline} />
+      <MyVoiceTag voice={voice} isOffline={isOffline} />
       <Button
         label="Lock cut"
         icon="lock-closed-outline"
         variant={isHeldUp ? "glass" : "accent"}
         disabled={isHeldUp}
-        onPress={actions.lock}
+        onPress={() => void session.lock()}
       />
     </>
   );

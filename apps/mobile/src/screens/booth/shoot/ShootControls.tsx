@@ -1,18 +1,16 @@
 import { View } from "react-native";
 import Button from "../../../components/Button";
 import CountdownDial from "../../../components/Shoot/CountdownDial";
-import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/shoot/useShoot";
+import { useShootSession } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import LockedControls from "./LockedControls";
 import PosingControls from "./PosingControls";
 import ReviewControls from "./ReviewControls";
 
 export default function ShootControls(parts: ShootParts) {
-  const { stage, shoot } = parts;
-  const { cancelOwnCountdown } = useCutActions();
-  const { takeOver } = useCamera();
+  const { stage, countdown } = parts.shoot;
+  const { cancelOwnCountdown, takeCamera } = useShootSession();
   const isOnline = useOnline();
   return (
     // As high as the fullest set, so that the square stays put from the countdown to the review.
@@ -23,9 +21,9 @@ export default function ShootControls(parts: ShootParts) {
       {(stage === "counting" || stage === "taking") && (
         <View className="grow gap-2.5">
           <CountdownDial
-            digit={shoot.isTaking ? 0 : (shoot.countdown?.digit ?? null)}
+            digit={stage === "taking" ? 0 : (countdown?.digit ?? null)}
           />
-          {shoot.countdown?.kind === "own" && (
+          {countdown?.kind === "own" && (
             <Button
               label="Cancel"
               variant="glass"
@@ -41,7 +39,7 @@ export default function ShootControls(parts: ShootParts) {
           label="Shoot here"
           icon="camera-outline"
           disabled={!isOnline}
-          onPress={takeOver}
+          onPress={takeCamera}
         />
       )}
     </View>

@@ -16,13 +16,13 @@ import GuestsSheet from "./GuestsSheet";
 /** Longer than any countdown: a tick of the clock must not cause a render at the shutter's moment. */
 const RESTING_MS = 60_000;
 
-export default function ShootHeader({ room, shoot, stage }: ShootParts) {
+export default function ShootHeader({ room, shoot }: ShootParts) {
   const [opened, setOpened] = useState<"leave" | "guests" | null>(null);
   const now = useServerTime(shoot.countdown ? RESTING_MS : 1000);
   const isOnline = useOnline();
-  const [title, hint] = headlineOf(stage, room, shoot);
+  const [title, hint] = headlineOf(room, shoot);
   const digit = shoot.countdown?.digit;
-  const isCounting = stage === "counting";
+  const isCounting = shoot.stage === "counting";
   const handleClose = () => setOpened(null);
 
   // Nothing may cover a countdown.

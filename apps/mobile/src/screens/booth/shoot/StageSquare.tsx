@@ -5,9 +5,8 @@ import SquareNotice from "../../../components/Shoot/SquareNotice";
 import UploadStatus from "../../../components/Shoot/UploadStatus";
 import ViewfinderMarks from "../../../components/Shoot/ViewfinderMarks";
 import Spinner from "../../../components/Spinner";
-import { useCutActions } from "../../../hooks/shoot/useCutActions";
 import { useOnline } from "../../../hooks/useOnline";
-import { useCamera } from "../../../hooks/shoot/useShoot";
+import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import type { CameraState } from "../../../types/camera";
 import type { ShootParts } from "../../../types/shoot";
 import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
@@ -46,10 +45,10 @@ function CameraOverlay({
 export default function StageSquare({
   room,
   shoot,
-  stage,
   side,
 }: ShootParts & { side: number }) {
-  const { moveCrop, retryUpload } = useCutActions();
+  const { stage } = shoot;
+  const { moveCrop, retryUpload } = useShootSession();
   const isOnline = useOnline();
   const upload = (
     <UploadStatus

@@ -1,0 +1,14 @@
+import { client } from "./appClient";
+import { audio } from "./device/audio/audio";
+import { cameraDriver } from "./device/camera/camera";
+import { draftStorage } from "./device/storage/draftStorage";
+import { haptics } from "./device/system/haptics";
+import { ShootSession } from "./shoot/shootSession";
+
+/** The app's one shoot session, on this device's camera, microphone and storage. */
+export const shootSession = new ShootSession(client, {
+  camera: cameraDriver,
+  audio,
+  haptics,
+  drafts: draftStorage,
+});

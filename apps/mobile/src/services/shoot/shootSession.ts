@@ -1,0 +1,222 @@
+import type { Focus, SeatProgress } from "@booth/protocol";
+import type { DeviceAudio } from "../../types/audio";
+import type { CameraDriver } from "../../types/camera";
+import type { Shoot, ShownDraft, Stage } from "../../types/shoot";
+import type { DraftStorage, Photo } from "../../types/takes";
+import { Signal } from "../../utils/signal";
+import { isCameraProblem } from "../../utils/words/cameraWords";
+import type { Client } from "../client";
+import { CameraService } from "./cameraService";
+import { shownDraft } from "./shownDraft";
+import { VoiceRecorder } from "./voiceRecorder";
+
+export interface ShootDevices<Preview> {
+  camera: CameraDriver<Preview>;
+  audio: Omit<DeviceAudio, "play">;
+  haptics: Record<"tap" | "shutter" | "success", () => void>;
+  drafts: DraftStorage;
+}
+
+/** Private windows and full disks refuse storage. The draft then lasts as long as the app runs. */
+const withoutStorage = () => null;
+
+/**
+ * My seat from the waiting room to the lock. Whatever happens ends in `update`, which sets the
+ * devices to what the booth needs, publishes one snapshot and tells the other seats.
+ */
+export class ShootSession<Preview = unknown> {
+  snapshot: Shoot;
+  readonly changed = new Signal();
+  /** Something that the person should be told went wrong. */
+  readonly failed = new Signal<[error: unknown]>();
+  readonly camera: CameraService<Preview>;
+  readonly recorder: VoiceRecorder;
+  private draft: ShownDraft;
+  private isOnShow = false;
+  private isInForeground = false;
+  private isLocking = false;
+  private mayRecord = false;
+
+  constructor(
+    private readonly client: Client,
+    private readonly devices: ShootDevices<Preview>,
+  ) {
+    const { cuts, shutter, tracker } = client;
+    const { audio, drafts, haptics } = devices;
+    const camera = (this.camera = new CameraService(devices.camera));
+    const recorder = (this.recorder = new VoiceRecorder(audio));
+    this.draft = shownDraft(cuts.draft, drafts);
+    this.snapshot = this.read();
+
+    shutter.fired.on(() => camera.shoot());
+    shutter.changed.on((state) => {
+      const isDigit = state.phase === "counting" && state.digit !== null;
+      if (!isDigit || this.stage !== "counting") return;
+      audio.tick();
+      haptics.tap();
+    });
+    camera.taken.on((photo) => cuts.setPicture(photo, "camera"));
+    // No camera says when it exposes, and Android's does so late: a buzz any sooner would shake it.
+    camera.taken.on(() => {
+      audio.tick();
+      haptics.shutter();
+    });
+    recorder.recorded.on((sound, isCutOff) => {
+      if (!isCutOff || !cuts.draft?.voice) cuts.setVoice(sound);
+    });
+    cuts.changed.on((draft) => {
+      this.draft = shownDraft(draft, drafts);
+      drafts.save(draft).catch(withoutStorage);
+    });
+    tracker.changed.on((booth, previous) => {
+      // A countdown of my own that is no longer on show would fire by surprise.
+      if (booth?.state !== previous?.state) shutter.cancelOwn();
+    });
+    for (const part of [camera, recorder]) part.failed.on(this.fail);
+    for (const part of [tracker, shutter, camera, recorder, cuts, cuts.uploads])
+      part.changed.on(() => this.update());
+
+    void drafts
+      .load()
+      .catch(withoutStorage)
+      .then((draft) => cuts.restore(draft));
+  }
+
+  /** The room is on show, so the camera may run. Returns how to say that it no longer is. */
+  readonly show = (): (() => void) => {
+    const releaseTick = this.devices.audio.prepareTick();
+    this.isOnShow = true;
+    this.update();
+    return () => {
+      releaseTick();
+      this.isOnShow = false;
+      this.client.shutter.cancelOwn();
+      this.update();
+    };
+  };
+
+  setInForeground(isInForeground: boolean): void {
+    const { camera, recorder } = this;
+    this.isInForeground = isInForeground;
+    if (isInForeground) {
+      this.client.clock.resync();
+      // The person may be back from Settings, or from the call that held the camera.
+      if (isCameraProblem(camera.state)) void camera.open({ mayAsk: false });
+      if (recorder.state.phase === "denied") void recorder.checkPermission();
+    } else if (recorder.state.phase === "recording") {
+      // Timers stop in the background, so the limit would not be kept. Android's permission prompt
+      // counts as the background too, and must not cancel the recording that it is asking for.
+      void recorder.cutOff();
+    }
+    this.update();
+  }
+
+  readonly askForCamera = () => void this.camera.open({ mayAsk: true });
+  readonly takeCamera = () => void this.client.booths.takeCamera();
+  readonly startOwnCountdown = () => this.client.shutter.startOwn();
+  readonly cancelOwnCountdown = () => this.client.shutter.cancelOwn();
+  readonly swapPictures = () => this.client.cuts.swapPictures();
+  readonly moveCrop = (focus: Focus) => this.client.cuts.setFocus(focus);
+  readonly removeVoice = () => this.client.cuts.setVoice(null);
+  readonly retryUpload = () => this.client.cuts.upload();
+  readonly unlock = () => this.client.booths.unlockCut();
+  readonly shootAgain = () => this.client.booths.shootAgain();
+
+  /** Some browsers never say that their picker was dismissed, so nothing may wait for this. */
+  async chooseFrom(picker: () => Promise<Photo | null>): Promise<void> {
+    const photo = await picker().catch(this.fail);
+    if (photo) this.client.cuts.setPicture(photo, "library");
+    // A picker can take the camera and leave its preview black, with no error.
+    this.camera.pause();
+  }
+
+  /** The cut shows as locked at once, and goes back only if the server says no. */
+  readonly lock = async (): Promise<void> => {
+    if (this.isLocking) return;
+    this.devices.haptics.success();
+    this.isLocking = true;
+    this.update();
+    await this.client.cuts.lock().catch(this.fail);
+    this.isLocking = false;
+    this.update();
+  };
+
+  private readonly fail = (error: unknown) => {
+    this.failed.emit(error);
+    return null;
+  };
+
+  private get stage(): Stage {
+    const { booths, shutter, tracker } = this.client;
+    const { camera } = this;
+    if (tracker.mySeat?.cut || this.isLocking) return "locked";
+    if (!booths.holdsCamera) return "elsewhere";
+    if (camera.isTaking) return "taking";
+    // A seat without a camera goes on choosing its photo while the others count down.
+    if (shutter.state.phase === "counting" && !isCameraProblem(camera.state))
+      return "counting";
+    return this.draft.picture ? "review" : "posing";
+  }
+
+  private read(): Shoot {
+    const { cuts, shutter } = this.client;
+    return {
+      stage: this.stage,
+      camera: this.camera.state,
+      cameraOpening: this.camera.opening,
+      countdown: shutter.state.phase === "counting" ? shutter.state : null,
+      hasMissed: shutter.state.phase === "missed",
+      isRecording: this.recorder.isBusy,
+      upload: cuts.uploadState,
+      ...this.draft,
+    };
+  }
+
+  private update(): void {
+    const { shutter, status } = this.client;
+    shutter.setInView(this.isOnShow && this.isInForeground);
+    this.runCamera();
+    this.runRecorder();
+
+    const next = this.read();
+    const keys = Object.keys(next) as (keyof Shoot)[];
+    if (keys.some((key) => next[key] !== this.snapshot[key])) {
+      this.snapshot = next;
+      this.changed.emit();
+    }
+    const { camera } = this.snapshot;
+    status.set({
+      ready: camera === "live" || isCameraProblem(camera),
+      progress: progressOf(this.snapshot),
+    });
+  }
+
+  private runCamera(): void {
+    const { booths, tracker } = this.client;
+    const { camera } = this;
+    const isShooter = tracker.mySeat?.cut === null && booths.holdsCamera;
+    if (!this.isOnShow || !isShooter) return camera.close();
+    // The system may take the camera meanwhile and never say so.
+    if (!this.isInForeground) return camera.pause();
+
+    // Once the shutter has its moment, a prompt would cover the countdown.
+    const mayAsk =
+      tracker.booth?.state === "shooting" && tracker.booth.shutterAt === null;
+    if (camera.state === "off") void camera.open({ mayAsk: false });
+    else if (camera.state === "unasked" && mayAsk) this.askForCamera();
+  }
+
+  private runRecorder(): void {
+    const isShooting = this.client.tracker.booth?.state === "shooting";
+    const mayRecord = this.isOnShow && isShooting && this.stage === "review";
+    if (mayRecord === this.mayRecord) return;
+    this.mayRecord = mayRecord;
+    void (mayRecord ? this.recorder.checkPermission() : this.recorder.cutOff());
+  }
+}
+
+/** What the other seats are told that I am doing. */
+function progressOf({ stage, upload }: Shoot): SeatProgress {
+  if (stage !== "review" && stage !== "locked") return "posing";
+  return upload && upload.phase !== "sent" ? "uploading" : "reviewing";
+}
