@@ -47,3 +47,21 @@ test("four who all ask at once end up in one booth", async () => {
   expect(new Set(booths.map(({ id }) => id)).size).toBe(1);
   await expect.poll(() => boothOf(phones[0]).state).toBe("shooting");
 });
+
+test("an offer is withdrawn when its booth closes, or its host blocks the holder", async () => {
+  const {
+    phones: [ada, ben, cleo],
+    strip,
+  } = await archivedStrip(t.server);
+  const offers = new Map();
+  for (const phone of [ben, cleo])
+    phone.booths.offered.on((offer) => offers.set(phone, offer?.boothId));
+  const shown = () => [offers.get(ben), offers.get(cleo)];
+
+  const { id } = await ada.booths.sameFourAgain(strip.id);
+  await expect.poll(shown).toEqual([id, id]);
+  await ada.safety.block(cleo.userId);
+  await expect.poll(shown).toEqual([id, undefined]);
+  await ada.booths.leave();
+  await expect.poll(shown).toEqual([undefined, undefined]);
+});

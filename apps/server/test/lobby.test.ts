@@ -89,3 +89,31 @@ test("sends nothing to someone who has stopped watching", async () => {
   await expect.poll(watching.listed).toHaveLength(1);
   expect(stopped.listed()).toEqual([]);
 });
+
+test("lists no booth that would refuse its reader, and all of them to anyone else", async () => {
+  const [ada, ben, cleo, dev] = await fourPhones(t.server);
+  const [eve, other] = [await watcher(), await watcher()];
+  const expectEveToSee = async (count) => {
+    await expect.poll(eve.listed).toHaveLength(count);
+    const { http, realtime } = eve.phone;
+    const fetched = await http.call(boothApi.lobby, { query: {} });
+    expect(fetched.items).toHaveLength(count);
+    expect(await realtime.request("lobby:watch", {})).toEqual(fetched);
+  };
+  await seat([ada, ben], "lobby");
+  await seat([cleo], "lobby");
+  const { id: boothId } = await seat([dev], "lobby");
+  await expectEveToSee(3);
+
+  await ben.safety.block(eve.phone.userId);
+  await expectEveToSee(2);
+  await eve.phone.safety.block(cleo.userId);
+  await expectEveToSee(1);
+  await eve.phone.booths.join({ boothId });
+  await dev.booths.removeGuest(eve.phone.userId);
+  await expectEveToSee(0);
+  expect(other.listed()).toHaveLength(3);
+
+  await ben.booths.leave();
+  await expectEveToSee(1);
+});

@@ -51,6 +51,8 @@ export const serverEvents = {
   /** Any other change: presence, readiness, progress, host or stickers. */
   "booth:changed": Snapshot,
   "booth:offered": Offer,
+  /** The offered seat can no longer be taken. */
+  "offer:ended": z.object({ boothId: Id }),
 };
 export type ServerEvent = keyof typeof serverEvents;
 export type ServerPayload<E extends ServerEvent> = z.output<

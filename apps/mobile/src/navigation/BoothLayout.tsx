@@ -2,6 +2,7 @@ import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { useDestination } from "../hooks/booth/useDestination";
 import { useInviteFollowing } from "../hooks/booth/useInvite";
+import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
 import type { Destination } from "../types/booth";
@@ -45,6 +46,7 @@ function BoothGuide() {
   return (
     <>
       <OfferSheet />
+      <BlockedMemberDialog />
       <SeatConflictDialog />
     </>
   );

@@ -49,7 +49,7 @@ export const createHandlers = (
     booths.act(boothId, { type: "choose", userId, visibility }),
   "lab:decorate": (caller, { boothId, stickers }) =>
     booths.decorate(caller, boothId, stickers),
-  "lobby:watch": (_caller, _request, socket) => lobbyFeed.watch(socket),
+  "lobby:watch": (caller, _request, socket) => lobbyFeed.watch(caller, socket),
   "lobby:unwatch": (_caller, _request, socket) =>
     lobbyFeed.unwatch(socket).then(done),
 });

@@ -1,8 +1,15 @@
 import { PAGE_SIZE, type LobbyPage } from "@booth/protocol";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
+import type { BoothRecord } from "../domain/booth/record";
 import { readCursor, toPage } from "./cursor";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
+
+/** A person whom a booth would refuse. */
+export interface Bar {
+  boothId: string;
+  userId: string;
+}
 
 export class LobbyRepository {
   constructor(private readonly db: Db) {}
@@ -35,5 +42,36 @@ export class LobbyRepository {
       createdAt: row.createdAt,
     }));
     return toPage(booths, ({ id, createdAt }) => ({ id, at: createdAt }));
+  }
+
+  /** Whom these booths would refuse: anyone removed, or with a block to or from a member. */
+  async bars(boothIds: string[], onlyUserId?: string): Promise<Bar[]> {
+    if (boothIds.length === 0) return [];
+    const blocked = (
+      member: "blocks.userId" | "blocks.blockedId",
+      other: "blocks.userId" | "blocks.blockedId",
+    ) =>
+      this.db
+        .selectFrom("seats")
+        .innerJoin("blocks", member, "seats.userId")
+        .select((eb) => ["seats.boothId", eb.ref(other).as("userId")])
+        .where("seats.boothId", "in", boothIds)
+        .$if(onlyUserId !== undefined, (query) =>
+          query.where(other, "=", onlyUserId ?? ""),
+        );
+    const blocks = await blocked("blocks.userId", "blocks.blockedId")
+      .unionAll(blocked("blocks.blockedId", "blocks.userId"))
+      .execute();
+    const booths = await this.db
+      .selectFrom("booths")
+      .select(["id", "departures"])
+      .where("id", "in", boothIds)
+      .execute();
+    const removals = booths.flatMap(({ id: boothId, departures }) =>
+      Object.entries(JSON.parse(departures) as BoothRecord["departures"])
+        .filter(([, reason]) => reason === "removed")
+        .map(([userId]) => ({ boothId, userId })),
+    );
+    return [...blocks, ...removals];
   }
 }

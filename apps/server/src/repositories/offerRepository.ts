@@ -34,11 +34,22 @@ export class OfferRepository {
       : null;
   }
 
-  async remove(userId: string, boothId: string): Promise<void> {
-    await this.db
+  async holderIds(boothId: string): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("offers")
+      .select("userId")
+      .where("boothId", "=", boothId)
+      .execute();
+    return rows.map((row) => row.userId);
+  }
+
+  /** Whether there was such an offer. */
+  async remove(userId: string, boothId: string): Promise<boolean> {
+    const { numDeletedRows } = await this.db
       .deleteFrom("offers")
       .where("userId", "=", userId)
       .where("boothId", "=", boothId)
-      .execute();
+      .executeTakeFirst();
+    return numDeletedRows > 0;
   }
 }

@@ -3,7 +3,9 @@ import type { Services } from "../services";
 import type { Route } from "./router";
 
 export function boothRoutes(route: Route, { lobby, booths, takes }: Services) {
-  route(boothApi.lobby, ({ query }) => lobby.page(query.cursor));
+  route(boothApi.lobby, ({ caller, query }) =>
+    lobby.page(caller, query.cursor),
+  );
   route(boothApi.unfinishedRolls, async ({ caller }) => ({
     booths: await booths.unfinishedRolls(caller),
   }));

@@ -29,16 +29,16 @@ import { WalletService } from "./account/walletService";
 export function createServices(deps: Dependencies) {
   const tries = new TryLimiter(deps);
   const files = new MediaService(deps);
+  const changes = new BoothChanges(deps, files);
   const sessions = new SessionService(deps);
   const passwords = new PasswordService(deps, sessions, tries);
-  const profiles = new ProfileService(deps, files);
+  const profiles = new ProfileService(deps, changes, files);
   const resets = new ResetService(deps, sessions, tries);
   const identities = new IdentityService(deps, sessions);
   const social = new SocialService(deps, identities, tries);
   const site = new SiteService(deps);
   const wallets = new WalletService(deps);
 
-  const changes = new BoothChanges(deps, files);
   const presence = new PresenceService(deps, changes);
   const booths = new BoothService(deps, changes);
   const seating = new SeatingService(deps, changes, tries);
@@ -58,7 +58,7 @@ export function createServices(deps: Dependencies) {
     pictures,
     strips,
   );
-  const safety = new SafetyService(deps, files, strips, tries);
+  const safety = new SafetyService(deps, changes, files, strips, tries);
   const accountStatus = new AccountStatusService(
     deps,
     sessions,

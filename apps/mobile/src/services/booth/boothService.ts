@@ -74,6 +74,7 @@ export class BoothService {
       if ("booth" in change) tracker.accept(change.booth);
     });
     realtime.on("booth:offered", (offer) => this.offered.emit(offer));
+    realtime.on("offer:ended", () => void this.sync());
   }
 
   /** False only while another of my devices has the camera. */

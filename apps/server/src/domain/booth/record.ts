@@ -78,7 +78,7 @@ export interface BoothRecord {
   againOf: string | null;
   /** In seat order. */
   seats: SeatRecord[];
-  /** Who lost a seat against their will, and why. */
+  /** Who had a seat and has it no longer, and why. */
   departures: Record<string, EndReason>;
   listed: boolean;
   createdAt: number;

@@ -1,4 +1,4 @@
-import { STICKER_PLACES, type Visibility } from "@booth/protocol";
+import { STICKER_PLACES, type Person, type Visibility } from "@booth/protocol";
 import { produce } from "immer";
 import {
   countdownDueAt,
@@ -22,12 +22,25 @@ import {
 } from "./lab";
 import { attend, drop, excuseOutage, type Attendance } from "./presence";
 import type { Joiner, BoothRecord, CutRecord, Take } from "./record";
-import { erase, freeStalled, join, leave, remove } from "./seating";
+import {
+  block,
+  changeProfile,
+  erase,
+  freeStalled,
+  join,
+  leave,
+  remove,
+} from "./seating";
 
 export type BoothAction =
   | ({ type: "join" | "resume" } & Joiner)
   | { type: "leave" | "erase" | "unlock"; userId: string }
-  | { type: "remove" | "freeStalled"; userId: string; targetId: string }
+  | {
+      type: "remove" | "block" | "freeStalled";
+      userId: string;
+      targetId: string;
+    }
+  | { type: "changeProfile"; person: Person }
   | ({ type: "attend" } & Attendance)
   | { type: "drop"; connectionId: string; heardAt: number }
   | { type: "loseInstances"; instanceIds: string[] }
@@ -104,6 +117,10 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return erase(booth, action.userId, now);
     case "remove":
       return remove(booth, action, now);
+    case "block":
+      return block(booth, action, now);
+    case "changeProfile":
+      return changeProfile(booth, action.person);
     case "freeStalled":
       return freeStalled(booth, action, now);
     case "attend":

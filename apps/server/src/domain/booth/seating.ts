@@ -3,6 +3,7 @@ import {
   SEAT_COUNT,
   STALL_LIMIT_MS,
   type EndReason,
+  type Person,
 } from "@booth/protocol";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord, SeatRecord } from "./record";
@@ -73,6 +74,25 @@ export function remove(
   }
   const target = seatOf(booth, targetId);
   if (target) vacate(booth, [target], "removed", now);
+  // A guest who left a moment before must not come back either.
+  else if (booth.departures[targetId]) booth.departures[targetId] = "removed";
+}
+
+/** A host's block removes the guest. Anyone else chooses for themselves whether to leave. */
+export function block(
+  booth: BoothRecord,
+  removal: { userId: string; targetId: string },
+  now: number,
+): void {
+  const isBeforeLab = booth.state === "waiting" || booth.state === "shooting";
+  if (isBeforeLab && booth.hostId === removal.userId) {
+    remove(booth, removal, now);
+  }
+}
+
+export function changeProfile(booth: BoothRecord, person: Person): void {
+  const seat = seatOf(booth, person.id);
+  if (seat) Object.assign(seat.person, person);
 }
 
 export function freeStalled(
@@ -95,6 +115,7 @@ export function freeStalled(
 /** Takes every trace of a person out of a booth, finished or not. */
 export function erase(booth: BoothRecord, userId: string, now: number): void {
   leave(booth, userId, now);
+  Reflect.deleteProperty(booth.departures, userId);
   booth.seats = booth.seats.filter((seat) => seat.person.id !== userId);
   if (booth.state === "lab" && booth.seats.length === 0) {
     close(booth, "emptied", now);
@@ -110,9 +131,7 @@ export function vacate(
 ): void {
   const userIds = seats.map((seat) => seat.person.id);
   booth.seats = booth.seats.filter((seat) => !userIds.includes(seat.person.id));
-  if (reason !== "left") {
-    for (const userId of userIds) booth.departures[userId] = reason;
-  }
+  for (const userId of userIds) booth.departures[userId] = reason;
 
   const successor = longestSeated(booth.seats);
   if (!successor) {

@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { PORTRAIT_SIDE, Refusal, type Account } from "@booth/protocol";
 import { cleanPicture } from "../../adapters/pictures";
+import { toPerson } from "../../repositories/personRow";
 import { toAccount, type User } from "../../repositories/userRepository";
+import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { MediaFile, MediaService } from "../media/mediaService";
 import type { Caller } from "./sessionService";
@@ -16,6 +18,7 @@ function accountOf(user: User | undefined): Account {
 export class ProfileService {
   constructor(
     private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
     private readonly files: MediaService,
   ) {}
 
@@ -24,9 +27,7 @@ export class ProfileService {
   }
 
   async rename({ userId }: Caller, displayName: string): Promise<Account> {
-    return accountOf(
-      await this.deps.store.users.update(userId, { displayName }),
-    );
+    return accountOf((await this.update(userId, { displayName })).after);
   }
 
   /** Null removes the portrait. */
@@ -36,12 +37,10 @@ export class ProfileService {
   ): Promise<Account> {
     const portraitKey = upload && (await this.savePicture(upload));
     const portraitId = portraitKey && randomUUID();
-    const { before, after } = await this.deps.store.transaction(
-      async ({ users }) => ({
-        before: await users.hold(userId),
-        after: await users.update(userId, { portraitId, portraitKey }),
-      }),
-    );
+    const { before, after } = await this.update(userId, {
+      portraitId,
+      portraitKey,
+    });
     const unused = before ? before.portraitKey : portraitKey;
     if (unused) await this.files.discard([unused]);
     return accountOf(after);
@@ -53,6 +52,27 @@ export class ProfileService {
       throw new Refusal("not_found");
     }
     return this.files.read(user.portraitKey);
+  }
+
+  /** Changes the row, and with it the seat that the others in the booth see. */
+  private update(userId: string, fields: Partial<User>) {
+    return this.changes.transact(async (tx) => {
+      const before = await tx.users.hold(userId);
+      const booths = [];
+      // Read first, so that the new profile is a change to announce.
+      for (const id of (
+        await tx.booths.idsOf(userId, ["seated", "out"])
+      ).sort()) {
+        booths.push(await tx.booths.lock(id));
+      }
+      const after = await tx.users.update(userId, fields);
+      for (const booth of booths) {
+        if (!booth || !after) continue;
+        const person = toPerson({ ...after, personId: userId });
+        await tx.apply(booth, { type: "changeProfile", person });
+      }
+      return { before, after };
+    });
   }
 
   private async savePicture(upload: Uint8Array): Promise<string> {

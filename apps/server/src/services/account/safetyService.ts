@@ -1,5 +1,6 @@
 import { Refusal, type Person, type Report } from "@booth/protocol";
 import type { Repositories } from "../../repositories/store";
+import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
 import type { Caller } from "./sessionService";
@@ -12,6 +13,7 @@ const REPORTS = { max: 20, windowMs: 10 * 60_000 };
 export class SafetyService {
   constructor(
     private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
     private readonly files: MediaService,
     private readonly strips: StripService,
     private readonly tries: TryLimiter,
@@ -42,11 +44,18 @@ export class SafetyService {
   }
 
   async block(caller: Caller, personId: string) {
-    const { store, clock } = this.deps;
-    await store.transaction(async (tx) => {
+    const { userId } = caller;
+    const { clock, publisher } = this.deps;
+    const boothId = await this.changes.transact(async (tx) => {
       await requireOther(tx, caller, personId);
-      await tx.blocks.add(caller.userId, personId, clock.now());
+      await tx.blocks.add(userId, personId, clock.now());
+      const [id] = await tx.booths.idsOf(userId, ["seated"]);
+      const booth = id && (await tx.booths.lock(id));
+      if (!booth) return null;
+      await tx.apply(booth, { type: "block", userId, targetId: personId });
+      return (await tx.offers.remove(personId, id)) ? id : null;
     });
+    if (boothId) publisher.toUsers([personId], "offer:ended", { boothId });
     return this.blocked(caller);
   }
 

@@ -47,7 +47,13 @@ export class SeatingService {
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
     private readonly tries: TryLimiter,
-  ) {}
+  ) {
+    changes.observe(({ before, after }) => {
+      const hasStoppedWaiting =
+        before?.state === "waiting" && after.state !== "waiting";
+      if (after.againOf && hasStoppedWaiting) void this.endOffers(after.id);
+    });
+  }
 
   open(caller: ConnectedCaller, request: CommandRequest<"booth:open">) {
     const { boothId: id, kind, frameStyleId } = request;
@@ -121,8 +127,18 @@ export class SeatingService {
     return reply;
   }
 
-  declineOffer({ userId }: ConnectedCaller, boothId: string): Promise<void> {
-    return this.deps.store.offers.remove(userId, boothId);
+  async declineOffer({ userId }: ConnectedCaller, boothId: string) {
+    await this.deps.store.offers.remove(userId, boothId);
+  }
+
+  private async endOffers(boothId: string): Promise<void> {
+    const { store, publisher, log } = this.deps;
+    try {
+      const holderIds = await store.offers.holderIds(boothId);
+      publisher.toUsers(holderIds, "offer:ended", { boothId });
+    } catch (err) {
+      log.warn({ err }, "The end of an offer could not be announced");
+    }
   }
 
   private async lookUp(caller: ConnectedCaller, text: string): Promise<string> {
