@@ -1,13 +1,13 @@
 // The whole app, with its phone modules, from launch to its first screens.
 import { act, render, screen, userEvent } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import App from "../App";
 import { useSessionStore } from "./stores/session";
 import { showError } from "./utils/toast";
 
-jest.mock("../global.css", () => ({}));
-jest.mock("expo-notifications/build/warnOfExpoGoPushUsage");
-jest.mock("expo-file-system", () => ({ Directory: jest.fn(), Paths: {} }));
 jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
+
+const TAB = Platform.select({ ios: "button", android: "tab" });
 
 beforeAll(() => {
   global.fetch = jest
@@ -34,7 +34,7 @@ test("every tab draws once a person is signed in", async () => {
     useSessionStore.setState({ stage: "signedIn", account }),
   );
   for (const name of ["Rolls", "Archive", "Atelier", "Booths"]) {
-    await userEvent.press(await screen.findByRole("button", { name }));
+    await userEvent.press(await screen.findByRole(TAB, { name }));
     expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
   }
 });

@@ -25,7 +25,7 @@ export class File {
   create() {
     disk.set(this.uri, new Uint8Array());
   }
-  write(bytes: Uint8Array) {
+  writeSync(bytes: Uint8Array) {
     disk.set(this.uri, bytes);
   }
   bytes() {

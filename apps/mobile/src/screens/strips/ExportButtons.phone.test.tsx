@@ -2,7 +2,7 @@ import { render, screen, userEvent } from "@testing-library/react-native";
 import {
   requestPermissionsAsync,
   saveToLibraryAsync,
-} from "expo-media-library";
+} from "expo-media-library/legacy";
 import { shareAsync } from "expo-sharing";
 import { Linking } from "react-native";
 import ExportButtons from "./ExportButtons";
@@ -10,7 +10,7 @@ import ExportButtons from "./ExportButtons";
 /** Each copy's address, and the file that it was made from. */
 const mockCopies = new Map();
 
-jest.mock("expo-media-library", () => ({
+jest.mock("expo-media-library/legacy", () => ({
   requestPermissionsAsync: jest.fn(),
   saveToLibraryAsync: jest.fn(),
 }));
@@ -28,7 +28,7 @@ jest.mock("expo-file-system", () => ({
       this.exists = mockCopies.has(this.uri);
     }
     delete = () => mockCopies.delete(this.uri);
-    copy(target) {
+    copySync(target) {
       if (mockCopies.has(target.uri))
         throw new Error("Destination already exists");
       mockCopies.set(target.uri, this.uri);

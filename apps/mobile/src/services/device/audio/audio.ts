@@ -8,7 +8,9 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   type AudioPlayer,
+  type AudioRecorder,
 } from "expo-audio";
+import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import TICK from "../../../../assets/tick.wav";
 import type { DeviceAudio } from "../../../types/audio";
@@ -32,11 +34,38 @@ const AAC = {
     : { outputFormat: "mpeg4", audioEncoder: "aac" }),
 };
 
+/** Only recording changes, so that the silent switch and other apps' music are treated alike throughout. */
 const allowRecording = (allowsRecording: boolean) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: "mixWithOthers",
+  });
+
+/** iOS refuses during a call, when nothing would be heard anyway. */
+const unheard = () => undefined;
+allowRecording(false).catch(unheard);
+
+function dispose(player: AudioPlayer): void {
+  player.pause();
+  player.remove();
+  player.release();
+}
+
+/** False if the file is of no use. Android says so in an event, and iOS always leaves a whole file. */
+async function stopRecorder(recorder: AudioRecorder): Promise<boolean> {
+  const isWhole =
+    Platform.OS === "ios" ||
+    new Promise<boolean>((resolve) =>
+      recorder.addListener("recordingStatusUpdate", ({ hasError }) =>
+        resolve(!hasError),
+      ),
+    );
+  await recorder.stop();
+  return isWhole;
+}
 
 let tickPlayer: AudioPlayer | undefined;
-const withoutTick = () => undefined;
 
 export const audio: DeviceAudio = {
   play(uri) {
@@ -49,19 +78,17 @@ export const audio: DeviceAudio = {
         if (status.error) reject(new Error(status.error));
       });
       player.play();
-    }).finally(() => {
-      player.pause();
-      player.remove();
-    });
+    }).finally(() => dispose(player));
     return { ended, stop };
   },
 
   prepareTick() {
-    allowRecording(false).catch(withoutTick);
-    const player = (tickPlayer = createAudioPlayer(TICK));
+    // Otherwise iOS closes the audio session after each tick, and the next is late.
+    const player = createAudioPlayer(TICK, { keepAudioSessionActive: true });
+    tickPlayer = player;
     return () => {
       if (tickPlayer === player) tickPlayer = undefined;
-      player.remove();
+      dispose(player);
     };
   },
 
@@ -70,7 +97,7 @@ export const audio: DeviceAudio = {
     player
       ?.seekTo(0)
       .then(() => player.play())
-      .catch(withoutTick);
+      .catch(unheard);
   },
 
   async isMicrophoneDenied() {
@@ -82,14 +109,20 @@ export const audio: DeviceAudio = {
     const { granted } = await requestRecordingPermissionsAsync();
     if (!granted) throw new Refusal("microphone_denied");
 
-    await allowRecording(true);
     const recorder = new AudioModule.AudioRecorder(AAC);
+    async function close(): Promise<Uint8Array | null> {
+      const { uri } = recorder;
+      recorder.release();
+      await allowRecording(false).catch(unheard);
+      return uri && new File(uri).exists ? consumeFile(uri) : null;
+    }
+
     try {
+      await allowRecording(true);
       await recorder.prepareToRecordAsync();
       recorder.record();
     } catch {
-      recorder.release();
-      await allowRecording(false);
+      await close();
       throw new Refusal("microphone_busy");
     }
     const meter = setInterval(
@@ -102,11 +135,9 @@ export const audio: DeviceAudio = {
         clearInterval(meter);
         // Stopping zeroes the duration.
         const ms = recorder.getStatus().durationMillis;
-        const { uri } = recorder;
-        await recorder.stop().finally(() => recorder.release());
-        await allowRecording(false);
-        const bytes = uri && (await consumeFile(uri));
-        return bytes && bytes.length > 0 ? { bytes, ms } : null;
+        const isWhole = await stopRecorder(recorder).catch(() => false);
+        const bytes = await close();
+        return isWhole && bytes && ms > 0 ? { bytes, ms } : null;
       },
     };
   },

@@ -18,7 +18,7 @@ jest.mock("expo-file-system", () => {
     create() {
       mockDisk.files.set(this.name, { size: 0, savedAt: Date.now() });
     }
-    write(bytes) {
+    writeSync(bytes) {
       if (mockDisk.full) throw new Error("No space left on device");
       mockDisk.files.get(this.name).size = bytes.length;
     }
