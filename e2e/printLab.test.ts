@@ -70,13 +70,39 @@ test("a receipt that never reached the server is credited at the next launch, an
   expect(await ada.button("Buy for 20 Emulsion: Star").isDisabled()).toBe(true);
 });
 
-test("a deployment with no store's verifier shows packs as unavailable", async () => {
+test("a receipt that failed shows as pending and is sent again, and another device's purchase arrives", async () => {
+  const ada = await stage.openPhone({ path: "/print-lab" });
+  await ada.page.route("**/api/wallet/receipts", (route) => route.abort());
+  await ada.button("120 Emulsion Test purchase").click();
+  await ada.sees("120 Emulsion is pending.");
+  await ada.screenshot("print-lab-pending");
+  await ada.page.unrouteAll();
+  await balanceOf(ada, 120).waitFor();
+  await ada.page.getByText("is pending").waitFor({ state: "detached" });
+
+  // The purchase is made, and its reply is lost.
+  await ada.page.route("**/api/wallet/additions/*", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await ada.button("Buy for 20 Emulsion: Heart").click();
+  await ada.sees("Heart is yours.");
+
+  await ada.button("Back").click();
+  await ada.tab("Booths").click();
+  await ada.button("Open booth").click();
+  await (await stage.server.phone(ada.user)).emulsion.buyAddition("film");
+  await ada.page.getByRole("radio", { name: "35 mm" }).waitFor();
+});
+
+test("where no store is plugged in, Print Lab says that additions cost nothing", async () => {
   stage.server.app.deps.settings.isLocalRun = false;
   const ada = await stage.openPhone({
     path: "/print-lab",
     viewport: "desktop",
   });
+  await ada.sees("Frame styles and stickers cost nothing here.");
   await ada.sees("Packs are unavailable here.");
   await ada.screenshot("print-lab-desktop");
-  expect(await ada.button(/Test purchase/).count()).toBe(0);
+  expect(await ada.button(/Test purchase|^Buy/).count()).toBe(0);
 });

@@ -13,12 +13,11 @@ import {
   endSession,
   refreshAccount,
   restoreSession,
-  sessionBegan,
   sessionEnded,
 } from "./stores/session";
 import { wireStrips } from "./stores/strips";
 import { resumeSocialSignIn } from "./stores/socialSignIn";
-import { forgetWallet, refreshWallet, restoreWallet } from "./stores/wallet";
+import { wireWallet } from "./stores/wallet";
 import { showError } from "./utils/toast";
 
 client.realtime.connection.on((isConnected) =>
@@ -44,12 +43,7 @@ wireBooth();
 wireInvites();
 wirePush();
 
-sessionBegan.on(() => void restoreWallet());
-sessionEnded.on(forgetWallet);
-client.realtime.connection.on((isConnected) => {
-  if (isConnected) void refreshWallet();
-});
-
+wireWallet();
 wireStrips();
 wireBlocks();
 

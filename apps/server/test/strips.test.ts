@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { PAGE_SIZE } from "@booth/protocol";
 import { describe, expect, test, vi } from "vitest";
-import { StripFeed } from "../../mobile/src/services/strips/stripFeed";
 import { archivedStrip, spokenStrip, storeStrips } from "./stripFactories";
 import { expectRefusal, useServer } from "./useServer";
 
@@ -114,78 +113,4 @@ describe("paging", () => {
       await expectRefusal(ada.strips[list]("page two"), "bad_request");
     },
   );
-});
-
-describe("the app's list", () => {
-  async function openFeed() {
-    const ada = await the.server.phone("Ada");
-    const ids = await storeStrips(the.server, ada, moments(2 * PAGE_SIZE + 5));
-    let cache = null;
-    const source = {
-      fetchPage: vi.fn((cursor) => ada.strips.archive(cursor)),
-      readCache: async () => cache,
-      writeCache: async (strips) => void (cache = strips),
-      admits: ({ visibility }) => visibility === "shown",
-    };
-    const feed = new StripFeed(source);
-    await feed.refresh();
-    return { ada, ids, feed, source };
-  }
-
-  test("a refresh adds what is new and keeps the pages below; a reload starts again", async () => {
-    const { ada, ids, feed } = await openFeed();
-    await feed.loadMore();
-    const [newest] = await storeStrips(the.server, ada, [5000]);
-    await ada.strips.setVisibility(ids[3], "private");
-    await ada.strips.setVisibility(ids[30], "private");
-    await ada.strips.setVisibility(ids[30], "shown");
-    await feed.refresh();
-    await feed.loadMore();
-    const expected = [
-      ids[30],
-      newest,
-      ...ids.filter((_, index) => index !== 3 && index !== 30),
-    ];
-    expect(idsOf(feed.state)).toEqual(expected);
-    await feed.reload();
-    expect(idsOf(feed.state)).toEqual(expected.slice(0, PAGE_SIZE));
-  });
-
-  test("the next page comes once, whether it is asked for before or during a refresh", async () => {
-    const { ids, feed } = await openFeed();
-    await Promise.all([feed.loadMore(), feed.loadMore(), feed.refresh()]);
-    expect(idsOf(feed.state)).toEqual(ids.slice(0, 2 * PAGE_SIZE));
-    await Promise.all([feed.refresh(), feed.loadMore()]);
-    expect(idsOf(feed.state)).toEqual(ids);
-  });
-
-  test("a strip that turns private leaves, and a late event does not undo a newer one", async () => {
-    const { ada, ids, feed } = await openFeed();
-    const hidden = await ada.strips.setVisibility(ids[0], "private");
-    await ada.strips.setVisibility(ids[0], "shown");
-    await feed.refresh();
-    feed.update(hidden);
-    feed.update(await ada.strips.setVisibility(ids[1], "private"));
-    expect(idsOf(feed.state).slice(0, 2)).toEqual([ids[0], ids[2]]);
-  });
-
-  test("the next launch has the pages, and keeps them when the server is out of reach", async () => {
-    const { ids, feed, source } = await openFeed();
-    await feed.loadMore();
-    source.fetchPage.mockRejectedValue(new Error("No network"));
-    const launched = new StripFeed(source);
-    await Promise.all([launched.restore(), launched.refresh()]);
-    expect(idsOf(launched.state)).toEqual(ids.slice(0, 2 * PAGE_SIZE));
-    expect(launched.state.error).toBeInstanceOf(Error);
-  });
-
-  test("an answer that comes after signing out is neither shown nor cached", async () => {
-    const { feed, source } = await openFeed();
-    const writeCache = vi.spyOn(source, "writeCache");
-    const loading = feed.loadMore();
-    feed.reset();
-    await loading;
-    expect(feed.state.items).toEqual([]);
-    expect(writeCache).not.toHaveBeenCalled();
-  });
 });

@@ -3,6 +3,7 @@ import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { ADDITIONS, TEST_STORE, walletApi } from "@booth/protocol";
 import { describe, expect, onTestFinished, test } from "vitest";
+import { boothOf, labBooth } from "./factories";
 import { TestServer } from "./harness";
 import { expectRefusal, useServer } from "./useServer";
 
@@ -181,4 +182,38 @@ describe("receipts", () => {
     });
     expect(await json(response)).toMatchObject({ code: "packs_unavailable" });
   });
+});
+
+test("a purchase is announced to the buyer's other device, and a repeat is not", async () => {
+  const ada = await context.server.phone("Ada");
+  const tablet = await context.server.phone(ada);
+  let changes = 0;
+  tablet.realtime.on("wallet:changed", () => (changes += 1));
+  await ada.emulsion.redeem(receiptFor("emulsion_120"));
+  await ada.emulsion.buyAddition("paper");
+  await ada.emulsion.buyAddition("film");
+  await tablet.realtime.probe();
+  expect(changes).toBe(2);
+});
+
+test("where no store is plugged in, every addition can be used and nothing is charged", async () => {
+  const { deps } = context.server.app;
+  const ada = await context.server.phone("Ada");
+  const openInFilm = () => ada.booths.open("private", "film");
+  await expectRefusal(openInFilm(), "not_owned");
+
+  deps.settings.isLocalRun = false;
+  expect(await ada.emulsion.buyAddition("film")).toEqual({
+    emulsion: 0,
+    ownedIds: ADDITIONS.map(({ id }) => id),
+    stores: [],
+  });
+  expect(await openInFilm()).toMatchObject({ frameStyleId: "film" });
+  const { phones } = await labBooth(context.server);
+  const stickers = boothOf(phones[0]).stickers.map(() => "star");
+  expect(await phones[0].booths.decorate(stickers)).toMatchObject({ stickers });
+  expect(await deltasOf(ada)).toEqual([]);
+
+  deps.verifiers.push({ store: "shop", verify: async () => null });
+  expect((await ada.emulsion.wallet()).ownedIds).toEqual(FREE);
 });

@@ -53,6 +53,9 @@ export const serverEvents = {
   "booth:offered": Offer,
   /** The offered seat can no longer be taken. */
   "offer:ended": z.object({ boothId: Id }),
+  /** To my own devices: a block or a removed cut has changed which strips I see. */
+  "strips:changed": Done,
+  "wallet:changed": Done,
 };
 export type ServerEvent = keyof typeof serverEvents;
 export type ServerPayload<E extends ServerEvent> = z.output<

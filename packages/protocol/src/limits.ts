@@ -28,3 +28,4 @@ export const MAX_PICTURE_PIXELS = 50_000_000;
 export const MAX_VOICE_BYTES = 1024 * 1024;
 
 export const PAGE_SIZE = 20;
+export const MAX_PAGE_SIZE = 100;

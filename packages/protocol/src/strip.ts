@@ -11,6 +11,7 @@ import {
   pageOf,
   type Endpoint,
 } from "./endpoint";
+import { MAX_PAGE_SIZE, PAGE_SIZE } from "./limits";
 import { Person } from "./person";
 
 export const StripMember = z.object({
@@ -38,6 +39,11 @@ export type Strip = z.infer<typeof Strip>;
 
 export const StripPage = pageOf(Strip);
 export type StripPage = z.infer<typeof StripPage>;
+
+export const StripQuery = PageQuery.extend({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(PAGE_SIZE),
+});
+export type StripQuery = z.infer<typeof StripQuery>;
 
 export const StripPicture = z.enum(["cover", "print", "thumbnail"]);
 export type StripPicture = z.infer<typeof StripPicture>;
@@ -71,7 +77,7 @@ export const stripApi = {
     path: "/api/rolls",
     summary: "The strips that I am in, newest first",
     access: "person",
-    query: PageQuery,
+    query: StripQuery,
     reply: StripPage,
   },
   archive: {
@@ -79,7 +85,7 @@ export const stripApi = {
     path: "/api/archive",
     summary: "Shown strips, the one shown last first",
     access: "person",
-    query: PageQuery,
+    query: StripQuery,
     reply: StripPage,
   },
   find: {

@@ -2,15 +2,19 @@ import { View } from "react-native";
 import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
 import Radio, { type RadioProps } from "./Radio";
+import Spinner from "./Spinner";
 
 interface ChoiceRowProps extends RadioProps {
   description?: string;
   icon?: IconName;
+  /** Chosen, but not yet saved. */
+  pending?: boolean;
 }
 
 export default function ChoiceRow({
   description,
   icon,
+  pending = false,
   className = "",
   ...radio
 }: ChoiceRowProps) {
@@ -19,6 +23,7 @@ export default function ChoiceRow({
   return (
     <Radio
       {...radio}
+      aria-busy={pending}
       className={`min-h-14 flex-row items-center gap-3 rounded-control border-2 px-4 py-3 ${selected ? "border-ink bg-page" : "border-line bg-surface"} ${className}`}
     >
       <Icon
@@ -32,11 +37,15 @@ export default function ChoiceRow({
         </AppText>
         {description ? (
           <AppText variant="small" tone="muted">
-            {description}
+            {pending ? "Saving…" : description}
           </AppText>
         ) : null}
       </View>
-      {icon && <Icon name={icon} size={20} tone="muted" />}
+      {pending ? (
+        <Spinner />
+      ) : (
+        icon && <Icon name={icon} size={20} tone="muted" />
+      )}
     </Radio>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type PropsWithChildren, type ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { wordsOf } from "../utils/words/wordsOf";
 import AppText from "./AppText";
@@ -15,6 +15,8 @@ interface PagedListProps<Item> {
   columns?: 1 | 2;
   /** The first load. Items that are already there stay up. */
   loading?: boolean;
+  /** The items are not to be shown yet. Blanks keep their places, and so the reader's. */
+  veiled?: boolean;
   /** The last load's failure: in place of an empty list, or else below the items. */
   error?: unknown;
   onRetry?: () => void;
@@ -35,6 +37,7 @@ export default function PagedList<Item>({
   renderItem,
   columns = 1,
   loading = false,
+  veiled = false,
   error,
   onRetry,
   refreshing = false,
@@ -70,11 +73,14 @@ export default function PagedList<Item>({
       // A FlatList cannot change its number of columns.
       key={columns}
       data={items}
+      aria-busy={veiled}
       numColumns={columns}
       keyExtractor={keyOf}
       renderItem={({ item }) => (
         <View className={`px-1.5 pb-3 ${columns === 2 ? "w-1/2" : ""}`}>
-          {renderItem(item)}
+          <Row veiled={veiled} guessedHeight={skeletonHeight}>
+            {renderItem(item)}
+          </Row>
           {item === trigger && <View onLayout={() => onEndReached?.()} />}
         </View>
       )}
@@ -91,6 +97,29 @@ export default function PagedList<Item>({
         )
       }
     />
+  );
+}
+
+interface RowProps extends PropsWithChildren {
+  veiled: boolean;
+  guessedHeight?: number;
+}
+
+function Row({ veiled, guessedHeight, children }: RowProps) {
+  const [height, setHeight] = useState(guessedHeight);
+  return (
+    <View
+      // A hidden tab lays its rows out at no height.
+      onLayout={({ nativeEvent: { layout } }) =>
+        layout.height > 0 && setHeight(layout.height)
+      }
+    >
+      {veiled ? (
+        <View className="rounded-card bg-line/70" style={{ height }} />
+      ) : (
+        children
+      )}
+    </View>
   );
 }
 

@@ -12,7 +12,7 @@ interface PortraitProps {
 
 /** A person's picture, or else their initials. It always stands beside their name, so screen readers skip it. */
 export default function Portrait({ person, size = 40 }: PortraitProps) {
-  const { uri } = useMediaUri(person.portrait);
+  const { uri } = useMediaUri(person.portrait, { optional: true });
   return (
     <View
       aria-hidden

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLORS } from "../config/tokens";
+import PictureRetry from "./PictureRetry";
 
 interface ScreenProps extends PropsWithChildren {
   /** A `TabHeader` or `PushedHeader`. Either keeps clear of the status bar itself. */
@@ -39,16 +40,18 @@ export default function Screen({
     >
       {header}
       <View className="flex-1" style={{ marginBottom: footer ? 0 : bottom }}>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName={`grow gap-4 p-4 ${className}`}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View className={`flex-1 ${className}`}>{children}</View>
-        )}
+        <PictureRetry>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName={`grow gap-4 p-4 ${className}`}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View className={`flex-1 ${className}`}>{children}</View>
+          )}
+        </PictureRetry>
       </View>
       {footer ? (
         <View

@@ -3,7 +3,10 @@ import { useCallback } from "react";
 import { client } from "../services/appClient";
 import { onForegroundChange } from "../services/device/system/foreground";
 
-/** Runs `refresh` when its screen comes to the front, and then whenever the app or the network comes back. */
+/**
+ * Runs `refresh` when its screen comes to the front, and then whenever the app or the network comes
+ * back, or another device of mine changes which strips I see.
+ */
 export function useFreshOnFocus(refresh: () => unknown): void {
   useFocusEffect(
     useCallback(() => {
@@ -11,6 +14,7 @@ export function useFreshOnFocus(refresh: () => unknown): void {
       const stops = [
         onForegroundChange(refreshIf),
         client.realtime.connection.on(refreshIf),
+        client.realtime.on("strips:changed", () => refresh()),
       ];
       refresh();
       return () => stops.forEach((stop) => stop());

@@ -2,7 +2,6 @@ import type { Person } from "@booth/protocol";
 import { create } from "zustand";
 import { client } from "../services/appClient";
 import { sessionEnded } from "./session";
-import { feeds } from "./strips";
 
 interface BlockState {
   /** Those whom I have blocked. Null until the server has said. */
@@ -16,10 +15,7 @@ export const useBlockStore = create<BlockState>(() => ({
 }));
 
 async function adopt(list: Promise<Person[]>): Promise<void> {
-  const { token } = client.credentials;
-  const people = await list;
-  if (token === client.credentials.token)
-    useBlockStore.setState({ people, error: null });
+  useBlockStore.setState({ people: await list, error: null });
 }
 
 export function refreshBlocks(): Promise<void> {
@@ -34,14 +30,13 @@ export async function setBlocked(
 ): Promise<void> {
   const { safety } = client;
   await adopt(isBlocked ? safety.block(personId) : safety.unblock(personId));
-  // Their strips can be on any page.
-  await feeds.archive.reload();
 }
 
 export function wireBlocks(): void {
   client.realtime.connection.on((isConnected) => {
     if (isConnected) void refreshBlocks();
   });
+  client.realtime.on("strips:changed", () => void refreshBlocks());
   sessionEnded.on(() =>
     useBlockStore.setState(useBlockStore.getInitialState()),
   );

@@ -1,10 +1,10 @@
-import { Strip, type Booth, type StripPage } from "@booth/protocol";
+import { Strip, type Booth } from "@booth/protocol";
 import { z } from "zod";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
-import { StripFeed } from "../services/strips/stripFeed";
+import { StripLibrary } from "../services/strips/stripLibrary";
 import { sessionBegan, sessionEnded } from "./session";
 
 const ARCHIVE_VIEW_KEY = "archiveView";
@@ -12,68 +12,36 @@ const ArchiveView = z.enum(["grid", "list"]);
 export type ArchiveView = z.infer<typeof ArchiveView>;
 
 interface StripState {
-  /** Strips that were opened or changed in this session, by id. */
-  seen: Partial<Record<string, Strip>>;
   /** Booths in Strip Lab that hold a cut of mine. */
   unfinished: Booth[];
   archiveView: ArchiveView;
 }
 
 export const useStripStore = create<StripState>(() => ({
-  seen: {},
   unfinished: [],
   archiveView: "grid",
 }));
 
-function createFeed(
-  name: string,
-  fetchPage: (cursor?: string) => Promise<StripPage>,
-  admits: (strip: Strip) => boolean,
-): StripFeed {
-  const key = PRIVATE + name;
-  return new StripFeed({
-    admits,
-    readCache: () => keyValue.read(key, z.array(Strip)),
-    writeCache: (strips) => keyValue.write(key, strips),
-    async fetchPage(cursor) {
-      const page = await fetchPage(cursor);
-      // Rows that were never scrolled to have their pictures offline too.
-      void Promise.allSettled(
-        page.items.map(({ thumbnail }) => media.uriOf(thumbnail)),
-      );
-      return page;
-    },
-  });
-}
+export const library = new StripLibrary(client, media, {
+  read: (list) => keyValue.read(PRIVATE + list, z.array(Strip)),
+  write: (list, strips) => keyValue.write(PRIVATE + list, strips),
+});
 
-export const feeds = {
-  rolls: createFeed(
-    "rolls",
-    (cursor) => client.strips.rolls(cursor),
-    () => true,
-  ),
-  archive: createFeed(
-    "archive",
-    (cursor) => client.strips.archive(cursor),
-    ({ visibility }) => visibility === "shown",
-  ),
-};
-const allFeeds = Object.values(feeds);
+const filesOf = (booths: Booth[]): string[] =>
+  booths
+    .flatMap(({ seats }) => seats.flatMap(({ cut }) => cut ?? []))
+    .flatMap(({ picture, preview }) => [picture, preview]);
 
-/** The newest revision that this device knows of. */
-export function knownStrip(id: string): Strip | undefined {
-  const listed = allFeeds.flatMap(({ state }) => state.items);
-  return [useStripStore.getState().seen[id], ...listed]
-    .filter((strip): strip is Strip => strip?.id === id)
-    .sort((a, b) => b.revision - a.revision)[0];
+function setUnfinished(unfinished: Booth[]): void {
+  const kept = filesOf(unfinished);
+  const before = filesOf(useStripStore.getState().unfinished);
+  media.drop(before.filter((path) => !kept.includes(path)));
+  useStripStore.setState({ unfinished });
 }
 
 /** If the server is out of reach, what we have stands: Rolls itself shows the failure. */
-export async function refreshUnfinished(): Promise<void> {
-  const { token } = client.credentials;
-  const unfinished = await client.strips.unfinishedRolls().catch(() => null);
-  if (unfinished && token === client.credentials.token)
-    useStripStore.setState({ unfinished });
+export function refreshUnfinished(): Promise<void> {
+  return client.strips.unfinishedRolls().then(setUnfinished, () => undefined);
 }
 
 export function chooseArchiveView(archiveView: ArchiveView): void {
@@ -81,39 +49,19 @@ export function chooseArchiveView(archiveView: ArchiveView): void {
   void Promise.allSettled([keyValue.write(ARCHIVE_VIEW_KEY, archiveView)]);
 }
 
-function setSeen(id: string, strip: Strip | undefined): void {
-  useStripStore.setState(({ seen }) => ({ seen: { ...seen, [id]: strip } }));
-}
-
 /** Feeds the lists and the store from the client and the session. */
 export function wireStrips(): void {
-  client.strips.seen.on((strip) => {
-    if (
-      !client.credentials.token ||
-      strip.revision < (knownStrip(strip.id)?.revision ?? 0)
-    )
-      return;
-    setSeen(strip.id, strip);
-    for (const feed of allFeeds) feed.update(strip);
-  });
-  client.strips.lost.on((id) => {
-    setSeen(id, undefined);
-    for (const feed of allFeeds) feed.drop(id);
-  });
   client.realtime.on("booth:closed", ({ booth }) => {
     if (booth.endReason !== "archived") return;
-    void feeds.rolls.refresh();
-    useStripStore.setState(({ unfinished }) => ({
-      unfinished: unfinished.filter(({ id }) => id !== booth.id),
-    }));
+    void library.rolls.refresh();
+    const { unfinished } = useStripStore.getState();
+    setUnfinished(unfinished.filter(({ id }) => id !== booth.id));
   });
 
-  sessionBegan.on(() => {
-    for (const feed of allFeeds) void feed.restore();
-  });
+  sessionBegan.on(() => library.restore());
   sessionEnded.on(() => {
-    useStripStore.setState({ seen: {}, unfinished: [] });
-    for (const feed of allFeeds) feed.reset();
+    useStripStore.setState({ unfinished: [] });
+    library.reset();
   });
   void keyValue.read(ARCHIVE_VIEW_KEY, ArchiveView).then((archiveView) => {
     if (archiveView) useStripStore.setState({ archiveView });

@@ -1,35 +1,39 @@
-import { isRefusal, Refusal, Wallet, type Receipt } from "@booth/protocol";
+import { isRefusal, Wallet, type Receipt } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client } from "../services/appClient";
-import { billing } from "../services/device/system/billing";
 import { keyValue } from "../services/device/storage/keyValue";
 import { uncreditedReceipts } from "../services/device/storage/uncreditedReceipts";
+import { billing } from "../services/device/system/billing";
 import { showError, showSuccess } from "../utils/toast";
+import { sessionBegan, sessionEnded } from "./session";
 
 const WALLET_KEY = `${PRIVATE}wallet`;
+const FIRST_RETRY_MS = 2000;
+const SLOWEST_RETRY_MS = 60_000;
 
 interface WalletState {
   wallet: Wallet | null;
+  /** Packs that are paid for, and that the server has yet to credit. */
+  pending: Receipt[];
   /** Why the last refresh failed. */
   error: unknown;
 }
 
 export const useWalletStore = create<WalletState>(() => ({
   wallet: null,
+  pending: [],
   error: null,
 }));
 
 let lastTurn: Promise<unknown> = Promise.resolve();
+let retry: ReturnType<typeof setTimeout> | undefined;
+let retryMs = FIRST_RETRY_MS;
 
-/** One call at a time, so an older balance never replaces a newer one, and only for the buyer's own session. */
-function inTurn(call: (userId: string) => Promise<Wallet>): Promise<void> {
-  const { userId } = client.credentials;
-  const isStillMine = () => userId === client.credentials.userId;
-  const turn = lastTurn.then(async () => {
-    if (!userId || !isStillMine()) throw new Refusal("unauthorized");
-    const wallet = await call(userId);
-    if (!isStillMine()) return;
+/** One call at a time, so that an older balance never replaces a newer one. */
+function inTurn(call: () => Promise<Wallet>): Promise<void> {
+  const turn = client.credentials.guard(lastTurn).then(async () => {
+    const wallet = await call();
     useWalletStore.setState({ wallet, error: null });
     await Promise.allSettled([keyValue.write(WALLET_KEY, wallet)]);
   });
@@ -37,35 +41,50 @@ function inTurn(call: (userId: string) => Promise<Wallet>): Promise<void> {
   return turn;
 }
 
-/** What the device remembers, for a launch with no network. */
-export async function restoreWallet(): Promise<void> {
-  const remembered = await keyValue.read(WALLET_KEY, Wallet);
-  useWalletStore.setState(({ wallet }) => ({ wallet: wallet ?? remembered }));
+/** Shows the receipts that wait, and tries them again for as long as any does. */
+function setPending(pending: Receipt[]): void {
+  useWalletStore.setState({ pending });
+  clearTimeout(retry);
+  if (pending.length > 0)
+    retry = setTimeout(() => void refreshWallet(), retryMs);
+  retryMs = pending.length
+    ? Math.min(2 * retryMs, SLOWEST_RETRY_MS)
+    : FIRST_RETRY_MS;
 }
 
-export function forgetWallet(): void {
-  useWalletStore.setState(useWalletStore.getInitialState());
-}
+const receiptsOf = (userId: string) =>
+  client.credentials.guard(uncreditedReceipts.of(userId));
 
 /** Fetches the wallet, after sending again any receipt that was never credited. It never rejects. */
-export function refreshWallet(): Promise<void> {
-  return inTurn(async (userId) => {
-    for (const receipt of await uncreditedReceipts.of(userId)) {
+export async function refreshWallet(): Promise<void> {
+  const { userId } = client.credentials;
+  if (!userId) return;
+  await inTurn(async () => {
+    for (const receipt of await receiptsOf(userId)) {
       await redeem(userId, receipt).then(
         () => showSuccess("Your earlier purchase has been added."),
         (error: unknown) => {
+          if (isRefusal(error, "cancelled")) throw error;
           if (isRefusal(error, "receipt_refused")) showError(error);
         },
       );
     }
+    setPending(await receiptsOf(userId));
     return client.emulsion.wallet();
   }).catch((error: unknown) => {
-    if (!isRefusal(error, "unauthorized")) useWalletStore.setState({ error });
+    if (!isRefusal(error, "cancelled")) useWalletStore.setState({ error });
   });
 }
 
-export function buyAddition(additionId: string): Promise<void> {
-  return inTurn(() => client.emulsion.buyAddition(additionId));
+/** The reply may be all that was lost, so after a failure the wallet has the last word. */
+export async function buyAddition(additionId: string): Promise<void> {
+  try {
+    await inTurn(() => client.emulsion.buyAddition(additionId));
+  } catch (error) {
+    await refreshWallet();
+    if (!useWalletStore.getState().wallet?.ownedIds.includes(additionId))
+      throw error;
+  }
 }
 
 /** "pending" means paid for and kept on the device, to be credited by a later refresh. */
@@ -73,15 +92,22 @@ export async function buyPack(
   packId: string,
 ): Promise<"credited" | "pending" | "cancelled"> {
   const { userId } = client.credentials;
-  const receipt = userId && (await billing.buy(packId));
+  if (!userId) return "cancelled";
+  // Kept even if the session ends while the store has the screen.
+  const paid = billing.buy(packId).then(async (receipt) => {
+    if (receipt)
+      await Promise.allSettled([uncreditedReceipts.add(userId, receipt)]);
+    return receipt;
+  });
+  const receipt = await client.credentials.guard(paid);
   if (!receipt) return "cancelled";
-  await Promise.allSettled([uncreditedReceipts.add(userId, receipt)]);
-  if (userId !== client.credentials.userId) return "pending";
   try {
     await inTurn(() => redeem(userId, receipt));
     return "credited";
   } catch (error) {
-    if (isRefusal(error, "receipt_refused")) throw error;
+    if (isRefusal(error, "receipt_refused") || isRefusal(error, "cancelled"))
+      throw error;
+    setPending(await receiptsOf(userId));
     return "pending";
   }
 }
@@ -95,7 +121,30 @@ async function redeem(userId: string, receipt: Receipt): Promise<Wallet> {
         await uncreditedReceipts.remove(userId, receipt);
       throw error;
     });
-  await billing.finish(receipt);
-  await uncreditedReceipts.remove(userId, receipt);
+  const finished = billing
+    .finish(receipt)
+    .then(() => uncreditedReceipts.remove(userId, receipt));
+  await client.credentials.guard(finished);
   return wallet;
+}
+
+export function wireWallet(): void {
+  client.realtime.on("wallet:changed", () => void refreshWallet());
+  client.realtime.connection.on((isConnected) => {
+    if (isConnected) void refreshWallet();
+  });
+  // What the device remembers serves a launch with no network.
+  sessionBegan.on(() => {
+    void keyValue
+      .read(WALLET_KEY, Wallet)
+      .then((remembered) =>
+        useWalletStore.setState(({ wallet }) => ({
+          wallet: wallet ?? remembered,
+        })),
+      );
+  });
+  sessionEnded.on(() => {
+    setPending([]);
+    useWalletStore.setState(useWalletStore.getInitialState());
+  });
 }

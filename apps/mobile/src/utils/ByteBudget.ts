@@ -22,17 +22,23 @@ export class ByteBudget<Value> {
     this.used += size - (this.entries.get(key)?.size ?? 0);
     this.entries.delete(key);
     this.entries.set(key, { value, size });
-    for (const [oldKey, old] of this.entries) {
-      if (this.used <= this.limit || oldKey === key) return;
-      this.entries.delete(oldKey);
-      this.used -= old.size;
-      this.onDrop(old.value);
+    if (this.used > this.limit)
+      this.drop((oldKey) => this.used > this.limit && oldKey !== key);
+  }
+
+  /** Drops the values whose keys pass the test, the least recently used first, and counts them. */
+  drop(isUnwanted: (key: string) => boolean): number {
+    const before = this.entries.size;
+    for (const [key, { value, size }] of this.entries) {
+      if (!isUnwanted(key)) continue;
+      this.entries.delete(key);
+      this.used -= size;
+      this.onDrop(value);
     }
+    return before - this.entries.size;
   }
 
   clear(): void {
-    for (const { value } of this.entries.values()) this.onDrop(value);
-    this.entries.clear();
-    this.used = 0;
+    this.drop(() => true);
   }
 }

@@ -1,6 +1,7 @@
 import type { IncomingMessage } from "node:http";
 import { Handshake, Refusal } from "@booth/protocol";
 import type { Server, Socket } from "socket.io";
+import { isLocalRequest } from "../config/loopback";
 import type { RequestContext } from "../services/runtime/requestContext";
 import type { ConnectedCaller } from "../services/booth/presenceService";
 import { toRefusal } from "../services/runtime/refusals";
@@ -59,7 +60,8 @@ export function serveRealtime(
     };
     // Joined at once, so that handshakes which come together count each other.
     void socket.join(userRoom(caller.userId));
-    return { ...caller, address, connection };
+    const isLocal = isLocalRequest(socket.request);
+    return { ...caller, address, isLocal, connection };
   }
 
   io.use((socket, next) => {

@@ -13,13 +13,14 @@ export function readCursor(text: string): Cursor {
   return { at: Number(at), id };
 }
 
-/** Takes up to `PAGE_SIZE + 1` rows: the extra one shows that another page follows. */
+/** Takes up to `limit + 1` rows: the extra one shows that another page follows. */
 export function toPage<Row>(
   rows: Row[],
   cursorOf: (row: Row) => Cursor,
+  limit = PAGE_SIZE,
 ): Page<Row> {
-  const items = rows.slice(0, PAGE_SIZE);
-  const last = rows.length > PAGE_SIZE ? items.at(-1) : undefined;
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit ? items.at(-1) : undefined;
   const cursor = last && cursorOf(last);
   return { items, nextCursor: cursor ? `${cursor.at}_${cursor.id}` : null };
 }

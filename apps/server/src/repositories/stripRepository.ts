@@ -1,4 +1,4 @@
-import { PAGE_SIZE, type Page } from "@booth/protocol";
+import type { Page, StripQuery } from "@booth/protocol";
 import type { Db } from "../db/tables";
 import type { StripRow } from "../db/tables/strips";
 import type { StripRecord } from "../domain/strip/record";
@@ -35,7 +35,10 @@ export class StripRepository {
     return (await this.complete(rows))[0];
   }
 
-  async rolls(userId: string, cursor?: string): Promise<Page<StripRecord>> {
+  async rolls(
+    userId: string,
+    { cursor, limit }: StripQuery,
+  ): Promise<Page<StripRecord>> {
     let query = this.db
       .selectFrom("stripMembers as mine")
       .innerJoin("strips", "strips.id", "mine.stripId")
@@ -43,7 +46,7 @@ export class StripRepository {
       .where("mine.userId", "=", userId)
       .orderBy("mine.archivedAt", "desc")
       .orderBy("mine.stripId", "desc")
-      .limit(PAGE_SIZE + 1);
+      .limit(limit + 1);
     if (cursor !== undefined) {
       const { at, id } = readCursor(cursor);
       query = query.where((eb) =>
@@ -55,11 +58,18 @@ export class StripRepository {
       );
     }
     const strips = await this.complete(await query.execute());
-    return toPage(strips, ({ id, archivedAt }) => ({ id, at: archivedAt }));
+    return toPage(
+      strips,
+      ({ id, archivedAt }) => ({ id, at: archivedAt }),
+      limit,
+    );
   }
 
   /** Leaves out strips with a member whom the viewer has blocked, or who has blocked them. */
-  async archive(viewerId: string, cursor?: string): Promise<Page<StripRecord>> {
+  async archive(
+    viewerId: string,
+    { cursor, limit }: StripQuery,
+  ): Promise<Page<StripRecord>> {
     let query = this.db
       .selectFrom("strips")
       .selectAll()
@@ -91,7 +101,7 @@ export class StripRepository {
       })
       .orderBy("shownAt", "desc")
       .orderBy("id", "desc")
-      .limit(PAGE_SIZE + 1);
+      .limit(limit + 1);
     if (cursor !== undefined) {
       const { at, id } = readCursor(cursor);
       query = query.where((eb) =>
@@ -99,7 +109,11 @@ export class StripRepository {
       );
     }
     const strips = await this.complete(await query.execute());
-    return toPage(strips, ({ id, shownAt }) => ({ id, at: shownAt ?? 0 }));
+    return toPage(
+      strips,
+      ({ id, shownAt }) => ({ id, at: shownAt ?? 0 }),
+      limit,
+    );
   }
 
   /** A place above every shown strip, even where instances' clocks differ. */

@@ -7,12 +7,12 @@ import {
   type EndpointRequest,
 } from "@booth/protocol";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import { isLocalRequest } from "../config/loopback";
 import type { RequestContext } from "../services/runtime/requestContext";
 import type { MediaFile } from "../services/media/mediaService";
 import type { Caller } from "../services/account/sessionService";
 import { sendFailure } from "./failures";
 import { UploadReservation } from "./uploadReservation";
-import { isLocalRequest } from "./locality";
 
 type Call<E extends Endpoint> = EndpointRequest<E> & {
   caller: E["access"] extends "anyone" ? null : Caller;
@@ -68,7 +68,7 @@ export function createRouter(
         const { params, query, body } = request;
         const address = addressOf(request.raw);
         const caller = callers.get(request) ?? null;
-        const isLocal = isLocalRequest(request);
+        const isLocal = isLocalRequest(request.raw);
         // Fastify has parsed each part with the endpoint's own shapes.
         const call = {
           params,

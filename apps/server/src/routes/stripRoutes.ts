@@ -9,12 +9,8 @@ export function stripRoutes(
   route(stripApi.confirm, ({ caller, params, body }) =>
     confirms.confirm(caller, params.stripId, body),
   );
-  route(stripApi.rolls, ({ caller, query }) =>
-    strips.rolls(caller, query.cursor),
-  );
-  route(stripApi.archive, ({ caller, query }) =>
-    strips.archive(caller, query.cursor),
-  );
+  route(stripApi.rolls, ({ caller, query }) => strips.rolls(caller, query));
+  route(stripApi.archive, ({ caller, query }) => strips.archive(caller, query));
   route(stripApi.find, ({ caller, params }) =>
     strips.find(caller, params.stripId),
   );

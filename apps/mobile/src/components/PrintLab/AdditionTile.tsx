@@ -13,6 +13,8 @@ const PREVIEW_HEIGHTS = { frame: 132, sticker: 64 };
 interface AdditionTileProps {
   addition: Addition;
   owned: boolean;
+  /** Nothing is sold here. */
+  free: boolean;
   busy: boolean;
   disabled: boolean;
   onBuy: () => void;
@@ -21,6 +23,7 @@ interface AdditionTileProps {
 export default function AdditionTile({
   addition: { id, kind, name, priceEmulsion },
   owned,
+  free,
   busy,
   disabled,
   onBuy,
@@ -42,7 +45,11 @@ export default function AdditionTile({
       {owned ? (
         <View className="min-h-touch flex-row items-center justify-center">
           <View>
-            <Pill label="Owned" icon="checkmark" tone="success" />
+            <Pill
+              label={free ? "Free" : "Owned"}
+              icon="checkmark"
+              tone="success"
+            />
           </View>
         </View>
       ) : (

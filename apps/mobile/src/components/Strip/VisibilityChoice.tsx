@@ -5,12 +5,15 @@ import ChoiceRow from "../ChoiceRow";
 interface VisibilityChoiceProps {
   visibility: Visibility;
   onChoose: (visibility: Visibility) => void;
+  /** The server has yet to take the choice. */
+  pending?: boolean;
   disabled?: boolean;
 }
 
 export default function VisibilityChoice({
   visibility,
   onChoose,
+  pending,
   disabled,
 }: VisibilityChoiceProps) {
   return (
@@ -20,6 +23,7 @@ export default function VisibilityChoice({
         description="Anyone signed in can see it."
         icon="earth-outline"
         selected={visibility === "shown"}
+        pending={pending && visibility === "shown"}
         onSelect={() => onChoose("shown")}
         disabled={disabled}
       />
@@ -28,6 +32,7 @@ export default function VisibilityChoice({
         description="Only those in it can see it."
         icon="lock-closed-outline"
         selected={visibility === "private"}
+        pending={pending && visibility === "private"}
         onSelect={() => onChoose("private")}
         disabled={disabled}
       />

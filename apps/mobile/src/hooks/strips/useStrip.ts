@@ -1,22 +1,15 @@
-import { isRefusal, type Visibility } from "@booth/protocol";
+import { isRefusal, type Strip, type Visibility } from "@booth/protocol";
 import { useCallback, useState, useSyncExternalStore } from "react";
 import { client } from "../../services/appClient";
-import { feeds, knownStrip, useStripStore } from "../../stores/strips";
-import { showError } from "../../utils/toast";
+import { library } from "../../stores/strips";
 import { useFreshOnFocus } from "../useFreshOnFocus";
+import { useLatestChoice } from "../useLatestChoice";
 
-function subscribe(notify: () => void): () => void {
-  const stops = [
-    useStripStore.subscribe(notify),
-    feeds.rolls.changed.on(notify),
-    feeds.archive.changed.on(notify),
-  ];
-  return () => stops.forEach((stop) => stop());
-}
+const subscribe = (notify: () => void) => library.changed.on(notify);
 
 /** One strip: at once from the lists if it is in them, then from the server, and live for its members. */
 export function useStrip(stripId: string) {
-  const strip = useSyncExternalStore(subscribe, () => knownStrip(stripId));
+  const strip = useSyncExternalStore(subscribe, () => library.find(stripId));
   const [error, setError] = useState<unknown>(null);
   const refresh = useCallback(() => {
     client.strips.find(stripId).then(() => setError(null), setError);
@@ -27,10 +20,13 @@ export function useStrip(stripId: string) {
     strip,
     error,
     // A link with a mangled id is a bad request, and the same to its reader.
-    isGone:
-      isRefusal(error, "no_such_strip") || isRefusal(error, "bad_request"),
+    isGone: strip === null || isRefusal(error, "bad_request"),
     refresh,
-    setVisibility: (visibility: Visibility) =>
-      void client.strips.setVisibility(stripId, visibility).catch(showError),
   };
+}
+
+export function useStripVisibility({ id, visibility }: Strip) {
+  return useLatestChoice(`visibility of ${id}`, visibility, (to: Visibility) =>
+    client.strips.setVisibility(id, to),
+  );
 }

@@ -1,17 +1,24 @@
 import type { Strip, StripFormat } from "@booth/protocol";
 import { useState } from "react";
-import { media } from "../../services/appClient";
+import { client, media } from "../../services/appClient";
 import { pictureExport } from "../../services/device/sharing/pictureExport";
 import { showNotice, showSuccess } from "../../utils/toast";
+import { useOnline } from "../useOnline";
 import { useTask } from "../useTask";
 
 /** Share and Save, for a strip's cover or print. */
 export function useStripExport(strip: Strip, format: StripFormat) {
   const [isSaveDenied, setSaveDenied] = useState(false);
-  const picture = async () => ({
-    uri: await media.uriOf(strip[format]),
-    fileName: `strip-${strip.shotOn}-${strip.id.slice(0, 4)}-${format}.jpg`,
-  });
+  const online = useOnline();
+
+  /** Someone may have withdrawn it since it was opened, and the screen follows the answer. */
+  async function picture() {
+    const current = online ? await client.strips.find(strip.id) : strip;
+    return {
+      uri: await media.uriOf(current[format]),
+      fileName: `strip-${strip.shotOn}-${strip.id.slice(0, 4)}-${format}.jpg`,
+    };
+  }
 
   const sharing = useTask(async () => {
     if ((await pictureExport.share(await picture())) === "downloaded") {

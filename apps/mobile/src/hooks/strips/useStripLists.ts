@@ -3,7 +3,7 @@ import { useCallback, useSyncExternalStore } from "react";
 import type { StripFeed } from "../../services/strips/stripFeed";
 import {
   chooseArchiveView,
-  feeds,
+  library,
   refreshUnfinished,
   useStripStore,
 } from "../../stores/strips";
@@ -13,17 +13,17 @@ import { useTask } from "../useTask";
 
 /** A feed as the props of a `PagedList`. */
 function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
-  const { items, nextCursor, loading, error } = useSyncExternalStore(
+  const { items, nextCursor, loading, checking, error } = useSyncExternalStore(
     useCallback((notify: () => void) => feed.changed.on(notify), [feed]),
     () => feed.state,
   );
   const online = useOnline();
   const refresh = useCallback(
-    () => Promise.all([feed.refresh(), refreshMore?.()]),
+    () => Promise.all([feed.check(), refreshMore?.()]),
     [feed, refreshMore],
   );
   useFreshOnFocus(refresh);
-  const pull = useTask(() => Promise.all([feed.reload(), refreshMore?.()]));
+  const pull = useTask(() => Promise.all([feed.refresh(), refreshMore?.()]));
 
   // The offline banner has said it already.
   const isExplained =
@@ -31,6 +31,7 @@ function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
   return {
     items,
     loading,
+    veiled: online && checking,
     error: isExplained ? null : error,
     onRetry: () => void refresh(),
     refreshing: pull.busy,
@@ -41,12 +42,12 @@ function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
 }
 
 export function useRolls() {
-  const list = useFeed(feeds.rolls, refreshUnfinished);
+  const list = useFeed(library.rolls, refreshUnfinished);
   return { list, unfinished: useStripStore((state) => state.unfinished) };
 }
 
 export function useArchive() {
-  const list = useFeed(feeds.archive);
+  const list = useFeed(library.archive);
   const view = useStripStore((state) => state.archiveView);
   return { list, view, chooseView: chooseArchiveView };
 }

@@ -21,6 +21,11 @@ export function useVoicePlayer(
     setPlaying(null);
   }, []);
   useEffect(() => stop, [stop]);
+  useEffect(
+    () =>
+      media.removed.on((isRemoved) => playing && isRemoved(playing) && stop()),
+    [playing, stop],
+  );
 
   async function play(tag: string) {
     stopLast();

@@ -15,7 +15,7 @@ import type { TabScreenProps } from "../../navigation/types";
 export default function AtelierScreen({
   navigation,
 }: TabScreenProps<"Atelier">) {
-  const { wallet } = useEmulsion();
+  const { wallet, pending } = useEmulsion();
   const { account, signOut } = useSession();
   const deletion = useAccountDeletion();
   const [isAsking, setIsAsking] = useState(false);
@@ -23,7 +23,7 @@ export default function AtelierScreen({
   return (
     <Screen inTabs header={<TabHeader title="Atelier" />}>
       {account && <ProfileCard account={account} />}
-      <WalletCard emulsion={wallet?.emulsion}>
+      <WalletCard emulsion={wallet?.emulsion} pending={pending}>
         <Button
           label="Print Lab"
           icon="color-palette-outline"

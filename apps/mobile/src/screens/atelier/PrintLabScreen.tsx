@@ -1,4 +1,5 @@
 import { ADDITIONS } from "@booth/protocol";
+import Banner from "../../components/Banner";
 import ErrorState from "../../components/ErrorState";
 import OfflineBanner from "../../components/OfflineBanner";
 import AdditionTile from "../../components/PrintLab/AdditionTile";
@@ -29,7 +30,8 @@ const SHELVES = [
 export default function PrintLabScreen({
   navigation,
 }: RootScreenProps<"PrintLab">) {
-  const { wallet, error, refresh, packs, buyingId, buy } = usePrintLab();
+  const { wallet, pending, error, refresh, packs, buyingId, buy } =
+    usePrintLab();
   const isOnline = useOnline();
   const header = <PushedHeader title="Print Lab" onBack={navigation.goBack} />;
 
@@ -48,10 +50,18 @@ export default function PrintLabScreen({
       </Screen>
     );
   }
+  const isFree = wallet.stores.length === 0;
   return (
     <Screen header={header}>
       {!isOnline && <OfflineBanner />}
-      <WalletCard emulsion={wallet.emulsion} />
+      {isFree && (
+        <Banner
+          tone="info"
+          icon="gift-outline"
+          message="Frame styles and stickers cost nothing here. They are all yours to use."
+        />
+      )}
+      <WalletCard emulsion={wallet.emulsion} pending={pending} />
       <Shelf
         title="Emulsion packs"
         note={
@@ -78,6 +88,7 @@ export default function PrintLabScreen({
                 key={addition.id}
                 addition={addition}
                 owned={wallet.ownedIds.includes(addition.id)}
+                free={isFree}
                 busy={buyingId === addition.id}
                 disabled={!isOnline}
                 onBuy={() => buy(addition)}

@@ -16,6 +16,7 @@ jest.mock("expo-media-library/legacy", () => ({
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("../../services/appClient", () => ({
+  client: { strips: { find: async () => mockStrip } },
   media: {
     uriOf: async (path) => `file:///media/${path.split("/").at(-1)}.jpg`,
   },
@@ -36,7 +37,7 @@ jest.mock("expo-file-system", () => ({
   },
 }));
 
-const strip = {
+const mockStrip = {
   id: "abcd-ef",
   shotOn: "2027-01-06",
   cover: "/api/cover",
@@ -47,7 +48,7 @@ const press = (name) => userEvent.press(screen.getByRole("button", { name }));
 beforeEach(() => jest.clearAllMocks());
 
 test("Share hands the system a well-named local file, every time", async () => {
-  render(<ExportButtons strip={strip} format="cover" />);
+  render(<ExportButtons strip={mockStrip} format="cover" />);
   await press("Share");
   await press("Share");
   const copy = "file:///media/strip-2027-01-06-abcd-cover.jpg";
@@ -59,7 +60,7 @@ test("Share hands the system a well-named local file, every time", async () => {
 test("Save asks only to add photos, and after a denial leads to Settings until it is allowed", async () => {
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   requestPermissionsAsync.mockResolvedValue({ granted: false });
-  render(<ExportButtons strip={strip} format="print" />);
+  render(<ExportButtons strip={mockStrip} format="print" />);
   await press("Save to library");
   expect(requestPermissionsAsync).toHaveBeenCalledWith(true, []);
   expect(await screen.findByText("Allow Photos to save")).toBeOnTheScreen();

@@ -11,20 +11,11 @@ export default function StripDetailScreen({
   navigation,
   route,
 }: RootScreenProps<"StripDetail">) {
-  const { strip, error, isGone, refresh, setVisibility } = useStrip(
-    route.params.stripId,
-  );
+  const { strip, error, isGone, refresh } = useStrip(route.params.stripId);
   const handleBack = () => navigation.popTo("Tabs");
 
   if (strip) {
-    return (
-      <StripView
-        key={strip.id}
-        strip={strip}
-        onChooseVisibility={setVisibility}
-        onBack={handleBack}
-      />
-    );
+    return <StripView key={strip.id} strip={strip} onBack={handleBack} />;
   }
 
   function placeholder() {

@@ -3,7 +3,6 @@ import {
   type Person,
   type Strip,
   type StripFormat,
-  type Visibility,
 } from "@booth/protocol";
 import { useState } from "react";
 import Button from "../../components/Button";
@@ -19,6 +18,7 @@ import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
 import { useSession } from "../../hooks/account/useSession";
+import { useStripVisibility } from "../../hooks/strips/useStrip";
 import { useVoicePlayer } from "../../hooks/strips/useVoicePlayer";
 import { shootDay } from "../../utils/words/shootDay";
 import ExportButtons from "./ExportButtons";
@@ -31,19 +31,15 @@ const FRESH_MS = 30 * 60_000;
 
 interface StripViewProps {
   strip: Strip;
-  onChooseVisibility: (visibility: Visibility) => void;
   onBack: () => void;
 }
 
-export default function StripView({
-  strip,
-  onChooseVisibility,
-  onBack,
-}: StripViewProps) {
+export default function StripView({ strip, onBack }: StripViewProps) {
   const [format, setFormat] = useState<StripFormat>("print");
   const [panel, setPanel] = useState<"report" | "remove" | Person | null>(null);
   const closePanel = () => setPanel(null);
   const online = useOnline();
+  const visibility = useStripVisibility(strip);
   const voices = useVoicePlayer();
   const { takeSeat, busy } = useSeatTaking();
 
@@ -83,8 +79,9 @@ export default function StripView({
       </Card>
       {isMember && (
         <VisibilityChoice
-          visibility={strip.visibility}
-          onChoose={onChooseVisibility}
+          visibility={visibility.value}
+          pending={visibility.isPending}
+          onChoose={visibility.choose}
           disabled={!online}
         />
       )}

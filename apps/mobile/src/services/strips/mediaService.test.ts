@@ -14,6 +14,10 @@ function setUp() {
         kept.set(path, `local:${bytes}`);
         return `local:${bytes}`;
       },
+      remove: (isUnwanted) =>
+        [...kept.keys()]
+          .filter(isUnwanted)
+          .forEach((path) => kept.delete(path)),
       clear: async () => kept.clear(),
     },
   );
@@ -42,10 +46,10 @@ test("a failed download is tried again when next asked for", async () => {
   expect(await media.uriOf("/a")).toBe("local:1");
 });
 
-test("a download that ends after signing out is not kept", async () => {
+test("a file that is removed while it downloads is not kept", async () => {
   const { media, download, kept } = setUp();
   download.mockImplementationOnce(async () => {
-    await media.clear();
+    media.drop(["/a"]);
     return Uint8Array.of(1);
   });
   await expect(media.uriOf("/a")).rejects.toBeInstanceOf(Refusal);

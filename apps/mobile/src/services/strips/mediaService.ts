@@ -1,9 +1,17 @@
-import { Refusal } from "@booth/protocol";
-import type { MediaCache, MediaSource } from "../../types/media";
+import { isRefusal, Refusal } from "@booth/protocol";
+import type { MediaCache, MediaSource, PathTest } from "../../types/media";
+import { Signal } from "../../utils/signal";
+
+/** The id in `/api/strips/ID/…` or `/api/booths/ID/…`. A strip has its booth's. */
+export const ownerOf = (path: string): string => path.split("/")[3] ?? "";
 
 /** Pictures and voice tags, downloaded once. The content of a path never changes. */
 export class MediaService implements MediaSource {
-  private loading = new Map<string, Promise<string>>();
+  /** The server has no such file for me. */
+  readonly refused = new Signal<[path: string]>();
+  /** These files have left the device, so whatever plays one stops. */
+  readonly removed = new Signal<[PathTest]>();
+  private readonly loading = new Map<string, Promise<string>>();
 
   constructor(
     private readonly http: { download(path: string): Promise<Uint8Array> },
@@ -16,10 +24,13 @@ export class MediaService implements MediaSource {
 
   /** A file on a phone and an object URL in a browser. Ask again for each use. */
   uriOf(path: string): Promise<string> {
-    const { loading } = this;
-    const uri =
-      loading.get(path) ?? this.load(path).finally(() => loading.delete(path));
-    loading.set(path, uri);
+    const isWanted = () => this.loading.get(path) === uri;
+    const uri: Promise<string> =
+      this.loading.get(path) ??
+      this.load(path, isWanted).finally(() => {
+        if (isWanted()) this.loading.delete(path);
+      });
+    this.loading.set(path, uri);
     return uri;
   }
 
@@ -28,18 +39,40 @@ export class MediaService implements MediaSource {
     return this.cache.peek(path) ?? this.cache.write(path, bytes);
   }
 
-  /** Forgets everything, downloads under way included. */
+  /** Removes the files of these strips or booths, but for the paths given. */
+  keepOnly(ownerIds: string[], paths: string[]): void {
+    if (ownerIds.length === 0) return;
+    const [owners, kept] = [new Set(ownerIds), new Set(paths)];
+    this.remove((path) => owners.has(ownerOf(path)) && !kept.has(path));
+  }
+
+  drop(paths: string[]): void {
+    if (paths.length > 0) this.remove((path) => paths.includes(path));
+  }
+
   clear(): Promise<void> {
-    this.loading = new Map();
+    this.loading.clear();
     return this.cache.clear();
   }
 
-  private async load(path: string): Promise<string> {
-    const startedIn = this.loading;
+  /** Downloads under way are included. */
+  private remove(isUnwanted: PathTest): void {
+    for (const path of this.loading.keys()) {
+      if (isUnwanted(path)) this.loading.delete(path);
+    }
+    this.removed.emit(isUnwanted);
+    this.cache.remove(isUnwanted);
+  }
+
+  private async load(path: string, isWanted: () => boolean): Promise<string> {
     const cached = await this.cache.read(path);
     if (cached) return cached;
-    const bytes = await this.http.download(path);
-    if (this.loading !== startedIn) throw new Refusal("unauthorized");
+    const bytes = await this.http.download(path).catch((error: unknown) => {
+      if (isRefusal(error, "not_found") || isRefusal(error, "no_such_strip"))
+        this.refused.emit(path);
+      throw error;
+    });
+    if (!isWanted()) throw new Refusal("cancelled");
     return this.prime(path, bytes);
   }
 }

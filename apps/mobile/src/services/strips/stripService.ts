@@ -57,12 +57,12 @@ export class StripService {
     }
   }
 
-  rolls(cursor?: string): Promise<StripPage> {
-    return this.http.call(stripApi.rolls, { query: { cursor } });
+  rolls(cursor?: string, limit?: number): Promise<StripPage> {
+    return this.http.call(stripApi.rolls, { query: { cursor, limit } });
   }
 
-  archive(cursor?: string): Promise<StripPage> {
-    return this.http.call(stripApi.archive, { query: { cursor } });
+  archive(cursor?: string, limit?: number): Promise<StripPage> {
+    return this.http.call(stripApi.archive, { query: { cursor, limit } });
   }
 
   async unfinishedRolls(): Promise<Booth[]> {

@@ -43,7 +43,7 @@ interface Limits {
 
 interface Parts {
   params?: Record<string, string | number>;
-  query?: Record<string, string | undefined>;
+  query?: Record<string, string | number | undefined>;
   body?: unknown;
 }
 

@@ -56,11 +56,16 @@ export class SafetyService {
       return (await tx.offers.remove(personId, id)) ? id : null;
     });
     if (boothId) publisher.toUsers([personId], "offer:ended", { boothId });
-    return this.blocked(caller);
+    return this.announceBlocks(caller);
   }
 
   async unblock(caller: Caller, personId: string) {
     await this.deps.store.blocks.remove(caller.userId, personId);
+    return this.announceBlocks(caller);
+  }
+
+  private announceBlocks(caller: Caller) {
+    this.deps.publisher.toUsers([caller.userId], "strips:changed", {});
     return this.blocked(caller);
   }
 

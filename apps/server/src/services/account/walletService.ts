@@ -3,7 +3,6 @@ import {
   findAddition,
   PACKS,
   Refusal,
-  TEST_STORE,
   type Receipt,
   type Wallet,
 } from "@booth/protocol";
@@ -11,12 +10,7 @@ import { hashOf } from "../../adapters/secrets";
 import type { Repositories } from "../../repositories/store";
 import type { WalletTx } from "../../repositories/walletRepository";
 import type { Dependencies } from "../dependencies";
-import type { Caller } from "./sessionService";
-
-interface Buyer extends Caller {
-  /** The request came from the server's own machine, through no proxy. */
-  isLocal: boolean;
-}
+import { additionsOf, verifiersFor, type Buyer } from "./additions";
 
 /** Emulsion: packs put it in and additions take it out. Both are safe to repeat. */
 export class WalletService {
@@ -28,11 +22,11 @@ export class WalletService {
   ): Promise<Wallet> {
     const user = await tx.users.find(buyer.userId);
     if (!user) throw new Refusal("unauthorized");
-    const owned = await tx.ownerships.additionsOf(buyer.userId);
+    const owned = await additionsOf(this.deps, buyer, tx);
     return {
       emulsion: user.emulsion,
       ownedIds: owned.map(({ id }) => id),
-      stores: this.verifiersFor(buyer).map(({ store }) => store),
+      stores: verifiersFor(this.deps, buyer).map(({ store }) => store),
     };
   }
 
@@ -54,7 +48,7 @@ export class WalletService {
   }
 
   async redeem(buyer: Buyer, receipt: Receipt): Promise<Wallet> {
-    const verifier = this.verifiersFor(buyer).find(
+    const verifier = verifiersFor(this.deps, buyer).find(
       ({ store }) => store === receipt.store,
     );
     if (!verifier) throw new Refusal("packs_unavailable");
@@ -73,16 +67,16 @@ export class WalletService {
   }
 
   /** One change at a time to a wallet. `decide` gives null when there is nothing left to do. */
-  private change(
+  private async change(
     buyer: Buyer,
     decide: (
       tx: Repositories,
       wallet: Wallet,
     ) => Promise<Pick<WalletTx, "delta" | "reason" | "ref"> | null>,
   ): Promise<Wallet> {
-    const { store, clock } = this.deps;
+    const { store, clock, publisher } = this.deps;
     const { userId } = buyer;
-    return store.transaction(async (tx) => {
+    const { wallet, hasChanged } = await store.transaction(async (tx) => {
       await tx.users.hold(userId);
       const entry = await decide(tx, await this.show(buyer, tx));
       if (entry) {
@@ -94,13 +88,9 @@ export class WalletService {
           createdAt,
         });
       }
-      return this.show(buyer, tx);
+      return { wallet: await this.show(buyer, tx), hasChanged: entry !== null };
     });
-  }
-
-  private verifiersFor({ isLocal }: Buyer) {
-    const { verifiers, settings } = this.deps;
-    const allowsFakes = settings.isLocalRun && isLocal;
-    return verifiers.filter(({ store }) => allowsFakes || store !== TEST_STORE);
+    if (hasChanged) publisher.toUsers([userId], "wallet:changed", {});
+    return wallet;
   }
 }

@@ -9,6 +9,7 @@ import { seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "../dependencies";
+import { additionsOf, type Buyer } from "../account/additions";
 import type { Caller } from "../account/sessionService";
 
 /** What a member can do in a booth. The reducer checks their seat and role. */
@@ -39,14 +40,14 @@ export class BoothService {
     return this.act(boothId, { type: "lock", userId, cut });
   }
 
-  async decorate({ userId }: Caller, boothId: string, stickers: Stickers) {
-    const owned = await this.deps.store.ownerships.additionsOf(userId);
+  async decorate(caller: Buyer, boothId: string, stickers: Stickers) {
+    const owned = await additionsOf(this.deps, caller);
     const ownedStickers = owned
       .filter(({ kind }) => kind === "sticker")
       .map(({ id }) => id);
     return this.act(boothId, {
       type: "decorate",
-      userId,
+      userId: caller.userId,
       stickers,
       ownedStickers,
     });

@@ -9,6 +9,7 @@ import type { Caller } from "../account/sessionService";
 
 export interface ConnectedCaller extends Caller {
   address: string;
+  isLocal: boolean;
   connection: Connection;
 }
 

@@ -16,6 +16,7 @@ import { isSeated, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import type { Repositories } from "../../repositories/store";
 import type { BoothChanges, BoothTransaction } from "./boothChanges";
+import { additionsOf, type Buyer } from "../account/additions";
 import type { Dependencies } from "../dependencies";
 import type { ConnectedCaller } from "./presenceService";
 import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
@@ -58,7 +59,7 @@ export class SeatingService {
   open(caller: ConnectedCaller, request: CommandRequest<"booth:open">) {
     const { boothId: id, kind, frameStyleId } = request;
     return this.move(caller, request, async (move) => {
-      if (!(await ownsFrame(move.tx, caller.userId, frameStyleId))) {
+      if (!(await ownsFrame(this.deps, caller, move.tx, frameStyleId))) {
         throw new Refusal("not_owned");
       }
       return this.openOnce(move, { id, kind, frameStyleId, againOf: null });
@@ -101,7 +102,12 @@ export class SeatingService {
       const waiting = waitingId && (await move.lock(waitingId));
       if (waiting) return this.sit(move, waiting);
 
-      const keepsFrame = await ownsFrame(tx, userId, finished.frameStyleId);
+      const keepsFrame = await ownsFrame(
+        this.deps,
+        caller,
+        tx,
+        finished.frameStyleId,
+      );
       const booth = await this.openOnce(move, {
         id: request.boothId,
         kind: "private",
@@ -237,10 +243,11 @@ const othersIn = (booth: BoothRecord, userId: string): string[] =>
   booth.seats.map((seat) => seat.person.id).filter((id) => id !== userId);
 
 async function ownsFrame(
-  { ownerships }: Repositories,
-  userId: string,
+  deps: Dependencies,
+  buyer: Buyer,
+  tx: Repositories,
   frameStyleId: string,
 ): Promise<boolean> {
-  const owned = await ownerships.additionsOf(userId);
+  const owned = await additionsOf(deps, buyer, tx);
   return owned.some(({ id, kind }) => kind === "frame" && id === frameStyleId);
 }

@@ -4,6 +4,7 @@ import {
   type Strip,
   type StripPage,
   type StripPicture,
+  type StripQuery,
   type Visibility,
 } from "@booth/protocol";
 import { voiceOf } from "../../domain/booth/seats";
@@ -29,12 +30,12 @@ export class StripService {
     private readonly files: MediaService,
   ) {}
 
-  async rolls({ userId }: Caller, cursor?: string): Promise<StripPage> {
-    return viewOfPage(await this.deps.store.strips.rolls(userId, cursor));
+  async rolls({ userId }: Caller, query: StripQuery): Promise<StripPage> {
+    return viewOfPage(await this.deps.store.strips.rolls(userId, query));
   }
 
-  async archive({ userId }: Caller, cursor?: string): Promise<StripPage> {
-    return viewOfPage(await this.deps.store.strips.archive(userId, cursor));
+  async archive({ userId }: Caller, query: StripQuery): Promise<StripPage> {
+    return viewOfPage(await this.deps.store.strips.archive(userId, query));
   }
 
   async find(caller: Caller, stripId: string): Promise<Strip> {

@@ -9,6 +9,7 @@ const folder = new Directory(Paths.cache, "media");
 let files: ByteBudget<File> | undefined;
 
 const nameOf = (path: string) => path.replace(/[^\w-]/g, "_");
+const pathOf = (name: string) => name.replaceAll("_", "/");
 
 /** The files of earlier launches, listed on first use. */
 function kept(): ByteBudget<File> {
@@ -47,6 +48,14 @@ export const mediaCache: MediaCache = {
     }
     kept().set(name, file, bytes.length);
     return file.uri;
+  },
+
+  remove(isUnwanted) {
+    if (kept().drop((name) => isUnwanted(pathOf(name))) === 0) return;
+    // The copies that Share and Save named don't say which picture they are of.
+    for (const entry of folder.exists ? folder.list() : []) {
+      if (!pathOf(entry.name).startsWith("/api/")) entry.delete();
+    }
   },
 
   clear() {

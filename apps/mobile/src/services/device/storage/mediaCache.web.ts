@@ -1,4 +1,13 @@
-import { clear, createStore, del, entries, get, set } from "idb-keyval";
+import {
+  clear,
+  createStore,
+  del,
+  delMany,
+  entries,
+  get,
+  keys,
+  set,
+} from "idb-keyval";
 import type { MediaCache } from "../../../types/media";
 import { ByteBudget } from "../../../utils/ByteBudget";
 import { mediaTypeOf } from "../../../utils/mediaTypeOf";
@@ -55,6 +64,15 @@ export const mediaCache: MediaCache = {
     const blob = new Blob([bytes.slice()], { type: mediaTypeOf(bytes).mime });
     save(path, blob).catch(withoutStorage);
     return urlOf(path, blob);
+  },
+
+  remove(isUnwanted) {
+    urls.drop(isUnwanted);
+    // By the store's own keys, since another tab may have saved some.
+    keys<string>(store)
+      .then((paths) => delMany(paths.filter(isUnwanted), store))
+      .then(async () => (await savedPaths)?.drop(isUnwanted))
+      .catch(withoutStorage);
   },
 
   clear() {

@@ -1,0 +1,28 @@
+import { ADDITIONS, TEST_STORE, type Addition } from "@booth/protocol";
+import type { Repositories } from "../../repositories/store";
+import type { Dependencies } from "../dependencies";
+import type { Caller } from "./sessionService";
+
+export interface Buyer extends Caller {
+  /** The request came from the server's own machine, through no proxy. */
+  isLocal: boolean;
+}
+
+export function verifiersFor(
+  { verifiers, settings }: Dependencies,
+  { isLocal }: Buyer,
+) {
+  const allowsFakes = settings.isLocalRun && isLocal;
+  return verifiers.filter(({ store }) => allowsFakes || store !== TEST_STORE);
+}
+
+/** What someone may use. Where they could never get Emulsion, that is everything. */
+export async function additionsOf(
+  deps: Dependencies,
+  buyer: Buyer,
+  { ownerships }: Repositories = deps.store,
+): Promise<readonly Addition[]> {
+  return verifiersFor(deps, buyer).length > 0
+    ? ownerships.additionsOf(buyer.userId)
+    : ADDITIONS;
+}
