@@ -27,11 +27,16 @@ import {
 import type { TestServer, TestUser } from "./harness";
 import { silence } from "./silence";
 
+export const FRAME_COLOUR = "#802080";
+
+/** A whole number can come out of a division just short of itself. */
+const HAIR = 1e-6;
+
 export const regionOf = ({ x, y, width, height }: Rect) => ({
-  left: Math.floor(x),
-  top: Math.floor(y),
-  width: Math.max(1, Math.floor(width)),
-  height: Math.max(1, Math.floor(height)),
+  left: Math.floor(x + HAIR),
+  top: Math.floor(y + HAIR),
+  width: Math.max(1, Math.floor(width + HAIR)),
+  height: Math.max(1, Math.floor(height + HAIR)),
 });
 
 async function drawCell(client: Client, cut: Cut, cell: Rect) {
@@ -58,10 +63,19 @@ async function compose(client: Client, booth: Booth, layout: StripLayout) {
   return picture.toString("base64");
 }
 
-/** A cover and a print that the server accepts: the right cuts, with no frame. */
+/** A cover and a print as version 0.1.0 of the app sends them, with the cuts drawn in. */
 export const renderStrip = async (member: Client, booth = boothOf(member)) => ({
   cover: await compose(member, booth, COVER),
   print: await compose(member, booth, PRINT),
+});
+
+const plain = async ({ width, height }: StripLayout) =>
+  (await drawPicture(FRAME_COLOUR, width, height)).toString("base64");
+
+/** A cover and a print as the app sends them: only the frame. */
+export const renderFrames = async () => ({
+  cover: await plain(COVER),
+  print: await plain(PRINT),
 });
 
 /** The host of a booth in Strip Lab chooses and confirms. */
@@ -70,7 +84,7 @@ export async function confirmStrip(
   visibility: Visibility = "private",
 ) {
   const booth = await host.booths.choose(visibility);
-  return host.strips.confirm(booth, () => renderStrip(host, booth));
+  return host.strips.confirm(booth, renderFrames);
 }
 
 /** Four new people and their finished strip. The first was its host. */

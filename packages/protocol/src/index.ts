@@ -13,6 +13,7 @@ export * from "./person";
 export * from "./safety";
 export * from "./site";
 export * from "./social";
+export * from "./stickerArt";
 export * from "./strip";
 export * from "./stripLayout";
 export * from "./wallet";

@@ -1,91 +1,133 @@
-import { BLANK_CELL, Refusal, type Rect, type Size } from "@booth/protocol";
-import sharp, { type Sharp } from "sharp";
-import { checkHeader } from "./pictures";
-
-// Call these inside `queuePictureWork`.
+import {
+  BLANK_CELL,
+  COVER,
+  cropFor,
+  PRINT,
+  Refusal,
+  stickerSvg,
+  type Focus,
+  type Rect,
+  type Size,
+  type Stickers,
+  type StripFormat,
+  type StripLayout,
+  type StripPicture,
+} from "@booth/protocol";
+import {
+  checkHeader,
+  decoding,
+  open,
+  queuePictureWork,
+  toBitmap,
+  toJpeg,
+  type Bitmap,
+} from "./pictures";
 
 const QUALITY = 90;
 const THUMBNAIL = { side: 540, quality: 80 };
-/** A device can draw a cut a pixel or two past its cell. */
+/** A device that drew the cuts itself may have gone a pixel or two past their cells. */
 const BLEED = 2;
-const FINE_SIDE = 300;
 
-/** A decoded picture: three bytes a pixel, sRGB. */
-export interface Bitmap extends Size {
-  pixels: Uint8Array;
+export interface StripParts {
+  /** Gives the frame to stamp on. Its cells may hold anything. */
+  frameOf(format: StripFormat, size: Size): Promise<Bitmap>;
+  /** A seat that is not here is blanked. One whose cut has been lost keeps its cell as it is. */
+  seats: { index: number; cut: Uint8Array | null; focus: Focus }[];
+  stickers: Stickers;
 }
 
-const open = ({ pixels, width, height }: Bitmap) =>
-  sharp(pixels, { raw: { width, height, channels: 3 } });
-
-async function toBitmap(picture: Sharp): Promise<Bitmap> {
-  const { data, info } = await picture
-    .flatten({ background: "white" })
-    .toColourspace("srgb")
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { pixels: data, width: info.width, height: info.height };
-}
-
-export const decodeStored = (bytes: Uint8Array) => toBitmap(sharp(bytes));
-
-/** Refuses any other size before decoding. */
-export async function decodeUpload(
-  upload: Uint8Array,
-  size: Size,
-): Promise<Bitmap> {
+/** A host's render. Any other size is refused before it is decoded. */
+export async function decodeRender(upload: Uint8Array, size: Size) {
   const { width, height } = await checkHeader(upload);
-  if (width !== size.width || height !== size.height) {
+  if (width !== size.width || height !== size.height)
     throw new Refusal("strip_size");
-  }
-  return toBitmap(sharp(upload, { failOn: "error" })).catch(() => {
-    throw new Refusal("picture_damaged");
+  return toBitmap(decoding(upload));
+}
+
+const decodeStored = async (file: Uint8Array | null) =>
+  file?.length ? toBitmap(decoding(file)).catch(() => null) : null;
+
+/** A strip's own picture, or plain paper where that has been lost. */
+export const decodeFrame = async (file: Uint8Array | null, size: Size) =>
+  (await decodeStored(file)) ?? filled(size, "#FFFFFF");
+
+/** Pastes each cut into its cell, and draws the stickers over them. */
+export const stampStrip = (parts: StripParts) =>
+  queuePictureWork(async (): Promise<Record<StripPicture, Uint8Array>> => {
+    const cover = await parts.frameOf("cover", COVER);
+    const print = await parts.frameOf("print", PRINT);
+    const sheets = new Map([
+      [COVER, cover],
+      [PRINT, print],
+    ] satisfies [StripLayout, Bitmap][]);
+
+    for (const index of COVER.cells.keys()) {
+      const seat = parts.seats.find((each) => each.index === index);
+      const cut = await decodeStored(seat?.cut ?? null);
+      for (const [{ cells }, sheet] of sheets) {
+        const cell = cells[index] as Rect;
+        if (!seat) blank(sheet, cell);
+        else if (cut) paste(sheet, await fit(cut, cell, seat.focus), cell);
+      }
+    }
+    for (const [{ stickers: places }, sheet] of sheets) {
+      for (const [index, place] of places.entries()) {
+        const svg = stickerSvg(parts.stickers[index], place.width);
+        if (svg) await overlay(sheet, svg, place);
+      }
+    }
+    return {
+      // Full colour resolution keeps the frame's edges and the date crisp.
+      cover: await toJpeg(open(cover), QUALITY, "4:4:4"),
+      print: await toJpeg(open(print), QUALITY, "4:4:4"),
+      thumbnail: await encodeThumbnail(cover),
+    };
   });
+
+export const encodeThumbnail = (cover: Bitmap) =>
+  toJpeg(open(cover).resize(THUMBNAIL.side), THUMBNAIL.quality);
+
+function fit(cut: Bitmap, cell: Size, focus: Focus): Promise<Bitmap> {
+  const crop = cropFor(cut, cell, focus);
+  const [width, height] = [Math.round(crop.width), Math.round(crop.height)];
+  const left = Math.round((cut.width - width) * focus.x);
+  const top = Math.round((cut.height - height) * focus.y);
+  return toBitmap(
+    open(cut)
+      .extract({ left, top, width, height })
+      .resize(cell.width, cell.height, { fit: "fill" }),
+  );
 }
 
-export function cutOut(bitmap: Bitmap, area: Rect): Promise<Bitmap> {
-  const left = Math.floor(area.x);
-  const top = Math.floor(area.y);
-  const width = Math.ceil(area.x + area.width) - left;
-  const height = Math.ceil(area.y + area.height) - top;
-  // sharp cuts only at whole pixels, which is too coarse for a small picture until it is enlarged.
-  const zoom = Math.ceil(FINE_SIDE / Math.min(width, height));
-  const part = open(bitmap)
+const filled = ({ width, height }: Size, colour: string): Bitmap => ({
+  width,
+  height,
+  pixels: Buffer.alloc(width * height * 3, colour.slice(1), "hex"),
+});
+
+function blank(sheet: Bitmap, { x, y, width, height }: Rect): void {
+  const size = { width: width + 2 * BLEED, height: height + 2 * BLEED };
+  paste(sheet, filled(size, BLANK_CELL), { x: x - BLEED, y: y - BLEED });
+}
+
+/** Copying rows takes a fiftieth of the time of sharp's `composite` on a whole sheet. */
+function paste(sheet: Bitmap, tile: Bitmap, at: Pick<Rect, "x" | "y">): void {
+  const rowBytes = tile.width * 3;
+  for (let row = 0; row < tile.height; row += 1) {
+    sheet.pixels.set(
+      tile.pixels.subarray(row * rowBytes, (row + 1) * rowBytes),
+      ((at.y + row) * sheet.width + at.x) * 3,
+    );
+  }
+}
+
+async function overlay(sheet: Bitmap, svg: string, place: Rect) {
+  const { x: left, y: top, width, height } = place;
+  const pixels = await open(sheet)
     .extract({ left, top, width, height })
-    .resize(width * zoom, height * zoom, { kernel: "nearest" })
-    .extract({
-      left: Math.floor((area.x - left) * zoom),
-      top: Math.floor((area.y - top) * zoom),
-      width: Math.floor(area.width * zoom),
-      height: Math.floor(area.height * zoom),
-    });
-  return toBitmap(part);
-}
-
-export const shrink = (bitmap: Bitmap, side: number): Promise<Uint8Array> =>
-  open(bitmap)
-    .resize(side, side, { fit: "fill", kernel: "linear" })
+    .composite([{ input: Buffer.from(svg) }])
+    .removeAlpha()
     .raw()
     .toBuffer();
-
-export function blankCells(bitmap: Bitmap, cells: Rect[]): void {
-  const colour = Buffer.from(BLANK_CELL.slice(1), "hex");
-  for (const { x, y, width, height } of cells) {
-    const line = Buffer.alloc((width + 2 * BLEED) * 3, colour);
-    for (let row = y - BLEED; row < y + height + BLEED; row += 1) {
-      bitmap.pixels.set(line, (row * bitmap.width + x - BLEED) * 3);
-    }
-  }
+  paste(sheet, { pixels, width, height }, place);
 }
-
-/** Full colour resolution keeps the frame's edges and the date crisp. */
-export const encode = (bitmap: Bitmap): Promise<Uint8Array> =>
-  open(bitmap)
-    .jpeg({ quality: QUALITY, chromaSubsampling: "4:4:4" })
-    .toBuffer();
-
-export const encodeThumbnail = (cover: Bitmap): Promise<Uint8Array> =>
-  open(cover)
-    .resize(THUMBNAIL.side)
-    .jpeg({ quality: THUMBNAIL.quality })
-    .toBuffer();

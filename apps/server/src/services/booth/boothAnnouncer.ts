@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
-import { previewOf } from "../../adapters/pictures";
-import type { BoothRecord, SeatRecord } from "../../domain/booth/record";
+import type { BoothRecord } from "../../domain/booth/record";
 import { isSeated, pictureOf, seatOf } from "../../domain/booth/seats";
 import { endingFor, snapshotOf } from "../../domain/booth/snapshot";
 import type { Dependencies } from "../dependencies";
+import type { MediaService } from "../media/mediaService";
 
 export interface BoothChange {
   /** Null for a booth that has just opened. */
@@ -17,9 +17,12 @@ const seatedIn = (booth: BoothRecord | null) =>
 
 /** Turns the difference between two revisions into the socket events that name it. */
 export class BoothAnnouncer {
-  constructor(private readonly deps: Dependencies) {}
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly files: MediaService,
+  ) {}
 
-  async announce({ before, after }: BoothChange): Promise<void> {
+  announce({ before, after }: BoothChange): void {
     const { publisher } = this.deps;
     const booth = snapshotOf(after);
     const wereSeated = seatedIn(before);
@@ -54,7 +57,8 @@ export class BoothAnnouncer {
     }
     for (const seat of after.seats) {
       if (!seat.cut || seatOf(before, seat.person.id)?.cut) continue;
-      const preview = await this.previewFor(seat).catch(() => undefined);
+      // If this instance does not have the preview at hand, members fetch it.
+      const preview = this.files.previews.get(pictureOf(seat)?.mediaKey ?? "");
       tell("cut:locked", { booth, seatIndex: seat.index, preview });
     }
     if (after.state === "lab" && before.state !== "lab") {
@@ -69,12 +73,5 @@ export class BoothAnnouncer {
         snapshotOf({ ...before, revision: after.revision }),
       );
     if (!hasSpoken && !looksTheSame()) tell("booth:changed", { booth });
-  }
-
-  /** The lock is committed whether or not this works; without it, members fetch the preview. */
-  private async previewFor(seat: SeatRecord) {
-    const key = pictureOf(seat)?.mediaKey;
-    const bytes = key && (await this.deps.media.get(key));
-    return bytes ? previewOf(bytes) : undefined;
   }
 }

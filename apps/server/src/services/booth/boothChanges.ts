@@ -26,7 +26,7 @@ export class BoothChanges {
     private readonly deps: Dependencies,
     private readonly files: MediaService,
   ) {
-    this.announcer = new BoothAnnouncer(deps);
+    this.announcer = new BoothAnnouncer(deps, files);
   }
 
   /** Hears of each change that this instance commits. */
@@ -79,13 +79,19 @@ export class BoothChanges {
 
     // Last first: someone who moves hears of the new seat before the old one ends.
     for (const change of changes.toReversed()) {
-      await this.announcer.announce(change);
+      this.announcer.announce(change);
       for (const observer of this.observers) observer(change);
-      const kept = mediaKeysOf(change.after);
-      await this.files.discard(
-        mediaKeysOf(change.before).filter((key) => !kept.includes(key)),
-      );
+      await this.discardTakes(change);
     }
     return result;
+  }
+
+  /** Whoever withdraws is answered once their files are gone. A lock does not wait for its spare takes. */
+  private async discardTakes({ before, after }: BoothChange): Promise<void> {
+    const kept = mediaKeysOf(after);
+    const spare = mediaKeysOf(before).filter((key) => !kept.includes(key));
+    const discarded = this.files.discard(spare);
+    if (after.state === "closed" || after.seats.length !== before?.seats.length)
+      await discarded;
   }
 }

@@ -1,5 +1,5 @@
-import { CUT_LONG_SIDE, Refusal } from "@booth/protocol";
-import { cleanPicture, previewOf } from "../../adapters/pictures";
+import { Refusal } from "@booth/protocol";
+import { cleanCut } from "../../adapters/pictures";
 import { cleanVoice } from "../../adapters/voices";
 import { findTake, requireOpenSeat } from "../../domain/booth/cuts";
 import type { PictureTake, Take, VoiceTake } from "../../domain/booth/record";
@@ -24,13 +24,9 @@ export class TakeService {
 
   addPicture(caller: Caller, address: TakeAddress, upload: Uint8Array) {
     return this.add<PictureTake>(caller, address, "picture", async () => {
-      const { bytes, ...size } = await cleanPicture(upload, {
-        width: CUT_LONG_SIDE,
-        height: CUT_LONG_SIDE,
-        fit: "inside",
-        withoutEnlargement: true,
-      });
+      const { bytes, preview, ...size } = await cleanCut(upload);
       const mediaKey = await this.files.save(bytes, "jpg");
+      this.files.previews.set(mediaKey, preview);
       return { kind: "picture", id: address.takeId, mediaKey, ...size };
     });
   }
@@ -43,23 +39,28 @@ export class TakeService {
     });
   }
 
-  async readLocked(
+  async readLocked(caller: Caller, address: TakeAddress, kind: Take["kind"]) {
+    return this.files.read(await this.lockedKey(caller, address, kind));
+  }
+
+  async readPreview(caller: Caller, address: TakeAddress): Promise<MediaFile> {
+    const key = await this.lockedKey(caller, address, "picture");
+    const bytes = await this.files.previews.forceFetch(key);
+    return { bytes, contentType: "image/jpeg" };
+  }
+
+  private async lockedKey(
     { userId }: Caller,
     { boothId, takeId }: TakeAddress,
     kind: Take["kind"],
-  ): Promise<MediaFile> {
+  ): Promise<string> {
     const booth = await this.deps.store.booths.find(boothId);
     const seats = booth && seatOf(booth, userId) ? booth.seats : [];
     const take = seats
       .map((seat) => (kind === "picture" ? pictureOf(seat) : voiceOf(seat)))
       .find((locked) => locked?.id === takeId);
     if (!take) throw new Refusal("not_found");
-    return this.files.read(take.mediaKey);
-  }
-
-  async readPreview(caller: Caller, address: TakeAddress): Promise<MediaFile> {
-    const file = await this.readLocked(caller, address, "picture");
-    return { ...file, bytes: await previewOf(file.bytes) };
+    return take.mediaKey;
   }
 
   private async add<T extends Take>(

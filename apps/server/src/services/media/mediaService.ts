@@ -1,6 +1,11 @@
 import { Refusal } from "@booth/protocol";
+import { LRUCache } from "lru-cache";
 import { contentTypeOf, newMediaKey } from "../../adapters/mediaStore";
+import { previewOf } from "../../adapters/pictures";
 import type { Dependencies } from "../dependencies";
+
+/** About 800 previews: the takes of 200 booths. */
+const PREVIEW_CACHE_BYTES = 32 * 1024 * 1024;
 
 export interface MediaFile {
   bytes: Uint8Array;
@@ -9,6 +14,14 @@ export interface MediaFile {
 
 /** Files in the media store. Whoever calls has checked access. */
 export class MediaService {
+  /** By the cut's key. An upload leaves its own here; any other is made when it is first fetched. */
+  readonly previews = new LRUCache<string, Uint8Array>({
+    maxSize: PREVIEW_CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (key) => previewOf((await this.read(key)).bytes),
+  });
+
   constructor(private readonly deps: Dependencies) {}
 
   async save(bytes: Uint8Array, extension: "jpg" | "m4a"): Promise<string> {
@@ -17,8 +30,13 @@ export class MediaService {
     return key;
   }
 
+  /** For work that goes on without a file that has been lost. */
+  find(key: string): Promise<Uint8Array | null> {
+    return this.deps.media.get(key);
+  }
+
   async read(key: string): Promise<MediaFile> {
-    const bytes = await this.deps.media.get(key);
+    const bytes = await this.find(key);
     if (!bytes) throw new Refusal("not_found");
     return { bytes, contentType: contentTypeOf(key) };
   }
@@ -26,6 +44,7 @@ export class MediaService {
   /** For files that no row names. It never fails: the orphan sweep takes what is left. */
   async discard(keys: string[]): Promise<void> {
     const { media, log } = this.deps;
+    for (const key of keys) this.previews.delete(key);
     await Promise.all(
       keys.map((key) =>
         media.remove(key).catch((err: unknown) => {

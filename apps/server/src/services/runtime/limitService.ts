@@ -34,9 +34,9 @@ export class LimitService {
   reserveUpload(userId: string, bytes: number): () => void {
     const { uploadsForAccount, uploadBytes } = this.limits;
     const count = this.uploads.get(userId) ?? 0;
-    if (count >= uploadsForAccount || this.uploadBytes + bytes > uploadBytes) {
-      throw new Refusal("busy");
-    }
+    // An upload may take a quarter of what is free, so large ones always leave room for cuts.
+    const isTooMuch = bytes > (uploadBytes - this.uploadBytes) / 4;
+    if (count >= uploadsForAccount || isTooMuch) throw new Refusal("busy");
     this.uploads.set(userId, count + 1);
     this.uploadBytes += bytes;
 

@@ -1,9 +1,4 @@
-import {
-  isRefusal,
-  Refusal,
-  type Strip,
-  type StripProof,
-} from "@booth/protocol";
+import { Refusal, type Strip, type StripProof } from "@booth/protocol";
 import type { BoothRecord } from "../../domain/booth/record";
 import { reduce, type BoothAction } from "../../domain/booth/reduce";
 import { membersFrom, type PictureKeys } from "../../domain/strip/record";
@@ -37,30 +32,15 @@ export class ConfirmService {
 
     // Pictures are made outside the booth's lock, so a member can go meanwhile: then again.
     for (;;) {
-      const booth = await this.find(boothId);
+      const booth = await this.deps.store.booths.find(boothId);
+      if (!booth) throw new Refusal("no_such_booth");
       // A dry run, so that whoever the reducer would refuse costs no decoding.
       reduce(booth, action, this.deps.clock.now());
       if (booth.state === "closed") return this.strips.find(caller, boothId);
 
-      const keys = await this.pictures
-        .fromProof(booth, proof)
-        .catch(async (error: unknown) => {
-          if (
-            isRefusal(error, "not_found") &&
-            !isAsDrawn(await this.find(boothId), booth)
-          )
-            return null;
-          throw error;
-        });
-      if (!keys) continue;
+      const keys = await this.pictures.fromProof(booth, proof);
       await this.pictures.keepIf(keys, () => this.archive(booth, action, keys));
     }
-  }
-
-  private async find(boothId: string): Promise<BoothRecord> {
-    const booth = await this.deps.store.booths.find(boothId);
-    if (!booth) throw new Refusal("no_such_booth");
-    return booth;
   }
 
   /** False if the pictures no longer fit the booth. */

@@ -1,4 +1,4 @@
-import { isRefusal, Refusal } from "@booth/protocol";
+import { Refusal } from "@booth/protocol";
 import { seatOf } from "../../domain/booth/seats";
 import {
   memberOf,
@@ -60,27 +60,14 @@ export class CutRemovalService {
   }
 
   private async blank(stripId: string, userId: string): Promise<void> {
-    const { strips } = this.deps.store;
+    const { strips, booths } = this.deps.store;
     // Pictures are made outside the strip's lock. If another removal wins, start from its result.
     for (;;) {
       const strip = await strips.find(stripId);
-      const member = strip && memberOf(strip, userId);
-      if (!member) return;
-
-      const keys = await this.pictures
-        .without(strip.keys, member.seatIndex)
-        .catch(async (error: unknown) => {
-          if (
-            isRefusal(error, "not_found") &&
-            (await strips.find(stripId))?.edition !== strip.edition
-          )
-            return null;
-          throw error;
-        });
-      if (keys)
-        await this.pictures.keepIf(keys, () =>
-          this.replace(strip, userId, keys),
-        );
+      if (!strip || !memberOf(strip, userId)) return;
+      const roll = (await booths.find(stripId)) ?? { seats: [], stickers: [] };
+      const keys = await this.pictures.fromStrip(roll, strip.keys);
+      await this.pictures.keepIf(keys, () => this.replace(strip, userId, keys));
     }
   }
 
