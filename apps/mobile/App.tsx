@@ -18,11 +18,11 @@ export default function App() {
     <SafeAreaProvider>
       <StatusBar style="dark" />
       <MediaContext value={media}>
-        <AppRoot>
-          <CrashGuard>
+        <CrashGuard>
+          <AppRoot>
             <Navigation />
-          </CrashGuard>
-        </AppRoot>
+          </AppRoot>
+        </CrashGuard>
       </MediaContext>
     </SafeAreaProvider>
   );

@@ -1,8 +1,8 @@
 import { lazy, Suspense, type PropsWithChildren } from "react";
-import { createPortal } from "react-dom";
 import { View } from "react-native";
 import { InteractionManager } from "react-native-web";
 import Column from "./Column";
+import OverlayHost from "./OverlayHost";
 
 // With no deadline, lists draw their next rows only when the browser is idle, which a busy one never is.
 InteractionManager.setDeadline(16);
@@ -18,20 +18,18 @@ const Toasts = lazy(async function load(): Promise<typeof import("./Toasts")> {
 
 export default function AppRoot({ children }: PropsWithChildren) {
   return (
-    <Column>
-      {children}
-      {/* Sheets are drawn outside the app's root, at a z-index of 9999, and toasts go above them. */}
-      {createPortal(
-        <View
-          aria-live="polite"
-          className="fixed inset-x-0 top-0 z-[10000] mx-auto max-w-column"
-        >
-          <Suspense>
-            <Toasts />
-          </Suspense>
-        </View>,
-        document.body,
-      )}
-    </Column>
+    <>
+      <OverlayHost>
+        <Column>{children}</Column>
+      </OverlayHost>
+      <View
+        aria-live="polite"
+        className="fixed inset-x-0 top-0 mx-auto max-w-column"
+      >
+        <Suspense>
+          <Toasts />
+        </Suspense>
+      </View>
+    </>
   );
 }

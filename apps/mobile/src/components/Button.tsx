@@ -54,9 +54,7 @@ export default function Button({
     <Touchable
       aria-busy={busy}
       disabled={disabled}
-      onPress={() => {
-        if (!busy) onPress();
-      }}
+      onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-control py-2 ${size} ${box} ${className}`}
     >
       {busy ? (

@@ -11,6 +11,7 @@ interface ConfirmDialogProps extends PropsWithChildren {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** The act is under way, and can no longer be called off. */
   busy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
@@ -34,6 +35,7 @@ export default function ConfirmDialog({
       visible={visible}
       label={title}
       placement="center"
+      busy={busy}
       onClose={onCancel}
     >
       <View className="mx-6 mb-6 shrink rounded-sheet bg-surface">
@@ -45,7 +47,12 @@ export default function ConfirmDialog({
           {children}
           {/* Cancel comes first, so that it is what takes the keyboard's focus. */}
           <View className="flex-col-reverse gap-2">
-            <Button label={cancelLabel} variant="soft" onPress={onCancel} />
+            <Button
+              label={cancelLabel}
+              variant="soft"
+              disabled={busy}
+              onPress={onCancel}
+            />
             <Button
               label={confirmLabel}
               variant={destructive ? "danger" : "accent"}

@@ -1,4 +1,6 @@
 import { Component, type PropsWithChildren } from "react";
+import { reportError } from "../utils/reportError";
+import Column from "./Column";
 import ErrorState from "./ErrorState";
 import Screen from "./Screen";
 
@@ -10,16 +12,22 @@ export default class CrashGuard extends Component<PropsWithChildren> {
     return { crashed: true };
   }
 
+  override componentDidCatch(error: unknown) {
+    reportError(error);
+  }
+
   override render() {
     if (!this.state.crashed) return this.props.children;
     return (
-      <Screen>
-        <ErrorState
-          title="Something went wrong"
-          error="Your booth and your strips are safe on the server."
-          onRetry={() => this.setState({ crashed: false })}
-        />
-      </Screen>
+      <Column>
+        <Screen>
+          <ErrorState
+            title="Something went wrong"
+            error="Your booth and your strips are safe on the server."
+            onRetry={() => this.setState({ crashed: false })}
+          />
+        </Screen>
+      </Column>
     );
   }
 }

@@ -1,47 +1,33 @@
-import type { PropsWithChildren } from "react";
-import { KeyboardAvoidingView, Modal, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Rise from "./Rise";
+import { createContext, use, useId, useLayoutEffect } from "react";
+import { create } from "zustand";
+import type { OverlayProps } from "./OverlayLayer";
 
-interface OverlayProps extends PropsWithChildren {
-  visible: boolean;
-  label: string;
-  placement: "bottom" | "center";
-  /** Called for a tap on the scrim, Android's Back and Escape. */
-  onClose: () => void;
+/** Whether the screen around this point is the one on show. */
+export const ScreenFocus = createContext(true);
+
+/** The open sheets and dialogs by id, oldest first. */
+export const useOverlays = create<ReadonlyMap<string, OverlayProps>>(
+  () => new Map(),
+);
+
+function put(id: string, props: OverlayProps | null): void {
+  const overlays = new Map(useOverlays.getState());
+  if (props) overlays.set(id, props);
+  else if (!overlays.delete(id)) return;
+  useOverlays.setState(overlays, true);
 }
 
-/** The scrim and placing that sheets and dialogs share. It goes at once, so what follows is never blocked. */
+/**
+ * Has `OverlayHost` draw a sheet or dialog at the app's root. React Native's `Modal` would freeze
+ * iOS if it opened while anything else was presented, such as the share sheet.
+ */
 export default function Overlay({
   visible,
-  label,
-  placement,
-  onClose,
-  children,
-}: OverlayProps) {
-  const { top } = useSafeAreaInsets();
-  return (
-    <Modal
-      visible={visible}
-      aria-label={label}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
-      <View
-        className="absolute inset-0 bg-scrim"
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        className={`w-full max-w-column flex-1 self-center ${placement === "bottom" ? "justify-end" : "justify-center"}`}
-        style={{ paddingTop: top + 24 }}
-      >
-        <Rise>{children}</Rise>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
+  ...props
+}: OverlayProps & { visible: boolean }) {
+  const id = useId();
+  const isShown = use(ScreenFocus) && visible;
+  useLayoutEffect(() => put(id, isShown ? props : null));
+  useLayoutEffect(() => () => put(id, null), [id]);
+  return null;
 }

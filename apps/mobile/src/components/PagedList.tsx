@@ -4,6 +4,7 @@ import { wordsOf } from "../utils/words/wordsOf";
 import AppText from "./AppText";
 import Banner from "./Banner";
 import ErrorState from "./ErrorState";
+import PressArea from "./PressArea";
 import PullToRefresh from "./PullToRefresh";
 import Skeleton from "./Skeleton";
 import Spinner from "./Spinner";
@@ -76,10 +77,10 @@ export default function PagedList<Item>({
       aria-busy={veiled}
       numColumns={columns}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View className={`px-1.5 pb-3 ${columns === 2 ? "w-1/2" : ""}`}>
           <Row veiled={veiled} guessedHeight={skeletonHeight}>
-            {renderItem(item)}
+            <PressArea place={index}>{renderItem(item)}</PressArea>
           </Row>
           {item === trigger && <View onLayout={() => onEndReached?.()} />}
         </View>

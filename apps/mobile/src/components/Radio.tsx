@@ -46,6 +46,7 @@ export default function Radio({
     <Touchable
       {...props}
       role="radio"
+      repeatable
       aria-label={label}
       aria-checked={selected}
       onPress={() => onSelect()}

@@ -11,6 +11,8 @@ interface SheetProps extends PropsWithChildren {
   subtitle?: string;
   onClose: () => void;
   cancelLabel?: string;
+  /** Its act is under way, and can no longer be called off. */
+  busy?: boolean;
   /** The main action. It stays in view while the content scrolls. */
   footer?: ReactNode;
 }
@@ -21,6 +23,7 @@ export default function Sheet({
   subtitle,
   onClose,
   cancelLabel = "Cancel",
+  busy = false,
   footer,
   children,
 }: SheetProps) {
@@ -30,6 +33,7 @@ export default function Sheet({
       visible={visible}
       label={title}
       placement="bottom"
+      busy={busy}
       onClose={onClose}
     >
       <View
@@ -46,7 +50,12 @@ export default function Sheet({
         </ScrollView>
         <View className="gap-2 px-5 pt-2">
           {footer}
-          <Button label={cancelLabel} variant="soft" onPress={onClose} />
+          <Button
+            label={cancelLabel}
+            variant="soft"
+            disabled={busy}
+            onPress={onClose}
+          />
         </View>
       </View>
     </Overlay>

@@ -1,14 +1,36 @@
 import { Pressable, type PressableProps } from "react-native";
+import { useSettling } from "./PressArea";
+import { useAriaDisabled } from "./useAriaDisabled";
 
-/** Anything that can be tapped. It dims while pressed. */
+interface TouchableProps extends PressableProps {
+  /** A second press at once is meant, or is harmless. */
+  repeatable?: boolean;
+}
+
+/**
+ * Anything that can be tapped. It dims while pressed. While it is `aria-busy` or settling it ignores
+ * presses and says so, but keeps its look and the keyboard's focus.
+ */
 export default function Touchable({
   className = "",
+  repeatable = false,
+  onPress,
   ...props
-}: PressableProps) {
+}: TouchableProps) {
+  const { isSettling, unsettle } = useSettling();
+  const isIgnoring = Boolean(
+    props.disabled || props["aria-busy"] || isSettling,
+  );
   return (
     <Pressable
       role="button"
       {...props}
+      {...useAriaDisabled(isIgnoring)}
+      onPress={(event) => {
+        if (isIgnoring) return;
+        if (!repeatable) unsettle();
+        onPress?.(event);
+      }}
       className={`active:opacity-70 ${className}`}
     />
   );

@@ -11,6 +11,8 @@ import ResetPasswordScreen from "../screens/ResetPasswordScreen";
 import SignInScreen from "../screens/SignInScreen";
 import StripDetailScreen from "../screens/strips/StripDetailScreen";
 import BoothLayout from "./BoothLayout";
+import { ignoreLateMoves } from "./ignoreLateMoves";
+import Scene from "./Scene";
 import Tabs from "./Tabs";
 import type { RootParams } from "./types";
 
@@ -23,6 +25,8 @@ export default function RootStack() {
   return (
     <Stack.Navigator
       layout={(props) => <BoothLayout {...props} />}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      UNSTABLE_router={ignoreLateMoves}
       screenOptions={{ headerShown: false }}
     >
       {stage === "signedOut" && (

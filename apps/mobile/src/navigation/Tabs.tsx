@@ -8,8 +8,8 @@ import BoothsScreen from "../screens/booth/BoothsScreen";
 import MyBoothBar from "../screens/booth/MyBoothBar";
 import ArchiveScreen from "../screens/strips/ArchiveScreen";
 import RollsScreen from "../screens/strips/RollsScreen";
+import Scene from "./Scene";
 import { tabOptions } from "./tabOptions";
-import TabScene from "./TabScene";
 import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -24,7 +24,7 @@ export default function Tabs() {
           <BottomTabBar {...props} />
         </>
       )}
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={({ route }) => tabOptions(route.name, bottom)}
     >
       <Tab.Screen name="Booths" component={BoothsScreen} />

@@ -6,6 +6,7 @@ declare module "react-native" {
     onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface ViewProps {
+    inert?: boolean;
     onKeyDown?: (event: KeyboardEvent) => void;
   }
   interface TextProps {

@@ -12,6 +12,7 @@ export default function OfferSheet() {
   return (
     <Sheet
       visible
+      busy={offer.busy}
       title="Same four again?"
       subtitle={`${offer.host.displayName} opened a private booth for another strip.`}
       cancelLabel="Not now"

@@ -9,10 +9,7 @@ import OfflineBanner from "../../components/OfflineBanner";
 import Sheet from "../../components/Sheet";
 import { useOwnedAdditions } from "../../hooks/account/useEmulsion";
 import { useOnline } from "../../hooks/useOnline";
-import {
-  useSeatConflict,
-  useSeatTaking,
-} from "../../hooks/booth/useSeatTaking";
+import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { wordsOf } from "../../utils/words/wordsOf";
 
 export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
@@ -22,7 +19,6 @@ export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
   const [failure, setFailure] = useState<string | null>(null);
   const frames = useOwnedAdditions("frame");
   const isOnline = useOnline();
-  const conflict = useSeatConflict();
   const { takeSeat, busy } = useSeatTaking((error) =>
     setFailure(wordsOf(error)),
   );
@@ -34,7 +30,8 @@ export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
 
   return (
     <Sheet
-      visible={!conflict}
+      visible
+      busy={busy}
       title="Open booth"
       onClose={onClose}
       footer={

@@ -42,7 +42,7 @@ export default function PersonSheet({
     );
   }
   return (
-    <Sheet visible title={displayName} onClose={onClose}>
+    <Sheet visible busy={blocking.busy} title={displayName} onClose={onClose}>
       <SheetAction
         icon="flag-outline"
         label="Report"

@@ -59,6 +59,7 @@ export default function ReportSheet({
   return (
     <Sheet
       visible
+      busy={reporting.busy}
       title={title}
       subtitle="It goes to whoever runs this service. Nobody else is told."
       onClose={note.trim() ? () => setDiscarding(true) : onClose}
