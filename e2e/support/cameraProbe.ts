@@ -5,7 +5,7 @@ export interface CameraProbe {
   /** Calls of `getUserMedia` for video. */
   starts: number;
   tracks: MediaStreamTrack[];
-  /** The wall time of each frame taken from the video. */
+  /** The wall time of each full-sized frame taken from the video. */
   frames: number[];
   digits: string[];
   announced: string[];
@@ -53,15 +53,15 @@ export function installProbe(mood: CameraProbe["mood"]) {
   function intercept(
     target: object,
     name: string,
-    hook: (proceed: () => void, first: unknown) => void,
+    hook: (proceed: () => void, args: unknown[]) => void,
   ) {
     const method = Reflect.get(target, name) as (...args: unknown[]) => void;
     Reflect.set(target, name, function (this: unknown, ...args: unknown[]) {
-      hook(() => method.apply(this, args), args[0]);
+      hook(() => method.apply(this, args), args);
     });
   }
-  intercept(CanvasRenderingContext2D.prototype, "drawImage", (draw, source) => {
-    if (source instanceof HTMLVideoElement) {
+  intercept(CanvasRenderingContext2D.prototype, "drawImage", (draw, args) => {
+    if (args[0] instanceof HTMLVideoElement && Number(args.at(-1)) > 320) {
       if (probe.mood === "throws") throw new DOMException("No frame");
       probe.frames.push(Date.now());
     }

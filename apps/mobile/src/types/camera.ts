@@ -1,7 +1,16 @@
 import type { Photo } from "./takes";
 
 /** Why a seat has no camera. Such a seat is ready with the library. */
-export type CameraProblem = "denied" | "busy" | "missing" | "insecure";
+export type CameraProblem =
+  | "denied"
+  | "busy"
+  | "missing"
+  | "unplugged"
+  | "insecure"
+  /** The browser shows the camera, and a canvas gets nothing from it. */
+  | "blank"
+  /** The browser answers every reading of a canvas with a pattern. */
+  | "scrambled";
 
 export type CameraState =
   | "off"
@@ -18,11 +27,20 @@ export interface CameraDriver<Preview> {
   /** Never shows a prompt. */
   permission(): Promise<"granted" | "unasked" | "denied" | "insecure">;
   /** Asks for the permission if need be. `onLost` reports a camera that stops later. */
-  start(onLost: () => void): Promise<"starting" | CameraProblem>;
+  start(
+    onLost: (problem: CameraProblem) => void,
+  ): Promise<"starting" | CameraProblem>;
   stop(): void;
   show(preview: Preview | null): void;
   /** The viewfinder's square, mirrored as it is shown. The camera is told before this returns. */
   take(): Promise<Photo>;
+  /** Only in a browser, since a computer can have several cameras. */
+  choice?: {
+    /** Says whether there are several, now and as they come and go. Returns how to stop. */
+    watch(onChange: (hasSeveral: boolean) => void): () => void;
+    /** It takes effect at the next start, and is remembered. */
+    chooseNext(): Promise<void>;
+  };
 }
 
 export interface CameraPreviewProps<Preview> {

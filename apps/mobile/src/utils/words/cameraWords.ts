@@ -21,6 +21,20 @@ const CAMERA_PROBLEMS: Record<
     title: "No camera found",
     advice: "You can use a photo from your library.",
   },
+  unplugged: {
+    title: "The camera was unplugged",
+    advice: "Plug it in and try again, or use a photo from your library.",
+  },
+  blank: {
+    title: "This browser can't take the picture",
+    advice:
+      "It shows the camera but hands over a blank. Use another browser, or a photo from your library.",
+  },
+  scrambled: {
+    title: "This browser scrambles pictures",
+    advice:
+      "Its fingerprinting protection turns them into stripes. Allow canvas data for this site, or use a photo from your library.",
+  },
   insecure: {
     title: "The camera needs HTTPS",
     advice:

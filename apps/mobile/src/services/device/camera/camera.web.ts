@@ -1,5 +1,5 @@
 // In a browser expo-camera is fixed at 640x480 and hides why a camera fails, so this asks the browser itself.
-import { CUT_LONG_SIDE, Refusal } from "@booth/protocol";
+import { Refusal } from "@booth/protocol";
 import type {
   CameraDriver,
   CameraProblem,
@@ -7,92 +7,138 @@ import type {
 } from "../../../types/camera";
 import { cutSizeOf, viewfinderOf } from "../../../utils/cutSize";
 import { permissionOf } from "../system/browserPermission";
-import { photoOf, whiteCanvas } from "./photoCanvas";
+import {
+  canReadCanvas,
+  givesPictures,
+  photoOf,
+  whiteCanvas,
+} from "./photoCanvas";
+import {
+  chooseNextWebcam,
+  isWebcamPluggedIn,
+  openWebcam,
+  webcamIds,
+} from "./webcams";
 
-const WANTED: MediaStreamConstraints = {
-  video: {
-    facingMode: "user",
-    width: { ideal: (CUT_LONG_SIDE * 4) / 3 },
-    height: { ideal: CUT_LONG_SIDE },
-  },
-};
 const PROBLEMS: Record<string, CameraProblem> = {
   NotAllowedError: "denied",
   SecurityError: "denied",
   NotFoundError: "missing",
 };
+/** A video can be playing a moment before its first frame can be drawn. */
+const FIRST_FRAME_MS = 1500;
 
 export const cameraHelp: PermissionHelp = {
   words:
     "To shoot with the others, press the icon beside this page's address, allow the camera and try again.",
 };
 
-let stream: MediaStream | null = null;
-let video: HTMLVideoElement | null = null;
-let film: CanvasRenderingContext2D | null = null;
-/** Changes with each start and stop, so that a stream that comes too late is let go. */
-let turn = 0;
-
 function release(unwanted: MediaStream | null): void {
   for (const track of unwanted?.getTracks() ?? []) track.stop();
 }
 
-/** Made ahead of the shutter and again when the phone turns, so that a shot is one `drawImage`. */
-function loadFilm({ videoWidth, videoHeight }: HTMLVideoElement): void {
-  if (videoWidth === 0) return;
-  const size = cutSizeOf(
-    viewfinderOf({ width: videoWidth, height: videoHeight }),
-  );
-  film = whiteCanvas(size);
-  film.setTransform(-1, 0, 0, 1, size.width, 0);
+/** A track that ends gives no reason. */
+async function causeOfLoss(): Promise<CameraProblem> {
+  if ((await permissionOf("camera")) === "denied") return "denied";
+  return (await isWebcamPluggedIn()) ? "busy" : "unplugged";
 }
 
-export const cameraDriver: CameraDriver<HTMLVideoElement> = {
+export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
+  private stream: MediaStream | null = null;
+  private video: HTMLVideoElement | null = null;
+  private film: CanvasRenderingContext2D | null = null;
+  private onLost: (problem: CameraProblem) => void = () => {};
+  private blankTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Changes with each start and stop, so that a stream that comes too late is let go. */
+  private turn = 0;
+
+  readonly choice: CameraDriver<unknown>["choice"] = {
+    watch(onChange) {
+      if (!isSecureContext) return () => {};
+      const { mediaDevices } = navigator;
+      const look = () =>
+        void webcamIds().then((ids) => onChange(ids.length > 1));
+      look();
+      mediaDevices.addEventListener("devicechange", look);
+      return () => mediaDevices.removeEventListener("devicechange", look);
+    },
+    chooseNext: chooseNextWebcam,
+  };
+
   async permission() {
     if (!isSecureContext) return "insecure";
     const state = await permissionOf("camera");
     return state === "prompt" ? "unasked" : state;
-  },
+  }
 
-  async start(onLost) {
-    const myTurn = (turn += 1);
+  async start(onLost: (problem: CameraProblem) => void) {
+    const myTurn = (this.turn += 1);
     try {
-      const started = await navigator.mediaDevices.getUserMedia(WANTED);
-      if (myTurn !== turn) {
+      const started = await openWebcam();
+      if (myTurn !== this.turn) {
         release(started);
         return "busy";
       }
-      release(stream);
-      stream = started;
-      for (const track of started.getTracks()) track.onended = onLost;
-      return "starting";
+      release(this.stream);
+      this.stream = started;
+      this.onLost = onLost;
+      for (const track of started.getTracks()) {
+        track.onended = () => void causeOfLoss().then(onLost);
+      }
+      return canReadCanvas() ? "starting" : "scrambled";
     } catch (error) {
       return (error instanceof Error && PROBLEMS[error.name]) || "busy";
     }
-  },
+  }
 
-  stop() {
-    turn += 1;
-    release(stream);
-    stream = null;
-    film = null;
-  },
+  stop(): void {
+    this.turn += 1;
+    clearTimeout(this.blankTimer);
+    release(this.stream);
+    this.stream = null;
+    this.film = null;
+  }
 
-  show(preview) {
-    video = preview;
+  show(preview: HTMLVideoElement | null): void {
+    this.video = preview;
+    clearTimeout(this.blankTimer);
     if (!preview) return;
-    preview.onresize = () => loadFilm(preview);
-    preview.srcObject = stream;
-  },
+    preview.onresize = () => this.loadFilm(preview);
+    preview.onplaying = () => this.expectPictures(preview);
+    preview.srcObject = this.stream;
+  }
 
   async take() {
+    const { video, film } = this;
     // A muted track, as during a phone call, shows a frozen or black frame.
-    const isMuted = stream?.getVideoTracks()[0]?.muted;
+    const isMuted = this.stream?.getVideoTracks()[0]?.muted;
     if (!video || !film || isMuted) throw new Refusal("camera_failed");
     const frame = { width: video.videoWidth, height: video.videoHeight };
     const { x, y, width, height } = viewfinderOf(frame);
     const side = film.canvas.width;
     film.drawImage(video, x, y, width, height, 0, 0, side, side);
+    if (!givesPictures(video)) throw new Refusal("camera_failed");
     return photoOf(film.canvas);
-  },
-};
+  }
+
+  /** Made ahead of the shutter and again when the phone turns, so that a shot is one `drawImage`. */
+  private loadFilm({ videoWidth, videoHeight }: HTMLVideoElement): void {
+    if (videoWidth === 0) return;
+    const size = cutSizeOf(
+      viewfinderOf({ width: videoWidth, height: videoHeight }),
+    );
+    this.film = whiteCanvas(size);
+    this.film.setTransform(-1, 0, 0, 1, size.width, 0);
+  }
+
+  /** Finds a blank camera before the shutter does, so that the seat can turn to the library. */
+  private expectPictures(video: HTMLVideoElement): void {
+    clearTimeout(this.blankTimer);
+    if (givesPictures(video)) return;
+    this.blankTimer = setTimeout(() => {
+      if (!givesPictures(video)) this.onLost("blank");
+    }, FIRST_FRAME_MS);
+  }
+}
+
+export const cameraDriver = new BrowserCamera();

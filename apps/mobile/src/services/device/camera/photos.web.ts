@@ -1,7 +1,7 @@
 import type { Photo } from "../../../types/takes";
 import { cutSizeOf } from "../../../utils/cutSize";
 import { unreadablePicture } from "../../../utils/unreadablePicture";
-import { photoOf, whiteCanvas } from "./photoCanvas";
+import { canReadCanvas, photoOf, whiteCanvas } from "./photoCanvas";
 
 /** expo-image-picker never answers for a file whose type the browser does not know, such as HEIC. */
 function chooseFile(from: "library" | "camera"): Promise<File | undefined> {
@@ -32,9 +32,13 @@ export async function pickPhoto(
     const head = await file.slice(0, 64).arrayBuffer();
     throw unreadablePicture(new Uint8Array(head));
   });
+  const { width, height } = bitmap;
   const size = cutSizeOf(bitmap);
   const context = whiteCanvas(size);
   context.drawImage(bitmap, 0, 0, size.width, size.height);
   bitmap.close();
-  return photoOf(context.canvas);
+  // The server turns and shrinks a picture too, so the file itself will do.
+  return canReadCanvas()
+    ? photoOf(context.canvas)
+    : { bytes: new Uint8Array(await file.arrayBuffer()), width, height };
 }

@@ -1,9 +1,10 @@
-/** What a browser would do if asked, without asking. Firefox before 132 won't say. */
-export function permissionOf(
+/** What a browser would do if asked, without asking. Android's WebView and Firefox before 132 won't say. */
+export async function permissionOf(
   name: "camera" | "microphone",
 ): Promise<PermissionState> {
-  return navigator.permissions.query({ name }).then(
-    ({ state }) => state,
-    () => "prompt",
-  );
+  try {
+    return (await navigator.permissions.query({ name })).state;
+  } catch {
+    return "prompt";
+  }
 }
