@@ -93,8 +93,25 @@ test("the code field takes whatever is pasted, words each refusal, and joins in 
   await ben.sees("This booth has ended.");
   await codeField(ben).fill("K7M2Q0");
   await ben.sees("Codes never hold 0, O, 1 or I.");
-  await paste(ben, `please use ${code}, thanks`);
-  await ben.sees(`That could be PLEASE or ${code} or THANKS.`);
+  await paste(ben, "please use wqzxrt, thanks");
+  await ben.sees("Which of these is the code?");
+  await ben.screenshot("code-choices");
+  await ben.button("WQZXRT").click();
+  expect(await codeField(ben).inputValue()).toBe("WQZXRT");
+
+  // A keyboard that composes sends its whole word with each key.
+  await codeField(ben).fill("");
+  const keyboard = await ben.context.newCDPSession(ben.page);
+  for (const text of ["k", "k7", "k7m"]) {
+    await keyboard.send("Input.imeSetComposition", {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
+  }
+  await keyboard.send("Input.insertText", { text: "k7m" });
+  await ben.page.keyboard.type("2qx");
+  expect(await codeField(ben).inputValue()).toBe("K7M2QX");
 
   const fullWidth = code.replace(/./g, (character) =>
     String.fromCharCode(character.charCodeAt(0) + 0xfee0),
@@ -103,6 +120,7 @@ test("the code field takes whatever is pasted, words each refusal, and joins in 
     `${code.slice(0, 3).toLowerCase()}-${code.slice(3)}\n`,
     fullWidth,
     link,
+    `The code is ${code} thanks!`,
     `Thanks!\n${inviteMessage(code, link)}`,
   ]) {
     await codeField(ben).fill("AB");

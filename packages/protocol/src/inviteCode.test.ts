@@ -22,8 +22,26 @@ test.each([
   ["in a sentence", "the code is k7m2qx, see you"],
   ["split in a sentence", "code: K7M 2QX"],
   ["in a sentence with no spaces", "邀请码是K7M2QX。"],
+  ["before a word that is a code", "The code is K7M2QX thanks!"],
+  ["in lower case among such words", "please use k7m2qx, thanks"],
+  ["split after a short word", "use K7M 2QX"],
+  ["beside a time and a number", "K7M2QX at 1030pm, or call 555234"],
+  ["with Persian digits", "K۷M۲QX"],
+  ["with Arabic and Devanagari digits", "K٧M२QX"],
 ])("reads a code %s", (_, input) => {
   expect(readInviteCode(input)).toBe("K7M2QX");
+});
+
+test.each([
+  ["К7М2РХ", "K7M2PX"],
+  ["к7м 2рх", "K7M2PX"],
+  ["Привет! Вот код: К7М2РХ, карета подана", "K7M2PX"],
+  ["Κ7Μ2ΡΧ", "K7M2PX"],
+  ["The code is WQZXRT thanks!", "WQZXRT"],
+  ["WQZXRT, 7pm see you", "WQZXRT"],
+  ["INVITE: wqzxrt", "WQZXRT"],
+])("reads %j as %s", (input, code) => {
+  expect(readInviteCode(input)).toBe(code);
 });
 
 test("takes an ordinary word as a code", () => {
@@ -31,8 +49,11 @@ test("takes an ordinary word as a code", () => {
 });
 
 test.each([
-  ["K7M2QX thanks", "K7M2QX or THANKS"],
-  ["use K7M 2QX", "USEK7M or K7M2QX"],
+  ["wqzxrt thanks", "WQZXRT or THANKS"],
+  ["use k7m 2qx", "USEK7M or K7M2QX"],
+  ["The code is K7M2Q0 thanks!", "never hold 0, O, 1 or I"],
+  ["Л7Ь2ЙЧ", "only the letters A to Z"],
+  ["K7É2QX", "only the letters A to Z"],
   [`${LINK} or https://booth.example/j/ABCDEF`, "K7M2QX or ABCDEF"],
   ["K7M2Q0", "never hold 0, O, 1 or I"],
   ["k7m2qo", "never hold 0, O, 1 or I"],

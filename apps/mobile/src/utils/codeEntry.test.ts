@@ -10,6 +10,8 @@ const FORMS = [
   "K7M-2QX",
   "Ｋ７Ｍ２ＱＸ",
   "K7M2QX\n",
+  "K۷M۲QX",
+  "The code is K7M2QX thanks!",
   LINK,
   `Thanks! ${inviteMessage("K7M2QX", LINK)}`,
 ];
@@ -44,8 +46,15 @@ test("a code with a 0, O, 1 or I stays in the field to be mended", () => {
   expect(enterCode(code, "K7M2Q")).toEqual({ code: "K7M2Q", error: null });
 });
 
-test("a message that could hold several codes names them, and keeps what was typed", () => {
-  const { code, error } = enterCode("AB", "ABthanks, use K7M2QX");
-  expect(code).toBe("AB");
-  expect(wordsOf(error)).toContain("THANKS or K7M2QX");
+test("keys of another script are read where they look Latin, and else named as the cause", () => {
+  expect(typeKeys("к۷м2рх")).toEqual({ code: "K7M2PX", error: null });
+  expect(wordsOf(typeKeys("л7ь2йч").error)).toContain("keyboard's language");
+});
+
+test("a message that could hold several codes offers each, and keeps what was typed", () => {
+  expect(enterCode("AB", "ABthanks, use wqzxrt")).toEqual({
+    code: "AB",
+    error: null,
+    choices: ["THANKS", "WQZXRT"],
+  });
 });

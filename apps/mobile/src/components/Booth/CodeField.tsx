@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { COLORS } from "../../config/tokens";
 import AppText from "../AppText";
+import Button from "../Button";
 
 const LABEL = "Invite code";
 
@@ -17,6 +18,8 @@ const UNSEEN = {
 
 interface CodeFieldProps {
   code: string;
+  /** Offered as buttons, when a pasted message could hold several codes. */
+  choices?: string[];
   /** The id of the element that says what is wrong. */
   errorId?: string;
   /** The field's whole text, which may be a pasted message. */
@@ -27,11 +30,14 @@ interface CodeFieldProps {
 /** One real input drawn as six boxes, so that pasting and screen readers work as in any field. */
 export default function CodeField({
   code,
+  choices,
   errorId,
   onChangeText,
   onSubmit,
 }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  // A keyboard whose unfinished word is changed under it types the whole word again.
+  const [composing, setComposing] = useState<string | null>(null);
   const characters = [...code];
   const caret = isFocused ? characters.length : -1;
 
@@ -71,7 +77,7 @@ export default function CodeField({
           aria-label={LABEL}
           aria-invalid={Boolean(errorId)}
           aria-describedby={errorId}
-          value={code}
+          value={composing ?? code}
           autoFocus
           autoCapitalize="characters"
           autoComplete="off"
@@ -82,6 +88,13 @@ export default function CodeField({
             Platform.OS === "android" ? "visible-password" : "ascii-capable"
           }
           enterKeyHint="go"
+          onChange={({ nativeEvent }) =>
+            setComposing(
+              "isComposing" in nativeEvent && nativeEvent.isComposing
+                ? nativeEvent.text
+                : null,
+            )
+          }
           onChangeText={onChangeText}
           onSubmitEditing={onSubmit}
           onFocus={() => setIsFocused(true)}
@@ -89,6 +102,27 @@ export default function CodeField({
           style={[StyleSheet.absoluteFill, UNSEEN]}
         />
       </View>
+      {choices && (
+        <View aria-live="polite" className="gap-2">
+          <AppText variant="small" tone="muted" center>
+            Which of these is the code?
+          </AppText>
+          <View className="flex-row flex-wrap justify-center gap-2">
+            {choices.map((choice) => (
+              <Button
+                key={choice}
+                label={choice}
+                variant="outline"
+                compact
+                onPress={() => {
+                  setComposing(null);
+                  onChangeText(choice);
+                }}
+              />
+            ))}
+          </View>
+        </View>
+      )}
     </View>
   );
 }

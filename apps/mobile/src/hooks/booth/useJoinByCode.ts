@@ -9,7 +9,7 @@ import { useTask } from "../useTask";
 
 export function useJoinByCode() {
   const isOnline = useOnline();
-  const [{ code, error }, setEntry] = useState<CodeEntry>(
+  const [{ code, choices, error }, setEntry] = useState<CodeEntry>(
     () => useInviteStore.getState().refused ?? { code: "", error: null },
   );
   useEffect(() => useInviteStore.setState({ refused: null }), []);
@@ -28,6 +28,7 @@ export function useJoinByCode() {
 
   return {
     code,
+    choices,
     failure: error ? wordsOf(error) : null,
     isOnline,
     canJoin,

@@ -13,7 +13,7 @@ import type { RootScreenProps } from "../../navigation/types";
 export default function JoinByCodeScreen({
   navigation,
 }: RootScreenProps<"JoinByCode">) {
-  const { code, failure, isOnline, canJoin, busy, enter, join } =
+  const { code, choices, failure, isOnline, canJoin, busy, enter, join } =
     useJoinByCode();
   const errorId = useId();
   return (
@@ -32,6 +32,7 @@ export default function JoinByCodeScreen({
       </View>
       <CodeField
         code={code}
+        choices={choices}
         errorId={failure ? errorId : undefined}
         onChangeText={enter}
         onSubmit={join}
