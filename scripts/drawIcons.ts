@@ -29,4 +29,7 @@ await Promise.all([
   // Android crops to a circle of 61% of the side.
   draw("assets/adaptive-icon.png", 1024, 62),
   draw("public/icon.png", 180, 24),
+  draw("public/icon-192.png", 192, 24),
+  // A launcher may crop this to a circle of 80% of the side.
+  draw("public/icon-512.png", 512, 40),
 ]);

@@ -4,6 +4,7 @@ import { expect } from "vitest";
 import type { TestServer, TestUser } from "../../apps/server/test/harness";
 import { seriousFindings } from "./axe";
 import { aimCamera, type Camera } from "./camera";
+import { dropNewBuiltIns } from "./floor";
 import { guard } from "./guard";
 import { openLine } from "./line";
 
@@ -79,6 +80,7 @@ export async function openPhone(
   await guard(context, [server.url, ...alsoVisits], (offence) =>
     report(`${name}'s page ${offence}`),
   );
+  await context.addInitScript(dropNewBuiltIns);
   if (camera !== "denied") await aimCamera(context, camera);
 
   const page = await context.newPage();

@@ -11,6 +11,7 @@
     <title>Shared Photo Booth</title>
     <link rel="icon" href="/icon.png" />
     <link rel="apple-touch-icon" href="/icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
       html,
       body,
@@ -36,5 +37,6 @@
   <body>
     <noscript>Shared Photo Booth needs JavaScript.</noscript>
     <div id="root"></div>
+    <script src="/oldBrowser.js" async></script>
   </body>
 </html>
