@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { openMailbox } from "../apps/server/test/mailbox";
 import { publish, signUp, SOME_PUBLIC_URL } from "../apps/server/test/signUp";
+import { expectRefusal } from "../apps/server/test/useServer";
 import { setStage } from "./support";
 
 let mailbox;
@@ -56,6 +57,25 @@ test("a new person signs up, stays signed in, signs out and signs in again", asy
   await ann.sees("No open booths — open one.");
 });
 
+test("signing out offline revokes the token at the next connection", async () => {
+  const ada = await stage.openPhone({ path: "/atelier" });
+  const { accounts } = await stage.server.phone(ada.user);
+  await ada.button("Sign out").waitFor();
+  await ada.setUnreachable(true);
+  await ada.button("Sign out").click();
+  await ada.button("Sign in").waitFor();
+  expect(await ada.page.getByText("You were signed out").count()).toBe(0);
+  await accounts.me();
+
+  await ada.setUnreachable(false);
+  await expect
+    .poll(() => ada.page.evaluate("JSON.stringify(localStorage)"), {
+      timeout: 15_000,
+    })
+    .not.toContain(ada.user.token);
+  await expectRefusal(accounts.me(), "unauthorized");
+});
+
 test("a session that the server has ended leads back to Sign in, at a request or at launch", async () => {
   const ada = await stage.openPhone({ path: "/print-lab" });
   const ben = await stage.openPhone({ name: "Ben", path: "/atelier" });
@@ -64,9 +84,9 @@ test("a session that the server has ended leads back to Sign in, at a request or
   await stage.server.app.db.deleteFrom("sessions").execute();
 
   await ada.button(/Buy for 20 Emulsion: Star/).click();
-  await ada.button("Sign in").waitFor();
+  await ada.sees("You were signed out, because your session expired");
   await ben.page.reload();
-  await ben.button("Sign in").waitFor();
+  await ben.sees("You were signed out, because your session expired");
   expect(await ben.page.evaluate("JSON.stringify(localStorage)")).not.toMatch(
     /private:|sessionToken/,
   );
@@ -92,8 +112,9 @@ test("a forgotten password is reset by mail, which signs the other device out", 
     await page.getByLabel("New password").fill("a new password");
     await page.getByRole("button", { name: "Save password" }).click();
   }
-  await choosePassword(ann.page, link.slice(0, -5));
+  await ann.page.goto(link.slice(0, -5));
   await ann.sees("This link has expired or been used.");
+  expect(await ann.page.getByLabel("New password").count()).toBe(0);
   await ann.screenshot("reset-password");
   await ann.expectAccessible();
   await choosePassword(ann.page, link);

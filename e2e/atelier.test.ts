@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { expect, test } from "vitest";
 import { drawPicture } from "../apps/server/test/factories";
 import { archivedStrip } from "../apps/server/test/stripFactories";
@@ -13,7 +14,7 @@ const stage = setStage({
 test("a person edits their name and portrait, and is asked before typing is lost", async () => {
   const ada = await stage.openPhone({ path: "/atelier", viewport: "small" });
   const { page } = ada;
-  const { accounts } = await stage.server.phone(ada.user);
+  const { accounts, http } = await stage.server.phone(ada.user);
   async function choosePortrait(buffer) {
     await ada.button(/portrait$/).click();
     const chooser = page.waitForEvent("filechooser");
@@ -26,8 +27,20 @@ test("a person edits their name and portrait, and is asked before typing is lost
   await ada.button("Edit profile").click();
   await choosePortrait(Buffer.from("not a picture"));
   await ada.sees("That file is not a picture we can use.");
-  await choosePortrait(await drawPicture("#2080c0"));
+  // The first of two pictures takes the longer to read.
+  await page.evaluate(`{
+    const read = createImageBitmap;
+    window.createImageBitmap = async (file) => {
+      window.createImageBitmap = read;
+      await new Promise((resolve) => (window.finishReading = resolve));
+      return read(file);
+    };
+  }; null`);
+  await choosePortrait(await drawPicture("#ff0000"));
+  await choosePortrait(await drawPicture("#0000ff"));
   await ada.button("Change portrait").locator("img").waitFor();
+  await page.evaluate("finishReading()");
+  expect((await accounts.me()).portrait).toBeNull();
   await ada.screenshot("edit-profile-small");
   await ada.expectAccessible();
 
@@ -38,16 +51,17 @@ test("a person edits their name and portrait, and is asked before typing is lost
   await ada.setUnreachable(true);
   await ada.button("Save").click();
   await ada.sees("The server can't be reached.");
+  expect(await page.getByText("Profile saved.").count()).toBe(0);
   await ada.setUnreachable(false);
   await ada.button("Save").click();
 
   await ada.sees("Profile saved.");
   await page.getByRole("heading", { name: "Atelier" }).waitFor();
   await ada.screenshot("atelier-small");
-  expect(await accounts.me()).toMatchObject({
-    displayName: name,
-    portrait: expect.any(String),
-  });
+  const saved = await accounts.me();
+  expect(saved.displayName).toBe(name);
+  const { dominant } = await sharp(await http.download(saved.portrait)).stats();
+  expect(dominant.b).toBeGreaterThan(dominant.r);
 
   await ada.button("Edit profile").click();
   await ada.button("Change portrait").click();
@@ -58,10 +72,7 @@ test("a person edits their name and portrait, and is asked before typing is lost
   await ada.button("Close").click();
   await ada.button("Discard").click();
   await ada.sees(name);
-  expect(await accounts.me()).toMatchObject({
-    displayName: name,
-    portrait: null,
-  });
+  expect(await accounts.me()).toEqual(saved);
 });
 
 test("Privacy, Terms and Support name the operator, offline and signed out too", async () => {

@@ -53,6 +53,19 @@ export const ROUTES = {
     outcomes: ALL("no_mail"),
     send: ({ emails }) => ({ body: { email: emails[0] } }),
   },
+  "POST /api/handovers": { outcomes: SIGNED_IN },
+  "POST /api/handovers/owners": {
+    outcomes: ALL("link_expired"),
+    send: () => ({ body: { code: "unknown" } }),
+  },
+  "POST /api/handovers/sessions": {
+    outcomes: ALL("link_expired"),
+    send: () => ({ body: { code: "unknown" } }),
+  },
+  "POST /api/password/reset-checks": {
+    outcomes: ALL("link_expired"),
+    send: () => ({ body: { token: "unknown" } }),
+  },
   "POST /api/password/resets": {
     outcomes: ALL("link_expired"),
     send: () => ({ body: { token: "unknown", password: PASSWORD } }),

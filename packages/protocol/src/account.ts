@@ -91,6 +91,14 @@ export const accountApi = {
     body: z.object({ email: Email }),
     reply: Done,
   },
+  checkResetLink: {
+    method: "POST",
+    path: "/api/password/reset-checks",
+    summary: "Whose password a reset link would replace, without using it",
+    access: "anyone",
+    body: z.object({ token: Secret }),
+    reply: Account.pick({ email: true }),
+  },
   resetPassword: {
     method: "POST",
     path: "/api/password/resets",
@@ -144,5 +152,42 @@ export const accountApi = {
     access: "account",
     params: z.object({ personId: Id, portraitId: Id }),
     reply: Bytes,
+  },
+} as const satisfies Record<string, Endpoint>;
+
+// A handover carries a person from a chat app's own browser into their real one.
+
+export const HANDOVER_MINUTES = 3;
+/** The code follows as the fragment, which reaches no server, log or Referer. */
+export const HANDOVER_PATH = "continue";
+
+const Handover = z.object({ code: Secret });
+
+export const HandoverOwner = z.object({ id: Id, displayName: z.string() });
+export type HandoverOwner = z.infer<typeof HandoverOwner>;
+
+export const handoverApi = {
+  begin: {
+    method: "POST",
+    path: "/api/handovers",
+    summary: "Get a one-time code that signs me in to another browser",
+    access: "person",
+    reply: Handover,
+  },
+  owner: {
+    method: "POST",
+    path: "/api/handovers/owners",
+    summary: "Whom a one-time code would sign in, without using it",
+    access: "anyone",
+    body: Handover,
+    reply: HandoverOwner,
+  },
+  finish: {
+    method: "POST",
+    path: "/api/handovers/sessions",
+    summary: "Swap a one-time code for a session",
+    access: "anyone",
+    body: Handover,
+    reply: Session,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -6,6 +6,7 @@ import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
+import HandoverScreen from "../screens/HandoverScreen";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
 import ResetPasswordScreen from "../screens/ResetPasswordScreen";
 import SignInScreen from "../screens/SignInScreen";
@@ -47,6 +48,7 @@ export default function RootStack() {
         </Stack.Group>
       )}
       <Stack.Screen name="Legal" component={LegalScreen} />
+      <Stack.Screen name="Handover" component={HandoverScreen} />
       <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </Stack.Navigator>
   );

@@ -1,3 +1,4 @@
+import { HANDOVER_PATH } from "@booth/protocol";
 import type { LinkingOptions } from "@react-navigation/native";
 import type { RootParams } from "./types";
 
@@ -10,6 +11,7 @@ export const linking: LinkingOptions<RootParams> = {
     screens: {
       SignIn: "sign-in",
       ResetPassword: "reset-password",
+      Handover: HANDOVER_PATH,
       ProfileSetup: "profile-setup",
       Tabs: {
         screens: {

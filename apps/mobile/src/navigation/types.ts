@@ -15,6 +15,7 @@ export type TabParams = {
 export type RootParams = {
   SignIn: undefined;
   ResetPassword: { token?: string } | undefined;
+  Handover: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   JoinByCode: undefined;

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
+import CheckingLink from "../components/Session/CheckingLink";
 import PasswordField from "../components/Session/PasswordField";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
@@ -11,7 +12,7 @@ import type { RootScreenProps } from "../navigation/types";
 export default function ResetPasswordScreen({
   route,
 }: RootScreenProps<"ResetPassword">) {
-  const { control, failure, busy, isDone, submit } = usePasswordReset(
+  const { link, control, failure, busy, isDone, submit } = usePasswordReset(
     route.params?.token,
   );
   const goBack = useWayBack();
@@ -19,10 +20,21 @@ export default function ResetPasswordScreen({
     if (isDone) goBack();
   }, [isDone, goBack]);
 
+  if (!link.value) {
+    return (
+      <WelcomePage
+        title="Reset your password"
+        subtitle="A link works once, for an hour."
+        links={<TextLink label="Back" onPress={goBack} />}
+      >
+        <CheckingLink error={link.error} onRetry={link.retry} />
+      </WelcomePage>
+    );
+  }
   return (
     <WelcomePage
       title="Reset your password"
-      subtitle="Your other devices will be signed out."
+      subtitle={`Other devices will be signed out of ${link.value.email ?? "your account"}.`}
       links={<TextLink label="Cancel" onPress={goBack} />}
     >
       <PasswordField

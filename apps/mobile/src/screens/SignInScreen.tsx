@@ -7,6 +7,7 @@ import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { LEGAL_PAGES } from "../config/legalPages";
 import { useForgottenPassword } from "../hooks/account/useForgottenPassword";
+import { useSession } from "../hooks/account/useSession";
 import { useSignIn } from "../hooks/account/useSignIn";
 import { useSite } from "../hooks/account/useSite";
 import type { RootScreenProps } from "../navigation/types";
@@ -16,6 +17,7 @@ export default function SignInScreen({
   navigation,
 }: RootScreenProps<"SignIn">) {
   const site = useSite();
+  const { hasExpired } = useSession();
   const { control, failure, busy, isNew, submit, ...signIn } = useSignIn();
   const forgotten = useForgottenPassword(site, signIn.askForEmail);
 
@@ -32,6 +34,12 @@ export default function SignInScreen({
         />
       ))}
     >
+      {hasExpired && !isNew && (
+        <Banner
+          tone="info"
+          message="You were signed out, because your session expired or was ended on another device."
+        />
+      )}
       <EmailField
         control={control}
         name="email"

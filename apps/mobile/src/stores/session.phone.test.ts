@@ -1,11 +1,10 @@
-import { Refusal } from "@booth/protocol";
+import { accountApi, Refusal } from "@booth/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
 import { client } from "../services/appClient";
 import { mediaCache } from "../services/device/storage/mediaCache";
 import {
   beginSession,
-  changeAccount,
   restoreSession,
   signOut,
   useSessionStore,
@@ -36,10 +35,13 @@ const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 function relaunch() {
+  jest.clearAllTimers();
   client.credentials.set(null);
   useSessionStore.setState(useSessionStore.getInitialState());
   return restoreSession();
 }
+
+jest.useFakeTimers();
 
 // This phone has no network.
 beforeEach(async () => {
@@ -58,6 +60,7 @@ test("the token is in the keychain alone, and opens the app with no network", as
   expect(useSessionStore.getState()).toEqual({
     stage: "signedIn",
     account: ANN,
+    hasExpired: false,
   });
   expect(client.credentials).toMatchObject({
     token: "the token",
@@ -77,20 +80,20 @@ test("a keychain that can't be read leads to Sign in, with the last person's thi
   expect(mediaCache.clear).toHaveBeenCalled();
 });
 
-test("signing out works offline, and a late answer does not sign the person in again", async () => {
-  let answer;
-  const saving = changeAccount(
-    () => new Promise((resolve) => (answer = resolve)),
-  );
-
+test("signing out offline empties the device, and revokes the token at the next connection, even after a restart", async () => {
   await signOut();
-  answer(ANN);
-  await saving;
 
-  expect(useSessionStore.getState()).toEqual({
-    stage: "signedOut",
-    account: null,
-  });
+  expect(useSessionStore.getState().stage).toBe("signedOut");
   expect(await SecureStore.getItemAsync("sessionToken")).toBeNull();
-  expect(await everythingStored()).not.toContain(ANN.email);
+  expect(await everythingStored()).not.toMatch(/ann@example|the token/);
+
+  await relaunch();
+  await jest.advanceTimersByTimeAsync(0);
+  client.http.call.mockClear().mockResolvedValue({});
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(client.http.call.mock.calls).toEqual([
+    [accountApi.signOut, { body: { token: "the token" } }],
+  ]);
+  expect(await SecureStore.getItemAsync("tokensToRevoke")).toBeNull();
 });

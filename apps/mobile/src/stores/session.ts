@@ -3,29 +3,31 @@ import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
-import { sessionToken } from "../services/device/storage/sessionToken";
+import { storedSecret } from "../services/device/storage/secrets";
 import { Signal } from "../utils/signal";
 import { useNetworkStore } from "./network";
+import { resumeRevocations, revoke } from "./revocations";
 
 const ACCOUNT_KEY = `${PRIVATE}account`;
+const sessionToken = storedSecret("sessionToken");
 
 interface SessionState {
   stage: "restoring" | "signedOut" | "needsProfile" | "signedIn";
   account: Account | null;
+  /** The server ended the last session, and the person did not ask for that here. */
+  hasExpired: boolean;
 }
 
 export const useSessionStore = create<SessionState>(() => ({
   stage: "restoring",
   account: null,
+  hasExpired: false,
 }));
 
 /** A person with a profile is in: after a sign-in, Profile setup or a launch. The socket connects next. */
 export const sessionBegan = new Signal<[Account]>();
 /** Whoever holds something of that person's in memory drops it now. */
 export const sessionEnded = new Signal();
-
-/** Android cannot decrypt a value once its key is lost, which is the same as having none. */
-const storedToken = () => sessionToken.read().catch(() => null);
 
 const clearDevice = () =>
   Promise.allSettled([
@@ -36,8 +38,9 @@ const clearDevice = () =>
 
 /** Opens from what the device remembers, so a launch never waits for the network. */
 export async function restoreSession(): Promise<void> {
+  void resumeRevocations();
   const [token, remembered] = await Promise.all([
-    storedToken(),
+    sessionToken.read(),
     keyValue.read(ACCOUNT_KEY, Account),
   ]);
   if (token) {
@@ -56,12 +59,11 @@ export async function restoreSession(): Promise<void> {
 export async function refreshAccount(): Promise<void> {
   if (!client.credentials.token) return;
   const before = useSessionStore.getState().account;
-  await changeAccount(async () => {
-    const fetched = await client.accounts.me();
-    // A save that was answered meanwhile may be the newer of the two.
-    const { account } = useSessionStore.getState();
-    return account && account !== before ? account : fetched;
-  }).catch(() => undefined);
+  const fetched = await client.accounts.me().catch(() => null);
+  // A save that was answered meanwhile may be the newer of the two.
+  if (fetched && useSessionStore.getState().account === before) {
+    showAccount(fetched);
+  }
 }
 
 export async function beginSession({ token, account }: Session): Promise<void> {
@@ -74,21 +76,11 @@ export async function beginSession({ token, account }: Session): Promise<void> {
   showAccount(account);
 }
 
-/** Runs a call that answers with my account. An answer that outlives its session is dropped. */
-export async function changeAccount(
-  call: () => Promise<Account>,
-): Promise<void> {
-  const { token } = client.credentials;
-  const account = await call();
-  if (!token || token !== client.credentials.token) return;
-  client.credentials.set({ token, userId: account.id });
-  showAccount(account);
-}
-
-function showAccount(account: Account): void {
+export function showAccount(account: Account): void {
+  client.credentials.userId = account.id;
   const wasIn = useSessionStore.getState().stage === "signedIn";
   const stage = account.displayName === null ? "needsProfile" : "signedIn";
-  useSessionStore.setState({ stage, account });
+  useSessionStore.setState({ stage, account, hasExpired: false });
   void Promise.allSettled([keyValue.write(ACCOUNT_KEY, account)]);
   if (stage === "signedIn" && !wasIn) {
     sessionBegan.emit(account);
@@ -96,24 +88,26 @@ function showAccount(account: Account): void {
   }
 }
 
-/** Works offline too: the device forgets the token whether or not the server hears. */
-export function signOut(): Promise<void> {
+/** Works offline too: the server hears of it at the next connection. */
+export async function signOut(): Promise<void> {
   const { token } = client.credentials;
-  if (token) void Promise.allSettled([client.accounts.signOut(token)]);
-  return endSession();
+  await Promise.all([
+    token && revoke(token),
+    endSession({ hasExpired: false }),
+  ]);
 }
 
 /** The one way out, for Sign out, a 401 and a deleted account alike. */
-export async function endSession(): Promise<void> {
+export async function endSession({ hasExpired = true } = {}): Promise<void> {
   const { token } = client.credentials;
   client.credentials.set(null);
   client.realtime.disconnect();
-  useSessionStore.setState({ stage: "signedOut", account: null });
+  useSessionStore.setState({ stage: "signedOut", account: null, hasExpired });
   client.tracker.reset();
   useNetworkStore.setState({ socketLost: false });
   sessionEnded.emit();
 
   // A newer session, such as one from a reset link in another tab, owns the device now.
-  const stored = await storedToken();
+  const stored = await sessionToken.read();
   if (stored === null || stored === token) await clearDevice();
 }

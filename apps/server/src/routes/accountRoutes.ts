@@ -1,10 +1,11 @@
-import { accountApi, siteApi, socialApi } from "@booth/protocol";
+import { accountApi, handoverApi, siteApi, socialApi } from "@booth/protocol";
 import type { Services } from "../services";
 import type { Route } from "./router";
 
 export function accountRoutes(
   route: Route,
   {
+    handovers,
     passwords,
     profiles,
     resets,
@@ -28,10 +29,15 @@ export function accountRoutes(
     return {};
   });
 
+  route(handoverApi.begin, ({ caller }) => handovers.begin(caller));
+  route(handoverApi.owner, ({ body }) => handovers.owner(body.code));
+  route(handoverApi.finish, ({ body }) => handovers.finish(body.code));
+
   route(accountApi.askForReset, async ({ body, address }) => {
     await resets.mailLink(body.email, address);
     return {};
   });
+  route(accountApi.checkResetLink, ({ body }) => resets.check(body.token));
   route(accountApi.resetPassword, ({ body }) =>
     resets.reset(body.token, body.password),
   );

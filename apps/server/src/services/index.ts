@@ -4,6 +4,7 @@ import { BoothService } from "./booth/boothService";
 import { ConfirmService } from "./strip/confirmService";
 import { CutRemovalService } from "./strip/cutRemovalService";
 import type { Dependencies } from "./dependencies";
+import { HandoverService } from "./account/handoverService";
 import { IdentityService } from "./account/identityService";
 import { LimitService } from "./runtime/limitService";
 import { LobbyService } from "./booth/lobbyService";
@@ -34,6 +35,7 @@ export function createServices(deps: Dependencies) {
   const passwords = new PasswordService(deps, sessions, tries);
   const profiles = new ProfileService(deps, changes, files);
   const resets = new ResetService(deps, sessions, tries);
+  const handovers = new HandoverService(deps, sessions, tries);
   const identities = new IdentityService(deps, sessions);
   const social = new SocialService(deps, identities, tries);
   const site = new SiteService(deps);
@@ -74,6 +76,7 @@ export function createServices(deps: Dependencies) {
     changes,
     confirms,
     cutRemovals,
+    handovers,
     limits,
     lobby,
     metrics,

@@ -1,6 +1,6 @@
 import type { Person } from "@booth/protocol";
 import { useState } from "react";
-import { View } from "react-native";
+import { Image, View } from "react-native";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import Portrait from "../Portrait";
@@ -10,39 +10,52 @@ import Spinner from "../Spinner";
 import Touchable from "../Touchable";
 
 const SIZE = 120;
+const DISC = { width: SIZE, height: SIZE, borderRadius: SIZE / 2 };
 
 interface PortraitPickerProps {
   person: Pick<Person, "displayName" | "portrait">;
+  /** A picture that is chosen, and not saved yet. */
+  pickedUri: string | null;
   busy: boolean;
-  /** Null removes the portrait. It resolves once the system's picker has closed. */
+  disabled: boolean;
+  /** Null removes the portrait. */
   onChoose: (from: "camera" | "library" | null) => Promise<void>;
 }
 
 export default function PortraitPicker({
   person,
+  pickedUri,
   busy,
+  disabled,
   onChoose,
 }: PortraitPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
-  const isBlank = !person.portrait && !person.displayName.trim();
+  const hasPortrait = Boolean(pickedUri ?? person.portrait);
+  const isBlank = !hasPortrait && !person.displayName.trim();
 
-  // The sheet stays up meanwhile: iOS will not open a picker over a modal that is closing.
-  const choose = (from: Parameters<typeof onChoose>[0]) => () =>
-    void onChoose(from).then(() => setIsOpen(false));
+  const choose = (from: Parameters<typeof onChoose>[0]) => () => {
+    setIsOpen(false);
+    void onChoose(from);
+  };
 
   return (
     <>
       <Touchable
         aria-busy={busy}
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
         className="items-center gap-2 self-center"
       >
         <View>
-          {isBlank ? (
-            <View
-              className="items-center justify-center rounded-full bg-fill"
-              style={{ width: SIZE, height: SIZE }}
-            >
+          {pickedUri ? (
+            <Image
+              source={{ uri: pickedUri }}
+              alt=""
+              aria-hidden
+              style={DISC}
+            />
+          ) : isBlank ? (
+            <View className="items-center justify-center bg-fill" style={DISC}>
               <Icon name="person-outline" size={48} tone="muted" />
             </View>
           ) : (
@@ -57,7 +70,7 @@ export default function PortraitPicker({
           </View>
         </View>
         <AppText variant="small" weight="semibold" tone="accent">
-          {person.portrait ? "Change portrait" : "Add a portrait"}
+          {hasPortrait ? "Change portrait" : "Add a portrait"}
         </AppText>
       </Touchable>
       <Sheet
@@ -76,7 +89,7 @@ export default function PortraitPicker({
           label="Choose from library"
           onPress={choose("library")}
         />
-        {person.portrait && (
+        {hasPortrait && (
           <SheetAction
             icon="trash-outline"
             label="Remove portrait"

@@ -5,13 +5,17 @@ import {
 } from "@booth/protocol";
 import { useWatch, type Control } from "react-hook-form";
 import { View } from "react-native";
+import Banner from "../Banner";
 import FormField from "../FormField";
 import PortraitPicker from "./PortraitPicker";
 
 interface ProfileFieldsProps {
   control: Control<ProfileForm>;
   portrait: string | null;
+  pickedUri: string | null;
   isPortraitBusy: boolean;
+  isSaving: boolean;
+  failure: string | undefined;
   onPortrait: (from: "camera" | "library" | null) => Promise<void>;
   onSubmit: () => void;
 }
@@ -20,7 +24,10 @@ interface ProfileFieldsProps {
 export default function ProfileFields({
   control,
   portrait,
+  pickedUri,
   isPortraitBusy,
+  isSaving,
+  failure,
   onPortrait,
   onSubmit,
 }: ProfileFieldsProps) {
@@ -29,7 +36,9 @@ export default function ProfileFields({
     <View className="gap-5">
       <PortraitPicker
         person={{ displayName, portrait }}
+        pickedUri={pickedUri}
         busy={isPortraitBusy}
+        disabled={isSaving}
         onChoose={onPortrait}
       />
       <FormField
@@ -42,8 +51,10 @@ export default function ProfileFields({
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"
+        readOnly={isSaving}
         onSubmitEditing={onSubmit}
       />
+      {failure && <Banner tone="danger" message={failure} />}
     </View>
   );
 }

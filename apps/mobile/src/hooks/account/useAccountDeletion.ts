@@ -6,9 +6,15 @@ import { useTask } from "../useTask";
 export function useAccountDeletion() {
   return useTask(async () => {
     const { token } = client.credentials;
-    await client.accounts.deleteAccount();
-    // The server ends the session first, so a long deletion may find it over, or another begun.
-    if (token === client.credentials.token) await endSession();
+    // The server ends the session before it answers, which the socket would take for an expiry.
+    client.realtime.disconnect();
+    await client.accounts.deleteAccount().catch((error: unknown) => {
+      if (client.credentials.token) client.realtime.connect();
+      throw error;
+    });
+    if (token === client.credentials.token) {
+      await endSession({ hasExpired: false });
+    }
     showSuccess("Your account has been deleted.");
   });
 }

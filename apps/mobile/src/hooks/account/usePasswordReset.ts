@@ -1,13 +1,19 @@
-import { Refusal, ResetForm, Secret } from "@booth/protocol";
+import { ResetForm, Secret } from "@booth/protocol";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useCallback } from "react";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
 import { beginSession } from "../../stores/session";
 import { showSuccess } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
+import { useAnswer } from "../useAnswer";
 
 /** The token comes from an address, which a mail program may have cut short. */
 export function usePasswordReset(token: unknown) {
+  const secret = Secret.catch("damaged").parse(token);
+  const link = useAnswer(
+    useCallback(() => client.accounts.checkResetLink(secret), [secret]),
+  );
   const form = useForm<ResetForm>({
     resolver: zodResolver(ResetForm),
     defaultValues: { password: "" },
@@ -16,8 +22,6 @@ export function usePasswordReset(token: unknown) {
 
   const submit = form.handleSubmit(async ({ password }) => {
     try {
-      const secret = Secret.safeParse(token).data;
-      if (!secret) throw new Refusal("link_expired");
       await beginSession(await client.accounts.resetPassword(secret, password));
       showSuccess("Your password is changed.");
     } catch (error) {
@@ -26,6 +30,7 @@ export function usePasswordReset(token: unknown) {
   });
 
   return {
+    link,
     control: form.control,
     failure: errors.root?.message,
     busy,

@@ -1,16 +1,55 @@
 import { ProfileForm } from "@booth/protocol";
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useMemo, useRef, useState } from "react";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
 import { pickPhoto } from "../../services/device/camera/photos";
-import { changeAccount, useSessionStore } from "../../stores/session";
+import { showAccount, useSessionStore } from "../../stores/session";
+import { dataUriOf } from "../../utils/dataUriOf";
 import { showError } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
-import { useTask } from "../useTask";
 
-/** The name is saved with the form, and a portrait as soon as it is chosen. */
+/** A new picture, null to remove the portrait, or undefined to leave it as it is. */
+type PortraitChange = Uint8Array | null | undefined;
+
+function usePortraitChange() {
+  const [change, setChange] = useState<PortraitChange>();
+  const [isReading, setIsReading] = useState(false);
+  const latest = useRef(Promise.resolve(change));
+
+  /** A large picture can take longer to read than the one picked after it. */
+  async function replace(picked: Promise<PortraitChange>) {
+    const before = latest.current;
+    const mine = picked.then((bytes) => (bytes === undefined ? before : bytes));
+    latest.current = mine;
+    setIsReading(true);
+    const bytes = await mine;
+    if (latest.current !== mine) return;
+    setChange(bytes);
+    setIsReading(false);
+  }
+
+  const pick = async (from: "camera" | "library" | null) =>
+    from && (await pickPhoto(from).catch(showError))?.bytes;
+
+  return {
+    change,
+    isReading,
+    choose: (from: "camera" | "library" | null) => replace(pick(from)),
+    /** Waits for a picture that is still being read. */
+    latest: () => latest.current,
+    forget() {
+      latest.current = Promise.resolve(undefined);
+      setChange(undefined);
+    },
+  };
+}
+
+/** Nothing leaves the device until the form is submitted. */
 export function useProfileForm() {
   const account = useSessionStore((session) => session.account);
+  const portrait = usePortraitChange();
+  const { change } = portrait;
   const form = useForm<ProfileForm>({
     resolver: zodResolver(ProfileForm),
     defaultValues: { displayName: account?.displayName ?? "" },
@@ -19,35 +58,40 @@ export function useProfileForm() {
     isSubmitting: busy,
     isSubmitSuccessful: isSaved,
     isDirty,
+    errors,
   } = form.formState;
 
+  // The name goes last, because saving it ends Profile setup.
   const submit = form.handleSubmit(async (values) => {
+    let savedSoFar = "";
     try {
-      await changeAccount(() => client.accounts.saveProfile(values));
+      const bytes = await portrait.latest();
+      if (bytes !== undefined) {
+        showAccount(await client.accounts.savePortrait(bytes));
+        portrait.forget();
+        savedSoFar = "Your portrait is saved, but your name is not. ";
+      }
+      if (values.displayName !== account?.displayName) {
+        showAccount(await client.accounts.saveProfile(values));
+      }
     } catch (error) {
-      form.setError("displayName", { message: wordsOf(error) });
+      form.setError("root", { message: savedSoFar + wordsOf(error) });
     }
   });
-
-  const upload = useTask((bytes: Uint8Array | null) =>
-    changeAccount(() => client.accounts.savePortrait(bytes)),
-  );
-  async function choosePortrait(from: "camera" | "library" | null) {
-    if (!from) return void upload.run(null);
-    const photo = await pickPhoto(from).catch(showError);
-    if (photo) void upload.run(photo.bytes);
-  }
 
   return {
     fields: {
       control: form.control,
-      portrait: account?.portrait ?? null,
-      isPortraitBusy: upload.busy,
-      onPortrait: choosePortrait,
+      portrait: change === undefined ? (account?.portrait ?? null) : null,
+      pickedUri: useMemo(() => (change ? dataUriOf(change) : null), [change]),
+      isPortraitBusy: portrait.isReading,
+      isSaving: busy,
+      failure: errors.root?.message,
+      onPortrait: portrait.choose,
       onSubmit: () => void (busy || submit()),
     },
     busy,
     isSaved,
-    isUnsaved: isDirty && !isSaved,
+    isUnsaved: (isDirty || change !== undefined) && !isSaved,
   };
 }

@@ -20,9 +20,10 @@ export default function EditProfileScreen({
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
   // Only the person's own Back is questioned: a booth that fills must not wait for an answer.
+  // A save that is under way can't be discarded, so Back waits for it.
   usePreventRemove(isUnsaved, ({ data: { action } }) => {
-    if (["GO_BACK", "POP"].includes(action.type)) setHeldBack(action);
-    else navigation.dispatch(action);
+    if (!["GO_BACK", "POP"].includes(action.type)) navigation.dispatch(action);
+    else if (!busy) setHeldBack(action);
   });
   useEffect(() => {
     if (!isSaved) return;
@@ -54,7 +55,7 @@ export default function EditProfileScreen({
       </Card>
       <ConfirmDialog
         visible={heldBack !== null}
-        title="Discard your new name?"
+        title="Discard your changes?"
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         destructive

@@ -1,8 +1,10 @@
 import {
   accountApi,
+  handoverApi,
   siteApi,
   socialApi,
   type Account,
+  type HandoverOwner,
   type ProfileForm,
   type Session,
   type SignInForm,
@@ -30,8 +32,24 @@ export class AccountService {
     return this.http.call(socialApi.socialSignIn, { body });
   }
 
+  async beginHandover(): Promise<string> {
+    return (await this.http.call(handoverApi.begin, {})).code;
+  }
+
+  handoverOwner(code: string): Promise<HandoverOwner> {
+    return this.http.call(handoverApi.owner, { body: { code } });
+  }
+
+  finishHandover(code: string): Promise<Session> {
+    return this.http.call(handoverApi.finish, { body: { code } });
+  }
+
   async askForReset(email: string): Promise<void> {
     await this.http.call(accountApi.askForReset, { body: { email } });
+  }
+
+  checkResetLink(token: string): Promise<Pick<Account, "email">> {
+    return this.http.call(accountApi.checkResetLink, { body: { token } });
   }
 
   resetPassword(token: string, password: string): Promise<Session> {

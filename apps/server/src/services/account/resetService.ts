@@ -56,6 +56,13 @@ export class ResetService {
     return `${publicUrl ?? `http://localhost:${port}`}/reset-password?token=${token}`;
   }
 
+  async check(token: string): Promise<{ email: string | null }> {
+    const link = await this.links.peek(token);
+    const user = link && (await this.deps.store.users.find(link.userId));
+    if (!user) throw new Refusal("link_expired");
+    return { email: user.email };
+  }
+
   /** Signs the person in here, and out everywhere else. */
   async reset(token: string, password: string): Promise<Session> {
     const { store, publisher } = this.deps;

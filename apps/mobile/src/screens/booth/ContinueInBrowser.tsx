@@ -1,0 +1,47 @@
+import { HANDOVER_MINUTES } from "@booth/protocol";
+import AppText from "../../components/AppText";
+import Button from "../../components/Button";
+import Sheet from "../../components/Sheet";
+import SheetAction from "../../components/SheetAction";
+import { useHandoverLink } from "../../hooks/account/useHandover";
+
+/** The way out of a chat app's browser that refuses the camera. Anywhere else it draws nothing. */
+export default function ContinueInBrowser() {
+  const { isOffered, link, busy, make, open, copy, forget } = useHandoverLink();
+  if (!isOffered) return null;
+  return (
+    <>
+      <Button
+        label="Continue in your browser"
+        icon="open-outline"
+        busy={busy}
+        onPress={make}
+      />
+      <Sheet
+        visible={link !== null}
+        title="Take your seat with you"
+        subtitle={`This link signs you in, so send it to nobody. It works once, for ${HANDOVER_MINUTES} minutes.`}
+        cancelLabel="Close"
+        onClose={forget}
+      >
+        {open && (
+          <SheetAction
+            icon="open-outline"
+            label="Open my browser"
+            description="If nothing opens, copy the link."
+            onPress={open}
+          />
+        )}
+        <SheetAction
+          icon="copy-outline"
+          label="Copy link"
+          description="Paste it into your browser's address bar."
+          onPress={copy}
+        />
+        <AppText selectable variant="caption" tone="muted" center>
+          {link}
+        </AppText>
+      </Sheet>
+    </>
+  );
+}
