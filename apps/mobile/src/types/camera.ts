@@ -53,4 +53,19 @@ export interface CameraPreviewProps<Preview> {
 export interface PermissionHelp {
   words: string;
   openSettings?: () => void;
+  /** A phone's browser, whose file input opens the camera app even on plain HTTP. */
+  hasCameraApp?: boolean;
+}
+
+/** A computer's camera, open for a portrait. */
+export interface Webcam<Preview> {
+  state: CameraState;
+  /** Each opening needs a preview of its own. */
+  opening: number;
+  preview: CameraPreviewProps<Preview>;
+  help: PermissionHelp;
+  onShoot: () => void;
+  onRetry: () => void;
+  onSwitch: (() => void) | null;
+  onClose: () => void;
 }

@@ -45,7 +45,7 @@ export class CameraService<Preview> {
       else if (mayAsk || isResuming) report("asking");
       // A refusal stands until the person asks or the next booth does, though the system would ask again.
       else return report(this.state === "denied" ? "denied" : permission);
-      report(await this.driver.start(() => report("busy")));
+      report(await this.driver.start(report));
     } catch {
       report("busy");
     }
@@ -60,6 +60,18 @@ export class CameraService<Preview> {
   /** Lets go of a running camera, and leaves a prompt or a problem as it is. */
   pause(): void {
     if (showsPreview(this.state)) this.close();
+  }
+
+  /** Says whether there is another camera to switch to. Returns how to stop. */
+  watchChoice(onChange: (hasSeveral: boolean) => void) {
+    return this.driver.choice?.watch(onChange);
+  }
+
+  async switchToNext(): Promise<void> {
+    await this.driver.choice?.chooseNext();
+    if (this.state === "off") return;
+    this.close();
+    await this.open({ mayAsk: true });
   }
 
   readonly setPreview = (preview: Preview | null) => this.driver.show(preview);

@@ -31,6 +31,7 @@ const FIRST_FRAME_MS = 1500;
 export const cameraHelp: PermissionHelp = {
   words:
     "To shoot with the others, press the icon beside this page's address, allow the camera and try again.",
+  hasCameraApp: matchMedia("(pointer: coarse)").matches,
 };
 
 function release(unwanted: MediaStream | null): void {
