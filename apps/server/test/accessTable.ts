@@ -274,6 +274,11 @@ export const COMMANDS = {
     outcomes: members("no_such_booth"),
     send: inBooth({ visibility: "shown" }),
   },
+  "lab:pass": {
+    at: "lab",
+    outcomes: members("no_such_booth"),
+    send: inBooth(),
+  },
   "lab:decorate": {
     at: "lab",
     outcomes: HOST_ONLY,

@@ -172,6 +172,19 @@ describe("confirming", () => {
     ).toEqual(SEAT_COLOURS.with(1, BLANK_CELL));
   });
 
+  it("is passed round the members who are here by hosts who cannot render", async () => {
+    const { phones } = await labBooth(server);
+    const [ada, ben, cleo, dev] = phones;
+    await cleo.booths.leave();
+    const hostAfter = async (phone) =>
+      (await phone.booths.passHosting()).hostId;
+
+    expect(await hostAfter(ada)).toBe(ben.userId);
+    expect(await hostAfter(ada)).toBe(ben.userId);
+    expect(await hostAfter(ben)).toBe(dev.userId);
+    expect(await hostAfter(dev)).toBe(ada.userId);
+  });
+
   it("lets the four open another booth from their strip", async () => {
     const { phones, strip } = await archivedStrip(server);
     expect(await phones[2].booths.sameFourAgain(strip.id)).toMatchObject({

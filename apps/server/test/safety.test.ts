@@ -137,6 +137,28 @@ describe("removing my cut", () => {
     },
   );
 
+  test("a strip that lacks its files, or cannot be stored, does not keep a person in the next", async () => {
+    const { phones, strip: first } = await archivedStrip(the.server);
+    const strips = [first];
+    while (strips.length < 3) {
+      await seat(phones);
+      for (const phone of phones) await lockCut(phone);
+      strips.push(await confirmStrip(phones[0]));
+    }
+    const { deps, services } = the.server.app;
+    const { keys } = await deps.store.strips.find(strips[1].id);
+    for (const key of Object.values(keys)) await deps.media.remove(key);
+    beforeNext("put", () => Promise.reject(new Error("No space left")));
+
+    const { userId } = phones[3];
+    await expect(services.cutRemovals.removeEverywhere(userId)).rejects.toThrow(
+      "No space left",
+    );
+    expect(await deps.store.strips.idsOf(userId)).toHaveLength(1);
+    await services.cutRemovals.removeEverywhere(userId);
+    for (const { id } of strips) await expectBlank(phones[0], id, [3]);
+  });
+
   test("leaving everywhere reaches each of a person's strips", async () => {
     const { phones, strip: first } = await archivedStrip(the.server);
     await seat(phones);

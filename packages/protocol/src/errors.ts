@@ -86,6 +86,10 @@ const REFUSALS = {
   // Raised by the device itself, never by the server.
   camera_denied: [403, "Allow the camera in Settings, or choose a photo."],
   camera_failed: [409, "The camera didn't take the picture. Have another go."],
+  render_failed: [
+    409,
+    "This device couldn't draw the strip. Try again, or leave the booth and finish it from Rolls on another.",
+  ],
   microphone_denied: [403, "Allow the microphone to add a voice tag."],
   microphone_busy: [409, "No microphone is free. Another app may be using it."],
 
@@ -93,10 +97,6 @@ const REFUSALS = {
   no_such_strip: [404, "This strip is private, or no longer here."],
   members_only: [403, "Only the people in a strip can change it."],
   strip_size: [422, "A cover is 1080×1080 and a print strip is 600×1800."],
-  strip_mismatch: [
-    422,
-    "The strip did not come out right. Confirm again, or leave the booth so that a friend can.",
-  ],
 
   // Emulsion
   not_enough_emulsion: [402, "Not enough Emulsion"],

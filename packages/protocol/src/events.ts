@@ -152,6 +152,8 @@ export const commands = {
     input: InBooth.extend({ stickers: Stickers }),
     reply: Snapshot,
   },
+  /** A host whose device cannot render makes the next member who is here the host. */
+  "lab:pass": { input: InBooth, reply: Snapshot },
   "lobby:watch": { input: Done, reply: LobbyPage },
   "lobby:unwatch": { input: Done, reply: Done },
 };

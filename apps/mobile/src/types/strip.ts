@@ -1,4 +1,5 @@
 import type { Booth, Size, StripFormat } from "@booth/protocol";
+import type { RefObject } from "react";
 import type { ViewInstance } from "react-native";
 
 /** What is drawn on a strip. */
@@ -7,21 +8,17 @@ export type StripContent = Pick<
   "frameStyleId" | "stickers" | "seats" | "shotOn"
 >;
 
-/** A request to draw a strip out of sight, for capturing. */
-export interface RenderJob {
-  /** Each try starts from fresh views. */
-  key: number;
-  content: StripContent;
-  widthOf: (size: Size) => number;
-  onDrawn: (views: Record<StripFormat, ViewInstance>) => void;
-  onFail: () => void;
-}
+type ViewRef = RefObject<ViewInstance | null>;
+
+/** The views that are drawn out of sight, for capturing. */
+export type RenderViews = Record<StripFormat, ViewRef> &
+  Pick<ViewCapture, "widthOf">;
 
 export interface ViewCapture {
   /** How wide to lay out a view, so that capturing it enlarges nothing. */
   widthOf: (size: Size) => number;
   /** A JPEG of exactly this size, as base64. */
-  capture(view: ViewInstance, size: Size): Promise<string>;
+  capture(view: ViewRef, size: Size): Promise<string>;
 }
 
 /** A picture in the media cache, and the name that it leaves the app under. */

@@ -49,6 +49,8 @@ export const createHandlers = (
     booths.act(boothId, { type: "choose", userId, visibility }),
   "lab:decorate": (caller, { boothId, stickers }) =>
     booths.decorate(caller, boothId, stickers),
+  "lab:pass": ({ userId }, { boothId }) =>
+    booths.act(boothId, { type: "passHosting", userId }),
   "lobby:watch": (caller, _request, socket) => lobbyFeed.watch(caller, socket),
   "lobby:unwatch": (_caller, _request, socket) =>
     lobbyFeed.unwatch(socket).then(done),

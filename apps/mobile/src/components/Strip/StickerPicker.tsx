@@ -18,7 +18,7 @@ interface StickerPickerProps {
   stickers: Stickers;
   owned: Addition[];
   disabled: boolean;
-  onPlace: (place: number, id: string | null) => void;
+  onChange: (stickers: Stickers) => void;
   onShop: () => void;
 }
 
@@ -27,7 +27,7 @@ export default function StickerPicker({
   stickers,
   owned,
   disabled,
-  onPlace,
+  onChange,
   onShop,
 }: StickerPickerProps) {
   const [place, setPlace] = useState<number | null>(null);
@@ -83,7 +83,11 @@ export default function StickerPicker({
                 key={name}
                 label={name}
                 selected={stickers[place] === id}
-                onSelect={closeThen(() => onPlace(place, id))}
+                onSelect={closeThen(() =>
+                  onChange(
+                    stickers.map((old, at) => (at === place ? id : old)),
+                  ),
+                )}
                 className={`w-24 items-center gap-1 rounded-control border-2 p-2 ${stickers[place] === id ? "border-ink bg-page" : "border-line"}`}
               >
                 <View className="size-14 items-center justify-center">

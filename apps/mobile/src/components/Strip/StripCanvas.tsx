@@ -4,7 +4,7 @@ import { StyleSheet, Text, View, type ViewInstance } from "react-native";
 import { TYPEFACES } from "../../config/typefaces";
 import type { StripContent } from "../../types/strip";
 import { shootDay } from "../../utils/words/shootDay";
-import CutCell, { type CutCopy, type CutEvents } from "./CutCell";
+import CutCell from "./CutCell";
 import FrameArt from "./FrameArt";
 import { frameOf } from "./frames";
 import { placeAt } from "./placeAt";
@@ -12,23 +12,19 @@ import StickerArt from "./StickerArt";
 
 const DATE_SIZE = 44;
 
-interface StripCanvasProps extends CutEvents {
+interface StripCanvasProps {
   format: StripFormat;
   content: StripContent;
   width: number;
-  /** Previews are enough on screen. A saved strip needs the pictures. */
-  copy?: CutCopy;
   ref?: Ref<ViewInstance>;
 }
 
-/** Draws a cover or a print at any width: the preview and the saved picture are both this. */
+/** Draws a cover or a print at any width: a preview, or the frame of the saved picture. */
 export default function StripCanvas({
   format,
   content: { frameStyleId, seats, stickers, shotOn },
   width,
-  copy = "preview",
   ref,
-  ...cutEvents
 }: StripCanvasProps) {
   const layout = STRIP_LAYOUTS[format];
   const scale = width / layout.width;
@@ -47,16 +43,7 @@ export default function StripCanvas({
       {layout.cells.map((cell, index) => {
         const cut = seats.find((seat) => seat.index === index)?.cut;
         return (
-          cut && (
-            <CutCell
-              key={index}
-              cut={cut}
-              cell={cell}
-              scale={scale}
-              copy={copy}
-              {...cutEvents}
-            />
-          )
+          cut && <CutCell key={index} cut={cut} cell={cell} scale={scale} />
         );
       })}
       {layout.date && shotOn && (

@@ -1,64 +1,48 @@
-import { CENTRED } from "@booth/protocol";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { ADDITIONS, CENTRED } from "@booth/protocol";
+import { render, screen } from "@testing-library/react-native";
+import { createRef } from "react";
 import { Image } from "react-native";
-import { MediaContext } from "../MediaContext";
+import { Path } from "react-native-svg";
+import StickerArt from "./StickerArt";
 import StripRenderer from "./StripRenderer";
 
-async function renderJob(
-  seatIndexes,
-  uriOf = async (path) => `file://${path}`,
-) {
-  const seats = seatIndexes.map((index) => ({
-    index,
-    cut: { picture: `/api/${index}`, width: 810, height: 1080, focus: CENTRED },
-  }));
-  const job = {
-    content: {
-      frameStyleId: "confetti",
-      stickers: ["daisy", null, "unknown"],
-      shotOn: "2027-01-06",
-      seats,
-    },
+test("a render has no cut to wait for, and its date ignores the system's text size", () => {
+  const cut = { preview: "/api/0", width: 810, height: 1080, focus: CENTRED };
+  const views = {
+    cover: createRef(),
+    print: createRef(),
     widthOf: ({ width }) => width / 3,
-    onDrawn: jest.fn(),
-    onFail: jest.fn(),
   };
-  render(
-    <MediaContext
-      value={{ source: { peek: () => undefined, uriOf }, online: true }}
-    >
-      <StripRenderer job={job} />
-    </MediaContext>,
-  );
-  await act(async () => {});
-  return job;
-}
+  const content = {
+    frameStyleId: "confetti",
+    stickers: ["daisy", null, null],
+    shotOn: "2027-01-06",
+    seats: [{ index: 0, cut }],
+  };
+  render(<StripRenderer content={content} views={views} />);
 
-test("the views are handed over only when each cut has loaded in both, with a missing seat left blank", async () => {
-  const job = await renderJob([0, 2, 3]);
-  const [last, ...others] = screen.UNSAFE_getAllByType(Image);
-  expect(others).toHaveLength(5);
-  for (const image of [...others, others[0]]) fireEvent(image, "load");
-  expect(job.onDrawn).not.toHaveBeenCalled();
-  fireEvent(last, "load");
-  expect(job.onDrawn).toHaveBeenCalledTimes(1);
-});
-
-test("pictures keep their shape, and the date ignores the system's text size", async () => {
-  await renderJob([1]);
-  const shapes = screen
-    .UNSAFE_getAllByType(Image)
-    .map(({ props: { style } }) => style.width / style.height);
-  expect(shapes).toEqual([expect.closeTo(0.75), expect.closeTo(0.75)]);
-  const date = screen.getByText("6 January 2027", {
-    includeHiddenElements: true,
+  expect(screen.UNSAFE_queryAllByType(Image)).toEqual([]);
+  expect(views.cover.current.props.style).toMatchObject({
+    width: 360,
+    height: 360,
   });
-  expect(date).toHaveProp("allowFontScaling", false);
+  expect(views.print.current.props.style).toMatchObject({
+    width: 200,
+    height: 600,
+  });
+  expect(
+    screen.getByText("6 January 2027", { includeHiddenElements: true }),
+  ).toHaveProp("allowFontScaling", false);
 });
 
-test("a cut that cannot be fetched fails the job", async () => {
-  const job = await renderJob([0], () =>
-    Promise.reject(new Error("No network")),
-  );
-  expect(job.onFail).toHaveBeenCalled();
+test.each(ADDITIONS.filter(({ kind }) => kind === "sticker"))(
+  "the $name sticker is drawn from the shared art",
+  ({ id }) => {
+    render(<StickerArt id={id} />);
+    expect(screen.UNSAFE_getAllByType(Path).length).toBeGreaterThan(3);
+  },
+);
+
+test("a sticker that is newer than the app is left out", () => {
+  expect(render(<StickerArt id="unknown" />).toJSON()).toBeNull();
 });

@@ -1,53 +1,30 @@
-import { COVER, PRINT } from "@booth/protocol";
-import { memo, useRef } from "react";
-import { View, type ViewInstance } from "react-native";
-import type { RenderJob } from "../../types/strip";
+import { COVER, STRIP_LAYOUTS } from "@booth/protocol";
+import { View } from "react-native";
+import type { RenderViews, StripContent } from "../../types/strip";
 import StripCanvas from "./StripCanvas";
 
-/** Draws both pictures at full size beside the screen, and hands them over once every cut has loaded. */
-function StripRenderer({ job }: { job: RenderJob }) {
-  const { content, widthOf, onDrawn, onFail } = job;
-  const cover = useRef<ViewInstance>(null);
-  const print = useRef<ViewInstance>(null);
-  const loaded = useRef(new Set<string>());
-
-  // view-shot does not wait for pictures.
-  function handleLoad(cell: string) {
-    loaded.current.add(cell);
-    if (loaded.current.size < 2 * content.seats.length) return;
-    if (cover.current && print.current)
-      onDrawn({ cover: cover.current, print: print.current });
-  }
-
+/** Both pictures at full size, beside the screen. The server adds the cuts and the stickers. */
+export default function StripRenderer({
+  content,
+  views,
+}: {
+  content: StripContent;
+  views: RenderViews;
+}) {
   return (
     <View
-      style={{
-        position: "absolute",
-        bottom: 0,
-        left: -2 * COVER.width,
-        alignItems: "flex-start",
-      }}
+      className="absolute bottom-0 items-start"
+      style={{ left: -2 * COVER.width }}
     >
-      <StripCanvas
-        ref={cover}
-        format="cover"
-        copy="picture"
-        content={content}
-        width={widthOf(COVER)}
-        onCutLoad={(path) => handleLoad(`cover ${path}`)}
-        onCutError={onFail}
-      />
-      <StripCanvas
-        ref={print}
-        format="print"
-        copy="picture"
-        content={content}
-        width={widthOf(PRINT)}
-        onCutLoad={(path) => handleLoad(`print ${path}`)}
-        onCutError={onFail}
-      />
+      {(["cover", "print"] as const).map((format) => (
+        <StripCanvas
+          key={format}
+          ref={views[format]}
+          format={format}
+          content={{ ...content, seats: [], stickers: [] }}
+          width={views.widthOf(STRIP_LAYOUTS[format])}
+        />
+      ))}
     </View>
   );
 }
-
-export default memo(StripRenderer);

@@ -1,41 +1,54 @@
-import type { Booth, Visibility } from "@booth/protocol";
-import { useEffect, useState } from "react";
-import { client, media } from "../../services/appClient";
-import { showError } from "../../utils/toast";
-import { useStripRenderer } from "./useStripRenderer";
+import {
+  Refusal,
+  STRIP_LAYOUTS,
+  type Booth,
+  type StripFormat,
+} from "@booth/protocol";
+import { createRef, useState } from "react";
+import { client } from "../../services/appClient";
+import { viewCapture } from "../../services/device/camera/viewCapture";
+import type { RenderViews } from "../../types/strip";
+import { reportError } from "../../utils/reportError";
+import { useLatestChoice } from "../useLatestChoice";
 import { useTask } from "../useTask";
 
 /** What can be done in Strip Lab. `booth` is what is on the screen, and so what Confirm stands for. */
 export function useStripLab(booth: Booth) {
-  const { job, render } = useStripRenderer();
+  const visibility = useLatestChoice(
+    `visibility of ${booth.id}`,
+    booth.visibilityDraft,
+    (choice) => client.booths.choose(choice),
+  );
+  const stickers = useLatestChoice(
+    `stickers of ${booth.id}`,
+    booth.stickers,
+    (choice) => client.booths.decorate(choice),
+  );
+  const [views] = useState<RenderViews>(() => ({
+    cover: createRef(),
+    print: createRef(),
+    widthOf: viewCapture.widthOf,
+  }));
+
+  async function render(format: StripFormat): Promise<string> {
+    try {
+      return await viewCapture.capture(views[format], STRIP_LAYOUTS[format]);
+    } catch (error) {
+      if (error instanceof Refusal) throw error;
+      reportError(error);
+      await client.booths.passHosting();
+      throw new Refusal("render_failed");
+    }
+  }
+
   const [failure, setFailure] = useState<unknown>(null);
   const confirming = useTask(() => {
     setFailure(null);
-    return client.strips.confirm(booth, () => render(booth));
+    return client.strips.confirm(booth, async () => ({
+      cover: await render("cover"),
+      print: await render("print"),
+    }));
   }, setFailure);
 
-  // The screen shows previews, so the host fetches the pictures ahead of Confirm.
-  const isHost = booth.hostId === client.credentials.userId;
-  useEffect(() => {
-    if (!isHost) return;
-    for (const { cut } of booth.seats) {
-      if (cut) media.uriOf(cut.picture).catch(() => undefined);
-    }
-  }, [isHost, booth.seats]);
-
-  function placeSticker(place: number, id: string | null): void {
-    const stickers = booth.stickers.map((old, index) =>
-      index === place ? id : old,
-    );
-    client.booths.decorate(stickers).catch(showError);
-  }
-
-  return {
-    job,
-    confirming,
-    failure,
-    placeSticker,
-    choose: (visibility: Visibility) =>
-      void client.booths.choose(visibility).catch(showError),
-  };
+  return { visibility, stickers, views, confirming, failure };
 }

@@ -1,10 +1,6 @@
-import { isRefusal } from "@booth/protocol";
 import { useState } from "react";
-import { View } from "react-native";
-import AppText from "../../components/AppText";
-import Banner from "../../components/Banner";
-import Button from "../../components/Button";
 import IconButton from "../../components/IconButton";
+import MenuList from "../../components/MenuList";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import StickerPicker from "../../components/Strip/StickerPicker";
@@ -16,9 +12,10 @@ import { useOnline } from "../../hooks/useOnline";
 import { useStripLab } from "../../hooks/strips/useStripLab";
 import type { BoothRoom } from "../../types/booth";
 import { leaveLabelOf } from "../../utils/words/boothWords";
-import { wordsOf } from "../../utils/words/wordsOf";
+import RemoveCutDialog from "../strips/RemoveCutDialog";
 import LeaveBoothDialog from "./LeaveBoothDialog";
 import ReconnectingBanner from "./ReconnectingBanner";
+import StripLabFooter from "./StripLabFooter";
 
 interface StripLabViewProps {
   room: BoothRoom;
@@ -32,51 +29,12 @@ export default function StripLabView({
   onShop,
 }: StripLabViewProps) {
   const { booth, isHost } = room;
-  const { job, confirming, failure, choose, placeSticker } = useStripLab(booth);
+  const lab = useStripLab(booth);
+  const { visibility, stickers } = lab;
   const ownedStickers = useOwnedAdditions("sticker");
   const online = useOnline();
-  const [isLeaving, setLeaving] = useState(false);
-  const isShown = booth.visibilityDraft === "shown";
-  const host = booth.seats.find(({ person }) => person.id === booth.hostId);
-
-  // On a small phone the choice can be scrolled out of view, so the footer repeats it.
-  const outcome = isShown
-    ? "It will be shown in the Archive."
-    : "It will be kept private.";
-  const footer = isHost ? (
-    <>
-      {failure !== null && (
-        <Banner
-          tone={isRefusal(failure, "choice_changed") ? "warning" : "danger"}
-          message={wordsOf(failure)}
-        />
-      )}
-      <AppText
-        aria-live="polite"
-        variant="small"
-        tone="muted"
-        center
-        className="-my-1"
-      >
-        {outcome}
-      </AppText>
-      <Button
-        label="Confirm"
-        busy={confirming.busy}
-        disabled={!online}
-        onPress={() => void confirming.run()}
-      />
-    </>
-  ) : (
-    <View role="status" aria-live="polite">
-      <AppText weight="semibold" center>
-        Waiting for host
-      </AppText>
-      <AppText variant="small" tone="muted" center>
-        {host?.person.displayName} confirms. {outcome}
-      </AppText>
-    </View>
-  );
+  const [dialog, setDialog] = useState<"leave" | "remove" | null>(null);
+  const closeDialog = () => setDialog(null);
 
   return (
     <>
@@ -89,36 +47,54 @@ export default function StripLabView({
               <IconButton
                 icon="exit-outline"
                 label={leaveLabelOf(room)}
-                onPress={() => setLeaving(true)}
+                onPress={() => setDialog("leave")}
               />
             }
           />
         }
-        footer={footer}
+        footer={<StripLabFooter room={room} lab={lab} />}
       >
         <ReconnectingBanner />
-        <StripPreviews content={booth} />
+        <StripPreviews content={{ ...booth, stickers: stickers.value }} />
         <VisibilityChoice
-          visibility={booth.visibilityDraft}
-          onChoose={choose}
+          visibility={visibility.value}
+          pending={visibility.isPending}
+          onChoose={visibility.choose}
           disabled={!online}
         />
         {isHost && (
           <StickerPicker
-            stickers={booth.stickers}
+            stickers={stickers.value}
             owned={ownedStickers}
-            disabled={!online || confirming.busy}
-            onPlace={placeSticker}
+            disabled={!online || lab.confirming.busy}
+            onChange={stickers.choose}
             onShop={onShop}
           />
         )}
+        <MenuList
+          items={[
+            {
+              icon: "trash-outline",
+              label: "Remove my cut",
+              danger: true,
+              onPress: () => setDialog("remove"),
+            },
+          ]}
+        />
       </Screen>
       <LeaveBoothDialog
         room={room}
-        visible={isLeaving}
-        onClose={() => setLeaving(false)}
+        visible={dialog === "leave"}
+        onClose={closeDialog}
       />
-      {job && <StripRenderer key={job.key} job={job} />}
+      {dialog === "remove" && (
+        <RemoveCutDialog
+          stripId={booth.id}
+          onRemoved={closeDialog}
+          onClose={closeDialog}
+        />
+      )}
+      {isHost && <StripRenderer content={booth} views={lab.views} />}
     </>
   );
 }

@@ -156,6 +156,10 @@ export class BoothService {
     return this.send("lab:decorate", { ...this.here(), stickers });
   }
 
+  passHosting() {
+    return this.send("lab:pass", this.here());
+  }
+
   private here(): { boothId: string } {
     const { booth } = this.tracker;
     if (!booth) throw new Refusal("no_such_booth");

@@ -13,8 +13,6 @@ import type { BoothTracker } from "../booth/boothTracker";
 import type { Http } from "../transport/http";
 import type { Realtime } from "../transport/realtime";
 
-const MAX_RENDERS = 3;
-
 /** A cover and a print, as base64. */
 export type Renders = Pick<StripProof, "cover" | "print">;
 
@@ -34,27 +32,17 @@ export class StripService {
     });
   }
 
-  /** Archives the booth as the host saw it. A render that the server refuses is made again. */
+  /** Archives the booth as the host saw it. */
   async confirm(booth: Booth, render: () => Promise<Renders>): Promise<Strip> {
     const params = { stripId: booth.id };
-    const choices = {
-      visibility: booth.visibilityDraft,
-      stickers: booth.stickers,
-    };
-    for (let renders = 1; ; renders += 1) {
-      try {
-        const body = { ...(await render()), ...choices };
-        const strip = this.report(
-          await this.http.call(stripApi.confirm, { params, body }),
-        );
-        // The socket says so too, but it may be down.
-        this.tracker.end({ boothId: booth.id, reason: "archived" });
-        return strip;
-      } catch (error) {
-        if (!isRefusal(error, "strip_mismatch") || renders === MAX_RENDERS)
-          throw error;
-      }
-    }
+    const { visibilityDraft: visibility, stickers } = booth;
+    const body = { ...(await render()), visibility, stickers };
+    const strip = this.report(
+      await this.http.call(stripApi.confirm, { params, body }),
+    );
+    // The socket says so too, but it may be down.
+    this.tracker.end({ boothId: booth.id, reason: "archived" });
+    return strip;
   }
 
   rolls(cursor?: string, limit?: number): Promise<StripPage> {
@@ -87,6 +75,7 @@ export class StripService {
 
   async removeCut(stripId: string): Promise<void> {
     await this.http.call(stripApi.removeCut, { params: { stripId } });
+    this.tracker.end({ boothId: stripId, reason: "left" });
     this.lost.emit(stripId);
   }
 

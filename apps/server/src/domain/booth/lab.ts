@@ -109,6 +109,15 @@ export function handOver(booth: BoothRecord): void {
   if (successor) booth.hostId = successor.person.id;
 }
 
+/** Round the seats in order, so that two devices that cannot render do not keep it from a third. */
+export function passHosting(booth: BoothRecord, userId: string): void {
+  const { index } = requireSeat(booth, userId);
+  requireState(booth, "lab");
+  const present = booth.seats.filter(isPresent);
+  const next = present.find((seat) => seat.index > index) ?? present[0];
+  if (next && booth.hostId === userId) booth.hostId = next.person.id;
+}
+
 export const needsHost = (booth: BoothRecord): boolean =>
   booth.state === "lab" && !isSeated(booth, booth.hostId);
 

@@ -16,6 +16,7 @@ import {
   decorate,
   handOver,
   needsHost,
+  passHosting,
   resume,
   type Confirmation,
   type Decoration,
@@ -51,6 +52,7 @@ export type BoothAction =
   | { type: "addTake"; userId: string; take: Take }
   | { type: "lock"; userId: string; cut: CutRecord }
   | { type: "choose"; userId: string; visibility: Visibility }
+  | { type: "passHosting"; userId: string }
   | ({ type: "decorate" } & Decoration)
   | ({ type: "confirm" } & Confirmation)
   | { type: "tick" };
@@ -153,6 +155,8 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return unlock(booth, action.userId);
     case "choose":
       return choose(booth, action.userId, action.visibility);
+    case "passHosting":
+      return passHosting(booth, action.userId);
     case "decorate":
       return decorate(booth, action);
     case "confirm":

@@ -33,14 +33,17 @@ export class CutRemovalService {
       await this.changes.dispatch(stripId, { type: "erase", userId });
     }
     await this.blank(stripId, userId);
+    this.deps.publisher.toUsers([userId], "strips:changed", {});
   }
 
-  /** For deleting an account: every booth and every strip. */
+  /** For deleting an account: every booth and every strip. One that fails does not stop the rest. */
   async removeEverywhere(userId: string): Promise<void> {
     await this.booths.eraseEverywhere(userId);
+    const failures: unknown[] = [];
     for (const stripId of await this.deps.store.strips.idsOf(userId)) {
-      await this.blank(stripId, userId);
+      await this.blank(stripId, userId).catch((error) => failures.push(error));
     }
+    if (failures.length > 0) throw failures[0];
   }
 
   /** For the operator: deletes a strip with its cuts, voice tags and reports. */

@@ -1,6 +1,7 @@
 import { Refusal } from "@booth/protocol";
 import { RENDER_QUALITY } from "../../../config/stripQuality";
 import type { ViewCapture } from "../../../types/strip";
+import { canReadCanvas } from "./photoCanvas";
 
 // html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
 const BASELINE_FIX = "body > div > img { display: inline }";
@@ -10,7 +11,12 @@ export const viewCapture: ViewCapture = {
   widthOf: ({ width }) => width,
 
   async capture(view, { width, height }) {
-    const { captureRef } = await import("react-native-view-shot").catch(() => {
+    if (!canReadCanvas()) throw new Error("This browser hides its canvases.");
+    // view-shot would fetch html2canvas itself, and report a lost connection as a missing package.
+    const [{ captureRef }] = await Promise.all([
+      import("react-native-view-shot"),
+      import("html2canvas-pro"),
+    ]).catch(() => {
       throw new Refusal("offline");
     });
     const style = document.head.appendChild(document.createElement("style"));
