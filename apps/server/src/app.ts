@@ -9,6 +9,7 @@ import { createAddressReader } from "./config/clientAddress";
 import { blameSetting } from "./config/operatorError";
 import type { Settings } from "./config/settings";
 import { serveRealtime } from "./realtime";
+import { LiveRelay } from "./realtime/live/relay";
 import { SocketPublisher } from "./realtime/publisher";
 import { registerRoutes } from "./routes";
 import { sendFailure } from "./routes/failures";
@@ -82,6 +83,8 @@ async function build(
   await registerRoutes(http, context);
   await webRoutes(http, settings.webRoot);
   onStop(serveRealtime(io, publisher, context));
+  const relay = new LiveRelay(http.server, publisher, context);
+  onStop(() => relay.stop());
   await http.ready();
 
   onStop(close);

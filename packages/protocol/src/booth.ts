@@ -101,6 +101,8 @@ export const Booth = z.object({
   frameStyleId: AdditionId,
   visibilityDraft: Visibility,
   stickers: Stickers,
+  /** The booth whose members this one was opened for. */
+  againOf: Id.nullable(),
   /** The taken seats, in seat order. */
   seats: z.array(Seat),
   /** While waiting: when the booth closes by itself. */

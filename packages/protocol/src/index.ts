@@ -9,6 +9,8 @@ export * from "./events";
 export * from "./invite";
 export * from "./inviteCode";
 export * from "./limits";
+export * from "./live";
+export * from "./pacer";
 export * from "./person";
 export * from "./safety";
 export * from "./site";

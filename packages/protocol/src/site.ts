@@ -9,6 +9,8 @@ export const Site = z.object({
   operatorName: z.string().nullable(),
   operatorContact: z.string().nullable(),
   providers: z.array(Provider),
+  /** Whether friends in a Private booth can see each other live. */
+  hasLiveFrames: z.boolean(),
   /** Whether it can mail a reset link. */
   sendsMail: z.boolean(),
 });

@@ -63,6 +63,10 @@ const Environment = z.object({
     )
     .optional(),
 
+  LIVE_FRAMES: z
+    .enum(["on", "off"], { error: "must be on or off." })
+    .default("on"),
+
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error"], {
       error: "must be debug, info, warn or error.",
@@ -112,6 +116,7 @@ export function readSettings(environment: Variables = process.env) {
       id: android.ANDROID_APP_ID,
       fingerprints: android.ANDROID_CERT_SHA256,
     },
+    liveFrames: env.LIVE_FRAMES === "on",
     logLevel: env.LOG_LEVEL ?? (env.PUBLIC_URL ? "info" : "warn"),
     metricsToken: env.METRICS_TOKEN ?? null,
     limits: {

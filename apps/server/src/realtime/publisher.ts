@@ -1,5 +1,5 @@
 import { EventEmitter } from "node:events";
-import type { ServerEvent, ServerPayload } from "@booth/protocol";
+import type { Booth, ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Server } from "socket.io";
 import type { Publisher } from "../services/dependencies";
 
@@ -16,7 +16,12 @@ const withoutFiles = (payload: object): object =>
 
 /** Our own sockets hear at once, whatever becomes of the message to the other instances. */
 export class SocketPublisher
-  extends EventEmitter<{ catchUp: [] }>
+  extends EventEmitter<{
+    catchUp: [];
+    /** Any instance has announced a revision. */
+    booth: [Booth];
+    block: Parameters<Publisher["block"]>;
+  }>
   implements Publisher
 {
   constructor(
@@ -28,6 +33,9 @@ export class SocketPublisher
       this.deliver(userIds, event, payload),
     );
     io.on("catchUp", () => this.emit("catchUp"));
+    io.on("block", (...ids: Parameters<Publisher["block"]>) =>
+      this.emit("block", ...ids),
+    );
   }
 
   toUsers<E extends ServerEvent>(
@@ -47,6 +55,12 @@ export class SocketPublisher
     if (this.hasPeers) this.io.serverSideEmit("catchUp");
   }
 
+  block(boothId: string, userId: string, otherId: string): void {
+    this.emit("block", boothId, userId, otherId);
+    if (this.hasPeers)
+      this.io.serverSideEmit("block", boothId, userId, otherId);
+  }
+
   disconnect(userId: string): void {
     this.io.in(userRoom(userId)).disconnectSockets(true);
   }
@@ -60,6 +74,7 @@ export class SocketPublisher
     event: ServerEvent,
     payload: object,
   ): void {
+    if ("booth" in payload) this.emit("booth", payload.booth as Booth);
     this.io.local.to(userIds.map(userRoom)).emit(event, payload);
   }
 }

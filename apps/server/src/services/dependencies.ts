@@ -15,6 +15,8 @@ export interface Publisher {
     event: E,
     payload: ServerPayload<E>,
   ): void;
+  /** Ends the live frames between two members of a booth. Neither is told. */
+  block(boothId: string, userId: string, otherId: string): void;
   /** Makes a user's devices shake hands again, which a revoked token fails. */
   disconnect(userId: string): void;
   /** The same for every socket of this instance. */

@@ -30,6 +30,8 @@ type Link = Pick<Realtime, "connection" | "isConnected" | "probe" | "wake">;
 export class ClockService {
   /** Emits with each answer, after the estimate has taken it in. */
   readonly probed = new Signal<[ClockProbe]>();
+  /** Emits as each probe leaves. */
+  readonly asked = new Signal();
   private probes: ClockProbe[] = [];
   private estimate: ClockEstimate | null = null;
   /** The estimate rests on probes that have been discarded. */
@@ -112,7 +114,10 @@ export class ClockService {
 
     const { era } = this;
     const sentAt = device.now();
-    const remoteAt = await link.probe();
+    const answer = link.probe();
+    // Later, so that no listener's work holds the probe back.
+    device.after(0, () => this.asked.emit());
+    const remoteAt = await answer;
     const receivedAt = device.now();
     this.noticeSleep();
     if (era !== this.era) return;

@@ -22,6 +22,7 @@ export function snapshotOf(booth: BoothRecord): Booth {
     frameStyleId: booth.frameStyleId,
     visibilityDraft: booth.visibilityDraft,
     stickers: booth.stickers,
+    againOf: booth.againOf,
     seats: booth.seats.map((seat) => ({
       index: seat.index,
       person: seat.person,

@@ -46,16 +46,20 @@ export class SafetyService {
   async block(caller: Caller, personId: string) {
     const { userId } = caller;
     const { clock, publisher } = this.deps;
-    const boothId = await this.changes.transact(async (tx) => {
+    const seat = await this.changes.transact(async (tx) => {
       await requireOther(tx, caller, personId);
       await tx.blocks.add(userId, personId, clock.now());
       const [id] = await tx.booths.idsOf(userId, ["seated"]);
       const booth = id && (await tx.booths.lock(id));
       if (!booth) return null;
       await tx.apply(booth, { type: "block", userId, targetId: personId });
-      return (await tx.offers.remove(personId, id)) ? id : null;
+      return { boothId: id, wasOffered: await tx.offers.remove(personId, id) };
     });
-    if (boothId) publisher.toUsers([personId], "offer:ended", { boothId });
+    if (seat) {
+      const { boothId, wasOffered } = seat;
+      publisher.block(boothId, userId, personId);
+      if (wasOffered) publisher.toUsers([personId], "offer:ended", { boothId });
+    }
     return this.announceBlocks(caller);
   }
 

@@ -11,6 +11,7 @@ export class SiteService {
       operatorName,
       operatorContact,
       providers: providers.map(({ id, label }) => ({ id, label })),
+      hasLiveFrames: this.deps.settings.liveFrames,
       sendsMail: mail !== null,
     };
   }

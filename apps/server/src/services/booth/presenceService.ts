@@ -1,5 +1,10 @@
 import { randomUUID } from "node:crypto";
-import type { Booth, CommandReply, CommandRequest } from "@booth/protocol";
+import {
+  Refusal,
+  type Booth,
+  type CommandReply,
+  type CommandRequest,
+} from "@booth/protocol";
 import type { Connection } from "../../domain/booth/record";
 import { isSeated } from "../../domain/booth/seats";
 import { endingFor, snapshotOf } from "../../domain/booth/snapshot";
@@ -65,6 +70,18 @@ export class PresenceService {
   async seatedIn({ userId }: Caller, boothId: string): Promise<Booth | null> {
     const booth = await this.deps.store.booths.find(boothId);
     return booth && isSeated(booth, userId) ? snapshotOf(booth) : null;
+  }
+
+  /** What decides whose live frames the caller may see. The frames never come here. */
+  async liveAccess({ userId }: Caller, boothId: string) {
+    const { booths, blocks } = this.deps.store;
+    const booth = await booths.find(boothId);
+    if (!booth) throw new Refusal("no_such_booth");
+    const memberIds = booth.seats.map(({ person }) => person.id);
+    return {
+      booth: snapshotOf(booth),
+      blockedIds: await blocks.among(userId, memberIds),
+    };
   }
 
   /** Never fails. A drop that cannot be saved is kept, or its seat would be present for ever. */

@@ -27,6 +27,10 @@ export class OutboxPublisher implements Publisher {
     // This process has no sockets of its own.
   }
 
+  block(): void {
+    // No command blocks anyone.
+  }
+
   catchUp(): void {
     // Only a server watches for lost events.
   }
