@@ -80,9 +80,10 @@ test("a receipt that failed shows as pending and is sent again, and another devi
   await balanceOf(ada, 120).waitFor();
   await ada.page.getByText("is pending").waitFor({ state: "detached" });
 
+  const tablet = await stage.server.phone(ada.user);
   // The purchase is made, and its reply is lost.
   await ada.page.route("**/api/wallet/additions/*", async (route) => {
-    await route.fetch();
+    await tablet.emulsion.buyAddition("heart");
     await route.abort();
   });
   await ada.button("Buy for 20 Emulsion: Heart").click();
@@ -91,7 +92,7 @@ test("a receipt that failed shows as pending and is sent again, and another devi
   await ada.button("Back").click();
   await ada.tab("Booths").click();
   await ada.button("Open booth").click();
-  await (await stage.server.phone(ada.user)).emulsion.buyAddition("film");
+  await tablet.emulsion.buyAddition("film");
   await ada.page.getByRole("radio", { name: "35 mm" }).waitFor();
 });
 

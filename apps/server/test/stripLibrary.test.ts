@@ -1,4 +1,4 @@
-import { accountApi, MAX_PAGE_SIZE, PAGE_SIZE } from "@booth/protocol";
+import { MAX_PAGE_SIZE, PAGE_SIZE } from "@booth/protocol";
 import { describe, expect, test, vi } from "vitest";
 import { MediaService } from "../../mobile/src/services/strips/mediaService";
 import { StripLibrary } from "../../mobile/src/services/strips/stripLibrary";
@@ -50,7 +50,7 @@ describe("a list", () => {
 
     const newest = await storeStrips(the.server, ada, [5000, 5001]);
     await ada.strips.setVisibility(withdrawn.id, "private");
-    await ada.http.call(accountApi.rename, { body: { displayName: "Adele" } });
+    await ada.accounts.saveProfile({ displayName: "Adele" });
     const checking = archive.check();
     expect(archive.state.checking).toBe(true);
     await checking;
@@ -177,11 +177,12 @@ describe("a removed cut", () => {
   });
 
   test("and a block are announced to my other devices", async () => {
-    const { phone, phones } = await openStrip();
+    const { phone, phones, strip } = await openStrip();
     const changed = vi.fn();
     phone.realtime.on("strips:changed", changed);
+    await phones[0].strips.removeCut(strip.id);
     await phones[0].safety.block(phones[1].userId);
     await phones[0].safety.unblock(phones[1].userId);
-    await expect.poll(() => changed.mock.calls.length).toBe(2);
+    await expect.poll(() => changed.mock.calls.length).toBe(3);
   });
 });

@@ -73,6 +73,17 @@ test("a full disk leaves no half-written file", () => {
   expect(mockDisk.files.size).toBe(0);
 });
 
+test("a removed file takes the copies made for sharing with it, also in a later launch", () => {
+  const cache = launch();
+  cache.write("/api/strips/1/pictures/1/print", JPEG);
+  cache.write("/api/strips/2/pictures/1/print", JPEG);
+  mockDisk.files.set("strip-2027-01-06-1-print.jpg", { size: 3, savedAt: 1 });
+  launch().remove((path) => path.startsWith("/api/strips/1/"));
+  expect([...mockDisk.files.keys()]).toEqual([
+    "_api_strips_2_pictures_1_print.jpg",
+  ]);
+});
+
 test("clearing leaves nothing behind", async () => {
   const cache = launch();
   cache.write("a", JPEG);
