@@ -5,8 +5,6 @@ import App from "../App";
 import { useSessionStore } from "./stores/session";
 import { showError } from "./utils/toast";
 
-jest.mock("expo-secure-store", () => ({ getItemAsync: async () => null }));
-
 const TAB = Platform.select({ ios: "button", android: "tab" });
 
 beforeAll(() => {

@@ -23,3 +23,6 @@ export function filesOnDisk(): string[] {
     entry instanceof Directory ? entry.list().flatMap(under) : [entry.uri];
   return [Paths.document, Paths.cache].flatMap(under);
 }
+
+export const deleteFile = (uri: string) =>
+  new (fileSystem().File)(uri).delete();

@@ -1,5 +1,8 @@
 // After PermissionsService.kt, and each module's requester on iOS.
 import { Platform } from "react-native";
+import { turnApp } from "./app";
+
+const isAndroid = Platform.OS === "android";
 
 type State = "unasked" | "granted" | "lapsed" | "blocked";
 
@@ -18,13 +21,19 @@ export class Permission {
     expires: "never",
   });
 
-  request = () => {
-    if (this.state === "unasked" || this.state === "lapsed") {
+  request = async () => {
+    const prompts = this.state === "unasked" || this.state === "lapsed";
+    // Android pauses the app even where it shows nothing.
+    const covers = prompts || isAndroid;
+    if (covers) turnApp(isAndroid ? "background" : "inactive");
+    await Promise.resolve();
+    if (prompts) {
       // Android asks again after one refusal, and iOS never does.
-      const asksAgain = Platform.OS === "android" && this.state === "unasked";
+      const asksAgain = isAndroid && this.state === "unasked";
       this.state = this.allows ? "granted" : asksAgain ? "lapsed" : "blocked";
       this.prompts++;
     }
+    if (covers) turnApp("active");
     return this.get();
   };
 

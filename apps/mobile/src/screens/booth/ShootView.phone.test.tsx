@@ -1,36 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { Camera } from "expo-camera";
-import * as Haptics from "expo-haptics";
 import { AccessibilityInfo, Linking } from "react-native";
+import { camera } from "../../../test/native/camera";
+import { permissions } from "../../../test/native/permissions";
+import { system } from "../../../test/native/system";
 import { client } from "../../services/appClient";
 import { shootSession } from "../../services/appShoot";
 import { deviceClock } from "../../services/shoot/deviceClock";
 import ShootView from "./ShootView";
-
-const mockCamera = { mounts: 0, view: null };
-
-jest.mock("expo-file-system", () =>
-  jest.requireActual("../../../test/fakeDisk"),
-);
-jest.mock("expo-haptics", () => ({
-  ...jest.requireActual("expo-haptics"),
-  impactAsync: jest.fn(async () => {}),
-}));
-jest.mock("expo-camera", () => ({
-  PermissionStatus: jest.requireActual("expo-modules-core").PermissionStatus,
-  Camera: {},
-  CameraView: class extends jest.requireActual("react").Component {
-    takePictureAsync = jest.fn(() => new Promise(() => {}));
-    componentDidMount() {
-      mockCamera.mounts += 1;
-      mockCamera.view = this;
-    }
-    render() {
-      return null;
-    }
-  },
-}));
 
 let revision = 0;
 
@@ -62,13 +39,6 @@ function viewOf(state) {
   );
 }
 
-function answerPrompt(status) {
-  Camera.getCameraPermissionsAsync = async () => ({ status: "undetermined" });
-  Camera.requestCameraPermissionsAsync = jest.fn(async () => ({
-    granted: status === "granted",
-  }));
-}
-
 const settle = () => act(() => jest.advanceTimersByTimeAsync(0));
 
 beforeAll(() => {
@@ -81,12 +51,12 @@ beforeAll(() => {
 });
 
 test("a refused camera at the fill offers the library and a link to Settings", async () => {
-  answerPrompt("denied");
+  permissions.camera.allows = false;
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   render(viewOf("shooting"));
   await settle();
 
-  expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(permissions.camera.prompts).toBe(1);
   expect(
     screen.getByRole("button", { name: "Choose from library" }),
   ).toBeEnabled();
@@ -94,17 +64,15 @@ test("a refused camera at the fill offers the library and a link to Settings", a
   expect(openSettings).toHaveBeenCalled();
 });
 
-test("one mirrored front camera stays mounted from the dock to the shutter, which is felt and spoken", async () => {
-  answerPrompt("granted");
+test("one camera stays mounted from the dock to the shutter, which is felt and spoken", async () => {
+  permissions.camera.reset();
+  camera.exposure = () => new Promise(() => {});
   render(viewOf("waiting"));
   await settle();
-  expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+  expect(permissions.camera.prompts).toBe(0);
   fireEvent.press(screen.getByRole("button", { name: "Get camera ready" }));
   await settle();
-  const { view } = mockCamera;
-  expect(view.props).toMatchObject({ facing: "front", mirror: true });
-  act(() => view.props.onCameraReady());
-  act(() => view.props.onCameraReady());
+  await settle();
 
   screen.rerender(viewOf("shooting"));
   act(() => shootSession.startOwnCountdown());
@@ -115,13 +83,9 @@ test("one mirrored front camera stays mounted from the dock to the shutter, whic
     await act(() => jest.advanceTimersByTimeAsync(1000));
   }
 
-  expect(view.takePictureAsync).toHaveBeenCalledTimes(1);
+  expect(camera.calls).toHaveLength(1);
   expect(screen.getByText("Hold still")).toBeOnTheScreen();
   // The heavy one waits for the picture.
-  expect(Haptics.impactAsync.mock.calls.flat()).toEqual([
-    "light",
-    "light",
-    "light",
-  ]);
-  expect(mockCamera.mounts).toBe(1);
+  expect(system.haptics).toEqual(["light", "light", "light"]);
+  expect(camera.openings).toBe(1);
 });

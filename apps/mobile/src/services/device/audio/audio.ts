@@ -16,6 +16,7 @@ import TICK from "../../../../assets/tick.wav";
 import type { DeviceAudio } from "../../../types/audio";
 import { levelOf } from "../../../utils/levelOf";
 import { consumeFile } from "../storage/consumeFile";
+import { obtainPermission } from "../system/permission";
 
 const METER_INTERVAL_MS = 80;
 
@@ -106,7 +107,10 @@ export const audio: DeviceAudio = {
   },
 
   async record(onLevel) {
-    const { granted } = await requestRecordingPermissionsAsync();
+    const granted = await obtainPermission(
+      getRecordingPermissionsAsync,
+      requestRecordingPermissionsAsync,
+    );
     if (!granted) throw new Refusal("microphone_denied");
 
     const recorder = new AudioModule.AudioRecorder(AAC);

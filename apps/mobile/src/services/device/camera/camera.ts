@@ -1,51 +1,84 @@
-import { Refusal } from "@booth/protocol";
-import { Camera, PermissionStatus, type CameraView } from "expo-camera";
-import { File } from "expo-file-system";
-import { Linking } from "react-native";
+import { Refusal, type Size } from "@booth/protocol";
+import { Camera } from "expo-camera";
+import { Dimensions, Linking, Platform } from "react-native";
 import type { CameraDriver, PermissionHelp } from "../../../types/camera";
+import type { Gravity, Viewfinder } from "../../../types/phoneCamera";
+import type { Photo } from "../../../types/takes";
 import { viewfinderOf } from "../../../utils/cutSize";
-import { readPhoto } from "./photoFile";
+import { obtainPermission } from "../system/permission";
+import { readPhoto, type PhotoOptions } from "./photoFile";
 
-const PERMISSIONS = {
-  [PermissionStatus.GRANTED]: "granted",
-  [PermissionStatus.UNDETERMINED]: "unasked",
-  [PermissionStatus.DENIED]: "denied",
-} as const;
+/** With less pull towards its top, a phone lies too flat for Android to call it upside down. */
+const UPSIDE_DOWN_PULL = 3;
 
 export const cameraHelp: PermissionHelp = {
   words: "To shoot with the others, allow the camera in Settings.",
   openSettings: () => void Linking.openSettings(),
 };
 
-let view: CameraView | null = null;
+let viewfinder: Viewfinder | null = null;
+/** The last picture, until the camera has handed it over. */
+let underWay: Promise<unknown> | null = null;
+
+/**
+ * Past 45°, Android turns the picture to keep it level, and not the viewfinder. The picture's
+ * shape tells whether it did so sideways, and gravity tells which way.
+ */
+function turnBack(picture: Size, gravity: Gravity | undefined): number {
+  if (!gravity) return 0;
+  const isWide = ({ width, height }: Size) => width > height;
+  if (isWide(picture) !== isWide(Dimensions.get("screen")))
+    return Math.sign(gravity.x) * -90;
+  return gravity.y > UPSIDE_DOWN_PULL ? 180 : 0;
+}
+
+/** The viewfinder's square, as it is shown. */
+export async function takeStill(options: PhotoOptions = {}): Promise<Photo> {
+  // iOS refuses a picture while another is under way. Android queues it.
+  while (underWay && Platform.OS === "ios") await underWay;
+  if (!viewfinder) throw new Refusal("camera_failed");
+
+  // A reference stays in memory, where a file would be encoded and decoded once more.
+  const taking = viewfinder.camera.takePictureAsync({
+    pictureRef: true,
+    shutterSound: false,
+  });
+  const free = () => (underWay = null);
+  underWay = taking.then(free, free);
+  const gravity = viewfinder.gravity();
+
+  const picture = await taking;
+  return readPhoto(picture, {
+    crop: viewfinderOf,
+    turn: (size) => turnBack(size, gravity),
+    ...options,
+  }).finally(() => picture.release());
+}
 
 /** On a phone the preview owns the camera: it runs for as long as that view is mounted. */
-export const cameraDriver: CameraDriver<CameraView> = {
+export const cameraDriver: CameraDriver<Viewfinder> = {
   async permission() {
-    return PERMISSIONS[(await Camera.getCameraPermissionsAsync()).status];
+    // Android calls a lapsed "Only this time" denied, though it will ask again.
+    const { granted, canAskAgain } = await Camera.getCameraPermissionsAsync();
+    if (granted) return "granted";
+    return canAskAgain ? "unasked" : "denied";
   },
 
   async start() {
-    const { granted } = await Camera.requestCameraPermissionsAsync();
+    const granted = await obtainPermission(
+      Camera.getCameraPermissionsAsync,
+      Camera.requestCameraPermissionsAsync,
+    );
     return granted ? "starting" : "denied";
   },
 
   stop() {
-    view = null;
+    viewfinder = underWay = null;
   },
 
   show(preview) {
-    view = preview;
+    viewfinder = preview;
   },
 
-  async take() {
-    if (!view) throw new Refusal("camera_failed");
-    // The preview's `mirror` prop flips the picture. `skipProcessing` would leave it on its side.
-    const { uri } = await view.takePictureAsync();
-    try {
-      return await readPhoto(uri, { crop: viewfinderOf });
-    } finally {
-      new File(uri).delete();
-    }
-  },
+  take: () => takeStill(),
 };

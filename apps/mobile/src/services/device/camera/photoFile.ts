@@ -1,40 +1,48 @@
 import { CUT_JPEG_QUALITY, type Rect, type Size } from "@booth/protocol";
+import type { PictureRef } from "expo-camera";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import type { Photo } from "../../../types/takes";
 import { cutSizeOf } from "../../../utils/cutSize";
 import { consumeFile } from "../storage/consumeFile";
 
-interface Options {
+export interface PhotoOptions {
   /** Picks the part to keep from the upright picture. */
   crop?: (picture: Size) => Rect;
-  /** The manipulator turns transparency black in a JPEG. From a PNG, the server makes it white. */
-  keepsTransparency?: boolean;
+  /** The size that the kept part is brought to. */
+  resize?: (part: Size) => Size;
+  /** How far to turn the result clockwise, in degrees. */
+  turn?: (picture: Size) => number;
+  format?: SaveFormat;
+  quality?: number;
 }
 
-/** Reads a picture file on a phone, turns it upright and brings it down to a cut's size. */
+/** Encodes a picture on a phone: upright and as a cut, unless told otherwise. It leaves no file. */
 export async function readPhoto(
-  uri: string,
-  { crop, keepsTransparency = false }: Options,
+  source: string | PictureRef,
+  {
+    crop,
+    resize = cutSizeOf,
+    turn,
+    format = SaveFormat.JPEG,
+    quality = CUT_JPEG_QUALITY,
+  }: PhotoOptions,
 ): Promise<Photo> {
-  const context = ImageManipulator.manipulate(uri);
+  const context = ImageManipulator.manipulate(source);
   try {
     // Cameras and pickers report sizes from before the turn, so only the decoded size counts.
     const upright = await context.renderAsync();
     const whole = { x: 0, y: 0, width: upright.width, height: upright.height };
     upright.release();
     const { x, y, ...size } = crop?.(whole) ?? whole;
+    context.crop({ originX: x, originY: y, ...size }).resize(resize(size));
+    const degrees = turn?.(whole);
+    if (degrees) context.rotate(degrees);
 
-    const resized = await context
-      .crop({ originX: x, originY: y, ...size })
-      .resize(cutSizeOf(size))
-      .renderAsync();
-    const saved = await resized.saveAsync({
-      format: keepsTransparency ? SaveFormat.PNG : SaveFormat.JPEG,
-      compress: CUT_JPEG_QUALITY,
-    });
-    resized.release();
-    const bytes = await consumeFile(saved.uri);
-    return { bytes, width: saved.width, height: saved.height };
+    const result = await context.renderAsync();
+    const { uri, width, height } = await result
+      .saveAsync({ format, compress: quality })
+      .finally(() => result.release());
+    return { bytes: await consumeFile(uri), width, height };
   } finally {
     context.release();
   }

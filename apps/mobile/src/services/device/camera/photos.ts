@@ -1,5 +1,6 @@
 import { Refusal } from "@booth/protocol";
 import { File } from "expo-file-system";
+import { SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { Photo } from "../../../types/takes";
 import { unreadablePicture } from "../../../utils/unreadablePicture";
@@ -35,8 +36,11 @@ export async function pickPhoto(
   // The picker makes a copy for the app; the library's own file is never touched.
   const copy = new File(uri);
   try {
-    const keepsTransparency = MAY_BE_TRANSPARENT.test(uri);
-    return await readPhoto(uri, { keepsTransparency });
+    // The manipulator turns transparency black in a JPEG. From a PNG, the server makes it white.
+    const isPng = MAY_BE_TRANSPARENT.test(uri);
+    return await readPhoto(uri, {
+      format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
+    });
   } catch {
     throw unreadablePicture(await copy.bytes());
   } finally {

@@ -12,15 +12,6 @@ jest.mock("expo-constants", () => ({
     expoConfig: jest.requireActual("../../../../app.json").expo,
   },
 }));
-jest.mock("expo-crypto", () => {
-  const crypto = jest.requireActual("node:crypto");
-  return {
-    ...jest.requireActual("expo-crypto"),
-    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
-    digestStringAsync: async (_, text, { encoding }) =>
-      crypto.createHash("sha256").update(text).digest(encoding),
-  };
-});
 
 const queryOf = (url) => Object.fromEntries(new URL(url).searchParams);
 

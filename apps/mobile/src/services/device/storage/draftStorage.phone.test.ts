@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { disk } from "../../../../test/fakeDisk";
+import {
+  deleteFile,
+  filesOnDisk,
+  readFile,
+} from "../../../../test/native/disk";
 import { draftStorage } from "./draftStorage";
-
-jest.mock("expo-file-system", () =>
-  jest.requireActual("../../../../test/fakeDisk"),
-);
 
 const picture = (mark) => ({
   kind: "picture",
@@ -32,19 +32,19 @@ beforeEach(() => draftStorage.save(draft));
 test("a draft is found again whole, outside the cache folder", async () => {
   expect(await draftStorage.load()).toEqual(draft);
   expect(draftStorage.uriOf(draft.picture)).toMatch(
-    /^file:\/\/\/documents\/.*\.jpg$/,
+    /^file:\/.*\/document\/.*\.jpg$/,
   );
   expect(draftStorage.uriOf(draft.voice)).toMatch(/\.m4a$/);
 });
 
 test("takes that the draft no longer holds are deleted", async () => {
   await draftStorage.save({ ...draft, earlier: null, voice: null });
-  expect([...disk.values()]).toEqual([draft.picture.bytes]);
+  expect(filesOnDisk().map(readFile)).toEqual([draft.picture.bytes]);
   await draftStorage.save(null);
-  expect([disk.size, await draftStorage.load()]).toEqual([0, null]);
+  expect([filesOnDisk().length, await draftStorage.load()]).toEqual([0, null]);
 });
 
 test("a take whose file has gone is left out", async () => {
-  disk.delete(draftStorage.uriOf(draft.voice));
+  deleteFile(draftStorage.uriOf(draft.voice));
   expect(await draftStorage.load()).toEqual({ ...draft, voice: null });
 });

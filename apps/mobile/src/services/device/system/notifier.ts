@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import type { Notifier } from "../../../types/push";
+import { obtainPermission } from "./permission";
 
 const CHANNEL_ID = "booth";
 
@@ -21,8 +22,10 @@ export const notifier: Notifier = {
       name: "Booths",
       importance: Notifications.AndroidImportance.HIGH,
     });
-    // Asked without looking first: Android reports "denied" before it has ever asked.
-    return (await Notifications.requestPermissionsAsync()).granted;
+    return obtainPermission(
+      Notifications.getPermissionsAsync,
+      Notifications.requestPermissionsAsync,
+    );
   },
 
   async show({ id, title, body }) {

@@ -1,0 +1,50 @@
+import { render } from "@testing-library/react-native";
+import { AppState, Platform } from "react-native";
+import { camera, quartersOf, SCENE } from "../../../../test/native/camera";
+import { filesOnDisk } from "../../../../test/native/disk";
+import { permissions } from "../../../../test/native/permissions";
+import { bitmaps } from "../../../../test/native/pictures";
+import CameraPreview from "../../../components/Shoot/CameraPreview";
+import { cameraDriver } from "./camera";
+
+beforeEach(() => {
+  Object.assign(camera, { tilt: 0, calls: [] });
+  render(<CameraPreview ref={cameraDriver.show} />);
+});
+
+afterEach(() => expect([filesOnDisk(), bitmaps.size]).toEqual([[], 0]));
+
+test("the camera is told at once, makes no click, and gives a 1080 px square", async () => {
+  const taking = cameraDriver.take();
+  expect(camera.calls).toHaveLength(1);
+  expect(await taking).toMatchObject({ width: 1080, height: 1080 });
+  expect(camera.clicks).toBe(0);
+  // iOS knows only a few names of sizes.
+  expect(camera.view.props.pictureSize).toBe(
+    Platform.select({ android: "1920x1440" }),
+  );
+});
+
+test.each([0, 44, 46, 90, 134, 180, -46, -134])(
+  "with the phone turned by %d°, the cut is what the viewfinder showed",
+  async (tilt) => {
+    camera.tilt = tilt;
+    expect(await quartersOf((await cameraDriver.take()).bytes)).toEqual(SCENE);
+  },
+);
+
+test("a permission that has lapsed is asked for again, and one that is blocked is not", async () => {
+  permissions.camera.reset("lapsed");
+  expect(await cameraDriver.permission()).toBe("unasked");
+  expect(await cameraDriver.start()).toBe("starting");
+  permissions.camera.reset("blocked");
+  expect(await cameraDriver.permission()).toBe("denied");
+});
+
+test("starting an allowed camera keeps the app in front, or each return would start it again", async () => {
+  permissions.camera.reset("granted");
+  const onChange = jest.fn();
+  AppState.addEventListener("change", onChange);
+  expect(await cameraDriver.start()).toBe("starting");
+  expect(onChange).not.toHaveBeenCalled();
+});
