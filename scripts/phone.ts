@@ -1,6 +1,7 @@
 // Serves on the local network and starts Expo's development server, which prints the QR code.
 import { isIPv4 } from "node:net";
 import { networkInterfaces } from "node:os";
+import app from "../apps/mobile/package.json";
 import { loadSettingsFile } from "./settingsFile";
 import { startTool, succeeds } from "./tools";
 import { buildWeb } from "./web/build";
@@ -28,12 +29,18 @@ process.env.HOST = "0.0.0.0";
 await buildWeb();
 await import("../apps/server/src/main");
 
-console.log(
-  `Phones will use ${serverUrl}. If that is the wrong network, set HOST.`,
-);
+const sdk = parseInt(app.dependencies.expo);
+console.log(`
+Phones will use ${serverUrl}. If that is the wrong network, set HOST.
+They need Expo Go for SDK ${sdk}. On an iPhone, sign in to it, and run \`npx expo login\` here as the same person.
+If the store's Expo Go is newer: on Android, install SDK ${sdk}'s from https://expo.dev/go.
+On an iPhone, build the app as docs/phones.md says, or use the browser with \`npm run party\`.
+`);
 const expo = startTool("expo", ["start", "--go"], {
   stdio: "inherit",
   env: {
+    // Offline, Expo hides the login that an iPhone's Expo Go asks for.
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE,
     EXPO_PUBLIC_SERVER_URL: serverUrl,
     REACT_NATIVE_PACKAGER_HOSTNAME: address,
   },

@@ -8,13 +8,13 @@ import { join } from "node:path";
 import { APP, ROOT } from "./paths";
 
 const PROGRAMS = {
-  eslint: "eslint/bin/eslint.js",
-  expo: "expo/bin/cli",
-  jest: "jest/bin/jest.js",
-  playwright: "playwright-core/cli.js",
-  prettier: "prettier/bin/prettier.cjs",
-  tsc: "typescript/bin/tsc",
-  vitest: "vitest/vitest.mjs",
+  eslint: "node_modules/eslint/bin/eslint.js",
+  expo: "scripts/expo.js",
+  jest: "node_modules/jest/bin/jest.js",
+  playwright: "node_modules/playwright-core/cli.js",
+  prettier: "node_modules/prettier/bin/prettier.cjs",
+  tsc: "node_modules/typescript/bin/tsc",
+  vitest: "node_modules/vitest/vitest.mjs",
 };
 export type Tool = keyof typeof PROGRAMS;
 
@@ -24,22 +24,18 @@ export function startTool(
   args: string[],
   { env, ...options }: SpawnOptions = {},
 ): ChildProcess {
-  return spawn(
-    process.execPath,
-    [join(ROOT, "node_modules", PROGRAMS[tool]), ...args],
-    {
-      cwd: tool === "expo" ? APP : ROOT,
-      stdio: ["ignore", 2, 2],
-      // Expo's commands would otherwise call its hosted service.
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: "1",
-        EXPO_NO_TELEMETRY: "1",
-        ...env,
-      },
-      ...options,
+  return spawn(process.execPath, [join(ROOT, PROGRAMS[tool]), ...args], {
+    cwd: tool === "expo" ? APP : ROOT,
+    stdio: ["ignore", 2, 2],
+    // Expo's commands would otherwise call its hosted service.
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      ...env,
     },
-  );
+    ...options,
+  });
 }
 
 export async function succeeds(child: ChildProcess): Promise<boolean> {
@@ -60,7 +56,12 @@ export function exportApp(
       "expo",
       [...args, "--max-workers", "2", ...(noHermes ? ["--no-bytecode"] : [])],
       {
-        env: { CI: "1", NODE_ENV: "production" },
+        env: {
+          CI: "1",
+          NODE_ENV: "production",
+          // These phone bundles are only checked, and the web build uses its own origin.
+          EXPO_PUBLIC_SERVER_URL: "https://booth.example.org",
+        },
       },
     ),
   );
