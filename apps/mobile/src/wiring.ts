@@ -1,6 +1,6 @@
 // The one place where services report upwards to stores. It runs before the first render.
 import { client, media } from "./services/appClient";
-import { shootSession } from "./services/appShoot";
+import { liveFrames, shootSession } from "./services/appShoot";
 import { onForegroundChange } from "./services/device/system/foreground";
 import { watchNetwork } from "./services/device/system/network";
 import { whenInForeground } from "./services/device/system/whenInForeground";
@@ -32,8 +32,10 @@ onForegroundChange((active) => {
 });
 
 // A tab can load without ever being on show.
-whenInForeground(() => shootSession.setInForeground(true));
-onForegroundChange((active) => shootSession.setInForeground(active));
+for (const part of [shootSession, liveFrames]) {
+  whenInForeground(() => part.setInForeground(true));
+  onForegroundChange((active) => part.setInForeground(active));
+}
 shootSession.failed.on(showError);
 sessionEnded.on(() => client.cuts.discard());
 client.cuts.locking.on((path, bytes) => media.prime(path, bytes));

@@ -13,6 +13,7 @@ const PRIVACY = [
     heading: "Who sees it",
     paragraphs: [
       "People in your booth see your name, portrait and locked cut, and hear your voice tag. While a Lobby booth waits, everyone signed in sees its host, and can take a seat.",
+      "In a Private booth you can press “Show me live”. Small, silent pictures from your camera, and then your shot, go through the server to whoever sits in that booth, also to friends who sit down later. They stop when you press “Hide me”, leave the booth or switch to another app. Neither the server nor the app stores them.",
       "A private strip is for its members only. Any member can show it in the Archive, where everyone signed in can see it with its members' names, portraits and voice tags. Whoever can see a strip can save a copy, and a copy can't be called back.",
       "Other users never see your email. The operator has access to everything that the server stores.",
     ],

@@ -1,8 +1,10 @@
 import { client } from "./appClient";
 import { audio } from "./device/audio/audio";
 import { cameraDriver } from "./device/camera/camera";
+import { frameSource } from "./device/camera/frameSource";
 import { draftStorage } from "./device/storage/draftStorage";
 import { haptics } from "./device/system/haptics";
+import { LiveFrames } from "./shoot/liveFrames";
 import { ShootSession } from "./shoot/shootSession";
 
 /** The app's one shoot session, on this device's camera, microphone and storage. */
@@ -11,4 +13,9 @@ export const shootSession = new ShootSession(client, {
   audio,
   haptics,
   drafts: draftStorage,
+});
+
+export const liveFrames = new LiveFrames(client, shootSession, {
+  WebSocket,
+  frames: frameSource,
 });

@@ -12,7 +12,7 @@ export interface BoothRoom {
 /** The ways to get a seat. */
 export type SeatRequest =
   | { type: "open"; kind: BoothKind; frameStyleId: string }
-  | { type: "join"; to: CommandInput<"booth:join">["to"] }
+  | { type: "join"; to: CommandInput<"booth:join">["to"]; isOffer?: boolean }
   | { type: "resume"; boothId: string }
   | { type: "again"; stripId: string };
 

@@ -18,7 +18,8 @@ export function useOffer() {
   return {
     host: offer.host,
     busy,
-    accept: () => void takeSeat({ type: "join", to: { code: offer.code } }),
+    accept: () =>
+      void takeSeat({ type: "join", to: { code: offer.code }, isOffer: true }),
     // If the server does not hear, the offer only comes back.
     decline: () =>
       void client.booths.declineOffer(offer.boothId).catch(() => undefined),

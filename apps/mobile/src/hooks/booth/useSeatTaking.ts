@@ -1,5 +1,6 @@
 import { isRefusal } from "@booth/protocol";
 import { client } from "../../services/appClient";
+import { liveFrames } from "../../services/appShoot";
 import type { SeatingOptions } from "../../services/booth/boothService";
 import { askAboutConflict, goTo, useBoothStore } from "../../stores/booth";
 import type { SeatRequest } from "../../types/booth";
@@ -29,7 +30,11 @@ export async function takeSeat(request: SeatRequest): Promise<void> {
     if (choice === "leave") await send(request, { leaveCurrent: true });
   }
   // The seat may be gone again already, and then the room would be empty.
-  if (useBoothStore.getState().room) goTo({ to: "room" });
+  const { room } = useBoothStore.getState();
+  if (!room) return;
+  if (request.type === "again" || (request.type === "join" && request.isOffer))
+    liveFrames.keepChoice(room.booth);
+  goTo({ to: "room" });
 }
 
 /** Gets a seat and opens the room. Someone who sits elsewhere is asked which seat they want. */

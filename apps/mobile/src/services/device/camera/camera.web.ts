@@ -46,7 +46,7 @@ async function causeOfLoss(): Promise<CameraProblem> {
 
 export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
   private stream: MediaStream | null = null;
-  private video: HTMLVideoElement | null = null;
+  video: HTMLVideoElement | null = null;
   private film: CanvasRenderingContext2D | null = null;
   private onLost: (problem: CameraProblem) => void = () => {};
   private blankTimer: ReturnType<typeof setTimeout> | undefined;
