@@ -4,7 +4,8 @@ import { chownSync, mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import pg from "pg";
 import { Daemon, freePorts } from "./daemon";
-import { IS_ROOT, postgresFolder } from "./programs";
+import { IS_ROOT } from "../programs";
+import { postgresFolder } from "./programs";
 
 /** PostgreSQL refuses to run as root. */
 const NOBODY = { uid: 65534, gid: 65534 };
