@@ -28,9 +28,12 @@ export interface OutgoingPicture {
 }
 
 export interface PictureExport {
-  /** A browser with no share sheet downloads instead. */
-  share(picture: OutgoingPicture): Promise<"offered" | "downloaded">;
-  save(picture: OutgoingPicture): Promise<"saved" | "downloaded" | "denied">;
+  /** With no share sheet, a browser is asked to download it instead. */
+  share(picture: OutgoingPicture): Promise<"offered" | "requested">;
+  /** A browser never says what came of a download that was requested. */
+  save(picture: OutgoingPicture): Promise<"saved" | "requested" | "denied">;
+  /** Browsers only: an address that a long press can save from, even where `blob:` ones fail. */
+  holdableUri?(picture: OutgoingPicture): Promise<string>;
   /** Where a denial is undone. A browser never denies. */
   openSettings?: () => void;
 }

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import { useStripExport } from "../../hooks/strips/useStripExport";
+import HoldToSaveSheet from "./HoldToSaveSheet";
 
 interface ExportButtonsProps {
   strip: Strip;
@@ -10,19 +11,34 @@ interface ExportButtonsProps {
 }
 
 export default function ExportButtons({ strip, format }: ExportButtonsProps) {
-  const { sharing, saving, isSaveDenied, openSettings } = useStripExport(
-    strip,
-    format,
-  );
+  const {
+    sharing,
+    saving,
+    outcome,
+    openSettings,
+    holdableUri,
+    showHoldable,
+    hideHoldable,
+  } = useStripExport(strip, format);
   return (
     <>
-      {isSaveDenied && (
+      {outcome === "denied" && (
         <Banner
           message="Allow Photos to save"
           action={
             openSettings && { label: "Open Settings", onPress: openSettings }
           }
         />
+      )}
+      {outcome === "requested" && (
+        <Banner
+          tone="info"
+          message="Look for it in your downloads."
+          action={{ label: "Not there?", onPress: showHoldable }}
+        />
+      )}
+      {holdableUri && (
+        <HoldToSaveSheet uri={holdableUri} onClose={hideHoldable} />
       )}
       <View className="flex-row flex-wrap gap-3">
         <Button

@@ -1,11 +1,12 @@
+import { dataUriOf } from "../../../utils/dataUriOf";
 import type { OutgoingPicture, PictureExport } from "../../../types/strip";
 
-function download({ uri, fileName }: OutgoingPicture): "downloaded" {
+function download({ uri, fileName }: OutgoingPicture): "requested" {
   const link = document.createElement("a");
   link.href = uri;
   link.download = fileName;
   link.click();
-  return "downloaded";
+  return "requested";
 }
 
 export const pictureExport: PictureExport = {
@@ -24,4 +25,8 @@ export const pictureExport: PictureExport = {
   },
 
   save: (picture) => Promise.resolve(download(picture)),
+
+  async holdableUri({ uri }) {
+    return dataUriOf(new Uint8Array(await (await fetch(uri)).arrayBuffer()));
+  },
 };
