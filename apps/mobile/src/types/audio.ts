@@ -7,7 +7,10 @@ export interface Playback {
 }
 
 export interface Recording {
-  /** Stops the microphone. Null if it caught nothing. */
+  /**
+   * Stops the microphone. Null if it caught nothing. A browser refuses with `offline` until its
+   * encoder has come, and keeps the sound for the next call.
+   */
   finish(): Promise<Sound | null>;
 }
 
@@ -25,4 +28,6 @@ export interface DeviceAudio {
 
 export type RecorderState =
   | { phase: "idle" | "denied" | "starting" | "saving" }
+  /** Recorded, and kept until the encoder can be fetched. */
+  | { phase: "waiting" }
   | { phase: "recording"; level: number; msLeft: number };

@@ -32,6 +32,9 @@ function mainActionOf(props: VoiceTagBarProps): MainAction {
   const { state, ms, isPlaying, isOffline, onRecord, onStop, onPlay } = props;
   if (state.phase === "starting") return { label: "Starting the microphone" };
   if (state.phase === "saving") return { label: "Saving voice tag" };
+  if (state.phase === "waiting") {
+    return { label: "Voice tag kept. Waiting for the connection" };
+  }
   if (state.phase === "recording") {
     return { label: "Stop", icon: "stop-circle", onPress: onStop };
   }
@@ -58,6 +61,7 @@ export default function VoiceTagBar(props: VoiceTagBarProps) {
   const { state, ms, isOffline, onRecord, onRemove } = props;
   const { label, icon, note, disabled, onPress } = mainActionOf(props);
   const isRecording = state.phase === "recording";
+  const hasTag = ms !== null && icon && !isRecording;
   const tone = disabled ? "fieldLine" : "white";
 
   return (
@@ -106,22 +110,22 @@ export default function VoiceTagBar(props: VoiceTagBarProps) {
           </AppText>
         </>
       )}
-      {ms !== null && icon && !isRecording && (
-        <>
-          <IconButton
-            icon="mic-outline"
-            label="Redo voice tag"
-            tone="white"
-            disabled={isOffline || state.phase === "denied"}
-            onPress={onRecord}
-          />
-          <IconButton
-            icon="trash-outline"
-            label="Remove voice tag"
-            tone="white"
-            onPress={onRemove}
-          />
-        </>
+      {hasTag && (
+        <IconButton
+          icon="mic-outline"
+          label="Redo voice tag"
+          tone="white"
+          disabled={isOffline || state.phase === "denied"}
+          onPress={onRecord}
+        />
+      )}
+      {(hasTag || state.phase === "waiting") && (
+        <IconButton
+          icon="trash-outline"
+          label="Remove voice tag"
+          tone="white"
+          onPress={onRemove}
+        />
       )}
     </View>
   );

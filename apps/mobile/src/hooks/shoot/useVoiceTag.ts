@@ -24,7 +24,8 @@ export function useVoiceTag(voice: Shoot["voice"]) {
     onStop: () => void recorder.stop(),
     onRemove() {
       player.stop();
-      shootSession.removeVoice();
+      if (state.phase === "waiting") recorder.discard();
+      else shootSession.removeVoice();
     },
   };
 }

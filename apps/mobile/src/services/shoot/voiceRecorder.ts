@@ -5,6 +5,9 @@ import { Signal } from "../../utils/signal";
 
 /** A recorder runs on a little after it is told to stop. */
 const STOP_AFTER_MS = VOICE_LIMIT_MS - 150;
+const RETRY_MS = 2000;
+
+type Result = "whole" | "cutOff" | "unwanted";
 
 /** Records one voice tag at a time, and stops by itself at the limit. */
 export class VoiceRecorder {
@@ -13,6 +16,7 @@ export class VoiceRecorder {
   readonly recorded = new Signal<[Sound, isCutOff: boolean]>();
   readonly failed = new Signal<[error: unknown]>();
   private recording: Recording | null = null;
+  private unsaved: Recording | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isWanted = false;
 
@@ -68,22 +72,45 @@ export class VoiceRecorder {
     return this.finish("cutOff");
   }
 
-  private async finish(result: "whole" | "cutOff" | "unwanted"): Promise<void> {
+  /** Gives up a recording that is not saved yet. */
+  discard(): void {
+    if (!this.unsaved) return;
+    this.unsaved = null;
+    clearTimeout(this.timer);
+    this.show({ phase: "idle" });
+  }
+
+  private async finish(result: Result): Promise<void> {
     const { recording } = this;
     this.isWanted = false;
     if (!recording) return;
     this.recording = null;
     clearTimeout(this.timer);
+    this.unsaved = recording;
     this.show({ phase: "saving" });
+    await this.save(recording, result);
+  }
+
+  private async save(recording: Recording, result: Result): Promise<void> {
     try {
       const sound = await recording.finish();
+      if (recording !== this.unsaved) return;
       if (sound && result !== "unwanted")
         this.recorded.emit(sound, result === "cutOff");
       else if (result === "whole")
         this.failed.emit("That was too short. Record it again.");
     } catch (error) {
+      if (recording !== this.unsaved) return;
+      if (isRefusal(error, "offline") && result !== "unwanted") {
+        this.timer = setTimeout(
+          () => void this.save(recording, result),
+          RETRY_MS,
+        );
+        return this.show({ phase: "waiting" });
+      }
       this.failed.emit(error);
     }
+    this.unsaved = null;
     this.show({ phase: "idle" });
   }
 

@@ -1,4 +1,4 @@
-// In a browser expo-av has no level meter, records Opus, and prompts when asked for the permission.
+// In a browser expo-audio records in the browser's own format, which phones can't all play.
 import { Refusal } from "@booth/protocol";
 import type { DeviceAudio } from "../../../types/audio";
 import { levelOf } from "../../../utils/levelOf";
@@ -6,6 +6,18 @@ import { permissionOf } from "../system/browserPermission";
 
 const METER_INTERVAL_MS = 80;
 const TICK = { hertz: 1200, seconds: 0.06, volume: 0.2 };
+
+/** The smallest WebAssembly module with a SIMD instruction, which the encoder needs. */
+const USES_SIMD = Uint8Array.from(
+  "\0asm\x01\0\0\0\x01\x05\x01`\0\x01{\x03\x02\x01\0\n\b\x01\x06\0A\0\xfd\x0f\v",
+  (character) => character.charCodeAt(0),
+);
+
+/** It weighs 400 kB. Expo forgets a download that failed, so the next call tries again. */
+const loadEncoder = () =>
+  import("./aacEncoder").catch(() => {
+    throw new Refusal("offline");
+  });
 
 let shared: AudioContext | undefined;
 function audioContext(): AudioContext {
@@ -88,10 +100,15 @@ export const audio: DeviceAudio = {
   },
 
   async record(onLevel) {
+    if (!globalThis.WebAssembly?.validate(USES_SIMD)) {
+      throw new Refusal(
+        "voice_type",
+        "This browser can't make voice tags. Safari can from 16.4.",
+      );
+    }
     const stream = await openMicrophone();
-    // The encoder weighs 1 MB, so it is fetched only now, while the person speaks.
-    const encoder = import("./aacEncoder");
-    encoder.catch(() => undefined);
+    // While the person speaks.
+    loadEncoder().catch(() => undefined);
 
     const recorder = new MediaRecorder(stream);
     const recorded = new Promise<Blob>((resolve) => {
@@ -106,7 +123,7 @@ export const audio: DeviceAudio = {
         stopMeter();
         for (const track of stream.getTracks()) track.stop();
         const file = await (await recorded).arrayBuffer();
-        return (await encoder).toAac(file);
+        return (await loadEncoder()).toAac(file);
       },
     };
   },
