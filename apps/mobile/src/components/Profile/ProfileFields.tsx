@@ -8,6 +8,7 @@ import { View } from "react-native";
 import Banner from "../Banner";
 import FormField from "../FormField";
 import PortraitPicker from "./PortraitPicker";
+import WebcamSheet, { type WebcamSheetProps } from "./WebcamSheet";
 
 interface ProfileFieldsProps {
   control: Control<ProfileForm>;
@@ -16,6 +17,7 @@ interface ProfileFieldsProps {
   isPortraitBusy: boolean;
   isSaving: boolean;
   failure: string | undefined;
+  webcam: WebcamSheetProps | null;
   onPortrait: (from: "camera" | "library" | null) => Promise<void>;
   onSubmit: () => void;
 }
@@ -28,6 +30,7 @@ export default function ProfileFields({
   isPortraitBusy,
   isSaving,
   failure,
+  webcam,
   onPortrait,
   onSubmit,
 }: ProfileFieldsProps) {
@@ -41,6 +44,7 @@ export default function ProfileFields({
         disabled={isSaving}
         onChoose={onPortrait}
       />
+      {webcam && <WebcamSheet {...webcam} />}
       <FormField
         control={control}
         name="displayName"

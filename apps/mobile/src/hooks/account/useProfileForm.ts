@@ -8,6 +8,7 @@ import { showAccount, useSessionStore } from "../../stores/session";
 import { dataUriOf } from "../../utils/dataUriOf";
 import { showError } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
+import { usePortraitCamera } from "./usePortraitCamera";
 
 /** A new picture, null to remove the portrait, or undefined to leave it as it is. */
 type PortraitChange = Uint8Array | null | undefined;
@@ -15,6 +16,7 @@ type PortraitChange = Uint8Array | null | undefined;
 function usePortraitChange() {
   const [change, setChange] = useState<PortraitChange>();
   const [isReading, setIsReading] = useState(false);
+  const { take, webcam } = usePortraitCamera();
   const latest = useRef(Promise.resolve(change));
 
   /** A large picture can take longer to read than the one picked after it. */
@@ -30,11 +32,14 @@ function usePortraitChange() {
   }
 
   const pick = async (from: "camera" | "library" | null) =>
-    from && (await pickPhoto(from).catch(showError))?.bytes;
+    from &&
+    (await (from === "camera" ? take() : pickPhoto(from)).catch(showError))
+      ?.bytes;
 
   return {
     change,
     isReading,
+    webcam,
     choose: (from: "camera" | "library" | null) => replace(pick(from)),
     /** Waits for a picture that is still being read. */
     latest: () => latest.current,
@@ -87,6 +92,7 @@ export function useProfileForm() {
       isPortraitBusy: portrait.isReading,
       isSaving: busy,
       failure: errors.root?.message,
+      webcam: portrait.webcam,
       onPortrait: portrait.choose,
       onSubmit: () => void (busy || submit()),
     },

@@ -2,6 +2,8 @@ import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
+import IconButton from "../../../components/IconButton";
+import { useCameraSwitch } from "../../../hooks/shoot/useCameraSwitch";
 import { useTask } from "../../../hooks/useTask";
 import { useOnline } from "../../../hooks/useOnline";
 import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
@@ -31,11 +33,21 @@ function Note({ title, hint, children }: NoteProps) {
 
 /** The words and the button beside the small mirror, while the booth waits. */
 export default function CameraDock({ room, shoot }: ShootParts) {
-  const { askForCamera, takeCamera, unlock } = useShootSession();
+  const session = useShootSession();
+  const { askForCamera, takeCamera, unlock } = session;
   const { help } = useCamera();
   const unlocking = useTask(unlock);
   const isOnline = useOnline();
   const { camera } = shoot;
+  const switchCamera = useCameraSwitch(session.camera, camera);
+  const switchButton = switchCamera && (
+    <IconButton
+      icon="camera-reverse-outline"
+      label="Switch camera"
+      variant="fill"
+      onPress={switchCamera}
+    />
+  );
 
   if (room.mySeat.cut) {
     return (
@@ -72,6 +84,7 @@ export default function CameraDock({ room, shoot }: ShootParts) {
     const openSettings = camera === "denied" ? help.openSettings : undefined;
     return (
       <Note title={title} hint={message}>
+        {switchButton}
         {camera !== "insecure" && (
           <Button
             label={openSettings ? "Open Settings" : "Try again"}
@@ -105,6 +118,8 @@ export default function CameraDock({ room, shoot }: ShootParts) {
         camera === "live" ? "Your camera is ready" : "Starting your camera"
       }
       hint="Only you see this mirror. The 3-2-1 starts when all four are in."
-    />
+    >
+      {switchButton}
+    </Note>
   );
 }

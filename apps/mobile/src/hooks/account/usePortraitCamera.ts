@@ -1,0 +1,7 @@
+import { pickPhoto } from "../../services/device/camera/photos";
+
+/** A phone has a camera app, so it needs no sheet of ours. */
+export const usePortraitCamera = () => ({
+  take: () => pickPhoto("camera"),
+  webcam: null,
+});
