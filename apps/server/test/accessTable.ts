@@ -235,7 +235,7 @@ export const COMMANDS = {
   "seat:status": {
     at: "shooting",
     outcomes: members("no_such_booth"),
-    send: inBooth({ ready: true, progress: "posing", roundTripMs: 0 }),
+    send: inBooth({ ready: true, progress: "posing" }),
   },
   "seat:remove": { at: "shooting", outcomes: HOST_ONLY, send: againstLast },
   "seat:free": {
@@ -243,9 +243,39 @@ export const COMMANDS = {
     outcomes: ["unauthorized", "no_such_booth", "lock_first", "lock_first"],
     send: againstLast,
   },
-  "shoot:again": {
+  "seat:react": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ reaction: "heart" }),
+  },
+  "shoot:pose": {
     at: "shooting",
     outcomes: HOST_ONLY,
+    send: inBooth({ poseId: "jump" }),
+  },
+  "shoot:now": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ round: 1 }),
+  },
+  "shoot:wait": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ round: 0 }),
+  },
+  "shoot:ready": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth(),
+  },
+  "shoot:sitOut": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
+    send: inBooth({ sitsOut: true }),
+  },
+  "shoot:again": {
+    at: "shooting",
+    outcomes: members("no_such_booth"),
     send: inBooth({ round: 0 }),
   },
   "shoot:fired": {

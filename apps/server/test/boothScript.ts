@@ -88,7 +88,7 @@ export class BoothScript {
     });
   }
 
-  status(userId, roundTripMs) {
+  status(userId, status = {}) {
     const connectionId = connectionOf(userId).id;
     return this.act({
       type: "status",
@@ -96,13 +96,23 @@ export class BoothScript {
       connectionId,
       ready: true,
       progress: "posing",
-      roundTripMs,
+      attention: "booth",
+      ...status,
     });
   }
 
   ready(...names) {
-    for (const name of names) this.status(name, 50);
+    for (const name of names) this.status(name);
     return this;
+  }
+
+  lookAway(userId, attention = "other_app") {
+    return this.status(userId, { ready: false, attention });
+  }
+
+  /** A request about the round that stands now. */
+  ask(userId, type, more = {}) {
+    return this.act({ type, userId, round: this.booth.round, ...more });
   }
 
   upload(userId, id) {

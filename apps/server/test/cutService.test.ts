@@ -1,7 +1,10 @@
 import { randomUUID } from "node:crypto";
 import { AWAY_LIMIT_MS, DEFAULT_FRAME_ID } from "@booth/protocol";
 import { expect, test } from "vitest";
-import { CutService } from "../../mobile/src/services/shoot/cutService";
+import {
+  CutService,
+  MAX_PICTURES,
+} from "../../mobile/src/services/shoot/cutService";
 import { TakeUploads } from "../../mobile/src/services/shoot/takeUploads";
 import {
   boothOf,
@@ -38,7 +41,7 @@ async function adaBehindLink({ stallMs = 30_000 } = {}) {
   const timing = { pausesMs: [5, 5, 5], stallMs };
   const uploads = new TakeUploads({ call }, timing);
   const cuts = new CutService(uploads, ada.booths, ada.tracker, randomUUID);
-  const phase = () => uploads.of(cuts.draft?.picture)?.phase;
+  const phase = () => uploads.of(cuts.picture)?.phase;
   return { ada, cuts, link, tries, phase, timing };
 }
 
@@ -62,7 +65,7 @@ test("a lock waits for an upload that needs all three retries", async () => {
   cuts.setPicture(await photo(), "camera");
   await cuts.lock();
   expect(tries.count).toBe(4);
-  expect(ada.tracker.mySeat?.cut?.id).toBe(cuts.draft.picture.id);
+  expect(ada.tracker.mySeat?.cut?.id).toBe(cuts.picture.id);
 });
 
 test("after three retries an upload rests until Retry, or until the socket is back", async () => {
@@ -122,7 +125,7 @@ test("an earlier take that is still retrying never replaces a later one", async 
   cuts.setPicture(first, "camera");
   cuts.setPicture(second, "camera");
   await expect
-    .poll(() => cuts.uploads.of(cuts.draft.earlier).phase)
+    .poll(() => cuts.uploads.of(cuts.draft.pictures[0]).phase)
     .not.toBe("sending");
   expect((await cuts.lock()).seats[0].cut.width).toBe(600);
 });
@@ -138,8 +141,25 @@ test("a take that the server has dropped is sent again by the lock", async () =>
   await ada.cuts.lock();
   await ada.booths.unlockCut();
 
-  ada.cuts.swapPictures();
+  ada.cuts.choosePicture(ada.cuts.draft.pictures[0].id);
   expect((await ada.cuts.lock()).seats[0].cut.width).toBe(500);
+});
+
+test("however many shared rounds follow, the picture that I chose stays in the row", async () => {
+  const { phones } = await shootingBooth(context.server);
+  const [{ cuts }] = phones;
+  for (const width of [100, 101, 102])
+    cuts.setPicture(await photo(width), "camera", true);
+  const chosen = cuts.draft.pictures[1];
+  cuts.choosePicture(chosen.id);
+  for (let round = 0; round < MAX_PICTURES; round += 1)
+    cuts.setPicture(await photo(200 + round), "camera", true);
+
+  const widths = cuts.draft.pictures.map(({ width }) => width);
+  expect(widths).toHaveLength(MAX_PICTURES);
+  expect(widths.slice(0, 2)).toEqual([101, 201]);
+  cuts.choosePicture(chosen.id);
+  expect((await cuts.lock()).seats[0].cut.width).toBe(101);
 });
 
 test("a freed seat keeps its picture for that booth, and for no other", async () => {
@@ -186,7 +206,7 @@ test("a draft from an earlier launch is taken up, unless it is for another booth
 
   const relaunched = await server.phone(phones[0]);
   relaunched.cuts.restore(draft);
-  expect((await relaunched.cuts.lock()).seats[0].cut.id).toBe(draft.picture.id);
+  expect((await relaunched.cuts.lock()).seats[0].cut.id).toBe(draft.chosenId);
 
   const elsewhere = await server.phone("Eve");
   await seat([elsewhere]);

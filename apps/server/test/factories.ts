@@ -46,11 +46,7 @@ export async function seat(
 }
 
 export const getReady = (client: Client) =>
-  client.booths.reportStatus({
-    ready: true,
-    progress: "posing",
-    roundTripMs: 0,
-  });
+  client.booths.reportStatus({ ready: true, progress: "posing" });
 
 export async function uploadPicture(client: Client, body: Uint8Array) {
   const params = { boothId: boothOf(client).id, takeId: randomUUID() };

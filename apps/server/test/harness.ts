@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { POSE_MS } from "@booth/protocol";
 import { pino, type Logger } from "pino";
 import { createClient, type Client } from "../../mobile/src/services/client";
 import { systemClock, type Clock } from "../src/adapters/clock";
@@ -38,13 +39,17 @@ export interface ServerOptions {
 
 /** The real server on a free port, with a database and media folder of its own. */
 export class TestServer {
+  /** The clock jumps over most of each "Strike a pose", and the phones' next probes follow it. */
+  skipsPoseTime = true;
   private readonly clients: Client[] = [];
 
   private constructor(
     public app: App,
     readonly clock: TestClock,
     readonly place: Place,
-  ) {}
+  ) {
+    this.watchRounds();
+  }
 
   static async start({
     env,
@@ -124,6 +129,7 @@ export class TestServer {
       log,
       clock: this.clock,
     });
+    this.watchRounds();
   }
 
   async stop(): Promise<void> {
@@ -131,6 +137,13 @@ export class TestServer {
     for (const client of this.clients) client.realtime.disconnect();
     await stopped;
     await this.place.remove();
+  }
+
+  private watchRounds(): void {
+    this.app.services.changes.observe(({ before, after }) => {
+      if (this.skipsPoseTime && after.round > (before?.round ?? 0))
+        this.clock.skip(POSE_MS * 0.8);
+    });
   }
 }
 

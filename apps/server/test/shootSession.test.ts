@@ -60,7 +60,15 @@ test("a seat goes from the fill to the lock, and nothing buzzes between the mome
     .toBe("reviewing");
   await Promise.all([session.lock(), session.lock()]);
 
-  expect(stages).toEqual(["posing", "counting", "taking", "review", "locked"]);
+  expect(stages).toEqual([
+    "empty",
+    "gathering",
+    "posing",
+    "counting",
+    "taking",
+    "review",
+    "locked",
+  ]);
   expect(felt).toEqual(["tap", "tap", "tap", "exposed", "shutter", "success"]);
   expect(session.snapshot.camera).toBe("off");
 });
@@ -133,6 +141,8 @@ test("a recording that is cut off is kept only where there was no voice tag", as
     }),
   };
   const { session, reaches } = await adaShoots({ audio });
+  await reaches({ stage: "gathering" });
+  // Choosing a photo sits the round out.
   await session.chooseFrom(photo);
   async function record(end) {
     await session.recorder.start();

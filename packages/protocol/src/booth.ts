@@ -30,6 +30,36 @@ export type CutSource = z.infer<typeof CutSource>;
 export const SeatProgress = z.enum(["posing", "uploading", "reviewing"]);
 export type SeatProgress = z.infer<typeof SeatProgress>;
 
+/** What a seat's device is on. Anything but the booth is not ready for a countdown. */
+export const Attention = z.enum([
+  "booth",
+  "other_app",
+  "other_screen",
+  "recording",
+]);
+export type Attention = z.infer<typeof Attention>;
+
+export const PoseId = z.enum([
+  "heart",
+  "look",
+  "jump",
+  "high-five",
+  "peek",
+  "no-evil",
+  "lift",
+  "point",
+]);
+export type PoseId = z.infer<typeof PoseId>;
+
+export const Reaction = z.enum([
+  "heart",
+  "laugh",
+  "fire",
+  "thumbs-up",
+  "sparkles",
+]);
+export type Reaction = z.infer<typeof Reaction>;
+
 export const SeatIndex = z
   .int()
   .min(0)
@@ -67,7 +97,13 @@ export const Seat = z.object({
   /** The device that shoots for this seat: the connected one that was used last. */
   cameraDeviceId: z.string().nullable(),
   ready: z.boolean(),
+  attention: Attention,
   progress: SeatProgress,
+  /** Stays out of this round, as a locked seat does. */
+  sitsOut: z.boolean(),
+  /** While the seat's "Wait" holds the booth: when that runs out. */
+  heldUntil: Moment.nullable(),
+  holdsLeft: z.int(),
   cut: Cut.nullable(),
 });
 export type Seat = z.infer<typeof Seat>;
@@ -109,9 +145,13 @@ export const Booth = z.object({
   closesAt: Moment.nullable(),
   /** When the fourth seat was taken. Null while waiting. */
   filledAt: Moment.nullable(),
+  /** The host's pose card. */
+  poseId: PoseId.nullable(),
+  /** While a round is called: when it stops waiting for whoever is not looking. */
+  waitsUntil: Moment.nullable(),
   /** Counts shared countdowns, so that each fires once. */
   round: z.int(),
-  /** The moment of this round's shutter. Null until the seats are ready. */
+  /** The moment of this round's shutter. Null until the seats are ready, and during a "Wait". */
   shutterAt: Moment.nullable(),
   /** From Strip Lab on: the day of the shoot in the host's time zone. */
   shotOn: z.iso.date().nullable(),

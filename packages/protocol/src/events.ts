@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  Attention,
   Booth,
   BoothKind,
   CutSource,
@@ -7,6 +8,8 @@ import {
   Ending,
   LobbyPage,
   Offer,
+  PoseId,
+  Reaction,
   SeatIndex,
   SeatProgress,
   Stickers,
@@ -39,6 +42,12 @@ export const serverEvents = {
   "lobby:update": LobbyPage,
   "seat:joined": Snapshot.extend({ userId: Id }),
   "seat:left": Snapshot.extend({ userId: Id, reason: EndReason }),
+  /** The one event about a booth that changes nothing in it. */
+  "seat:reacted": z.object({
+    boothId: Id,
+    seatIndex: SeatIndex,
+    reaction: Reaction,
+  }),
   "shoot:start": Snapshot.extend({ shutterAt: Moment }),
   /** The preview rides along, so that Strip Lab opens without another round trip. */
   "cut:locked": Snapshot.extend({
@@ -63,6 +72,8 @@ export type ServerPayload<E extends ServerEvent> = z.output<
 >;
 
 const InBooth = z.object({ boothId: Id });
+/** About the countdown that the caller saw, so that a repeat does nothing. */
+const InRound = InBooth.extend({ round: z.int() });
 const Seating = z.object({
   /** An IANA name. The host's decides the date on the print. */
   timeZone: z.string().max(64),
@@ -119,8 +130,7 @@ export const commands = {
     input: InBooth.extend({
       ready: z.boolean(),
       progress: SeatProgress,
-      /** The link's slow round trips, which set the countdown's head start. */
-      roundTripMs: z.number().nonnegative(),
+      attention: Attention.default("booth"),
     }),
     reply: Snapshot,
   },
@@ -128,10 +138,26 @@ export const commands = {
   "seat:remove": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
   /** A seat that has locked frees one that has stalled. */
   "seat:free": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
-  /** "Again together", after the round that the host saw. */
-  "shoot:again": { input: InBooth.extend({ round: z.int() }), reply: Snapshot },
+  "seat:react": { input: InBooth.extend({ reaction: Reaction }), reply: Done },
+  /** The host's pose card, or none. */
+  "shoot:pose": {
+    input: InBooth.extend({ poseId: PoseId.nullable() }),
+    reply: Snapshot,
+  },
+  /** "Start now": the round goes on without those it waits for. */
+  "shoot:now": { input: InRound, reply: Snapshot },
+  /** "Wait" holds the round until "Ready". */
+  "shoot:wait": { input: InRound, reply: Snapshot },
+  "shoot:ready": { input: InBooth, reply: Snapshot },
+  /** "Sit this one out", or join in, which unlocks a locked cut. */
+  "shoot:sitOut": {
+    input: InBooth.extend({ sitsOut: z.boolean() }),
+    reply: Snapshot,
+  },
+  /** "Again together", from any seat. */
+  "shoot:again": { input: InRound, reply: Snapshot },
   "shoot:fired": {
-    input: InBooth.extend({ round: z.int(), firedAt: Moment }),
+    input: InRound.extend({ firedAt: Moment }),
     reply: Done,
   },
   "cut:lock": {

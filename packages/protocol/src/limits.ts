@@ -11,7 +11,15 @@ export const AWAY_LIMIT_MS = 90 * SECOND;
 export const CAMERA_WAIT_MS = 15 * SECOND;
 /** After this much shooting, a seat that has locked can free one that has not. */
 export const STALL_LIMIT_MS = 3 * MINUTE;
+/** How long a round waits for a seat that is not looking. */
+export const ATTENTION_WAIT_MS = 90 * SECOND;
+/** "Strike a pose", before the 3-2-1. */
+export const POSE_MS = 4 * SECOND;
 export const COUNTDOWN_MS = 3 * SECOND;
+/** What each seat gets of "Wait". */
+export const HOLD_LIMIT_MS = 30 * SECOND;
+export const HOLDS_A_ROUND = 2;
+export const REACTIONS_A_MINUTE = 60;
 /** A closed booth's code rests this long, so an old invite never reaches strangers. */
 export const CODE_REST_MS = 24 * 60 * MINUTE;
 

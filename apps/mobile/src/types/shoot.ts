@@ -11,18 +11,31 @@ export interface ShownPicture extends Size {
 }
 
 export interface ShownDraft {
+  /** My takes, oldest first. */
+  pictures: ShownPicture[];
+  /** The one of them that a lock would name. */
   picture: ShownPicture | null;
-  earlier: ShownPicture | null;
   voice: { uri: string; ms: number } | null;
 }
 
+/** What I can do about the shared round just now. */
+export interface RoundChoices {
+  canWait: boolean;
+  /** The booth waits for my "Ready". */
+  isHolding: boolean;
+  canStartNow: boolean;
+  canSitOut: boolean;
+  canJoinIn: boolean;
+  canShootAgain: boolean;
+}
+
 /** The shoot session's snapshot. */
-export interface Shoot extends ShownDraft {
+export interface Shoot extends ShownDraft, RoundChoices {
   stage: Stage;
   camera: CameraState;
   /** Changes when the camera starts anew, and needs a new preview. */
   cameraOpening: number;
-  /** `digit` is null before the 3. While "watching", only the others shoot. */
+  /** `digit` is null in the time to pose. While "watching", only the others shoot. */
   countdown: {
     kind: "shared" | "own" | "watching";
     digit: number | null;
@@ -38,11 +51,15 @@ export type Stage =
   | "locked"
   /** Another of my devices has the camera. */
   | "elsewhere"
+  /** I am in a round that waits for someone. */
+  | "gathering"
+  /** The seconds before the 3. */
+  | "posing"
   | "counting"
   | "taking"
   | "review"
-  /** There is no picture yet, and no countdown for me. */
-  | "posing";
+  /** There is no picture yet, and no round for me. */
+  | "empty";
 
 /** What each part of the shooting view draws from. */
 export interface ShootParts {

@@ -28,9 +28,12 @@ export type Take = PictureTake | VoiceTake;
 /** What this device would lock in one booth. */
 export interface Draft {
   boothId: string;
-  picture: PictureTake | null;
-  /** The picture that the present one replaced. */
-  earlier: PictureTake | null;
+  /** Oldest first. */
+  pictures: PictureTake[];
+  /** The picture on show, which a lock would name. */
+  chosenId: string | null;
+  /** The last that I chose myself. No number of shared rounds pushes it out of the row. */
+  keptId: string | null;
   voice: VoiceTake | null;
 }
 

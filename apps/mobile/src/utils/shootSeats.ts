@@ -6,9 +6,24 @@ import {
 } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
 
-/** The first countdown does not wait for this seat. */
+/** A round has been called, and has no moment yet. */
+export const isGathering = (booth: Booth): boolean =>
+  booth.state === "shooting" && booth.shutterAt === null;
+
+/** The seat is in the shared round. */
+export const isShooter = (seat: Seat): boolean => !seat.cut && !seat.sitsOut;
+
+/** The countdown does not wait for this seat. */
 export const isReady = (seat: Seat): boolean =>
-  seat.cut !== null || (seat.ready && seat.awaySince === null);
+  seat.heldUntil === null && (!isShooter(seat) || seat.ready);
+
+/** The booth waits for me to come back from another app. */
+export const isCalledBack = (room: BoothRoom | null): boolean =>
+  room !== null &&
+  room.holdsCamera &&
+  room.booth.waitsUntil !== null &&
+  isShooter(room.mySeat) &&
+  room.mySeat.attention === "other_app";
 
 /** The other seats that have yet to lock a cut. */
 export const othersShooting = ({ booth, mySeat }: BoothRoom): Seat[] =>

@@ -15,7 +15,7 @@ export type Handlers = {
 const done = () => ({});
 
 export const createHandlers = (
-  { seating, booths, presence }: Services,
+  { seating, booths, presence, reactions }: Services,
   lobbyFeed: LobbyFeed,
 ): Handlers => ({
   "booth:sync": (caller, request) => presence.sync(caller, request),
@@ -38,6 +38,17 @@ export const createHandlers = (
     booths.act(boothId, { type: "remove", userId, targetId }),
   "seat:free": ({ userId }, { boothId, userId: targetId }) =>
     booths.act(boothId, { type: "freeStalled", userId, targetId }),
+  "seat:react": (caller, request) => reactions.send(caller, request).then(done),
+  "shoot:pose": ({ userId }, { boothId, poseId }) =>
+    booths.act(boothId, { type: "choosePose", userId, poseId }),
+  "shoot:now": ({ userId }, { boothId, round }) =>
+    booths.act(boothId, { type: "startNow", userId, round }),
+  "shoot:wait": ({ userId }, { boothId, round }) =>
+    booths.act(boothId, { type: "hold", userId, round }),
+  "shoot:ready": ({ userId }, { boothId }) =>
+    booths.act(boothId, { type: "release", userId }),
+  "shoot:sitOut": ({ userId }, { boothId, sitsOut }) =>
+    booths.act(boothId, { type: "sitOut", userId, sitsOut }),
   "shoot:again": ({ userId }, { boothId, round }) =>
     booths.act(boothId, { type: "shootAgain", userId, round }),
   "shoot:fired": ({ userId }, { boothId, ...report }) =>

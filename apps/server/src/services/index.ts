@@ -14,6 +14,7 @@ import { OrphanService } from "./media/orphanService";
 import { PasswordService } from "./account/passwordService";
 import { PresenceService } from "./booth/presenceService";
 import { ProfileService } from "./account/profileService";
+import { ReactionService } from "./booth/reactionService";
 import { ResetService } from "./account/resetService";
 import { SafetyService } from "./account/safetyService";
 import { SessionService } from "./account/sessionService";
@@ -47,6 +48,7 @@ export function createServices(deps: Dependencies) {
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
   const limits = new LimitService(deps);
+  const reactions = new ReactionService(deps, limits);
   const metrics = new MetricsService(deps, changes);
   const orphans = new OrphanService(deps);
 
@@ -84,6 +86,7 @@ export function createServices(deps: Dependencies) {
     passwords,
     presence,
     profiles,
+    reactions,
     resets,
     safety,
     sessions,

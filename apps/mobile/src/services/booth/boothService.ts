@@ -6,6 +6,9 @@ import {
   type CommandInput,
   type CommandReply,
   type Offer,
+  type PoseId,
+  type Reaction,
+  type ServerPayload,
   type Stickers,
   type Visibility,
 } from "@booth/protocol";
@@ -44,6 +47,7 @@ export class BoothService {
   readonly offered = new Signal<[Offer | null]>();
   /** A locked cut's preview came with its event. Emits before the snapshot that names it. */
   readonly pictureArrived = new Signal<[path: string, bytes: Uint8Array]>();
+  readonly reacted = new Signal<[ServerPayload<"seat:reacted">]>();
   private wantsCamera = true;
 
   constructor(
@@ -72,6 +76,9 @@ export class BoothService {
     });
     realtime.on("visibility:changed", (change) => {
       if ("booth" in change) tracker.accept(change.booth);
+    });
+    realtime.on("seat:reacted", (reacted) => {
+      if (reacted.boothId === tracker.booth?.id) this.reacted.emit(reacted);
     });
     realtime.on("booth:offered", (offer) => this.offered.emit(offer));
     realtime.on("offer:ended", () => void this.sync());
@@ -135,9 +142,32 @@ export class BoothService {
     return this.send("seat:status", { ...this.here(), ...status });
   }
 
+  async react(reaction: Reaction): Promise<void> {
+    await this.realtime.request("seat:react", { ...this.here(), reaction });
+  }
+
+  choosePose(poseId: PoseId | null) {
+    return this.send("shoot:pose", { ...this.here(), poseId });
+  }
+
+  startNow() {
+    return this.send("shoot:now", this.thisRound());
+  }
+
+  wait() {
+    return this.send("shoot:wait", this.thisRound());
+  }
+
+  ready() {
+    return this.send("shoot:ready", this.here());
+  }
+
+  sitOut(sitsOut: boolean) {
+    return this.send("shoot:sitOut", { ...this.here(), sitsOut });
+  }
+
   shootAgain() {
-    const round = this.tracker.booth?.round ?? 0;
-    return this.send("shoot:again", { ...this.here(), round });
+    return this.send("shoot:again", this.thisRound());
   }
 
   lockCut(cut: Omit<CommandInput<"cut:lock">, "boothId">) {
@@ -164,6 +194,10 @@ export class BoothService {
     const { booth } = this.tracker;
     if (!booth) throw new Refusal("no_such_booth");
     return { boothId: booth.id };
+  }
+
+  private thisRound() {
+    return { ...this.here(), round: this.tracker.booth?.round ?? 0 };
   }
 
   private async send<C extends SnapshotCommand>(

@@ -66,7 +66,7 @@ test("a camera that is closed while it starts stays off", async () => {
 
 test("a camera that is taken away says so and is let go", async () => {
   const { camera, driver } = await live();
-  driver.start.mock.calls[0][0]();
+  driver.start.mock.calls[0][0]("busy");
   expect(camera.state).toBe("busy");
   expect(driver.stop).toHaveBeenCalled();
 });

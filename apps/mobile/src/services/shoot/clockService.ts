@@ -4,7 +4,6 @@ import {
   fitsProbe,
   localTime,
   remoteTime,
-  roundTripAt,
   type ClockEstimate,
   type ClockProbe,
 } from "@booth/protocol";
@@ -21,8 +20,6 @@ const BURST_MS = 3000;
 const PROBES_TO_REPLACE = 15;
 /** The wall clock gaining this much at once means sleep, or that someone set it. */
 const SLEEP_MS = 250;
-const RECENT_PROBES = 30;
-const SLOW_SHARE = 0.9;
 
 type Link = Pick<Realtime, "connection" | "isConnected" | "probe" | "wake">;
 
@@ -63,11 +60,6 @@ export class ClockService {
   /** When a moment of the server's falls on the device's monotonic clock. Null before any probe. */
   localMoment(serverMoment: number): number | null {
     return this.estimate && localTime(this.estimate, serverMoment);
-  }
-
-  /** The link's slower round trips of late. */
-  get slowRoundTripMs(): number {
-    return roundTripAt(this.probes.slice(-RECENT_PROBES), SLOW_SHARE);
   }
 
   /** False from a possible sleep, which the monotonic clock may have missed, to the next answer. */

@@ -9,9 +9,16 @@ import {
   type EndReason,
   type Focus,
 } from "@booth/protocol";
-import type { Draft, Photo, Sound, Take, Upload } from "../../types/takes";
+import type {
+  Draft,
+  Photo,
+  PictureTake,
+  Sound,
+  Take,
+  Upload,
+} from "../../types/takes";
 import { Signal } from "../../utils/signal";
-import { takesOf } from "../../utils/takesOf";
+import { takesOf } from "../../utils/drafts";
 import type { BoothService } from "../booth/boothService";
 import type { BoothTracker } from "../booth/boothTracker";
 import type { TakeUploads } from "./takeUploads";
@@ -19,8 +26,15 @@ import type { TakeUploads } from "./takeUploads";
 /** After these the booth goes on, and whoever comes back can lock their picture again. */
 const MAY_RETURN: EndReason[] = ["left", "away", "stalled"];
 
+/** Past this, the oldest gives way. */
+export const MAX_PICTURES = 12;
+
+const pictureOf = (draft: Draft | null): PictureTake | undefined =>
+  draft?.pictures.find(({ id }) => id === draft.chosenId);
+
 /** The takes that a lock would name. */
-const chosenOf = (draft: Draft): Take[] => takesOf({ ...draft, earlier: null });
+const chosenOf = (draft: Draft): Take[] =>
+  [pictureOf(draft), draft.voice].flatMap((take) => take ?? []);
 
 /** My cut before it is locked. Each take is uploaded as soon as it exists, so locking is one message. */
 export class CutService {
@@ -44,9 +58,13 @@ export class CutService {
     booths.synced.on(() => this.upload());
   }
 
+  get picture(): PictureTake | undefined {
+    return pictureOf(this.draft);
+  }
+
   /** The picture's upload or the voice tag's, whichever needs attention. */
   get uploadState(): Upload | null {
-    const both = [this.draft?.picture, this.draft?.voice].map((take) =>
+    const both = [this.picture, this.draft?.voice].map((take) =>
       this.uploads.of(take),
     );
     const inPhase = (phase: Upload["phase"]) =>
@@ -54,25 +72,37 @@ export class CutService {
     return inPhase("failed") ?? inPhase("sending") ?? both[0] ?? null;
   }
 
-  /** The picture before it stays within reach of `swapPictures`. */
-  setPicture(photo: Photo, source: CutSource): void {
+  /** Adds a picture to the row and shows it. One from a shared round was not my own choice. */
+  setPicture(photo: Photo, source: CutSource, isShared = false): void {
     const id = this.newId();
-    this.edit(({ picture }) => ({
-      picture: { ...photo, kind: "picture", id, source, focus: CENTRED },
-      earlier: picture,
-    }));
+    this.edit(({ pictures, keptId }) => {
+      const isFull = pictures.length >= MAX_PICTURES;
+      const spare = isFull && pictures.find((take) => take.id !== keptId);
+      return {
+        pictures: [
+          ...pictures.filter((take) => take !== spare),
+          { ...photo, kind: "picture", id, source, focus: CENTRED },
+        ],
+        chosenId: id,
+        keptId: (isShared && keptId) || id,
+      };
+    });
     this.upload();
   }
 
-  swapPictures(): void {
-    this.edit(({ picture, earlier }) =>
-      earlier ? { picture: earlier, earlier: picture } : {},
-    );
+  choosePicture(id: string): void {
+    if (!this.draft?.pictures.some((take) => take.id === id)) return;
+    this.edit(() => ({ chosenId: id, keptId: id }));
     this.upload();
   }
 
   setFocus(focus: Focus): void {
-    this.edit(({ picture }) => ({ picture: picture && { ...picture, focus } }));
+    this.edit(({ pictures, chosenId }) => ({
+      pictures: pictures.map((take) =>
+        take.id === chosenId ? { ...take, focus } : take,
+      ),
+      keptId: chosenId,
+    }));
   }
 
   setVoice(sound: Sound | null): void {
@@ -88,9 +118,10 @@ export class CutService {
   }
 
   async lock(): Promise<Booth> {
-    const { draft } = this;
-    if (!draft?.picture) throw new Refusal("take_missing");
-    const { id: pictureId, source, focus, bytes } = draft.picture;
+    const { draft, picture } = this;
+    if (!draft || !picture) throw new Refusal("take_missing");
+    const { id: pictureId, source, focus, bytes } = picture;
+    this.edit(() => ({ keptId: pictureId }));
     const params = { boothId: draft.boothId, takeId: pictureId };
     this.locking.emit(pathOf(boothApi.cutPicture, params), bytes);
 
@@ -149,8 +180,9 @@ export class CutService {
     if (!boothId) return;
     const draft = this.draft ?? {
       boothId,
-      picture: null,
-      earlier: null,
+      pictures: [],
+      chosenId: null,
+      keptId: null,
       voice: null,
     };
     this.keep({ ...draft, ...change(draft) });

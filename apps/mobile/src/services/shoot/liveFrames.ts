@@ -68,7 +68,7 @@ export class LiveFrames {
 
   private scene(): Scene {
     const { stage, camera, upload } = this.shoot.snapshot;
-    const picture = this.client.cuts.draft?.picture;
+    const { picture } = this.client.cuts;
     if (!this.isChosen) return null;
     // A photo from the library is not me live, so nobody sees it before the lock.
     if (stage === "review" || stage === "locked")

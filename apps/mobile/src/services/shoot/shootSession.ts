@@ -1,12 +1,21 @@
-import type { Focus, SeatProgress } from "@booth/protocol";
+import type {
+  Attention,
+  Focus,
+  PoseId,
+  Reaction,
+  SeatProgress,
+} from "@booth/protocol";
 import type { DeviceAudio } from "../../types/audio";
 import type { CameraDriver } from "../../types/camera";
-import type { Shoot, ShownDraft, Stage } from "../../types/shoot";
+import type { Shoot, ShownDraft } from "../../types/shoot";
 import type { DraftStorage, Photo } from "../../types/takes";
+import { isShallowEqual } from "../../utils/isShallowEqual";
+import { isGathering } from "../../utils/shootSeats";
 import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
 import type { Client } from "../client";
 import { CameraService } from "./cameraService";
+import { choicesOf, stageOf } from "./shootStage";
 import { shownDraft } from "./shownDraft";
 import { VoiceRecorder } from "./voiceRecorder";
 
@@ -33,6 +42,8 @@ export class ShootSession<Preview = unknown> {
   readonly recorder: VoiceRecorder;
   private draft: ShownDraft;
   private isOnShow = false;
+  /** Not the same as not being on show: a new seat is on its way to the room. */
+  private hasLeftRoom = false;
   private isInForeground = false;
   private isLocking = false;
   private mayRecord = false;
@@ -48,14 +59,18 @@ export class ShootSession<Preview = unknown> {
     this.draft = shownDraft(cuts.draft, drafts);
     this.snapshot = this.read();
 
-    shutter.fired.on(() => camera.shoot());
+    let isShared = false;
+    shutter.fired.on((kind) => {
+      camera.shoot();
+      isShared = kind === "shared";
+    });
     shutter.changed.on((state) => {
       const isDigit = state.phase === "counting" && state.digit !== null;
-      if (!isDigit || this.stage !== "counting") return;
+      if (!isDigit || this.read().stage !== "counting") return;
       audio.tick();
       haptics.tap();
     });
-    camera.taken.on((photo) => cuts.setPicture(photo, "camera"));
+    camera.taken.on((photo) => cuts.setPicture(photo, "camera", isShared));
     // No camera says when it exposes, and Android's does so late: a buzz any sooner would shake it.
     camera.taken.on(() => {
       audio.tick();
@@ -69,6 +84,7 @@ export class ShootSession<Preview = unknown> {
       drafts.save(draft).catch(withoutStorage);
     });
     tracker.changed.on((booth, previous) => {
+      if (booth?.id !== previous?.id) this.hasLeftRoom = false;
       // A countdown of my own that is no longer on show would fire by surprise.
       if (booth?.state !== previous?.state) shutter.cancelOwn();
     });
@@ -86,10 +102,12 @@ export class ShootSession<Preview = unknown> {
   readonly show = (): (() => void) => {
     const releaseTick = this.devices.audio.prepareTick();
     this.isOnShow = true;
+    this.hasLeftRoom = false;
     this.update();
     return () => {
       releaseTick();
       this.isOnShow = false;
+      this.hasLeftRoom = true;
       this.client.shutter.cancelOwn();
       this.update();
     };
@@ -115,19 +133,34 @@ export class ShootSession<Preview = unknown> {
   readonly takeCamera = () => void this.client.booths.takeCamera();
   readonly startOwnCountdown = () => this.client.shutter.startOwn();
   readonly cancelOwnCountdown = () => this.client.shutter.cancelOwn();
-  readonly swapPictures = () => this.client.cuts.swapPictures();
+  readonly choosePicture = (id: string) => this.client.cuts.choosePicture(id);
   readonly moveCrop = (focus: Focus) => this.client.cuts.setFocus(focus);
   readonly removeVoice = () => this.client.cuts.setVoice(null);
   readonly retryUpload = () => this.client.cuts.upload();
   readonly unlock = () => this.client.booths.unlockCut();
-  readonly shootAgain = () => this.client.booths.shootAgain();
+  readonly choosePose = (id: PoseId | null) =>
+    this.client.booths.choosePose(id);
+  readonly react = (reaction: Reaction) => this.client.booths.react(reaction);
+  readonly wait = () => this.client.booths.wait();
+  readonly ready = () => this.client.booths.ready();
+  readonly startNow = () => this.client.booths.startNow();
+  readonly sitOut = () => this.client.booths.sitOut(true);
+  readonly joinIn = () => this.client.booths.sitOut(false);
+
+  /** Whoever asks is in the round, even if they had locked. */
+  readonly shootAgain = async (): Promise<void> => {
+    if (this.client.tracker.mySeat?.cut) await this.unlock();
+    await this.client.booths.shootAgain();
+  };
 
   /** Some browsers never say that their picker was dismissed, so nothing may wait for this. */
   async chooseFrom(picker: () => Promise<Photo | null>): Promise<void> {
     const photo = await picker().catch(this.fail);
-    if (photo) this.client.cuts.setPicture(photo, "library");
     // A picker can take the camera and leave its preview black, with no error.
     this.camera.pause();
+    if (!photo) return;
+    this.client.cuts.setPicture(photo, "library");
+    if (this.snapshot.canSitOut) await this.sitOut().catch(this.fail);
   }
 
   /** The cut shows as locked at once, and goes back only if the server says no. */
@@ -146,22 +179,9 @@ export class ShootSession<Preview = unknown> {
     return null;
   };
 
-  private get stage(): Stage {
-    const { booths, shutter, tracker } = this.client;
-    const { camera } = this;
-    if (tracker.mySeat?.cut || this.isLocking) return "locked";
-    if (!booths.holdsCamera) return "elsewhere";
-    if (camera.isTaking) return "taking";
-    // A seat without a camera goes on choosing its photo while the others count down.
-    if (shutter.state.phase === "counting" && !isCameraProblem(camera.state))
-      return "counting";
-    return this.draft.picture ? "review" : "posing";
-  }
-
   private read(): Shoot {
-    const { cuts, shutter } = this.client;
-    return {
-      stage: this.stage,
+    const { booths, cuts, shutter, tracker } = this.client;
+    const shown = {
       camera: this.camera.state,
       cameraOpening: this.camera.opening,
       countdown: shutter.state.phase === "counting" ? shutter.state : null,
@@ -170,6 +190,21 @@ export class ShootSession<Preview = unknown> {
       upload: cuts.uploadState,
       ...this.draft,
     };
+    const facts = {
+      ...shown,
+      booth: tracker.booth,
+      mySeat: tracker.mySeat,
+      holdsCamera: booths.holdsCamera,
+      isTaking: this.camera.isTaking,
+      isLocking: this.isLocking,
+    };
+    return { ...shown, ...choicesOf(facts), stage: stageOf(facts) };
+  }
+
+  private get attention(): Attention {
+    if (!this.isInForeground) return "other_app";
+    if (this.hasLeftRoom) return "other_screen";
+    return this.recorder.isBusy ? "recording" : "booth";
   }
 
   private update(): void {
@@ -179,14 +214,14 @@ export class ShootSession<Preview = unknown> {
     this.runRecorder();
 
     const next = this.read();
-    const keys = Object.keys(next) as (keyof Shoot)[];
-    if (keys.some((key) => next[key] !== this.snapshot[key])) {
+    if (!isShallowEqual(next, this.snapshot)) {
       this.snapshot = next;
       this.changed.emit();
     }
     const { camera } = this.snapshot;
     status.set({
       ready: camera === "live" || isCameraProblem(camera),
+      attention: this.attention,
       progress: progressOf(this.snapshot),
     });
   }
@@ -200,15 +235,15 @@ export class ShootSession<Preview = unknown> {
     if (!this.isInForeground) return camera.pause();
 
     // Once the shutter has its moment, a prompt would cover the countdown.
-    const mayAsk =
-      tracker.booth?.state === "shooting" && tracker.booth.shutterAt === null;
+    const mayAsk = tracker.booth && isGathering(tracker.booth);
     if (camera.state === "off") void camera.open({ mayAsk: false });
     else if (camera.state === "unasked" && mayAsk) this.askForCamera();
   }
 
   private runRecorder(): void {
     const isShooting = this.client.tracker.booth?.state === "shooting";
-    const mayRecord = this.isOnShow && isShooting && this.stage === "review";
+    const mayRecord =
+      this.isOnShow && isShooting && this.read().stage === "review";
     if (mayRecord === this.mayRecord) return;
     this.mayRecord = mayRecord;
     void (mayRecord ? this.recorder.checkPermission() : this.recorder.cutOff());

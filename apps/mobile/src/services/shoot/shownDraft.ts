@@ -1,5 +1,5 @@
 import type { ShownDraft } from "../../types/shoot";
-import type { Draft, DraftStorage, PictureTake, Take } from "../../types/takes";
+import type { Draft, DraftStorage, Take } from "../../types/takes";
 import { dataUriOf } from "../../utils/dataUriOf";
 
 /** The draft with an address for each take, in place of its bytes. */
@@ -15,13 +15,13 @@ export function shownDraft(
       return dataUriOf(take.bytes);
     }
   }
-  function shown(take: PictureTake) {
+  const pictures = (draft?.pictures ?? []).map((take) => {
     const { id, width, height, focus } = take;
     return { id, width, height, focus, uri: uriOf(take) };
-  }
+  });
   return {
-    picture: draft?.picture ? shown(draft.picture) : null,
-    earlier: draft?.earlier ? shown(draft.earlier) : null,
+    pictures,
+    picture: pictures.find(({ id }) => id === draft?.chosenId) ?? null,
     voice: draft?.voice
       ? { uri: uriOf(draft.voice), ms: draft.voice.ms }
       : null,

@@ -14,7 +14,7 @@ export type ShotKind = "shared" | "own";
 
 export type ShutterState =
   | { phase: "idle" }
-  /** While "watching", the others shoot: my cut is locked, or another device has the camera. */
+  /** While "watching", the others shoot: I have locked or sit out, or another device has the camera. */
   | { phase: "counting"; kind: ShotKind | "watching"; digit: Digit | null }
   /** The moment passed without a shot here. */
   | { phase: "missed" };
@@ -60,7 +60,7 @@ export class Shutter {
 
   /** A private 3-2-1, unless a countdown is running. */
   startOwn(): void {
-    if (this.running || !this.isShooter) return;
+    if (this.running || !this.isShooter(null)) return;
     this.start(null).aim(this.parts.device.now() + COUNTDOWN_MS);
   }
 
@@ -68,8 +68,9 @@ export class Shutter {
     if (this.running?.round === null) this.stop();
   }
 
-  private get isShooter(): boolean {
+  private isShooter(round: Round | null): boolean {
     const { tracker, booths } = this.parts;
+    if (round && tracker.mySeat?.sitsOut) return false;
     return tracker.mySeat?.cut === null && booths.holdsCamera;
   }
 
@@ -89,7 +90,7 @@ export class Shutter {
       this.start(this.lastRound);
       this.aim();
     }
-    if (!this.running?.round && !this.isShooter) this.stop();
+    if (!this.running?.round && !this.isShooter(null)) this.stop();
     this.showCounting();
   }
 
@@ -113,7 +114,7 @@ export class Shutter {
   private handleZero(round: Round | null, isFair: boolean): void {
     const { clock, device, realtime } = this.parts;
     this.running = null;
-    if (!this.isShooter) return this.stop();
+    if (!this.isShooter(round)) return this.stop();
     if (!isFair || !this.isInView || (round && !clock.isTrusted()))
       return this.stop("missed");
 
@@ -132,7 +133,7 @@ export class Shutter {
     const { running, state } = this;
     if (!running) return;
     const { digit } = running.countdown;
-    const sharedKind = this.isShooter ? "shared" : "watching";
+    const sharedKind = this.isShooter(running.round) ? "shared" : "watching";
     const kind = running.round ? sharedKind : "own";
     const isShown =
       state.phase === "counting" &&

@@ -1,28 +1,28 @@
-import type { SeatProgress } from "@booth/protocol";
+import type { CommandRequest } from "@booth/protocol";
+import { isShallowEqual } from "../../utils/isShallowEqual";
 import type { BoothService } from "../booth/boothService";
 import type { BoothTracker } from "../booth/boothTracker";
 import type { ClockService } from "./clockService";
 import type { Realtime } from "../transport/realtime";
 
-/** A waiting seat tells the server again once its link has changed by this much. */
-const ROUND_TRIP_CHANGE_MS = 250;
+type SeatStatus = Omit<CommandRequest<"seat:status">, "boothId">;
 
-export interface SeatStatus {
-  /** The camera is up, or the library is on offer in its place. */
-  ready: boolean;
-  progress: SeatProgress;
-}
+const AT_FIRST: SeatStatus = {
+  ready: false,
+  attention: "booth",
+  progress: "posing",
+};
 
 /** Keeps the server told of my seat's status, which it forgets with each connection. */
 export class StatusReporter {
   private status: SeatStatus | null = null;
-  private told: (SeatStatus & { roundTripMs: number }) | null = null;
+  private told: SeatStatus | null = null;
 
   constructor(
     private readonly realtime: Pick<Realtime, "isConnected">,
     private readonly booths: Pick<BoothService, "reportStatus" | "synced">,
     private readonly tracker: Pick<BoothTracker, "booth" | "changed">,
-    private readonly clock: ClockService,
+    clock: Pick<ClockService, "probed">,
   ) {
     booths.synced.on(() => {
       this.told = null;
@@ -38,32 +38,22 @@ export class StatusReporter {
   }
 
   set(change: Partial<SeatStatus>): void {
-    this.status = {
-      ready: change.ready ?? this.status?.ready ?? false,
-      progress: change.progress ?? this.status?.progress ?? "posing",
-    };
+    const status = { ...AT_FIRST, ...this.status, ...change };
+    if (!this.status || !isShallowEqual(status, this.status))
+      this.status = status;
     this.report();
   }
 
   private report(): void {
-    const { status, told } = this;
+    const { status } = this;
     const state = this.tracker.booth?.state;
-    if (!status || !this.realtime.isConnected) return;
+    if (!status || status === this.told || !this.realtime.isConnected) return;
     if (state !== "waiting" && state !== "shooting") return;
 
-    const roundTripMs = Math.round(this.clock.slowRoundTripMs);
-    const isKnown =
-      told?.ready === status.ready &&
-      told.progress === status.progress &&
-      (state === "shooting" ||
-        Math.abs(roundTripMs - told.roundTripMs) < ROUND_TRIP_CHANGE_MS);
-    if (isKnown) return;
-
-    const telling = { ...status, roundTripMs };
-    this.told = telling;
-    this.booths.reportStatus(telling).catch(() => {
+    this.told = status;
+    this.booths.reportStatus(status).catch(() => {
       // The next probe, change or reconnect tries again.
-      if (this.told === telling) this.told = null;
+      if (this.told === status) this.told = null;
     });
   }
 }

@@ -2,7 +2,7 @@ import type { Booth, Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
 import type { Shoot } from "../../types/shoot";
 import { isCameraProblem } from "./cameraWords";
-import { isReady, othersShooting } from "../shootSeats";
+import { isGathering, isReady, isShooter, othersShooting } from "../shootSeats";
 
 const PROGRESS = {
   posing: "Posing",
@@ -10,11 +10,18 @@ const PROGRESS = {
   reviewing: "Reviewing",
 } as const;
 
+const DISTRACTIONS = {
+  other_app: "is in another app",
+  other_screen: "is on another screen",
+  recording: "is recording a voice tag",
+} as const;
+
 export function seatStateOf(booth: Booth, seat: Seat) {
   if (seat.awaySince !== null) return "Away";
   if (seat.cut) return "Locked";
+  if (seat.sitsOut) return PROGRESS.reviewing;
   if (booth.shutterAt !== null) return PROGRESS[seat.progress];
-  return seat.ready ? "Ready" : "Not ready";
+  return isReady(seat) ? "Ready" : "Not ready";
 }
 
 /** Hermes has no `Intl.ListFormat`. */
@@ -31,16 +38,37 @@ function waitingFor(room: BoothRoom, isAwaited: (seat: Seat) => boolean) {
 
 type Headline = [title: string, hint: string];
 
-function posingHeadline(room: BoothRoom, shoot: Shoot): Headline {
-  const awaited = waitingFor(room, (seat) => !isReady(seat));
-  const isFirstWait = room.booth.shutterAt === null;
-  if (isCameraProblem(shoot.camera)) {
-    const hint = isFirstWait ? awaited : null;
-    return ["Choose your cut", hint ?? "Any photo of yours will do"];
-  }
-  if (isFirstWait) {
-    return ["All four are here", awaited ?? "The countdown starts by itself"];
-  }
+/** Why the round has yet to start, if the reason is someone else. */
+export function delayOf(room: BoothRoom): string | null {
+  if (!isGathering(room.booth)) return null;
+  const others = room.booth.seats.filter(
+    (seat) => seat.index !== room.mySeat.index,
+  );
+  const holders = others.filter((seat) => seat.heldUntil !== null);
+  if (holders.length > 0) return `${namesOf(holders)} asked for a moment`;
+
+  const awaited = others.filter((seat) => isShooter(seat) && !seat.ready);
+  const reasons = awaited.flatMap((seat) =>
+    seat.attention === "booth"
+      ? []
+      : `${namesOf([seat])} ${DISTRACTIONS[seat.attention]}`,
+  );
+  if (reasons.length > 0) return reasons.join(". ");
+  return waitingFor(room, (seat) => awaited.includes(seat));
+}
+
+function gatheringHeadline(room: BoothRoom): Headline {
+  if (room.mySeat.heldUntil !== null)
+    return ["Take your time", "The booth waits until you press Ready"];
+  return [
+    room.booth.round === 0 ? "All four are here" : "Get ready",
+    delayOf(room) ?? "The countdown starts by itself",
+  ];
+}
+
+function emptyHeadline(room: BoothRoom, shoot: Shoot): Headline {
+  if (isCameraProblem(shoot.camera))
+    return ["Choose your cut", delayOf(room) ?? "Any photo of yours will do"];
   return [
     shoot.hasMissed ? "You missed the countdown" : "Have another go",
     "Take your cut with a 3-2-1 of your own",
@@ -59,6 +87,10 @@ export function headlineOf(room: BoothRoom, shoot: Shoot): Headline {
     }
     case "elsewhere":
       return ["The shoot is on", "You are here on two devices"];
+    case "gathering":
+      return gatheringHeadline(room);
+    case "posing":
+      return ["Strike a pose", "The 3-2-1 is next"];
     case "counting": {
       // The digit is here too, since a short window can leave the dial out of view.
       const { kind, digit } = shoot.countdown ?? {};
@@ -72,7 +104,7 @@ export function headlineOf(room: BoothRoom, shoot: Shoot): Headline {
         "Keep this one?",
         "Drag to frame it.\nNobody sees it until you lock it.",
       ];
-    case "posing":
-      return posingHeadline(room, shoot);
+    case "empty":
+      return emptyHeadline(room, shoot);
   }
 }

@@ -2,6 +2,7 @@ import type {
   BoothKind,
   BoothState,
   EndReason,
+  PoseId,
   SeatProgress,
   Visibility,
 } from "@booth/protocol";
@@ -22,6 +23,8 @@ export interface BoothRow {
   createdAt: number;
   waitingSince: number;
   filledAt: number | null;
+  poseId: PoseId | null;
+  calledAt: number | null;
   round: number;
   shutterAt: number | null;
   shotOn: string | null;
@@ -44,6 +47,9 @@ export interface SeatRow {
   hereSince: number;
   lastHeardAt: number;
   progress: SeatProgress;
+  sitsOut: 0 | 1;
+  heldUntil: number | null;
+  holds: number;
   firedAt: number | null;
   cut: string | null;
 }

@@ -1,93 +1,196 @@
 import {
+  ATTENTION_WAIT_MS,
   AWAY_LIMIT_MS,
   CAMERA_WAIT_MS,
   COUNTDOWN_MS,
+  HOLD_LIMIT_MS,
+  HOLDS_A_ROUND,
+  POSE_MS,
+  Refusal,
+  type Attention,
+  type PoseId,
   type SeatProgress,
 } from "@booth/protocol";
 import type { BoothRecord, SeatRecord } from "./record";
-import { cameraOf, requireHost, requireSeat, requireState } from "./seats";
+import {
+  attentionOf,
+  cameraOf,
+  isReady,
+  requireHost,
+  requireSeat,
+  requireState,
+} from "./seats";
 
-/** Outlasts a stalled link, and gives people a moment to look up before the 3. */
-const HEAD_START_MARGIN_MS = 800;
-const MAX_HEAD_START_MS = 3000;
-const UNREPORTED_ROUND_TRIP_MS = 600;
+/** A "Wait" pressed just before the 3 is still on its way. Any later, and some would not hear in time. */
+const POSE_GRACE_MS = 1000;
 
 export interface SeatStatus {
   userId: string;
   connectionId: string;
   ready: boolean;
+  attention: Attention;
   progress: SeatProgress;
-  roundTripMs: number;
 }
 
-export function reportStatus(booth: BoothRecord, status: SeatStatus): void {
-  const seat = requireSeat(booth, status.userId);
-  const connection = seat.connections.find(
-    ({ id }) => id === status.connectionId,
-  );
+/** A request about the countdown that the person saw. A repeat of it names one that is over. */
+export interface RoundRequest {
+  userId: string;
+  round: number;
+}
+
+/** At the fill, and at each "Again together". The countdown follows once its shooters are ready. */
+export function callRound(booth: BoothRecord, now: number): void {
+  booth.shutterAt = null;
+  booth.calledAt = now;
+  for (const seat of booth.seats) {
+    seat.sitsOut = false;
+    seat.heldUntil = null;
+    seat.holds = 0;
+  }
+}
+
+export function reportStatus(
+  booth: BoothRecord,
+  { userId, connectionId, ready, attention, progress }: SeatStatus,
+  now: number,
+): void {
+  const seat = requireSeat(booth, userId);
+  const connection = seat.connections.find(({ id }) => id === connectionId);
   if (!connection) return;
-  connection.ready = status.ready;
-  connection.roundTripMs = status.roundTripMs;
-  if (connection === cameraOf(seat)) seat.progress = status.progress;
+  const wasLooking = attentionOf(seat) === "booth";
+  connection.ready = ready;
+  connection.attention = attention;
+  if (connection !== cameraOf(seat)) return;
+
+  seat.progress = progress;
+  if (attention === "booth") {
+    if (!wasLooking) seat.hereSince = now;
+  } else if (isShooter(seat) && isPoseTime(booth, now)) {
+    if (now < waitsUntil(booth)) booth.shutterAt = null;
+  }
 }
 
-/** When the first countdown may start as things stand: Infinity while a shooter is away. */
+/** The round has been called, and has no moment yet. */
+export const isGathering = (booth: BoothRecord): boolean =>
+  booth.state === "shooting" && booth.shutterAt === null;
+
+/** Until when this round waits for whoever is not looking. */
+export const waitsUntil = (booth: BoothRecord): number =>
+  (booth.calledAt ?? -Infinity) + ATTENTION_WAIT_MS;
+
+/** When the countdown may start as things stand: Infinity while it is held or a shooter is away. */
 export function countdownDueAt(booth: BoothRecord): number {
-  const { filledAt } = booth;
-  if (booth.state !== "shooting" || filledAt === null) return Infinity;
-  if (booth.shutterAt !== null) return Infinity;
+  const { calledAt, filledAt, seats } = booth;
+  if (!isGathering(booth) || filledAt === null) return Infinity;
+  if (seats.some((seat) => seat.heldUntil !== null)) return Infinity;
+  if (calledAt === null) return filledAt;
 
   const readyAt = (seat: SeatRecord) => {
-    const camera = cameraOf(seat);
-    if (!camera) return Infinity;
-    if (camera.ready) return filledAt;
+    if (!cameraOf(seat)) return Infinity;
+    if (attentionOf(seat) !== "booth") return waitsUntil(booth);
+    if (isReady(seat)) return filledAt;
     // Capped, so that a link that keeps dropping cannot restart the wait for ever.
-    const since = Math.min(seat.hereSince, filledAt + AWAY_LIMIT_MS);
+    const since = Math.min(seat.hereSince, calledAt + AWAY_LIMIT_MS);
     return Math.max(since, filledAt) + CAMERA_WAIT_MS;
   };
-  return Math.max(filledAt, ...shootersOf(booth).map(readyAt));
+  return Math.max(filledAt, ...seats.filter(isShooter).map(readyAt));
 }
 
+/** The time to pose also lets a slow link hear of the moment before the 3. */
 export function startCountdown(booth: BoothRecord, now: number): void {
-  const slowest = Math.max(
-    0,
-    ...shootersOf(booth).map(
-      (seat) => cameraOf(seat)?.roundTripMs ?? UNREPORTED_ROUND_TRIP_MS,
-    ),
-  );
-  const headStart = Math.min(slowest + HEAD_START_MARGIN_MS, MAX_HEAD_START_MS);
   booth.round += 1;
-  booth.shutterAt = Math.ceil(now + headStart + COUNTDOWN_MS);
+  booth.shutterAt = Math.ceil(now + POSE_MS + COUNTDOWN_MS);
   for (const seat of booth.seats) seat.firedAt = null;
 }
 
 export function shootAgain(
   booth: BoothRecord,
-  { userId, round }: { userId: string; round: number },
+  { userId, round }: RoundRequest,
   now: number,
 ): void {
-  requireHost(booth, userId);
-  requireState(booth, "shooting");
+  shootingSeat(booth, userId);
   const isOver = booth.shutterAt !== null && booth.shutterAt <= now;
-  if (round === booth.round && isOver) startCountdown(booth, now);
+  if (round === booth.round && isOver) callRound(booth, now);
+}
+
+export function startNow(
+  booth: BoothRecord,
+  { userId, round }: RoundRequest,
+): void {
+  const seat = shootingSeat(booth, userId);
+  if (round !== booth.round || !isGathering(booth)) return;
+  if (isShooter(seat) && !isReady(seat)) {
+    throw new Refusal("too_soon", "Get your own camera ready first.");
+  }
+  booth.calledAt = null;
+}
+
+export function hold(
+  booth: BoothRecord,
+  { userId, round }: RoundRequest,
+  now: number,
+): void {
+  const seat = shootingSeat(booth, userId);
+  if (round !== booth.round || seat.heldUntil !== null) return;
+  if (!isGathering(booth) && !isPoseTime(booth, now)) {
+    throw new Refusal("booth_moved_on", "The 3-2-1 has already started.");
+  }
+  if (seat.holds >= HOLDS_A_ROUND) {
+    throw new Refusal("too_many_tries", "You can't hold this round again.");
+  }
+  seat.holds += 1;
+  seat.heldUntil = now + HOLD_LIMIT_MS;
+  booth.shutterAt = null;
+}
+
+export function release(booth: BoothRecord, userId: string): void {
+  requireSeat(booth, userId).heldUntil = null;
+}
+
+/** Joining in unlocks a cut, since the new shot may be the better one. */
+export function sitOut(
+  booth: BoothRecord,
+  { userId, sitsOut }: { userId: string; sitsOut: boolean },
+): void {
+  const seat = shootingSeat(booth, userId);
+  seat.sitsOut = sitsOut;
+  if (!sitsOut) seat.cut = null;
+}
+
+export function choosePose(
+  booth: BoothRecord,
+  { userId, poseId }: { userId: string; poseId: PoseId | null },
+): void {
+  requireHost(booth, userId);
+  requireState(booth, "waiting", "shooting");
+  booth.poseId = poseId;
 }
 
 export function reportFired(
   booth: BoothRecord,
-  report: { userId: string; round: number; firedAt: number },
+  report: RoundRequest & { firedAt: number },
 ): void {
   const seat = requireSeat(booth, report.userId);
   if (report.round === booth.round) seat.firedAt ??= report.firedAt;
 }
 
-/** First shutter to last, once every seat has fired or locked without firing. */
-export function spreadOf(booth: BoothRecord): number | null {
-  if (shootersOf(booth).some((seat) => seat.firedAt === null)) return null;
-  const moments = booth.seats.flatMap((seat) => seat.firedAt ?? []);
+/** First shutter to last, once every seat has fired or is out of the round. */
+export function spreadOf({ seats }: BoothRecord): number | null {
+  if (seats.some((seat) => isShooter(seat) && seat.firedAt === null))
+    return null;
+  const moments = seats.flatMap((seat) => seat.firedAt ?? []);
   return moments.length < 2
     ? null
     : Math.max(...moments) - Math.min(...moments);
 }
 
-const shootersOf = (booth: BoothRecord) =>
-  booth.seats.filter((seat) => !seat.cut);
+const isShooter = (seat: SeatRecord) => !seat.cut && !seat.sitsOut;
+
+const isPoseTime = ({ shutterAt }: BoothRecord, now: number) =>
+  shutterAt !== null && now < shutterAt - COUNTDOWN_MS + POSE_GRACE_MS;
+
+function shootingSeat(booth: BoothRecord, userId: string): SeatRecord {
+  const seat = requireSeat(booth, userId);
+  requireState(booth, "shooting");
+  return seat;
+}

@@ -15,6 +15,8 @@ function freedAt(booth: BoothRecord, seat: SeatRecord): number {
   return since + AWAY_LIMIT_MS;
 }
 
+const releasedAt = (seat: SeatRecord): number => seat.heldUntil ?? Infinity;
+
 /** Until when the Lobby lists the booth as things stand. */
 export function listedUntil(booth: BoothRecord): number {
   const host = seatOf(booth, booth.hostId);
@@ -32,6 +34,7 @@ export function nextDeadline(booth: BoothRecord): number | null {
     handOverDueAt(booth),
     booth.listed ? listedUntil(booth) : Infinity,
     ...booth.seats.map((seat) => freedAt(booth, seat)),
+    ...booth.seats.map(releasedAt),
   );
   return next === Infinity ? null : next;
 }
@@ -40,6 +43,9 @@ export function nextDeadline(booth: BoothRecord): number | null {
 export function expire(booth: BoothRecord, now: number): void {
   const overdue = booth.seats.filter((seat) => freedAt(booth, seat) <= now);
   if (overdue.length > 0) vacate(booth, overdue, "away", now);
+  for (const seat of booth.seats) {
+    if (releasedAt(seat) <= now) seat.heldUntil = null;
+  }
   if (closesAt(booth) <= now) close(booth, "expired", now);
   if (handOverDueAt(booth) <= now) handOver(booth);
 }

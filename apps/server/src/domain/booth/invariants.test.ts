@@ -1,6 +1,11 @@
 import {
+  ATTENTION_WAIT_MS,
   AWAY_LIMIT_MS,
   CAMERA_WAIT_MS,
+  COUNTDOWN_MS,
+  HOLD_LIMIT_MS,
+  HOLDS_A_ROUND,
+  POSE_MS,
   Refusal,
   SEAT_COUNT,
   STALL_LIMIT_MS,
@@ -9,6 +14,7 @@ import {
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { BoothScript, FOUR } from "../../../test/boothScript";
+import { isGathering } from "./countdown";
 import { nextDeadline } from "./deadlines";
 import { reduce } from "./reduce";
 import { isSeated, pictureOf, seatOf } from "./seats";
@@ -16,6 +22,8 @@ import { isSeated, pictureOf, seatOf } from "./seats";
 const PEOPLE = [...FOUR, "eve", "finn"];
 const SPANS = [
   1,
+  POSE_MS + COUNTDOWN_MS,
+  HOLD_LIMIT_MS,
   CAMERA_WAIT_MS,
   AWAY_LIMIT_MS,
   STALL_LIMIT_MS,
@@ -44,6 +52,15 @@ const MOVES = {
   comeBack: (_, s, { who, flag }) =>
     s.attend(who, flag ? "phone" : "tablet", flag),
   ready: (_, s, { who }) => s.ready(who),
+  allReady: (_, s) => s.ready(...s.booth.seats.map(({ person }) => person.id)),
+  lookAway: (_, s, { who, flag }) =>
+    s.lookAway(who, flag ? "other_app" : "recording"),
+  hold: (_, s, { who }) => s.ask(who, "hold"),
+  release: (_, s, { who }) => s.ask(who, "release"),
+  startNow: (_, s, { who }) => s.ask(who, "startNow"),
+  shootAgain: (_, s, { who }) => s.ask(who, "shootAgain"),
+  sitOut: (_, s, { who }) => s.ask(who, "sitOut", { sitsOut: true }),
+  joinIn: (_, s, { who }) => s.ask(who, "sitOut", { sitsOut: false }),
   remove: (_, s, { whom }) => s.remove(s.booth.hostId, whom),
   free: (_, s, { who, whom }) =>
     s.act({ type: "freeStalled", userId: who, targetId: whom }),
@@ -60,7 +77,11 @@ const WEIGHTS = {
   join: 14,
   lock: 20,
   drop: 4,
-  pass: 3,
+  pass: 5,
+  allReady: 2,
+  lookAway: 3,
+  hold: 3,
+  shootAgain: 2,
   comeBack: 2,
   confirm: 2,
 };
@@ -77,6 +98,8 @@ const step = fc.record({
   flag: fc.boolean(),
   ms: fc.constantFrom(...SPANS),
 });
+
+const UNLOCKS = ["unlock", "joinIn"];
 
 function check(holds, what) {
   if (!holds) throw new Error(`Broken: ${what}`);
@@ -114,7 +137,11 @@ function checkBooth(before, { booth, now }, { move, who }) {
   if (state !== "closed" || booth.endReason === "archived") {
     for (const old of before.seats) {
       const seat = seatOf(booth, old.person.id);
-      if (!old.cut || !seat || (move === "unlock" && who === old.person.id))
+      if (
+        !old.cut ||
+        !seat ||
+        (UNLOCKS.includes(move) && who === old.person.id)
+      )
         continue;
       check(
         pictureOf(seat)?.id === old.cut.pictureId,
@@ -144,10 +171,61 @@ function checkBooth(before, { booth, now }, { move, who }) {
     );
 }
 
+const copyOf = (script) => Object.assign(new BoothScript("ada"), script);
+
+/** Lets time pass until the round has its moment or the shoot stops, while `meddle` does its worst. */
+function waitOut(s, meddle = () => {}) {
+  const since = s.now;
+  for (meddle(); isGathering(s.booth); meddle()) {
+    const deadline = nextDeadline(s.booth);
+    check(deadline !== null, "every wait has an end");
+    s.pass(Math.max(0, deadline - s.now));
+  }
+  return s.now - since;
+}
+
+/** Nobody can be kept waiting for a round, nor kept in one. */
+function checkRoundEnds(script) {
+  const names = script.booth.seats.map(({ person }) => person.id);
+  check(
+    waitOut(copyOf(script)) <= ATTENTION_WAIT_MS + CAMERA_WAIT_MS,
+    "a round starts or stops by itself",
+  );
+
+  for (const name of names) {
+    const held = copyOf(script);
+    const holdUp = () => attempt(() => held.ask(name, "hold").lookAway(name));
+    check(
+      waitOut(held, holdUp) <=
+        ATTENTION_WAIT_MS + CAMERA_WAIT_MS + HOLDS_A_ROUND * HOLD_LIMIT_MS,
+      "one person cannot hold a round for ever",
+    );
+
+    const ready = copyOf(script).attend(name, "phone", true).ready(name);
+    check(
+      waitOut(ready.ask(name, "startNow")) <= HOLD_LIMIT_MS,
+      "whoever is ready can start the round",
+    );
+    const out = copyOf(script).ask(name, "sitOut", { sitsOut: true });
+    check(
+      out.seat(name).cut || out.lock(name).seat(name).cut,
+      "whoever sits out can lock",
+    );
+  }
+}
+
+function attempt(move) {
+  try {
+    move();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+}
+
 /** Whoever is left in Strip Lab can finish the strip alone. */
 function checkLabCanFinish(script) {
   for (const { person } of script.booth.seats) {
-    const s = Object.assign(new BoothScript("ada"), script).resume(person.id);
+    const s = copyOf(script).resume(person.id);
     for (const other of PEOPLE)
       if (other !== person.id) s.drop(other).drop(other, "tablet");
     check(
@@ -157,9 +235,17 @@ function checkLabCanFinish(script) {
   }
 }
 
+function* waitsOf({ booth, view }) {
+  if (!isGathering(booth)) return;
+  if (booth.round > 0) yield "again";
+  if (view.seats.some((seat) => seat.heldUntil !== null)) yield "held";
+  if (view.seats.some((seat) => seat.attention !== "booth")) yield "looking";
+}
+
 // "One active seat for a user" spans booths, so test/crowd.test.ts checks it on the real server.
 test("the booth's promises hold after any sequence of moves", () => {
   const reached = new Set();
+  const reachedWaits = new Set();
   const property = fc.property(
     fc.array(step, { minLength: 60, maxLength: 120 }),
     (steps) => {
@@ -167,16 +253,14 @@ test("the booth's promises hold after any sequence of moves", () => {
       for (const each of steps) {
         const target = scripts[each.booth] ?? scripts[0];
         const watched = scripts.map((script) => [script.booth, script]);
-        try {
-          MOVES[each.move](scripts, target, each);
-        } catch (error) {
-          if (!(error instanceof Refusal)) throw error;
-        }
+        attempt(() => MOVES[each.move](scripts, target, each));
 
         for (const [before, script] of watched) {
           if (script.booth === before) continue;
           checkBooth(before, script, each);
           if (script.booth.state === "lab") checkLabCanFinish(script);
+          if (script.booth.state === "shooting") checkRoundEnds(script);
+          for (const wait of waitsOf(script)) reachedWaits.add(wait);
           reached.add(script.booth.endReason ?? script.booth.state);
         }
         if (scripts[0].booth.state === "closed")
@@ -186,6 +270,7 @@ test("the booth's promises hold after any sequence of moves", () => {
   );
 
   fc.assert(property, { seed: 4, numRuns: 200 });
+  expect([...reachedWaits].sort()).toEqual(["again", "held", "looking"]);
   expect([...reached]).toEqual(
     expect.arrayContaining([
       "waiting",

@@ -1,5 +1,5 @@
 import type { BoothRecord, Connection, SeatRecord } from "./record";
-import { isPresent, requireSeat } from "./seats";
+import { cameraOf, isPresent, requireSeat } from "./seats";
 
 export interface Attendance {
   userId: string;
@@ -14,7 +14,7 @@ export function attend(
 ): void {
   const seat = requireSeat(booth, userId);
   const { connections } = seat;
-  if (!isPresent(seat)) seat.hereSince = now;
+  const cameraId = cameraOf(seat)?.id;
 
   const known = connections.findIndex(({ id }) => id === connection.id);
   if (known === -1) {
@@ -25,11 +25,11 @@ export function attend(
     connections.splice(takeCamera ? connections.length : ghost + 1, 0, {
       ...connection,
       ready: false,
-      roundTripMs: null,
     });
   } else if (takeCamera && known < connections.length - 1) {
     connections.push(...connections.splice(known, 1));
   }
+  if (cameraOf(seat)?.id !== cameraId) seat.hereSince = now;
 }
 
 /** Forgets the connections that match, as last heard at `heardAt`. */

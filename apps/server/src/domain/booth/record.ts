@@ -1,10 +1,12 @@
 import type {
+  Attention,
   BoothKind,
   BoothState,
   CutSource,
   EndReason,
   Focus,
   Person,
+  PoseId,
   SeatProgress,
   Stickers,
   Visibility,
@@ -19,7 +21,8 @@ export interface Connection {
 
 export interface SeatConnection extends Connection {
   ready: boolean;
-  roundTripMs: number | null;
+  /** Absent until the device has said. */
+  attention?: Attention;
 }
 
 interface StoredTake {
@@ -53,10 +56,15 @@ export interface SeatRecord {
   left: boolean;
   /** In order of use: the last one holds the camera. Empty while away. */
   connections: SeatConnection[];
+  /** Since when the device with the camera has been looking. */
   hereSince: number;
   /** The last sign of life from any connection that has dropped. */
   lastHeardAt: number;
   progress: SeatProgress;
+  sitsOut: boolean;
+  /** When the seat's "Wait" runs out, and how many it has had this round. */
+  heldUntil: number | null;
+  holds: number;
   /** When this round's shutter really fired, by the seat's own report. */
   firedAt: number | null;
   /** Oldest first. */
@@ -84,6 +92,9 @@ export interface BoothRecord {
   createdAt: number;
   waitingSince: number;
   filledAt: number | null;
+  poseId: PoseId | null;
+  /** When this round was called. Null after "Start now", which waits for nobody. */
+  calledAt: number | null;
   round: number;
   shutterAt: number | null;
   shotOn: string | null;

@@ -2,6 +2,7 @@ import {
   AWAY_LIMIT_MS,
   CAMERA_WAIT_MS,
   COUNTDOWN_MS,
+  POSE_MS,
   STALL_LIMIT_MS,
   WAITING_LIMIT_MS,
 } from "@booth/protocol";
@@ -108,11 +109,11 @@ describe("presence", () => {
 });
 
 describe("the countdown", () => {
-  test("starts once all four are ready, with time for the slowest to see all of it", () => {
+  test("starts once all four are ready, with time to pose", () => {
     const s = BoothScript.full().ready("ada", "ben", "cleo");
     expect(s.booth.shutterAt).toBeNull();
-    s.status("dev", 1200);
-    expect(s.view.shutterAt).toBeGreaterThan(s.now + COUNTDOWN_MS + 1200);
+    s.ready("dev");
+    expect(s.view.shutterAt).toBe(s.now + POSE_MS + COUNTDOWN_MS);
     expect(
       s.ready("dev").drop("dev").attend("dev").ready("dev").booth.round,
     ).toBe(1);
@@ -149,13 +150,12 @@ describe("the countdown", () => {
     expect(s.leave("cleo").booth.shutterAt).toBeNull();
   });
 
-  test("runs again for the host, once however often asked", () => {
+  test("runs again for anyone, once however often asked", () => {
     const s = BoothScript.full().ready(...FOUR);
     const again = (userId) => s.act({ type: "shootAgain", userId, round: 1 });
     expect(again("ada").booth.round).toBe(1);
     s.pass(10_000);
-    expect(() => again("ben")).toThrow("Only the host");
-    again("ada").pass(10_000);
+    again("ben").pass(10_000);
     expect(again("ada").booth.round).toBe(2);
   });
 

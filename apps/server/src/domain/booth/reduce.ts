@@ -1,11 +1,22 @@
-import { STICKER_PLACES, type Person, type Visibility } from "@booth/protocol";
+import {
+  STICKER_PLACES,
+  type Person,
+  type PoseId,
+  type Visibility,
+} from "@booth/protocol";
 import { produce } from "immer";
 import {
+  choosePose,
   countdownDueAt,
+  hold,
+  release,
   reportFired,
   reportStatus,
   shootAgain,
+  sitOut,
   startCountdown,
+  startNow,
+  type RoundRequest,
   type SeatStatus,
 } from "./countdown";
 import { addTake, lock, unlock } from "./cuts";
@@ -35,7 +46,7 @@ import {
 
 export type BoothAction =
   | ({ type: "join" | "resume" } & Joiner)
-  | { type: "leave" | "erase" | "unlock"; userId: string }
+  | { type: "leave" | "erase" | "unlock" | "release"; userId: string }
   | {
       type: "remove" | "block" | "freeStalled";
       userId: string;
@@ -47,8 +58,10 @@ export type BoothAction =
   | { type: "loseInstances"; instanceIds: string[] }
   | { type: "excuseOutage"; since: number }
   | ({ type: "status" } & SeatStatus)
-  | { type: "shootAgain"; userId: string; round: number }
-  | { type: "fired"; userId: string; round: number; firedAt: number }
+  | { type: "choosePose"; userId: string; poseId: PoseId | null }
+  | ({ type: "shootAgain" | "startNow" | "hold" } & RoundRequest)
+  | { type: "sitOut"; userId: string; sitsOut: boolean }
+  | ({ type: "fired"; firedAt: number } & RoundRequest)
   | { type: "addTake"; userId: string; take: Take }
   | { type: "lock"; userId: string; cut: CutRecord }
   | { type: "choose"; userId: string; visibility: Visibility }
@@ -80,6 +93,8 @@ export function openBooth(
     createdAt: now,
     waitingSince: now,
     filledAt: null,
+    poseId: null,
+    calledAt: null,
     round: 0,
     shutterAt: null,
     shotOn: null,
@@ -142,7 +157,17 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "excuseOutage":
       return excuseOutage(booth, action.since, now);
     case "status":
-      return reportStatus(booth, action);
+      return reportStatus(booth, action, now);
+    case "choosePose":
+      return choosePose(booth, action);
+    case "startNow":
+      return startNow(booth, action);
+    case "hold":
+      return hold(booth, action, now);
+    case "release":
+      return release(booth, action.userId);
+    case "sitOut":
+      return sitOut(booth, action);
     case "shootAgain":
       return shootAgain(booth, action, now);
     case "fired":

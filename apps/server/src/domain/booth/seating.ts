@@ -5,6 +5,7 @@ import {
   type EndReason,
   type Person,
 } from "@booth/protocol";
+import { callRound } from "./countdown";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord, SeatRecord } from "./record";
 import {
@@ -37,6 +38,9 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
       hereSince: now,
       lastHeardAt: now,
       progress: "posing",
+      sitsOut: false,
+      heldUntil: null,
+      holds: 0,
       firedAt: null,
       takes: [],
       cut: null,
@@ -45,6 +49,7 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
     if (booth.seats.length === SEAT_COUNT) {
       booth.state = "shooting";
       booth.filledAt = now;
+      callRound(booth, now);
     }
   }
   attend(booth, { userId: person.id, connection, takeCamera: true }, now);

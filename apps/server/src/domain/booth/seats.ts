@@ -1,4 +1,4 @@
-import { Refusal, type BoothState } from "@booth/protocol";
+import { Refusal, type Attention, type BoothState } from "@booth/protocol";
 import type {
   BoothRecord,
   PictureTake,
@@ -18,6 +18,12 @@ export const isPresent = (seat: SeatRecord): boolean =>
 
 export const cameraOf = (seat: SeatRecord): SeatConnection | undefined =>
   seat.connections.at(-1);
+
+export const attentionOf = (seat: SeatRecord): Attention =>
+  cameraOf(seat)?.attention ?? "booth";
+
+export const isReady = (seat: SeatRecord): boolean =>
+  cameraOf(seat)?.ready === true && attentionOf(seat) === "booth";
 
 export const longestSeated = (seats: SeatRecord[]): SeatRecord | undefined =>
   seats.toSorted((a, b) => a.joinedAt - b.joinedAt)[0];

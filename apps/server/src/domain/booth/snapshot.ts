@@ -1,14 +1,23 @@
 import {
   boothApi,
+  HOLDS_A_ROUND,
   pathOf,
   type Booth,
   type Cut,
   type Ending,
 } from "@booth/protocol";
+import { isGathering, waitsUntil } from "./countdown";
 import { closesAt } from "./deadlines";
 import { awaySince } from "./presence";
 import type { BoothRecord, SeatRecord } from "./record";
-import { cameraOf, pictureOf, seatOf, voiceOf } from "./seats";
+import {
+  attentionOf,
+  cameraOf,
+  isReady,
+  pictureOf,
+  seatOf,
+  voiceOf,
+} from "./seats";
 
 /** What the members see. Takes that are not locked, and connections, stay behind. */
 export function snapshotOf(booth: BoothRecord): Booth {
@@ -30,12 +39,19 @@ export function snapshotOf(booth: BoothRecord): Booth {
       awaySince: awaySince(seat),
       left: seat.left,
       cameraDeviceId: cameraOf(seat)?.deviceId ?? null,
-      ready: cameraOf(seat)?.ready ?? false,
+      ready: isReady(seat),
+      attention: attentionOf(seat),
       progress: seat.progress,
+      sitsOut: seat.sitsOut,
+      heldUntil: seat.heldUntil,
+      holdsLeft: HOLDS_A_ROUND - seat.holds,
       cut: cutOf(booth.id, seat),
     })),
     closesAt: booth.state === "waiting" ? closesAt(booth) : null,
     filledAt: booth.filledAt,
+    poseId: booth.poseId,
+    waitsUntil:
+      isGathering(booth) && booth.calledAt !== null ? waitsUntil(booth) : null,
     round: booth.round,
     shutterAt: booth.shutterAt,
     shotOn: booth.shotOn,

@@ -1,4 +1,4 @@
-import { Refusal } from "@booth/protocol";
+import { REACTIONS_A_MINUTE, Refusal } from "@booth/protocol";
 import type { Dependencies } from "../dependencies";
 
 const MINUTE_MS = 60 * 1000;
@@ -24,6 +24,10 @@ export class LimitService {
 
   admitAccount(userId: string): boolean {
     return this.count(userId) <= this.limits.requestsAMinuteForAccount;
+  }
+
+  admitReaction(userId: string): boolean {
+    return this.count(`reactions of ${userId}`) <= REACTIONS_A_MINUTE;
   }
 
   admitEvent(connectionId: string): boolean {

@@ -3,17 +3,18 @@ import { useShootSession } from "../../../hooks/shoot/useShoot";
 import { useTask } from "../../../hooks/useTask";
 import { useOnline } from "../../../hooks/useOnline";
 import type { ShootParts } from "../../../types/shoot";
+import { isGathering } from "../../../utils/shootSeats";
 
-/** The host's new shared countdown, once the first has run. */
+/** Calls another shared round, once the last has run. */
 export default function AgainTogetherTool({ room, shoot }: ShootParts) {
   const again = useTask(useShootSession().shootAgain);
   const isOnline = useOnline();
-  if (!room.isHost || room.booth.shutterAt === null) return null;
+  if (isGathering(room.booth)) return null;
   return (
     <Tool
       label="Again together"
       icon="people"
-      disabled={!isOnline || shoot.countdown !== null}
+      disabled={!isOnline || !shoot.canShootAgain}
       onPress={() => void again.run()}
     />
   );

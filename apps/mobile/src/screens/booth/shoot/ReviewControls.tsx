@@ -22,11 +22,15 @@ function MyVoiceTag({
 }
 
 export default function ReviewControls(parts: ShootParts) {
-  const { camera, countdown, earlier, isRecording, voice } = parts.shoot;
+  const { camera, countdown, pictures, picture, isRecording, voice } =
+    parts.shoot;
   const session = useShootSession();
   const { chooseFromLibrary } = useCamera();
   const isOffline = !useOnline();
   const isHeldUp = isRecording || isOffline;
+  const earlier = pictures.at(
+    pictures.findIndex((each) => each === picture) - 1,
+  );
   const mayAsk = camera === "unasked" || isCameraProblem(camera);
 
   return (
@@ -37,7 +41,7 @@ export default function ReviewControls(parts: ShootParts) {
             label={mayAsk ? "Try the camera" : "Retake"}
             icon={mayAsk ? "camera-outline" : "refresh"}
             disabled={
-              mayAsk ? countdown !== null : isHeldUp || camera !== "live"
+              countdown !== null || (!mayAsk && (isHeldUp || camera !== "live"))
             }
             onPress={mayAsk ? session.askForCamera : session.startOwnCountdown}
           />
@@ -48,11 +52,11 @@ export default function ReviewControls(parts: ShootParts) {
           disabled={isHeldUp}
           onPress={chooseFromLibrary}
         />
-        {earlier && (
+        {earlier && earlier !== picture && (
           <Tool
             label="Use other shot"
             disabled={false}
-            onPress={session.swapPictures}
+            onPress={() => session.choosePicture(earlier.id)}
           >
             <CutThumbnail uri={earlier.uri} focus={earlier.focus} />
           </Tool>

@@ -7,6 +7,7 @@ import type { ShootParts } from "../../../types/shoot";
 import LockedControls from "./LockedControls";
 import PosingControls from "./PosingControls";
 import ReviewControls from "./ReviewControls";
+import RoundControls from "./RoundControls";
 
 export default function ShootControls(parts: ShootParts) {
   const { stage, countdown } = parts.shoot;
@@ -15,10 +16,13 @@ export default function ShootControls(parts: ShootParts) {
   return (
     // As high as the fullest set, so that the square stays put from the countdown to the review.
     <View className="min-h-[196px] justify-end gap-2.5 px-4">
-      {stage === "posing" && <PosingControls {...parts} />}
+      <RoundControls {...parts} />
+      {(stage === "gathering" || stage === "empty") && (
+        <PosingControls {...parts} />
+      )}
       {stage === "review" && <ReviewControls {...parts} />}
       {stage === "locked" && <LockedControls {...parts} />}
-      {(stage === "counting" || stage === "taking") && (
+      {(stage === "posing" || stage === "counting" || stage === "taking") && (
         <View className="grow gap-2.5">
           <CountdownDial
             digit={stage === "taking" ? 0 : (countdown?.digit ?? null)}

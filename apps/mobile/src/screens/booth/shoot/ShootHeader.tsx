@@ -22,7 +22,7 @@ export default function ShootHeader({ room, shoot }: ShootParts) {
   const isOnline = useOnline();
   const [title, hint] = headlineOf(room, shoot);
   const digit = shoot.countdown?.digit;
-  const isCounting = shoot.stage === "counting";
+  const isCounting = shoot.stage === "posing" || shoot.stage === "counting";
   const handleClose = () => setOpened(null);
 
   // Nothing may cover a countdown.

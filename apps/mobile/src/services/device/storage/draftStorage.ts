@@ -3,7 +3,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { z } from "zod";
 import type { Take, DraftStorage } from "../../../types/takes";
 import { mediaTypeOf } from "../../../utils/mediaTypeOf";
-import { takesOf } from "../../../utils/takesOf";
+import { takesOf, withPairAsRow } from "../../../utils/drafts";
 import { keyValue } from "./keyValue";
 
 const KEY = "draft";
@@ -19,12 +19,17 @@ const Picture = z.object({
 /** A draft without its files. Parsing one drops the bytes. */
 const Index = z.object({
   boothId: Id,
-  picture: Picture.nullable(),
-  earlier: Picture.nullable(),
+  pictures: z.array(Picture),
+  chosenId: Id.nullable(),
+  keptId: Id.nullable(),
   voice: z
     .object({ kind: z.literal("voice"), id: Id, ms: z.number() })
     .nullable(),
 });
+
+const FirstIndex = Index.pick({ boothId: true, voice: true })
+  .extend({ picture: Picture.nullable(), earlier: Picture.nullable() })
+  .transform((index) => withPairAsRow(index));
 
 // Not the cache folder, which the system may empty while the app is killed.
 const folder = new Directory(Paths.document, "takes");
@@ -34,8 +39,9 @@ const files = () =>
 
 function fileOf({ id, bytes }: Take): File {
   const file = new File(folder, `${id}.${mediaTypeOf(bytes).extension}`);
-  if (!file.exists) {
-    file.create({ intermediates: true });
+  // A full disk can have left it short.
+  if (!file.exists || file.size !== bytes.length) {
+    file.create({ intermediates: true, overwrite: true });
     file.writeSync(bytes);
   }
   return file;
@@ -48,15 +54,14 @@ async function withBytes<T extends { id: string }>(take: T | null) {
 
 export const draftStorage: DraftStorage = {
   async load() {
-    const index = await keyValue.read(KEY, Index);
-    return (
-      index && {
-        boothId: index.boothId,
-        picture: await withBytes(index.picture),
-        earlier: await withBytes(index.earlier),
-        voice: await withBytes(index.voice),
-      }
-    );
+    const index = await keyValue.read(KEY, Index.or(FirstIndex));
+    if (!index) return null;
+    const pictures = await Promise.all(index.pictures.map(withBytes));
+    return {
+      ...index,
+      pictures: pictures.filter((take) => take !== null),
+      voice: await withBytes(index.voice),
+    };
   },
 
   async save(draft) {

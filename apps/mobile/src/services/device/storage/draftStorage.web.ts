@@ -1,14 +1,24 @@
 import { createStore, del, get, set } from "idb-keyval";
-import type { Draft, DraftStorage } from "../../../types/takes";
+import type { Draft, DraftStorage, PictureTake } from "../../../types/takes";
 import { mediaTypeOf } from "../../../utils/mediaTypeOf";
-import { takesOf } from "../../../utils/takesOf";
+import {
+  takesOf,
+  withPairAsRow,
+  type PicturePair,
+} from "../../../utils/drafts";
+
+type FirstDraft = Pick<Draft, "boothId" | "voice"> & PicturePair<PictureTake>;
 
 const KEY = "draft";
 const store = createStore("takes", "drafts");
 const urls = new Map<string, string>();
 
 export const draftStorage: DraftStorage = {
-  load: async () => (await get<Draft>(KEY, store)) ?? null,
+  async load() {
+    const stored = await get<Draft | FirstDraft>(KEY, store);
+    if (!stored) return null;
+    return "pictures" in stored ? stored : withPairAsRow(stored);
+  },
 
   async save(draft) {
     for (const [id, url] of urls) {
