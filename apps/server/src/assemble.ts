@@ -1,3 +1,4 @@
+import { ExpiryClock } from "./adapters/expiryClock";
 import { IdentityProvider } from "./adapters/identityProvider";
 import { smtpMailer } from "./adapters/mailer";
 import { testVerifier } from "./adapters/receiptVerifier";
@@ -19,8 +20,10 @@ export function assemble({ settings, log, clock, publisher, storage }: Parts) {
     settings,
     log,
     clock,
+    expiryClock: new ExpiryClock(clock),
     publisher,
     store: createStore(storage.db),
+    scrub: storage.scrub,
     media: storage.media,
     mailer: settings.mail && smtpMailer(settings.mail),
     providers: settings.providers.map((one) => new IdentityProvider(one)),

@@ -1,15 +1,19 @@
-import { existsSync, mkdirSync } from "node:fs";
+import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { readWallClock } from "./adapters/clock";
 import { DiskMediaStore } from "./adapters/diskMediaStore";
 import { FollowingClock } from "./adapters/followingClock";
 import type { MediaStore } from "./adapters/mediaStore";
+import { createPrivateFolder, makePrivate } from "./config/privateFiles";
 import { S3MediaStore } from "./adapters/s3MediaStore";
 import { blameSetting } from "./config/operatorError";
 import type { Settings } from "./config/settings";
-import { openPostgres, openSqlite, sqliteFileIn } from "./db/connect";
-import { readDatabaseClock } from "./db/postgres";
+import { openPostgres, readDatabaseClock } from "./db/postgres/open";
+import { rewriteIfMarked } from "./db/sqlite/erasure";
 import { lockFolder } from "./db/sqlite/folderLock";
+import { openSqlite, sqliteFileIn } from "./db/sqlite/open";
+import type { Db } from "./db/tables";
+import { MediaKeyRepository } from "./repositories/mediaKeyRepository";
 
 type Place = Pick<Settings, "dataDir" | "databaseUrl" | "s3">;
 
@@ -21,17 +25,17 @@ export const mediaFolderIn = (dataDir: string): string =>
 
 /** The database, migrated, the media store, and a clock that agrees with the database's. */
 export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
-  const db = await (databaseUrl
+  const { db, scrub } = await (databaseUrl
     ? blameSetting("DATABASE_URL", () => openPostgres(databaseUrl))
-    : blameSetting("DATA_DIR", () => openSqlite(createFolder(dataDir))));
+    : blameSetting("DATA_DIR", () => openSqlite(createPrivateFolder(dataDir))));
   const media: MediaStore = s3
     ? new S3MediaStore(s3)
-    : new DiskMediaStore(mediaFolderIn(dataDir));
+    : await blameSetting("DATA_DIR", () => openMediaFolder(dataDir, db));
   const clock = new FollowingClock(
     databaseUrl ? () => readDatabaseClock(db) : readWallClock,
   );
   await clock.jump();
-  return { db, media, clock, close: () => db.destroy() };
+  return { db, media, clock, scrub, close: () => db.destroy() };
 }
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
@@ -44,11 +48,22 @@ export async function lockStorage({
   databaseUrl,
 }: Place): Promise<() => void> {
   if (databaseUrl) return () => undefined;
-  return blameSetting("DATA_DIR", () => lockFolder(createFolder(dataDir)));
+  const file = sqliteFileIn(dataDir);
+  return blameSetting("DATA_DIR", () => {
+    const unlock = lockFolder(createPrivateFolder(dataDir));
+    rewriteIfMarked(file);
+    return () => {
+      rewriteIfMarked(file);
+      unlock();
+    };
+  });
 }
 
-/** It holds people's faces, so other accounts on the machine stay out. */
-function createFolder(path: string): string {
-  mkdirSync(path, { recursive: true, mode: 0o700 });
-  return path;
+/** Once rows name files, a missing folder is a fault, which a new and empty one would hide. */
+async function openMediaFolder(dataDir: string, db: Db): Promise<MediaStore> {
+  const folder = mediaFolderIn(dataDir);
+  const { done: namesNoFile } = await new MediaKeyRepository(db).used().next();
+  if (namesNoFile) createPrivateFolder(folder);
+  makePrivate(folder);
+  return new DiskMediaStore(folder);
 }

@@ -78,6 +78,7 @@ test("a file that is deleted during a backup leaves no row pointing at it, and n
     .spyOn(DiskMediaStore.prototype, "get")
     .mockImplementationOnce(async () => {
       await lockCut(phones[0]);
+      await expect.poll(() => server.mediaKeys()).toHaveLength(1);
       return null;
     });
   onTestFinished(() => get.mockRestore());
@@ -95,6 +96,17 @@ test("a file that is deleted during a backup leaves no row pointing at it, and n
   });
   expect(await copy.mediaKeys()).toEqual(await server.mediaKeys());
   expect(boothOf(await copy.phone(phones[0])).seats[0].cut).not.toBeNull();
+});
+
+test("a backup that lacks a file is kept, and fails", async () => {
+  const { server } = context;
+  await archivedStrip(server);
+  await server.app.deps.media.remove((await server.mediaKeys())[0]);
+  const folder = await newFolder();
+  await expect(server.operate("backup", folder)).rejects.toThrow(
+    "were missing: 1.",
+  );
+  expect(await readdir(folder)).toContain("booth.sqlite");
 });
 
 test("a backup overwrites no folder, and a restore no database that is in use", async () => {

@@ -1,9 +1,9 @@
 import { once } from "node:events";
-import { writeFile } from "node:fs/promises";
-import { request } from "node:http";
+import { readdir, writeFile } from "node:fs/promises";
+import { createServer, request } from "node:http";
 import { join } from "node:path";
-import { json } from "node:stream/consumers";
-import { expect, test } from "vitest";
+import { buffer, json } from "node:stream/consumers";
+import { expect, onTestFinished, test } from "vitest";
 import { drawPicture, lockCut, NAMES, seat, type Four } from "./factories";
 import { createFolderPlace } from "./place";
 import { signUp, useProgram } from "./serverProcess";
@@ -71,6 +71,50 @@ test(
     }
   },
 );
+
+/** A bucket in memory, whose next answers a test can replace. */
+async function startBucket() {
+  const files = new Map();
+  const faults = [];
+  const server = createServer(async (request, response) => {
+    const body = await buffer(request);
+    if (faults.length > 0) return faults.shift()(response);
+    if (request.method === "PUT") files.set(request.url, body);
+    if (files.has(request.url)) response.end(files.get(request.url));
+    else response.writeHead(404).end("<Code>NoSuchKey</Code>");
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  onTestFinished(() => void server.close().closeAllConnections());
+  const env = {
+    ...(await placeForTest(createFolderPlace)),
+    S3_URL: `http://127.0.0.1:${server.address().port}/booth`,
+    S3_ACCESS_KEY_ID: "booth",
+    S3_SECRET_ACCESS_KEY: "secret",
+  };
+  return { env, faults };
+}
+
+test("a 503 from the store fails no download, and a backup that is stopped leaves no folder", async () => {
+  const { env, faults } = await startBucket();
+  const { accounts, http } = await signUp(
+    (await program.serve(env)).url,
+    "Ada",
+  );
+  const { portrait } = await accounts.savePortrait(await drawPicture("teal"));
+  faults.push((response) =>
+    response.writeHead(503).end("<Code>SlowDown</Code>"),
+  );
+  expect((await http.download(portrait)).length).toBeGreaterThan(0);
+  expect(faults).toEqual([]);
+
+  const stalled = new Promise((resolve) => faults.push(resolve));
+  const backups = join(env.DATA_DIR, "backups");
+  const backup = program.run(env, "backup", join(backups, "monday"));
+  await stalled;
+  expect(await readdir(backups)).toHaveLength(1);
+  expect(await backup.kill("SIGTERM")).not.toBe(0);
+  expect(await readdir(backups)).toEqual([]);
+});
 
 test("a second server on one data folder refuses to start, until the first is killed", async () => {
   const env = await placeForTest(createFolderPlace);

@@ -177,3 +177,10 @@ describe("linking", () => {
     expect((await accountOf("ann")).id).not.toBe(id);
   });
 });
+
+test("a password tried on a provider's account is told why it can't work", async () => {
+  await accountOf("ann");
+  await expect(
+    server.client().accounts.signIn({ email: ANN, password: "any password" }),
+  ).rejects.toThrow("This account has no password.");
+});

@@ -1,4 +1,6 @@
 import {
+  access,
+  constants,
   mkdir,
   open,
   readdir,
@@ -8,13 +10,19 @@ import {
   writeFile,
 } from "node:fs/promises";
 import { dirname, join } from "node:path";
-import { isMediaKey, type MediaStore, type StoredFile } from "./mediaStore";
+import {
+  isMediaKey,
+  MediaStoreError,
+  type MediaStore,
+  type StoredFile,
+} from "./mediaStore";
 
 export class DiskMediaStore implements MediaStore {
   constructor(private readonly root: string) {}
 
   async put(key: string, bytes: Uint8Array): Promise<void> {
     const path = this.pathOf(key);
+    await this.check();
     const created = await mkdir(dirname(path), {
       recursive: true,
       mode: 0o700,
@@ -30,8 +38,11 @@ export class DiskMediaStore implements MediaStore {
     if (created) await flushFolder(this.root);
   }
 
-  get(key: string): Promise<Uint8Array | null> {
-    return readFile(this.pathOf(key)).catch(nullIfMissing);
+  async get(key: string): Promise<Uint8Array | null> {
+    const bytes = await readFile(this.pathOf(key)).catch(nullIfMissing);
+    // With the whole folder away, the file may still exist.
+    if (!bytes) await this.requireFolder(constants.R_OK);
+    return bytes;
   }
 
   remove(key: string): Promise<void> {
@@ -50,6 +61,21 @@ export class DiskMediaStore implements MediaStore {
       }
       yield files;
     }
+  }
+
+  check(): Promise<void> {
+    return this.requireFolder(constants.R_OK | constants.W_OK);
+  }
+
+  private requireFolder(mode: number): Promise<void> {
+    return access(this.root, mode).catch((cause: NodeJS.ErrnoException) => {
+      throw new MediaStoreError(
+        cause.code === "ENOENT"
+          ? "The media folder is gone. Put it back, or create an empty one to go on without its files."
+          : "The media folder cannot be written to.",
+        { cause },
+      );
+    });
   }
 
   private pathOf(key: string): string {

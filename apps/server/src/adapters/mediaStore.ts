@@ -14,6 +14,13 @@ export interface MediaStore {
   remove(key: string): Promise<void>;
   /** Every picture and voice tag, a page at a time. */
   list(): AsyncIterable<StoredFile[]>;
+  /** Rejects if this instance has lost the store, so that it should get no traffic. */
+  check(): Promise<void>;
+}
+
+/** The store is away, as opposed to one file. Callers are told `unavailable`. */
+export class MediaStoreError extends Error {
+  readonly code = "MEDIA_STORE";
 }
 
 export const newMediaKey = (extension: "jpg" | "m4a"): string =>

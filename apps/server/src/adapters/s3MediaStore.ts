@@ -1,8 +1,10 @@
 import { AwsClient } from "aws4fetch";
+import pRetry from "p-retry";
 import type { Settings } from "../config/settings";
 import {
   contentTypeOf,
   isMediaKey,
+  MediaStoreError,
   type MediaStore,
   type StoredFile,
 } from "./mediaStore";
@@ -11,8 +13,9 @@ const TIMEOUT_MS = 10_000;
 
 type Bucket = NonNullable<Settings["s3"]>;
 
-class StoreError extends Error {
-  readonly code = "MEDIA_STORE";
+interface Answer {
+  status: number;
+  body: Buffer;
 }
 
 /** A folder in a bucket of any S3-compatible store. Phones never reach it themselves. */
@@ -64,6 +67,11 @@ export class S3MediaStore implements MediaStore {
     }
   }
 
+  /** Every instance loses a bucket at once, and booths still fill without it. */
+  check(): Promise<void> {
+    return Promise.resolve();
+  }
+
   /** The answer's body, or null if there is no such file. */
   private async send(
     method: string,
@@ -71,23 +79,51 @@ export class S3MediaStore implements MediaStore {
     init?: RequestInit,
   ): Promise<Buffer | null> {
     const url = `${this.bucket.url}/${path}`;
-    const request = await this.client.sign(url, { ...init, method });
-    // Given to `fetch` itself: passed through the signed request, it can be collected unfired.
     const signal = AbortSignal.timeout(TIMEOUT_MS);
-    const { status, body } = await fetch(request, { signal })
-      .then(async (response) => ({
+    // Stores shed load with a 503, and expect the caller to try again.
+    const { status, body } = await pRetry(
+      async () => {
+        const answer = await this.exchange(url, { ...init, method }, signal);
+        if (answer.status >= 500 || answer.status === 429)
+          throw failureOf(answer);
+        return answer;
+      },
+      {
+        retries: 3,
+        minTimeout: 50,
+        randomize: true,
+        shouldRetry: () => !signal.aborted,
+      },
+    );
+    if (status < 300) return body;
+    const isMissing = textOf("Code", body.toString()) === "NoSuchKey";
+    if (isMissing && method !== "PUT") return null;
+    throw failureOf({ status, body });
+  }
+
+  private async exchange(
+    url: string,
+    init: RequestInit,
+    signal: AbortSignal,
+  ): Promise<Answer> {
+    const request = await this.client.sign(url, init);
+    try {
+      // Given to `fetch` itself: passed through the signed request, it can be collected unfired.
+      const response = await fetch(request, { signal });
+      return {
         status: response.status,
         body: Buffer.from(await response.arrayBuffer()),
-      }))
-      .catch((cause: unknown) => {
-        throw new StoreError("The store did not answer.", { cause });
-      });
-    if (status < 300) return body;
-    const code = textOf("Code", body.toString());
-    if (code === "NoSuchKey" && method !== "PUT") return null;
-    throw new StoreError(`The store answered ${status} ${code}.`);
+      };
+    } catch (cause) {
+      throw new MediaStoreError("The store did not answer.", { cause });
+    }
   }
 }
+
+const failureOf = ({ status, body }: Answer) =>
+  new MediaStoreError(
+    `The store answered ${status} ${textOf("Code", body.toString())}.`,
+  );
 
 // Our keys hold nothing that XML escapes, so a parser would add nothing.
 const textsOf = (tag: string, xml: string): string[] =>

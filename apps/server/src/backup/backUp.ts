@@ -1,11 +1,12 @@
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
+import { mkdir, rename } from "node:fs/promises";
 import { dirname } from "node:path";
 import { OperatorError } from "../config/operatorError";
 import { copyRows, tablesOf } from "../db/copyRows";
 import { MediaKeyRepository } from "../repositories/mediaKeyRepository";
 import { openFolder, type Storage } from "../storage";
 import { copyFiles, type FileCount } from "./copyFiles";
+import { withScratchFolder } from "./scratchFolder";
 
 const MAX_PASSES = 4;
 
@@ -20,15 +21,12 @@ export async function backUp(
     );
   }
   await mkdir(dirname(folder), { recursive: true });
-  const unfinished = await mkdtemp(`${folder}.unfinished-`);
-  try {
+  return withScratchFolder(`${folder}.unfinished-`, async (unfinished) => {
     const copy = await openFolder(unfinished);
     const count = await fill(copy, source).finally(copy.close);
     await rename(unfinished, folder);
     return count;
-  } finally {
-    await rm(unfinished, { recursive: true, force: true });
-  }
+  });
 }
 
 async function fill(

@@ -1,15 +1,16 @@
 import { existsSync } from "node:fs";
-import { copyFile, mkdtemp, rm } from "node:fs/promises";
+import { copyFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { DiskMediaStore } from "../adapters/diskMediaStore";
 import { OperatorError } from "../config/operatorError";
-import { sqliteFileIn } from "../db/connect";
+import { sqliteFileIn } from "../db/sqlite/open";
 import { copyRows, tablesOf } from "../db/copyRows";
 import { createStore } from "../repositories/store";
 import { DEAD_AFTER_MS } from "../services/runtime/instanceService";
 import { mediaFolderIn, openFolder, type Storage } from "../storage";
 import { copyFiles, type FileCount } from "./copyFiles";
+import { withScratchFolder } from "./scratchFolder";
 
 /** Fills an unused database, of either kind, and its store. If it fails, it can be run again. */
 export async function restore(
@@ -21,30 +22,30 @@ export async function restore(
   await requireUnused(target);
 
   // Opening a database migrates it, and the backup must stay as it is.
-  const scratch = await mkdtemp(join(tmpdir(), "booth-restore-"));
-  try {
-    // The folder of a server that crashed has its last commits in the log.
-    for (const suffix of ["", "-wal"]) {
-      const file = sqliteFileIn(folder) + suffix;
-      if (existsSync(file))
-        await copyFile(file, sqliteFileIn(scratch) + suffix);
-    }
-    const { db, close } = await openFolder(scratch);
-    try {
-      const count = await copyFiles(
-        db,
-        new DiskMediaStore(mediaFolderIn(folder)),
-        target.media,
-      );
-      await requireUnused(target);
-      await copyRows(db, target.db, await tablesOf(db));
-      return count;
-    } finally {
-      await close();
-    }
-  } finally {
-    await rm(scratch, { recursive: true, force: true });
-  }
+  return withScratchFolder(
+    join(tmpdir(), "booth-restore-"),
+    async (scratch) => {
+      // The folder of a server that crashed has its last commits in the log.
+      for (const suffix of ["", "-wal"]) {
+        const file = sqliteFileIn(folder) + suffix;
+        if (existsSync(file))
+          await copyFile(file, sqliteFileIn(scratch) + suffix);
+      }
+      const { db, close } = await openFolder(scratch);
+      try {
+        const count = await copyFiles(
+          db,
+          new DiskMediaStore(mediaFolderIn(folder)),
+          target.media,
+        );
+        await requireUnused(target);
+        await copyRows(db, target.db, await tablesOf(db));
+        return count;
+      } finally {
+        await close();
+      }
+    },
+  );
 }
 
 async function requireUnused({ db, clock }: Storage): Promise<void> {

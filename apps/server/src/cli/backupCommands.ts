@@ -2,11 +2,16 @@ import { resolve } from "node:path";
 import { backUp } from "../backup/backUp";
 import type { FileCount } from "../backup/copyFiles";
 import { restore } from "../backup/restore";
+import { OperatorError } from "../config/operatorError";
 import type { OperatorCommand } from "./command";
 
-const describe = ({ files, missing }: FileCount) =>
-  `the database and ${files} files` +
-  (missing > 0 ? ` (${missing} more were missing)` : "");
+/** The copy is kept, since most of it is better than none, but a script must not take it for whole. */
+function requireWhole({ missing }: FileCount): void {
+  if (missing === 0) return;
+  throw new OperatorError(
+    `The copy is not whole. Files that the database names, but that were missing: ${missing}.`,
+  );
+}
 
 export const backupCommands: OperatorCommand[] = [
   {
@@ -15,7 +20,8 @@ export const backupCommands: OperatorCommand[] = [
     async run({ storage, print }, path) {
       const folder = resolve(path);
       const count = await backUp(storage, folder);
-      print(`Backed up ${describe(count)} to ${folder}.`);
+      print(`Backed up the database and ${count.files} files to ${folder}.`);
+      requireWhole(count);
     },
   },
   {
@@ -23,7 +29,9 @@ export const backupCommands: OperatorCommand[] = [
     summary: "Fill an empty database from a backup, with the server stopped",
     startsAfresh: true,
     async run({ storage, print }, path) {
-      print(`Restored ${describe(await restore(resolve(path), storage))}.`);
+      const count = await restore(resolve(path), storage);
+      print(`Restored the database and ${count.files} files.`);
+      requireWhole(count);
     },
   },
   {

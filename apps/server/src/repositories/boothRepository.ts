@@ -5,6 +5,9 @@ import type { BoothRecord } from "../domain/booth/record";
 import * as queries from "./boothQueries";
 import { toBoothRecord, toBoothRow, toSeatRow, toTakeRows } from "./boothRows";
 
+/** A shutter further off was set before the clock went back. */
+const LONGEST_COUNTDOWN_MS = 60_000;
+
 /** Loads and saves a booth whole, with its seats and takes. */
 export class BoothRepository {
   constructor(private readonly db: Db) {}
@@ -76,6 +79,7 @@ export class BoothRepository {
       .select("id")
       .where("closedAt", "is", null)
       .where("shutterAt", ">", now)
+      .where("shutterAt", "<", now + LONGEST_COUNTDOWN_MS)
       .limit(1)
       .executeTakeFirst();
     return row !== undefined;

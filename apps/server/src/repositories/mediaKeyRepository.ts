@@ -17,7 +17,7 @@ export class MediaKeyRepository {
   }
 
   /** Every key, a page at a time. */
-  async *used(): AsyncIterable<string[]> {
+  async *used(): AsyncGenerator<string[]> {
     for (const { table, column } of mediaColumns) {
       const key = sql.id(column);
       const keysAfter = async (after: string) => {

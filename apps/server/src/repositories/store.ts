@@ -1,3 +1,4 @@
+import { retryWhileLocked } from "../db/postgres/locks";
 import type { Db } from "../db/tables";
 import { BlockRepository } from "./blockRepository";
 import { BoothRepository } from "./boothRepository";
@@ -39,12 +40,17 @@ const repositoriesOn = (db: Db) => ({
 export type Repositories = ReturnType<typeof repositoriesOn>;
 
 export interface Store extends Repositories {
-  /** SQLite has one connection, so `work` must use only the repositories that it is given. */
+  /**
+   * SQLite has one connection, so `work` must use only the repositories that it is given. On
+   * PostgreSQL it is rolled back and run again if it meets a row that stays locked.
+   */
   transaction<T>(work: (repositories: Repositories) => Promise<T>): Promise<T>;
 }
 
 export const createStore = (db: Db): Store => ({
   ...repositoriesOn(db),
   transaction: (work) =>
-    db.transaction().execute((trx) => work(repositoriesOn(trx))),
+    retryWhileLocked(() =>
+      db.transaction().execute((trx) => work(repositoriesOn(trx))),
+    ),
 });

@@ -43,6 +43,15 @@ export class TryRepository {
     return count;
   }
 
+  async takeBack(key: string): Promise<void> {
+    await this.db
+      .updateTable("tries")
+      .set((eb) => ({ count: eb("count", "-", 1) }))
+      .where("key", "=", key)
+      .where("count", ">", 0)
+      .execute();
+  }
+
   async remove(key: string): Promise<void> {
     await this.db.deleteFrom("tries").where("key", "=", key).execute();
   }

@@ -17,12 +17,8 @@ export function accountRoutes(
 ) {
   route(siteApi.site, () => site.describe());
 
-  route(accountApi.signUp, ({ body, address }) =>
-    passwords.signUp(body, address),
-  );
-  route(accountApi.signIn, ({ body, address }) =>
-    passwords.signIn(body, address),
-  );
+  route(accountApi.signUp, (call) => passwords.signUp(call.body, call));
+  route(accountApi.signIn, (call) => passwords.signIn(call.body, call));
   route(socialApi.socialSignIn, ({ body }) => social.signIn(body));
   route(accountApi.signOut, async ({ body }) => {
     await sessions.revoke(body.token);
@@ -38,8 +34,8 @@ export function accountRoutes(
     return {};
   });
   route(accountApi.checkResetLink, ({ body }) => resets.check(body.token));
-  route(accountApi.resetPassword, ({ body }) =>
-    resets.reset(body.token, body.password),
+  route(accountApi.resetPassword, ({ body, gone }) =>
+    resets.reset(body.token, body.password, gone),
   );
   route(accountApi.deleteAccount, async ({ caller }) => {
     await accountStatus.delete(caller.userId);

@@ -16,7 +16,8 @@ export function operationRoutes(
   { metricsToken }: Settings,
 ): void {
   const schema = {
-    summary: "200 while the database takes writes, and 503 otherwise",
+    summary:
+      "200 while the database and the media folder take writes, and 503 otherwise",
     response: { 200: z.object({ ok: z.literal(true) }), default: RefusalBody },
   };
   app.get(HEALTH_PATH, { schema }, () => {

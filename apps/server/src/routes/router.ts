@@ -6,7 +6,7 @@ import {
   type EndpointReply,
   type EndpointRequest,
 } from "@booth/protocol";
-import type { FastifyInstance, FastifyRequest } from "fastify";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { isLocalRequest } from "../config/loopback";
 import type { RequestContext } from "../services/runtime/requestContext";
 import type { MediaFile } from "../services/media/mediaService";
@@ -18,6 +18,8 @@ type Call<E extends Endpoint> = EndpointRequest<E> & {
   caller: E["access"] extends "anyone" ? null : Caller;
   address: string;
   isLocal: boolean;
+  /** Fires if the caller hangs up before the answer. */
+  gone: AbortSignal;
 };
 type Result<E extends Endpoint> = E["reply"] extends typeof Bytes
   ? MediaFile
@@ -77,6 +79,9 @@ export function createRouter(
           caller,
           address,
           isLocal,
+          get gone() {
+            return hangUpOf(reply);
+          },
         } as Call<E>;
         const reservation = reservations.get(request);
         const result = await (reservation?.holdFor(() => handle(call)) ??
@@ -90,6 +95,14 @@ export function createRouter(
       },
     });
   };
+}
+
+function hangUpOf({ raw }: FastifyReply): AbortSignal {
+  const controller = new AbortController();
+  const abort = () => controller.abort(new Refusal("offline"));
+  if (raw.destroyed) abort();
+  else raw.once("close", abort);
+  return controller.signal;
 }
 
 function schemaOf({ summary, access, params, query, body, reply }: Endpoint) {

@@ -1,6 +1,7 @@
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Logger } from "pino";
 import type { Clock } from "../adapters/clock";
+import type { ExpiryClock } from "../adapters/expiryClock";
 import type { IdentityProvider } from "../adapters/identityProvider";
 import type { Mailer } from "../adapters/mailer";
 import type { MediaStore } from "../adapters/mediaStore";
@@ -28,11 +29,14 @@ export interface Publisher {
 export interface Dependencies {
   settings: Settings;
   store: Store;
+  /** Removes the copies of deleted rows that the database's own files still hold. */
+  scrub: () => Promise<void>;
   media: MediaStore;
   mailer: Mailer | null;
   providers: IdentityProvider[];
   verifiers: ReceiptVerifier[];
   clock: Clock;
+  expiryClock: ExpiryClock;
   publisher: Publisher;
   log: Logger;
 }

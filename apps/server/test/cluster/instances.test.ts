@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import { WAITING_LIMIT_MS } from "@booth/protocol";
-import { expect, test } from "vitest";
+import pg from "pg";
+import { expect, onTestFinished, test } from "vitest";
+import { createLog } from "../../src/adapters/log";
 import { newMediaKey } from "../../src/adapters/mediaStore";
 import { runCommand } from "../../src/cli";
 import { readSettings } from "../../src/config/settings";
@@ -162,6 +164,76 @@ test("a change that an instance committed and never published reaches the phones
   await app.deps.store.instances.beat(randomUUID(), other.clock.now());
 
   await expect.poll(() => boothOf(ada).frameStyleId).toBe("darkroom");
+});
+
+test("booths that a frozen instance keeps locked hold up no other booth", async () => {
+  const server = await startServer();
+  const phones = await Promise.all(
+    Array.from({ length: 24 }, (_, n) => server.phone(`Friend ${n}`)),
+  );
+  const booths = await Promise.all(
+    phones.slice(0, 6).map((host) => seat([host])),
+  );
+  const eve = await server.phone("Eve");
+  const frozen = new pg.Client(server.app.deps.settings.databaseUrl);
+  await frozen.connect();
+  onTestFinished(() => frozen.end());
+  await frozen.query("begin; select from booths for update");
+
+  let settled = 0;
+  const joins = Promise.all(
+    phones
+      .slice(6)
+      .map((guest, n) =>
+        guest.booths
+          .join({ code: booths[n % 6].code })
+          .finally(() => (settled += 1)),
+      ),
+  );
+  const waiters = async () =>
+    (
+      await frozen.query(
+        "select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))",
+      )
+    ).rowCount;
+  await expect.poll(waiters).toBeGreaterThan(0);
+  await seat([eve]);
+  await eve.strips.rolls();
+  expect(settled).toBe(0);
+
+  await frozen.query("commit");
+  await joins;
+  for (const host of phones.slice(0, 6))
+    await expect.poll(() => boothOf(host).state).toBe("shooting");
+});
+
+test("an event of any size near NOTIFY's limit crosses, and a large one that fails is logged", async () => {
+  const env = await placeForTest();
+  const lines = [];
+  const log = createLog("warn", { write: (line) => lines.push(line) });
+  const [{ app }, other] = [
+    await startServer({ env, log }),
+    await startServer({ env }),
+  ];
+  const ada = await other.phone("Ada");
+  let heard = 0;
+  ada.realtime.on("booth:offered", () => (heard += 1));
+  const offer = (length) =>
+    app.deps.publisher.toUsers([ada.userId], "booth:offered", {
+      boothId: randomUUID(),
+      code: "x".repeat(length),
+      host: { id: ada.userId, displayName: "Ada", portrait: null },
+    });
+
+  for (let length = 7500; length < 8000; length += 1) offer(length);
+  await expect.poll(() => heard).toBe(500);
+  expect(lines).toEqual([]);
+
+  await app.db.schema.dropTable("socket_io_attachments").execute();
+  offer(9000);
+  await expect
+    .poll(() => lines.join(""))
+    .toContain("did not reach the other instances");
 });
 
 test("a SQLite deployment moves to PostgreSQL and S3 by restoring its folder", async () => {

@@ -1,7 +1,7 @@
 import { execFileSync } from "node:child_process";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
-import { openSqlite } from "../../src/db/connect";
+import { openSqlite } from "../../src/db/sqlite/open";
 import {
   boothOf,
   drawPicture,
@@ -22,7 +22,9 @@ import { Ledger } from "./party";
 const program = useProgram();
 
 async function openDatabase() {
-  const db = await openSqlite((await placeForTest(createFolderPlace)).DATA_DIR);
+  const { db } = await openSqlite(
+    (await placeForTest(createFolderPlace)).DATA_DIR,
+  );
   onTestFinished(() => db.destroy());
   const write = (id: string, size = 1, into = db) =>
     into
@@ -95,9 +97,7 @@ if (process.platform === "linux") {
 
     limitFiles("100");
     await expectRefusal(lockTake(ada, takeId), "unavailable");
-    await expect(lockCut(ben)).rejects.toThrow(
-      "The server is having trouble",
-    );
+    await expect(lockCut(ben)).rejects.toThrow("The server is having trouble");
     await expect.poll(health).toBe(503);
     expect((await ada.strips.rolls()).items).toEqual([]);
     expect(boothOf(ada).seats[0].cut).toBeNull();

@@ -1,5 +1,6 @@
 import {
   accountApi,
+  isRefusal,
   handoverApi,
   siteApi,
   socialApi,
@@ -13,6 +14,23 @@ import {
 } from "@booth/protocol";
 import type { Http } from "../transport/http";
 
+const CROWD_PAUSE_MS = 2000;
+const CROWD_LIMIT_MS = 3 * 60 * 1000;
+
+/** The server hashes a few passwords a second, and answers `busy` when more arrive together. */
+async function waitOutCrowd(send: () => Promise<Session>): Promise<Session> {
+  const giveUpAt = Date.now() + CROWD_LIMIT_MS;
+  for (;;) {
+    try {
+      return await send();
+    } catch (error) {
+      if (!isRefusal(error, "busy") || Date.now() > giveUpAt) throw error;
+    }
+    const pause = CROWD_PAUSE_MS * (0.5 + Math.random());
+    await new Promise((resolve) => setTimeout(resolve, pause));
+  }
+}
+
 export class AccountService {
   constructor(private readonly http: Http) {}
 
@@ -21,11 +39,11 @@ export class AccountService {
   }
 
   signUp(body: SignInForm): Promise<Session> {
-    return this.http.call(accountApi.signUp, { body });
+    return waitOutCrowd(() => this.http.call(accountApi.signUp, { body }));
   }
 
   signIn(body: SignInForm): Promise<Session> {
-    return this.http.call(accountApi.signIn, { body });
+    return waitOutCrowd(() => this.http.call(accountApi.signIn, { body }));
   }
 
   signInSocially(body: SocialProof): Promise<Session> {
@@ -53,9 +71,10 @@ export class AccountService {
   }
 
   resetPassword(token: string, password: string): Promise<Session> {
-    return this.http.call(accountApi.resetPassword, {
-      body: { token, password },
-    });
+    const body = { token, password };
+    return waitOutCrowd(() =>
+      this.http.call(accountApi.resetPassword, { body }),
+    );
   }
 
   async deleteAccount(): Promise<void> {

@@ -18,6 +18,7 @@ const WRITER_PRAGMAS = [
   // Savepoints keep their undo log in temporary storage.
   "temp_store = MEMORY",
   "busy_timeout = 0",
+  "secure_delete = ON",
 ];
 const READER_PRAGMAS = ["query_only = ON"];
 
@@ -68,8 +69,10 @@ class Lease implements DatabaseConnection {
   }
 }
 
-function createDriver(file: string): Driver {
-  const writer = new Writer(new Connection(file, WRITER_PRAGMAS));
+export const openWriter = (file: string): Writer =>
+  new Writer(new Connection(file, WRITER_PRAGMAS));
+
+function createDriver(file: string, writer: Writer): Driver {
   const reader = new Connection(file, READER_PRAGMAS);
   return {
     init: () => Promise.resolve(),
@@ -95,8 +98,8 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-export const sqliteDialect = (file: string): Dialect => ({
-  createDriver: () => createDriver(file),
+export const sqliteDialect = (file: string, writer: Writer): Dialect => ({
+  createDriver: () => createDriver(file, writer),
   createAdapter: () => new TransactionalAdapter(),
   createQueryCompiler: () => new SqliteQueryCompiler(),
   createIntrospector: (db) => new SqliteIntrospector(db),

@@ -47,6 +47,22 @@ export class Writer {
     }
   }
 
+  /** For what cannot run inside a transaction. */
+  async betweenCommits(
+    work: (database: SQLite.Database) => void,
+  ): Promise<void> {
+    for (;;) {
+      const pass = await this.wait();
+      const { committed } = this;
+      try {
+        if (!committed) return work(this.connection.database);
+      } finally {
+        pass();
+      }
+      await committed.catch(() => undefined);
+    }
+  }
+
   async close(): Promise<void> {
     await this.committed?.catch(() => undefined);
     this.connection.database.close();

@@ -76,6 +76,7 @@ export class AccountStatusService {
       await this.cutRemovals.removeEverywhere(userId);
       await store.reports.close(userId);
       const portraitKey = await store.users.remove(userId);
+      await this.deps.scrub();
       if (portraitKey) await this.files.discard([portraitKey]);
       return true;
     } catch (err) {

@@ -2,27 +2,36 @@ import { randomUUID } from "node:crypto";
 import { Refusal, type Session, type SignInForm } from "@booth/protocol";
 import { checkPassword, hashPassword } from "../../adapters/passwords";
 import type { Dependencies } from "../dependencies";
+import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
 import type { SessionService } from "./sessionService";
-import type { TryLimiter } from "../runtime/tryLimiter";
 
 const WINDOW_MS = 15 * 60 * 1000;
+const FAMILIAR_FOR_MS = 90 * 24 * 60 * 60 * 1000;
+const NO_PASSWORD =
+  "This account has no password. Continue with the provider that you signed up with, or choose “Forgot password?” to add one.";
 
-export const triesAtEmail = (email: string) => ({
-  key: `password:${email}`,
-  max: 10,
+const limit = (key: string, max: number): TryLimit => ({
+  key,
+  max,
   windowMs: WINDOW_MS,
 });
+
 // A party, a school or a mobile network shares one address, so these two are loose.
-const missesFrom = (address: string) => ({
-  key: `password-from:${address}`,
-  max: 200,
-  windowMs: WINDOW_MS,
+const missesFrom = (address: string) => limit(`password-from:${address}`, 200);
+export const signUpsFrom = (address: string) =>
+  limit(`sign-up-from:${address}`, 500);
+
+/** Used up once the right password has come from this address. */
+const familiarity = (passwordHash: string, address: string): TryLimit => ({
+  key: `familiar:${passwordHash}:${address}`,
+  max: 1,
+  windowMs: FAMILIAR_FOR_MS,
 });
-const signUpsFrom = (address: string) => ({
-  key: `sign-up-from:${address}`,
-  max: 500,
-  windowMs: WINDOW_MS,
-});
+
+interface Requester {
+  address: string;
+  gone: AbortSignal;
+}
 
 /** Signing up and in with an email and a password. */
 export class PasswordService {
@@ -32,10 +41,17 @@ export class PasswordService {
     private readonly tries: TryLimiter,
   ) {}
 
-  async signUp(form: SignInForm, address: string): Promise<Session> {
+  async signUp(
+    form: SignInForm,
+    { address, gone }: Requester,
+  ): Promise<Session> {
     const { store, clock } = this.deps;
-    await this.tries.spend([signUpsFrom(address)]);
-    const passwordHash = await hashPassword(form.password);
+    const passwordHash = await this.tries.spendOn([signUpsFrom(address)], () =>
+      hashPassword(form.password, gone),
+    );
+    // They were told that it failed, and their next try would find the email taken.
+    gone.throwIfAborted();
+    await this.tries.restart(familiarity(passwordHash, address));
     return store.transaction(async (tx) => {
       const user = await tx.users.insert({
         id: randomUUID(),
@@ -48,19 +64,29 @@ export class PasswordService {
     });
   }
 
-  async signIn(form: SignInForm, address: string): Promise<Session> {
+  async signIn(
+    form: SignInForm,
+    { address, gone }: Requester,
+  ): Promise<Session> {
     const { store } = this.deps;
-    await this.tries.check([missesFrom(address)]);
-    // Counted before the check, so that guesses sent all at once are limited too.
-    await this.tries.spend([triesAtEmail(form.email)]);
-
     const found = await store.users.findByEmail(form.email);
     const hash = found?.passwordHash ?? null;
-    if (!(await checkPassword(form.password, hash)) || !found) {
+
+    await this.tries.check([missesFrom(address)]);
+    // Keyed by the password's hash, so a new password starts afresh.
+    const limits = await this.guessLimits(hash ?? form.email, address);
+    const isRight = await this.tries.spendOn(limits, () =>
+      checkPassword(form.password, hash, gone),
+    );
+    if (!found || !hash || !isRight) {
       await this.tries.spend([missesFrom(address)]);
-      throw new Refusal("wrong_password");
+      throw new Refusal(
+        "wrong_password",
+        found && !hash ? NO_PASSWORD : undefined,
+      );
     }
-    await this.tries.forgive(triesAtEmail(form.email));
+    await this.tries.refund(limits);
+    await this.tries.restart(familiarity(hash, address));
 
     return store.transaction(async (tx) => {
       const user = await tx.users.hold(found.id);
@@ -68,5 +94,19 @@ export class PasswordService {
       if (user?.passwordHash !== hash) throw new Refusal("wrong_password");
       return this.sessions.open(tx, user);
     });
+  }
+
+  /**
+   * All unfamiliar addresses share ten guesses, so more of them guess no faster, and one can use
+   * only half. An address that the owner has signed in from has ten of its own.
+   */
+  private async guessLimits(
+    target: string,
+    address: string,
+  ): Promise<TryLimit[]> {
+    const fromHere = `password:${target}:${address}`;
+    return (await this.tries.isUsedUp([familiarity(target, address)]))
+      ? [limit(fromHere, 10)]
+      : [limit(fromHere, 5), limit(`password:${target}`, 10)];
   }
 }

@@ -1,7 +1,6 @@
 import { Refusal, type Session } from "@booth/protocol";
 import { hashPassword } from "../../adapters/passwords";
 import type { Dependencies } from "../dependencies";
-import { triesAtEmail } from "./passwordService";
 import type { SessionService } from "./sessionService";
 import { OneTimeSecrets } from "./oneTimeSecrets";
 import type { TryLimiter } from "../runtime/tryLimiter";
@@ -36,17 +35,19 @@ export class ResetService {
   async mailLink(email: string, address: string): Promise<void> {
     const { mailer, store, log } = this.deps;
     if (!mailer) throw new Refusal("no_mail");
-    await this.tries.spend([
+    const limits = [
       { key: `reset-from:${address}`, max: 50, windowMs: HOUR_MS },
       { key: `reset:${email}`, max: 3, windowMs: HOUR_MS / 4 },
-    ]);
-    const user = await store.users.findByEmail(email);
-    if (user?.standing !== "active") return;
+    ];
+    await this.tries.spendOn(limits, async () => {
+      const user = await store.users.findByEmail(email);
+      if (user?.standing !== "active") return;
 
-    const mail = resetMail(await this.makeLink(user.id, true));
-    await mailer.send({ ...mail, to: email }).catch((err: unknown) => {
-      log.error({ err }, "A reset link could not be mailed");
-      throw new Refusal("mail_failed");
+      const mail = resetMail(await this.makeLink(user.id, true));
+      await mailer.send({ ...mail, to: email }).catch((err: unknown) => {
+        log.error({ err }, "A reset link could not be mailed");
+        throw new Refusal("mail_failed");
+      });
     });
   }
 
@@ -64,11 +65,15 @@ export class ResetService {
   }
 
   /** Signs the person in here, and out everywhere else. */
-  async reset(token: string, password: string): Promise<Session> {
+  async reset(
+    token: string,
+    password: string,
+    gone: AbortSignal,
+  ): Promise<Session> {
     const { store, publisher } = this.deps;
     const link = await this.links.peek(token);
     if (!link) throw new Refusal("link_expired");
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await hashPassword(password, gone);
 
     const session = await store.transaction(async (tx) => {
       const user = await tx.users.update(link.userId, {
@@ -82,8 +87,6 @@ export class ResetService {
       return this.sessions.open(tx, user);
     });
     publisher.disconnect(link.userId);
-    const { email } = session.account;
-    if (email) await this.tries.forgive(triesAtEmail(email));
     return session;
   }
 }

@@ -33,8 +33,11 @@ export class SessionService {
     token: string,
     access: "account" | "person",
   ): Promise<Caller> {
-    const { store, clock } = this.deps;
-    const session = await store.sessions.findLive(hashOf(token), clock.now());
+    const { store, expiryClock } = this.deps;
+    const session = await store.sessions.findLive(
+      hashOf(token),
+      expiryClock.now(),
+    );
     if (!session) throw new Refusal("unauthorized");
     if (access === "person" && session.displayName === null) {
       throw new Refusal("profile_needed");

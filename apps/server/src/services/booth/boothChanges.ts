@@ -60,8 +60,9 @@ export class BoothChanges {
   /** For a change that spans two booths, or other rows besides. */
   async transact<T>(work: (tx: BoothTransaction) => Promise<T>): Promise<T> {
     const { store, clock } = this.deps;
-    const changes: BoothChange[] = [];
+    let changes: BoothChange[] = [];
     const result = await store.transaction((repositories) => {
+      changes = [];
       const save = async (before: BoothRecord | null, after: BoothRecord) => {
         await repositories.booths.save(before, after);
         changes.push({ before, after });

@@ -52,7 +52,8 @@ export class InstanceService {
     // The others get as long to return from an outage as to miss beats. SQLite has no others.
     const isOverdue = (beatAt: number) =>
       !settings.databaseUrl ||
-      now - Math.max(beatAt, servingSince) > DEAD_AFTER_MS;
+      // A beat far in the future is from before the clock was set back.
+      Math.min(Math.abs(now - beatAt), now - servingSince) > DEAD_AFTER_MS;
     const dead = instances.filter(
       ({ id, stopped, beatAt }) =>
         id !== this.id && (stopped || isOverdue(beatAt)),
@@ -79,7 +80,7 @@ export class InstanceService {
   }
 
   private async keepTime(follower: FollowingClock): Promise<void> {
-    const { store, publisher, settings, log } = this.deps;
+    const { store, publisher, settings, log, expiryClock } = this.deps;
     if (await follower.creep()) return;
     // Alone, a wrong date harms no countdown. Among others, disagreeing does more harm than a jump.
     if (
@@ -89,7 +90,9 @@ export class InstanceService {
       return;
 
     this.servingSince = null;
+    const from = follower.now();
     await follower.jump();
+    expiryClock.noticeGap(from);
     log.warn("The clock was far off, and has been set");
     // Phones measure the clock afresh when they connect.
     publisher.disconnectLocal();
@@ -97,13 +100,16 @@ export class InstanceService {
 
   /** Comes before our own beat, which would hide the gap from the other instances. */
   private async excuseOutage(): Promise<void> {
-    const { store, clock } = this.deps;
+    const { store, clock, expiryClock } = this.deps;
     const instances = await store.instances.all();
     const since = Math.max(...instances.map(({ beatAt }) => beatAt));
-    if (instances.length === 0 || clock.now() - since <= OUTAGE_MS) return;
-    await this.changes.dispatchAll(await store.booths.occupiedIds(), {
-      type: "excuseOutage",
-      since,
-    });
+    const gap = instances.length > 0 ? clock.now() - since : 0;
+    if (gap > OUTAGE_MS) {
+      expiryClock.noticeGap(since);
+      await this.changes.dispatchAll(await store.booths.occupiedIds(), {
+        type: "excuseOutage",
+        since,
+      });
+    }
   }
 }

@@ -21,6 +21,7 @@ export class JobService {
   private readonly instance: InstanceService;
   private readonly stopping = new AbortController();
   private jobs: RepeatingJob[] = [];
+  private hasMedia = true;
 
   constructor(
     private readonly deps: Dependencies,
@@ -32,9 +33,9 @@ export class JobService {
     this.instance = new InstanceService(deps, changes, presence.instanceId);
   }
 
-  /** Whether the database took the last beat. */
+  /** Whether the database took the last beat, and the media store passed its last check. */
   get isHealthy(): boolean {
-    return this.instance.isServing;
+    return this.instance.isServing && this.hasMedia;
   }
 
   /** `follower` is the services' clock, unless a test has given them its own. */
@@ -50,6 +51,7 @@ export class JobService {
       every(DEADLINES_MS, "deadlines", () => this.fireDeadlines()),
       every(BEAT_MS, "beat", () => instance.beat(follower)),
       every(BEAT_MS, "instances", () => instance.forgetDead()),
+      every(BEAT_MS, "media", () => this.checkMedia()),
       every(BEAT_MS, "drops", () => this.presence.retryDrops()),
       every(BEAT_MS, "outbox", () => publishOutbox(deps)),
       every(EXPIRY_MS, "expiry", () => this.removeExpired()),
@@ -76,10 +78,20 @@ export class JobService {
   }
 
   async removeExpired(): Promise<void> {
-    const { store, clock } = this.deps;
-    const now = clock.now();
+    const { store, expiryClock } = this.deps;
+    const now = expiryClock.now();
     await store.tries.removeExpired(now);
     await store.sessions.removeExpired(now);
     await store.oneTimeSecrets.removeExpired(now);
+  }
+
+  private async checkMedia(): Promise<void> {
+    try {
+      await this.deps.media.check();
+      this.hasMedia = true;
+    } catch (error) {
+      this.hasMedia = false;
+      throw error;
+    }
   }
 }

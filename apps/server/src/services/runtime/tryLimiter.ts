@@ -16,27 +16,54 @@ const storedKey = ({ key }: TryLimit) => hashOf(key);
 export class TryLimiter {
   constructor(private readonly deps: Dependencies) {}
 
+  async isUsedUp(limits: TryLimit[]): Promise<boolean> {
+    const { store, expiryClock } = this.deps;
+    const maxOf = new Map(limits.map((limit) => [storedKey(limit), limit.max]));
+    const counts = await store.tries.counts(
+      [...maxOf.keys()],
+      expiryClock.now(),
+    );
+    return counts.some(({ key, count }) => count >= (maxOf.get(key) ?? 0));
+  }
+
   /** Refuses once any limit is used up, and counts nothing. */
   async check(limits: TryLimit[]): Promise<void> {
-    const { store, clock } = this.deps;
-    const maxOf = new Map(limits.map((limit) => [storedKey(limit), limit.max]));
-    const counts = await store.tries.counts([...maxOf.keys()], clock.now());
-    if (counts.some(({ key, count }) => count >= (maxOf.get(key) ?? 0))) {
+    if (await this.isUsedUp(limits)) throw new Refusal("too_many_tries");
+  }
+
+  /** Counts a try, or refuses it if it is one too many. A refused try counts towards nothing. */
+  async spend(limits: TryLimit[]): Promise<void> {
+    for (const [index, limit] of limits.entries()) {
+      if ((await this.count(limit)) <= limit.max) continue;
+      await this.refund(limits.slice(0, index + 1));
       throw new Refusal("too_many_tries");
     }
   }
 
-  /** Counts a try, and refuses it if it is one too many. */
-  async spend(limits: TryLimit[]): Promise<void> {
-    const { store, clock } = this.deps;
-    for (const limit of limits) {
-      const key = storedKey(limit);
-      const count = await store.tries.add(key, clock.now(), limit.windowMs);
-      if (count > limit.max) throw new Refusal("too_many_tries");
+  /** Counted before the work, so that tries sent all at once are limited, and not if it fails. */
+  async spendOn<T>(limits: TryLimit[], work: () => Promise<T>): Promise<T> {
+    await this.spend(limits);
+    try {
+      return await work();
+    } catch (error) {
+      await this.refund(limits);
+      throw error;
     }
   }
 
-  forgive(limit: TryLimit): Promise<void> {
-    return this.deps.store.tries.remove(storedKey(limit));
+  async refund(limits: TryLimit[]): Promise<void> {
+    const { tries } = this.deps.store;
+    for (const limit of limits) await tries.takeBack(storedKey(limit));
+  }
+
+  /** Starts a new window with one try in it. */
+  async restart(limit: TryLimit): Promise<void> {
+    await this.deps.store.tries.remove(storedKey(limit));
+    await this.count(limit);
+  }
+
+  private count(limit: TryLimit): Promise<number> {
+    const { store, expiryClock } = this.deps;
+    return store.tries.add(storedKey(limit), expiryClock.now(), limit.windowMs);
   }
 }

@@ -1,7 +1,7 @@
 import { EventEmitter } from "node:events";
 import { setImmediate } from "node:timers/promises";
 import pg from "pg";
-import { connectionTo, createPool } from "./postgres";
+import { connectionTo, createPool } from "./pool";
 
 /**
  * What the Socket.IO adapter takes in place of a pool. Given a real one, it would send events over
@@ -12,7 +12,10 @@ export class EventChannel extends EventEmitter<{ listening: [] }> {
   private listener: pg.Client | undefined;
   private isClosed = false;
 
-  constructor(private readonly url: string) {
+  constructor(
+    private readonly url: string,
+    private readonly onFailure: (error: unknown) => void,
+  ) {
     super();
     this.sender = createPool(url, 1);
   }
@@ -20,7 +23,10 @@ export class EventChannel extends EventEmitter<{ listening: [] }> {
   /** The adapter uses these two members and no other. */
   get asPool(): pg.Pool {
     const query = (text: string, values?: unknown[]) =>
-      this.sender.query(text, values);
+      this.sender.query(text, values).catch((error: unknown) => {
+        this.onFailure(error);
+        throw error;
+      });
     return { query, connect: () => this.listen() } as unknown as pg.Pool;
   }
 

@@ -1,11 +1,10 @@
 import { Socket } from "node:net";
-import { sql } from "kysely";
 import pg from "pg";
-import type { Db } from "./tables";
 
 const CONNECT_MS = 5000;
 const STATEMENT_MS = 8000;
 const SILENCE_MS = 10_000;
+const IDLE_IN_TRANSACTION_MS = 5000;
 
 export const connectionTo = (url: string): pg.ClientConfig => ({
   connectionString: url,
@@ -36,7 +35,7 @@ export function createPool(url: string, max: number): pg.Pool {
     max,
     statement_timeout: STATEMENT_MS,
     // An instance that vanishes in a transaction must not keep its booths locked.
-    idle_in_transaction_session_timeout: SILENCE_MS,
+    idle_in_transaction_session_timeout: IDLE_IN_TRANSACTION_MS,
   })
     .on("connect", (client) => {
       const socket = socketOf(client);
@@ -44,29 +43,4 @@ export function createPool(url: string, max: number): pg.Pool {
     })
     .on("acquire", (client) => socketOf(client)?.setTimeout(SILENCE_MS))
     .on("release", (_, client) => socketOf(client)?.setTimeout(0));
-}
-
-/** The Socket.IO adapter passes an event too long for NOTIFY through this table. */
-export function createAdapterTable(db: Db): Promise<void> {
-  return db.transaction().execute(async (trx) => {
-    await sql`select pg_advisory_xact_lock(hashtext('socket_io_attachments'))`.execute(
-      trx,
-    );
-    await sql`create unlogged table if not exists socket_io_attachments (
-      id bigserial primary key,
-      created_at timestamptz default now(),
-      payload bytea
-    )`.execute(trx);
-  });
-}
-
-export async function readDatabaseClock(db: Db): Promise<number> {
-  const { now } = await db
-    .selectNoFrom(
-      sql<number>`(extract(epoch from clock_timestamp()) * 1000)::float8`.as(
-        "now",
-      ),
-    )
-    .executeTakeFirstOrThrow();
-  return now;
 }

@@ -1,0 +1,28 @@
+import { existsSync } from "node:fs";
+import SQLite from "better-sqlite3";
+
+// `secure_delete` zeroes a deleted row. Older copies of it remain in the write-ahead log, and in
+// the unused parts of pages that it was once moved out of. `user_version` says whether any may.
+const MAY_HOLD_COPIES = 0;
+const REWRITTEN = 1;
+
+/** Empties the log, and marks the file to be rewritten. */
+export function scrub(database: SQLite.Database): void {
+  database.pragma(`user_version = ${MAY_HOLD_COPIES}`);
+  database.pragma("wal_checkpoint(TRUNCATE)");
+}
+
+/** This blocks every writer for as long as it takes, so it waits for a start or a stop. */
+export function rewriteIfMarked(file: string): void {
+  if (!existsSync(file)) return;
+  const database = new SQLite(file);
+  try {
+    if (database.pragma("user_version", { simple: true }) === REWRITTEN) return;
+    database.exec(`vacuum; pragma user_version = ${REWRITTEN}`);
+  } catch (error) {
+    // A full disk must not keep the server from starting. The mark stays for the next time.
+    if (!(error instanceof SQLite.SqliteError)) throw error;
+  } finally {
+    database.close();
+  }
+}
