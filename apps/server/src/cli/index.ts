@@ -15,9 +15,17 @@ const writeLine = (line: string) => void process.stdout.write(`${line}\n`);
 
 /** With no argument it serves. Otherwise it runs one of the operator's subcommands. */
 export async function runProgram(args: string[]): Promise<void> {
-  if (args.length === 0) return serve(readSettings(), writeLine);
+  if (args.length === 0) {
+    const { url } = await serve(readSettings());
+    return writeLine(`Shared Photo Booth is at ${url}`);
+  }
   if (args[0] === "help" || args.some((arg) => /^(--help|-h)$/.test(arg))) {
     return writeLine(help());
+  }
+  if (args[0] === "party") {
+    if (args.length > 1) throw new OperatorError(`Usage: ${PROGRAM} party`);
+    // Loaded late, since its certificate library would slow every other start.
+    return (await import("./party")).party(writeLine);
   }
   await runCommand(args, readSettings(), writeLine);
 }
@@ -75,6 +83,7 @@ function help(): string {
     `Usage: ${PROGRAM} [COMMAND]`,
     "",
     "With no command, it serves the API and the web app. Settings come from the environment.",
+    "With `party`, it serves them over HTTPS to the phones on the local network.",
     "These commands take the server's settings, and work while it runs:",
     "",
     ...operatorCommands.map(

@@ -1,14 +1,11 @@
 import { createLog } from "../adapters/log";
-import { startApp } from "../app";
+import { startApp, type App } from "../app";
 import type { Settings } from "../config/settings";
 
 const STOP_WITHIN_MS = 15_000;
 
 /** Serves until a signal. What is under way may finish; what was acknowledged is already safe. */
-export async function serve(
-  settings: Settings,
-  write: (line: string) => void,
-): Promise<void> {
+export async function serve(settings: Settings): Promise<App> {
   // The log may be a file on the very disk that has filled.
   process.stderr.on("error", () => undefined);
   const log = createLog(settings.logLevel, process.stderr);
@@ -27,5 +24,5 @@ export async function serve(
     void app.stop();
   }
   process.on("SIGINT", stop).on("SIGTERM", stop);
-  write(`Shared Photo Booth is at ${app.url}`);
+  return app;
 }

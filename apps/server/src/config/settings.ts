@@ -100,6 +100,7 @@ export function readSettings(environment: Variables = process.env) {
     // The package's bundle lies as deep as this file, so the path holds there too.
     webRoot: resolve(import.meta.dirname, "../../../mobile/dist/web"),
     publicUrl: env.PUBLIC_URL ?? null,
+    demandsHttps: env.PUBLIC_URL?.startsWith("https:") ?? false,
     isLocalRun:
       isLoopback(env.HOST) && !env.PUBLIC_URL && env.TRUST_PROXY.length === 0,
     trustedProxies: env.TRUST_PROXY,
@@ -130,3 +131,18 @@ export function readSettings(environment: Variables = process.env) {
   };
 }
 export type Settings = ReturnType<typeof readSettings>;
+
+/** For a party, which has no proxy, and learns its own address only once it listens. */
+export const readPartySettings = (
+  environment: Variables = process.env,
+): Settings => ({
+  ...readSettings({
+    ...environment,
+    HOST: environment.HOST?.trim() || "0.0.0.0",
+    LOG_LEVEL: environment.LOG_LEVEL?.trim() || "warn",
+    PUBLIC_URL: "https://localhost",
+    TRUST_PROXY: "",
+  }),
+  // HSTS would leave browsers no way past their warning.
+  demandsHttps: false,
+});

@@ -9,9 +9,8 @@ const IN_MEMORY = [SELF, "blob:", "data:"];
 
 export async function addSecurityHeaders(
   app: FastifyInstance,
-  { publicUrl }: Settings,
+  { demandsHttps }: Settings,
 ): Promise<void> {
-  const isHttps = publicUrl?.startsWith("https:") ?? false;
   await app.register(helmet, {
     contentSecurityPolicy: {
       // The defaults upgrade every request to HTTPS, which a home network does not have.
@@ -35,8 +34,8 @@ export async function addSecurityHeaders(
     },
     // It would cut the social sign-in popup off from the page that waits for it.
     crossOriginOpenerPolicy: false,
-    originAgentCluster: isHttps,
-    strictTransportSecurity: isHttps && { includeSubDomains: false },
+    originAgentCluster: demandsHttps,
+    strictTransportSecurity: demandsHttps && { includeSubDomains: false },
     xFrameOptions: { action: "deny" },
   });
 }
