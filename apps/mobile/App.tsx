@@ -8,7 +8,7 @@ import CrashGuard from "./src/components/CrashGuard";
 import { MediaContext } from "./src/components/MediaContext";
 import { useBundledFonts } from "./src/hooks/useBundledFonts";
 import { useMedia } from "./src/hooks/strips/useMedia";
-import Navigation from "./src/navigation/Navigation";
+import Root from "./src/navigation/Root";
 
 export default function App() {
   const fontsReady = useBundledFonts();
@@ -20,7 +20,7 @@ export default function App() {
       <MediaContext value={media}>
         <CrashGuard>
           <AppRoot>
-            <Navigation />
+            <Root />
           </AppRoot>
         </CrashGuard>
       </MediaContext>

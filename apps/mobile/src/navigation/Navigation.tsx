@@ -7,6 +7,7 @@ import { COLORS } from "../config/tokens";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
+import type { LateScreens } from "./types";
 
 const THEME: Theme = {
   ...DefaultTheme,
@@ -22,7 +23,7 @@ const THEME: Theme = {
 
 const DOCUMENT_TITLE = { formatter: () => "Shared Photo Booth" };
 
-export default function Navigation() {
+export default function Navigation(screens: LateScreens) {
   return (
     <NavigationContainer
       ref={navigationRef}
@@ -30,7 +31,7 @@ export default function Navigation() {
       linking={linking}
       documentTitle={DOCUMENT_TITLE}
     >
-      <RootStack />
+      <RootStack {...screens} />
     </NavigationContainer>
   );
 }

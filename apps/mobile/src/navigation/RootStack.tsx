@@ -4,7 +4,6 @@ import { useSession } from "../hooks/account/useSession";
 import EditProfileScreen from "../screens/atelier/EditProfileScreen";
 import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
-import BoothRoomScreen from "../screens/booth/BoothRoomScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
 import HandoverScreen from "../screens/HandoverScreen";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
@@ -15,12 +14,12 @@ import BoothLayout from "./BoothLayout";
 import { ignoreLateMoves } from "./ignoreLateMoves";
 import Scene from "./Scene";
 import Tabs from "./Tabs";
-import type { RootParams } from "./types";
+import type { LateScreens, RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
 /** The session decides which routes exist, so a 401 lands on Sign in by itself. */
-export default function RootStack() {
+export default function RootStack({ BoothRoomScreen }: LateScreens) {
   const { stage } = useSession();
   if (stage === "restoring") return null;
   return (

@@ -4,6 +4,7 @@ import type {
   NavigatorScreenParams,
 } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ComponentType } from "react";
 
 export type TabParams = {
   Booths: undefined;
@@ -29,6 +30,11 @@ export type RootParams = {
 
 export type RootScreenProps<Name extends keyof RootParams> =
   NativeStackScreenProps<RootParams, Name>;
+
+/** A browser fetches these apart from the navigator. */
+export interface LateScreens {
+  BoothRoomScreen: ComponentType<RootScreenProps<"BoothRoom">>;
+}
 
 export type TabScreenProps<Name extends keyof TabParams> = CompositeScreenProps<
   BottomTabScreenProps<TabParams, Name>,

@@ -41,7 +41,6 @@ export default function PortraitPicker({
   return (
     <>
       <Touchable
-        aria-busy={busy}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
         className="items-center gap-2 self-center"

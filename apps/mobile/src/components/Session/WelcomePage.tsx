@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from "react";
 import { Image, View } from "react-native";
-import logo from "../../../assets/icon.png";
+import logo from "../../../public/icon.png";
 import { RADII } from "../../config/tokens";
 import AppText from "../AppText";
 import Screen from "../Screen";

@@ -1,0 +1,5 @@
+// A phone has the whole app from the start. A browser fetches these parts when it needs them.
+export { default as BoothRoomScreen } from "../screens/booth/BoothRoomScreen";
+export { default as Navigation } from "./Navigation";
+
+export function loadTheRest(): void {}
