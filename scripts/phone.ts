@@ -1,28 +1,15 @@
 // Serves on the local network and starts Expo's development server, which prints the QR code.
 import { isIPv4 } from "node:net";
-import { networkInterfaces } from "node:os";
 import app from "../apps/mobile/package.json";
+import { networkAddresses } from "../apps/server/src/party/networkAddress";
 import { loadSettingsFile } from "./settingsFile";
 import { startTool, succeeds } from "./tools";
 import { buildWeb } from "./web/build";
 
-/** This computer's address on the network that the phone shares. */
-function localAddress(): string {
-  const host = process.env.HOST ?? "";
-  if (isIPv4(host) && !/^(0|127)\./.test(host)) return host;
-  const addresses = Object.values(networkInterfaces())
-    .flatMap((entries) => entries ?? [])
-    .filter(({ family, internal }) => family === "IPv4" && !internal)
-    .map(({ address }) => address);
-  // Home networks first: the other ranges are more often a VPN's or a container's.
-  const address =
-    addresses.find((one) => one.startsWith("192.168.")) ?? addresses[0];
-  if (address) return address;
-  throw new Error("This computer is on no network that a phone could share.");
-}
-
 loadSettingsFile();
-const address = localAddress();
+const host = process.env.HOST ?? "";
+const [address] =
+  isIPv4(host) && !/^(0|127)\./.test(host) ? [host] : networkAddresses();
 const serverUrl = `http://${address}:${process.env.PORT ?? 3000}`;
 process.env.HOST = "0.0.0.0";
 

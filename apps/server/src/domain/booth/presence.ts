@@ -51,7 +51,7 @@ export function excuseOutage(
   since: number,
   now: number,
 ): void {
-  const excuse = (moment: number) => Math.min(now, moment + (now - since));
+  const excuse = excusing(since, now);
   for (const seat of booth.seats) {
     if (!isPresent(seat)) seat.lastHeardAt = excuse(seat.lastHeardAt);
   }
@@ -59,6 +59,33 @@ export function excuseOutage(
     booth.filledAt = excuse(booth.filledAt);
   }
 }
+
+/** The clock has jumped from `since`. No time passed by that, and nothing past may lie ahead. */
+export function followClock(
+  booth: BoothRecord,
+  since: number,
+  now: number,
+): void {
+  excuseOutage(booth, since, now);
+  const excuse = excusing(since, now);
+  if (booth.state === "waiting")
+    booth.waitingSince = excuse(booth.waitingSince);
+  booth.calledAt &&= excuse(booth.calledAt);
+  if (since < now) return;
+
+  const notAhead = (moment: number) => Math.min(moment, Math.floor(now));
+  booth.shutterAt &&= notAhead(booth.shutterAt);
+  for (const seat of booth.seats) {
+    seat.joinedAt = notAhead(seat.joinedAt);
+    seat.hereSince = notAhead(seat.hereSince);
+    seat.lastHeardAt = notAhead(seat.lastHeardAt);
+    seat.heldUntil &&= notAhead(seat.heldUntil);
+  }
+}
+
+/** Never moves a moment further back than to now, since two instances may both do this. */
+const excusing = (since: number, now: number) => (moment: number) =>
+  Math.min(now, moment + Math.max(0, now - since));
 
 export const awaySince = (seat: SeatRecord): number | null =>
   isPresent(seat) ? null : seat.lastHeardAt;

@@ -32,7 +32,13 @@ import {
   type Confirmation,
   type Decoration,
 } from "./lab";
-import { attend, drop, excuseOutage, type Attendance } from "./presence";
+import {
+  attend,
+  drop,
+  excuseOutage,
+  followClock,
+  type Attendance,
+} from "./presence";
 import type { Joiner, BoothRecord, CutRecord, Take } from "./record";
 import {
   block,
@@ -56,7 +62,7 @@ export type BoothAction =
   | ({ type: "attend" } & Attendance)
   | { type: "drop"; connectionId: string; heardAt: number }
   | { type: "loseInstances"; instanceIds: string[] }
-  | { type: "excuseOutage"; since: number }
+  | { type: "excuseOutage" | "followClock"; since: number }
   | ({ type: "status" } & SeatStatus)
   | { type: "choosePose"; userId: string; poseId: PoseId | null }
   | ({ type: "shootAgain" | "startNow" | "hold" } & RoundRequest)
@@ -156,6 +162,8 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       );
     case "excuseOutage":
       return excuseOutage(booth, action.since, now);
+    case "followClock":
+      return followClock(booth, action.since, now);
     case "status":
       return reportStatus(booth, action, now);
     case "choosePose":

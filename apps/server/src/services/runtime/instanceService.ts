@@ -11,6 +11,7 @@ export class InstanceService {
   /** Null from a failed beat or a jump of the clock until the time lost has been excused. */
   private servingSince: number | null = null;
   private hasBeaten = false;
+  private hasJumped = false;
 
   constructor(
     private readonly deps: Dependencies,
@@ -34,6 +35,7 @@ export class InstanceService {
         if (!this.isServing) publisher.catchUp();
       }
       this.hasBeaten = true;
+      this.hasJumped = false;
       this.servingSince ??= clock.now();
     } catch (error) {
       this.servingSince = null;
@@ -93,6 +95,7 @@ export class InstanceService {
     const from = follower.now();
     await follower.jump();
     expiryClock.noticeGap(from);
+    this.hasJumped = true;
     log.warn("The clock was far off, and has been set");
     // Phones measure the clock afresh when they connect.
     publisher.disconnectLocal();
@@ -104,10 +107,10 @@ export class InstanceService {
     const instances = await store.instances.all();
     const since = Math.max(...instances.map(({ beatAt }) => beatAt));
     const gap = instances.length > 0 ? clock.now() - since : 0;
-    if (gap > OUTAGE_MS) {
+    if (Math.abs(gap) > OUTAGE_MS) {
       expiryClock.noticeGap(since);
       await this.changes.dispatchAll(await store.booths.occupiedIds(), {
-        type: "excuseOutage",
+        type: this.hasJumped || gap < 0 ? "followClock" : "excuseOutage",
         since,
       });
     }
