@@ -64,7 +64,7 @@ export class PracticeGuest {
       };
       tracker.changed.on(follow);
       tracker.ended.on(({ reason }) => {
-        this.say(`${this.name} ${FAREWELLS[reason]}`);
+        this.say(`${this.name} ${FAREWELLS[reason ?? "left"]}`);
         resolve();
       });
       credentials.rejected.on(() => reject(new Refusal("unauthorized")));

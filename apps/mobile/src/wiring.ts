@@ -7,7 +7,6 @@ import { whenInForeground } from "./services/device/system/whenInForeground";
 import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";
-import { useNetworkStore } from "./stores/network";
 import { wirePush } from "./stores/pushWiring";
 import {
   endSession,
@@ -20,13 +19,7 @@ import { resumeSocialSignIn } from "./stores/socialSignIn";
 import { wireWallet } from "./stores/wallet";
 import { showError } from "./utils/toast";
 
-client.realtime.connection.on((isConnected) =>
-  useNetworkStore.setState({ socketLost: !isConnected }),
-);
-watchNetwork((hasNetwork) => {
-  useNetworkStore.setState({ hasNetwork });
-  if (hasNetwork) void client.realtime.wake();
-});
+watchNetwork((hasNetwork) => client.connectivity.setHasNetwork(hasNetwork));
 onForegroundChange((active) => {
   if (active) void client.realtime.wake();
 });

@@ -110,7 +110,6 @@ function createServers(
     frameworkErrors: sendFailure,
   });
   const io = new Server(http.server, {
-    transports: ["websocket"],
     serveClient: false,
     maxHttpBufferSize: limits.jsonBytes,
     connectTimeout: HANDSHAKE_WITHIN_MS,

@@ -13,6 +13,9 @@ import { MAX_PICTURE_BYTES, MAX_VOICE_BYTES, SEAT_COUNT } from "./limits";
 import { Person } from "./person";
 import { Focus, STICKER_PLACES } from "./stripLayout";
 
+// A newer server may send values that are not listed. Each is read with a `catch`, as the value
+// that promises least. Only an unknown state makes the app ask for an update.
+
 export const BoothKind = z.enum(["lobby", "private"]);
 export type BoothKind = z.infer<typeof BoothKind>;
 
@@ -75,7 +78,7 @@ export type VoiceTag = z.infer<typeof VoiceTag>;
 /** A locked cut. Its id is that of the take that was locked. */
 export const Cut = z.object({
   id: Id,
-  source: CutSource,
+  source: CutSource.catch("library"),
   picture: MediaPath,
   /** The same picture, small enough to cross a slow link at once. */
   preview: MediaPath,
@@ -97,8 +100,8 @@ export const Seat = z.object({
   /** The device that shoots for this seat: the connected one that was used last. */
   cameraDeviceId: z.string().nullable(),
   ready: z.boolean(),
-  attention: Attention,
-  progress: SeatProgress,
+  attention: Attention.catch("other_screen"),
+  progress: SeatProgress.catch("posing"),
   /** Stays out of this round, as a locked seat does. */
   sitsOut: z.boolean(),
   /** While the seat's "Wait" holds the booth: when that runs out. */
@@ -123,7 +126,11 @@ export const EndReason = z.enum([
 export type EndReason = z.infer<typeof EndReason>;
 
 /** Why a person is no longer in a booth. An archived booth's strip has the booth's id. */
-export const Ending = z.object({ boothId: Id, reason: EndReason });
+export const Ending = z.object({
+  boothId: Id,
+  /** Null for one that is newer than this code. */
+  reason: EndReason.nullable().catch(null),
+});
 export type Ending = z.infer<typeof Ending>;
 
 /** A whole booth at one revision, the same for all its members. */
@@ -131,11 +138,11 @@ export const Booth = z.object({
   id: Id,
   revision: z.int(),
   code: z.string(),
-  kind: BoothKind,
+  kind: BoothKind.catch("lobby"),
   state: BoothState,
   hostId: Id,
   frameStyleId: AdditionId,
-  visibilityDraft: Visibility,
+  visibilityDraft: Visibility.catch("shown"),
   stickers: Stickers,
   /** The booth whose members this one was opened for. */
   againOf: Id.nullable(),
@@ -146,7 +153,7 @@ export const Booth = z.object({
   /** When the fourth seat was taken. Null while waiting. */
   filledAt: Moment.nullable(),
   /** The host's pose card. */
-  poseId: PoseId.nullable(),
+  poseId: PoseId.nullable().catch(null),
   /** While a round is called: when it stops waiting for whoever is not looking. */
   waitsUntil: Moment.nullable(),
   /** Counts shared countdowns, so that each fires once. */
@@ -155,7 +162,7 @@ export const Booth = z.object({
   shutterAt: Moment.nullable(),
   /** From Strip Lab on: the day of the shoot in the host's time zone. */
   shotOn: z.iso.date().nullable(),
-  endReason: EndReason.nullable(),
+  endReason: EndReason.nullable().catch(null),
 });
 export type Booth = z.infer<typeof Booth>;
 

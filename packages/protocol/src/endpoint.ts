@@ -41,6 +41,9 @@ export const Moment = z.number();
 /** A path on the server. Fetching it takes the session token. */
 export const MediaPath = z.string().startsWith("/api/");
 
+/** A request may carry a `Moment` here, after which it is refused as `too_late`. */
+export const NOT_AFTER_HEADER = "x-not-after";
+
 export const PageQuery = z.object({ cursor: z.string().max(100).optional() });
 
 export const pageOf = <Item extends z.ZodType>(item: Item) =>

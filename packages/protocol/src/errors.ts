@@ -1,7 +1,9 @@
 import { z } from "zod";
 
-/** Every way that a request can fail: its HTTP status, and words for the person. */
-const REFUSALS = {
+type Refusals = Record<string, readonly [status: number, words: string]>;
+
+/** Every way that the server refuses a request. */
+const FROM_SERVER = {
   // Any request
   bad_request: [400, "That request could not be read."],
   unauthorized: [401, "Please sign in again."],
@@ -11,8 +13,8 @@ const REFUSALS = {
   busy: [429, "Too much at once. Wait a moment and try again."],
   internal: [500, "Something went wrong on our side. Try again."],
   unavailable: [503, "The server is having trouble. Try again in a moment."],
-  offline: [503, "You're offline."],
-  cancelled: [409, "That was stopped, because its session ended."],
+  too_late: [408, "That arrived after its deadline, so it was not done."],
+  app_too_old: [426, "This version of the app is too old. Update it to go on."],
 
   // Accounts
   profile_needed: [403, "Choose a display name first."],
@@ -83,15 +85,6 @@ const REFUSALS = {
     "That voice tag is damaged or cut short. Record it again.",
   ],
   voice_too_long: [422, "A voice tag can be at most 10 seconds long."],
-  // Raised by the device itself, never by the server.
-  camera_denied: [403, "Allow the camera in Settings, or choose a photo."],
-  camera_failed: [409, "The camera didn't take the picture. Have another go."],
-  render_failed: [
-    409,
-    "This device couldn't draw the strip. Try again, or leave the booth and finish it from Rolls on another.",
-  ],
-  microphone_denied: [403, "Allow the microphone to add a voice tag."],
-  microphone_busy: [409, "No microphone is free. Another app may be using it."],
 
   // Strips
   no_such_strip: [404, "This strip is private, or no longer here."],
@@ -108,12 +101,28 @@ const REFUSALS = {
 
   // Safety
   no_such_person: [404, "This person is no longer here."],
-} as const satisfies Record<string, readonly [number, string]>;
+} as const satisfies Refusals;
+
+const REFUSALS = {
+  ...FROM_SERVER,
+  // Raised by the device itself.
+  offline: [503, "You're offline."],
+  cancelled: [409, "That was stopped, because its session ended."],
+  refused: [400, "The server refused that."],
+  camera_denied: [403, "Allow the camera in Settings, or choose a photo."],
+  camera_failed: [409, "The camera didn't take the picture. Have another go."],
+  render_failed: [
+    409,
+    "This device couldn't draw the strip. Try again, or leave the booth and finish it from Rolls on another.",
+  ],
+  microphone_denied: [403, "Allow the microphone to add a voice tag."],
+  microphone_busy: [409, "No microphone is free. Another app may be using it."],
+} as const satisfies Refusals;
 
 export type RefusalCode = keyof typeof REFUSALS;
 
 export const RefusalBody = z.object({
-  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  code: z.enum(Object.keys(FROM_SERVER) as RefusalCode[]),
   message: z.string(),
 });
 export type RefusalBody = z.infer<typeof RefusalBody>;
@@ -143,3 +152,15 @@ export class Refusal extends Error {
 
 export const isRefusal = (error: unknown, code: RefusalCode): boolean =>
   error instanceof Refusal && error.code === code;
+
+const AnyRefusal = z.object({ code: z.string(), message: z.string() });
+
+/** Null if `body` is no refusal. A newer server's code keeps its words, and counts by its status. */
+export function readRefusal(body: unknown, status = 400): Refusal | null {
+  const { data } = AnyRefusal.safeParse(body);
+  if (!data) return null;
+  const code = RefusalBody.shape.code.catch(
+    status >= 500 ? "unavailable" : "refused",
+  );
+  return new Refusal(code.parse(data.code), data.message);
+}

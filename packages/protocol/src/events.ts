@@ -4,7 +4,6 @@ import {
   Booth,
   BoothKind,
   CutSource,
-  EndReason,
   Ending,
   LobbyPage,
   Offer,
@@ -21,10 +20,14 @@ import { RefusalBody } from "./errors";
 import { Strip } from "./strip";
 import { Focus } from "./stripLayout";
 
+/** Raised with each change that an older app cannot follow. */
+export const APP_VERSION = 1;
+
 /** The Socket.IO handshake's `auth`. The device id is new for each launch or browser tab. */
 export const Handshake = z.object({
   token: z.string().max(200),
   deviceId: z.string().min(1).max(64),
+  appVersion: z.int().default(1),
 });
 export type Handshake = z.infer<typeof Handshake>;
 
@@ -41,12 +44,12 @@ export const serverEvents = {
   /** The Lobby's first page, to watchers, whenever it differs. */
   "lobby:update": LobbyPage,
   "seat:joined": Snapshot.extend({ userId: Id }),
-  "seat:left": Snapshot.extend({ userId: Id, reason: EndReason }),
+  "seat:left": Snapshot.extend({ userId: Id, reason: Ending.shape.reason }),
   /** The one event about a booth that changes nothing in it. */
   "seat:reacted": z.object({
     boothId: Id,
     seatIndex: SeatIndex,
-    reaction: Reaction,
+    reaction: Reaction.catch("sparkles"),
   }),
   "shoot:start": Snapshot.extend({ shutterAt: Moment }),
   /** The preview rides along, so that Strip Lab opens without another round trip. */
@@ -193,6 +196,9 @@ export type CommandRequest<C extends Command> = z.output<
 export type CommandReply<C extends Command> = z.output<
   (typeof commands)[C]["reply"]
 >;
+
+/** Any command's input may also say when, on the server's clock, it is too late to carry it out. */
+export const Deadline = z.object({ notAfter: Moment });
 
 export const Acknowledgement = z.union([
   z.object({ error: RefusalBody }),

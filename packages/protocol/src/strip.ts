@@ -28,7 +28,7 @@ export const Strip = z.object({
   cover: MediaPath,
   print: MediaPath,
   thumbnail: MediaPath,
-  visibility: Visibility,
+  visibility: Visibility.catch("shown"),
   frameStyleId: AdditionId,
   shotOn: z.iso.date(),
   archivedAt: Moment,

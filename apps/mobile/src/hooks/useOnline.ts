@@ -1,6 +1,9 @@
-import { isOnline, useNetworkStore } from "../stores/network";
+import { useSyncExternalStore } from "react";
+import { client } from "../services/appClient";
 
-/** Whether the server can be reached, as far as the app knows. */
+const { connectivity } = client;
+const subscribe = (listener: () => void) => connectivity.changed.on(listener);
+
 export function useOnline(): boolean {
-  return useNetworkStore(isOnline);
+  return useSyncExternalStore(subscribe, () => connectivity.isOnline);
 }

@@ -1,7 +1,9 @@
 import { AccountService } from "./account/accountService";
+import { Answers } from "./transport/answers";
 import { BoothService } from "./booth/boothService";
 import { BoothTracker } from "./booth/boothTracker";
 import { ClockService } from "./shoot/clockService";
+import { Connectivity } from "./transport/connectivity";
 import { Credentials } from "./transport/credentials";
 import { CutService } from "./shoot/cutService";
 import { deviceClock, type DeviceClock } from "./shoot/deviceClock";
@@ -32,8 +34,9 @@ export function createClient({
   device = deviceClock,
 }: ClientOptions) {
   const credentials = new Credentials();
-  const http = new Http(baseUrl, credentials, uploader);
-  const realtime = new Realtime(baseUrl, credentials, newId());
+  const answers = new Answers();
+  const http = new Http(baseUrl, credentials, answers, uploader);
+  const realtime = new Realtime(baseUrl, credentials, answers, newId());
   const tracker = new BoothTracker(credentials);
   // Before the booth service, so that a connection's first probe is ahead of its first snapshot.
   const clock = new ClockService(realtime, tracker, device);
@@ -46,8 +49,10 @@ export function createClient({
 
   return {
     accounts: new AccountService(http),
+    answers,
     booths,
     clock,
+    connectivity: new Connectivity(http, realtime),
     credentials,
     cuts,
     emulsion: new EmulsionService(http),

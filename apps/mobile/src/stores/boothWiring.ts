@@ -42,7 +42,9 @@ export function wireBooth(): void {
   });
   tracker.ended.on((ending) => {
     leaveRoom(ending);
-    const words = ENDING_WORDS[ending.reason];
+    const words = ending.reason
+      ? ENDING_WORDS[ending.reason]
+      : "You are no longer in that booth.";
     if (words) whenInForeground(() => showNotice(words));
   });
   booths.synced.on(() => useBoothStore.setState({ isKnown: true }));

@@ -5,7 +5,6 @@ import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
 import { storedSecret } from "../services/device/storage/secrets";
 import { Signal } from "../utils/signal";
-import { useNetworkStore } from "./network";
 import { resumeRevocations, revoke } from "./revocations";
 
 const ACCOUNT_KEY = `${PRIVATE}account`;
@@ -104,7 +103,6 @@ export async function endSession({ hasExpired = true } = {}): Promise<void> {
   client.realtime.disconnect();
   useSessionStore.setState({ stage: "signedOut", account: null, hasExpired });
   client.tracker.reset();
-  useNetworkStore.setState({ socketLost: false });
   sessionEnded.emit();
 
   // A newer session, such as one from a reset link in another tab, owns the device now.

@@ -12,6 +12,8 @@ export const DEFAULT_LIMITS = {
   queuedCommandsForConnection: 32,
   /** How long a connection may leave what it is sent unread. */
   unreadMs: MINUTE,
+  /** An app below this `APP_VERSION` is told to update. */
+  oldestAppVersion: 1,
   connections: 20_000,
   connectionsForAccount: 16,
   uploadsForAccount: 8,

@@ -29,9 +29,12 @@ export function serveRealtime(
   // Before the upgrade, so that a refusal costs no connection.
   io.engine.use(
     (request: IncomingMessage, _: unknown, next: (error?: Error) => void) => {
+      // Each poll of a connection that is already open passes here too.
+      const isOpen = /[?&]sid=/.test(request.url ?? "");
       const hasRoom =
-        !pending.isStopping &&
-        io.engine.clientsCount < settings.limits.connections;
+        isOpen ||
+        (!pending.isStopping &&
+          io.engine.clientsCount < settings.limits.connections);
       next(
         hasRoom && limits.admitAddress(addressOf(request))
           ? undefined
@@ -46,7 +49,9 @@ export function serveRealtime(
     if (!limits.admitAddress(address)) throw new Refusal("busy");
     const handshake = Handshake.safeParse(socket.handshake.auth);
     if (!handshake.success) throw new Refusal("unauthorized");
-    const { token, deviceId } = handshake.data;
+    const { token, deviceId, appVersion } = handshake.data;
+    if (appVersion < settings.limits.oldestAppVersion)
+      throw new Refusal("app_too_old");
     const caller = await sessions.authenticate(token, "person");
 
     const open =

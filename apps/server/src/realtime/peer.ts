@@ -1,6 +1,7 @@
 import {
   CLOCK_PROBE,
   commands,
+  Deadline,
   Refusal,
   type Acknowledgement,
   type Command,
@@ -40,6 +41,8 @@ export class Peer {
   ) {
     this.heardAt = context.clock.now();
     socket.conn.on("heartbeat", () => this.hear());
+    // A device that polls is seldom reading at the moment that it talks.
+    socket.conn.on("flush", () => (this.stuckSince = undefined));
     socket.onAny((event: unknown, ...args: unknown[]) =>
       this.receive(event, args),
     );
@@ -95,8 +98,10 @@ export class Peer {
     command: C,
     input: unknown,
   ): Promise<Acknowledgement> {
-    const { handlers, services, log } = this.context;
+    const { handlers, services, log, clock } = this.context;
     try {
+      const notAfter = Deadline.safeParse(input).data?.notAfter ?? Infinity;
+      if (clock.now() > notAfter) throw new Refusal("too_late");
       const request = commands[command].input.parse(input) as CommandRequest<C>;
       const reply = await handlers[command](this.caller, request, this.socket);
       // Each of these has put this connection into the booth that it returns.

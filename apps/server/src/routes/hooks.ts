@@ -1,12 +1,12 @@
-import { Refusal } from "@booth/protocol";
+import { NOT_AFTER_HEADER, Refusal } from "@booth/protocol";
 import type { FastifyInstance } from "fastify";
 import type { RequestContext } from "../services/runtime/requestContext";
 import { HEALTH_PATH } from "./operations";
 
-/** What every request passes through: the limit for its address, the metrics and the log. */
+/** What every request passes through: the limit for its address, its deadline, the metrics and the log. */
 export function addRequestHooks(
   app: FastifyInstance,
-  { services, addressOf, pending }: RequestContext,
+  { services, addressOf, pending, clock }: RequestContext,
 ): void {
   app.addHook("onRequest", (request, reply, done) => {
     if (pending.isStopping) return done(new Refusal("unavailable"));
@@ -17,6 +17,11 @@ export function addRequestHooks(
       request.routeOptions.url === HEALTH_PATH ||
       services.limits.admitAddress(addressOf(request.raw));
     done(isAdmitted ? undefined : new Refusal("busy"));
+  });
+
+  app.addHook("preHandler", ({ headers }, _, done) => {
+    const isLate = clock.now() > Number(headers[NOT_AFTER_HEADER]);
+    done(isLate ? new Refusal("too_late") : undefined);
   });
 
   app.addHook("onResponse", (request, reply, done) => {

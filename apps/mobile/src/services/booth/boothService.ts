@@ -1,10 +1,12 @@
 import {
+  isRefusal,
   Refusal,
   type Booth,
   type BoothKind,
   type Command,
   type CommandInput,
   type CommandReply,
+  type Ending,
   type Offer,
   type PoseId,
   type Reaction,
@@ -49,6 +51,8 @@ export class BoothService {
   readonly pictureArrived = new Signal<[path: string, bytes: Uint8Array]>();
   readonly reacted = new Signal<[ServerPayload<"seat:reacted">]>();
   private wantsCamera = true;
+  /** Picks out the booth of a seat request that I was told had failed, until the server has synced. */
+  private isUnwanted: ((booth: Booth) => boolean) | null = null;
 
   constructor(
     private readonly realtime: Realtime,
@@ -59,23 +63,21 @@ export class BoothService {
       if (isConnected) void this.sync();
     });
     for (const event of SNAPSHOT_EVENTS) {
-      realtime.on(event, ({ booth }) => tracker.accept(booth));
+      realtime.on(event, ({ booth }) => this.accept(booth));
     }
     realtime.on("seat:joined", ({ userId }) => {
       // I sat down on another device; this one counts as present too.
       if (userId === tracker.mySeat?.person.id && !this.holdsCamera)
         void this.sync();
     });
-    realtime.on("seat:left", ({ booth, reason }) =>
-      tracker.accept(booth, reason),
-    );
+    realtime.on("seat:left", ({ booth, reason }) => this.accept(booth, reason));
     realtime.on("cut:locked", ({ booth, seatIndex, preview }) => {
       const cut = booth.seats.find(({ index }) => index === seatIndex)?.cut;
       if (cut && preview) this.pictureArrived.emit(cut.preview, preview);
-      tracker.accept(booth);
+      this.accept(booth);
     });
     realtime.on("visibility:changed", (change) => {
-      if ("booth" in change) tracker.accept(change.booth);
+      if ("booth" in change) this.accept(change.booth);
     });
     realtime.on("seat:reacted", (reacted) => {
       if (reacted.boothId === tracker.booth?.id) this.reacted.emit(reacted);
@@ -98,25 +100,31 @@ export class BoothService {
 
   open(kind: BoothKind, frameStyleId: string, options: SeatingOptions = {}) {
     const boothId = this.newId();
-    return this.send("booth:open", {
-      boothId,
-      kind,
-      frameStyleId,
-      ...seating(options),
-    });
+    const input = { boothId, kind, frameStyleId, ...seating(options) };
+    return this.askForSeat("booth:open", input, ({ id }) => id === boothId);
   }
 
   join(to: CommandInput<"booth:join">["to"], options: SeatingOptions = {}) {
-    return this.send("booth:join", { to, ...seating(options) });
+    return this.askForSeat(
+      "booth:join",
+      { to, ...seating(options) },
+      ({ id, code }) =>
+        "code" in to ? to.code.toUpperCase().includes(code) : to.boothId === id,
+    );
   }
 
   sameFourAgain(stripId: string, options: SeatingOptions = {}) {
-    const boothId = this.newId();
-    return this.send("booth:again", { boothId, stripId, ...seating(options) });
+    const input = { boothId: this.newId(), stripId, ...seating(options) };
+    return this.askForSeat(
+      "booth:again",
+      input,
+      ({ againOf }) => againOf === stripId,
+    );
   }
 
   resume(boothId: string, options: SeatingOptions = {}) {
-    return this.send("booth:resume", { boothId, ...seating(options) });
+    const input = { boothId, ...seating(options) };
+    return this.askForSeat("booth:resume", input, ({ id }) => id === boothId);
   }
 
   async declineOffer(boothId: string): Promise<void> {
@@ -208,17 +216,58 @@ export class BoothService {
       command,
       input,
     );
-    this.tracker.accept(booth);
+    this.accept(booth);
     return booth;
+  }
+
+  /** The server may have seated me though its answer was lost. The next sync gives that seat up. */
+  private async askForSeat<C extends SnapshotCommand>(
+    command: C,
+    input: CommandInput<C>,
+    isAskedFor: (booth: Booth) => boolean,
+  ): Promise<Booth> {
+    this.isUnwanted = null;
+    try {
+      return await this.send(command, input);
+    } catch (error) {
+      if (!isRefusal(error, "offline")) throw error;
+      const { booth } = this.tracker;
+      if (booth && isAskedFor(booth)) return booth;
+      this.isUnwanted = isAskedFor;
+      void this.sync();
+      throw new Refusal(
+        "offline",
+        "The server didn't answer, so that was called off. Try again.",
+      );
+    }
+  }
+
+  private accept(booth: Booth, reason?: Ending["reason"]): void {
+    if (!this.isUnwanted?.(booth)) this.tracker.accept(booth, reason);
+  }
+
+  private async fetchSeat(takeCamera: boolean) {
+    const { realtime, tracker, isUnwanted } = this;
+    const { lastBoothId } = tracker;
+    const reply = await realtime.request("booth:sync", {
+      lastBoothId,
+      takeCamera,
+    });
+    // Only a sync that was sent after the failure can tell how that request ended.
+    if (isUnwanted !== this.isUnwanted) return reply;
+    if (reply.booth && isUnwanted?.(reply.booth)) {
+      await realtime.request("booth:leave", { boothId: reply.booth.id });
+      reply.booth = null;
+    }
+    this.isUnwanted = null;
+    return reply;
   }
 
   private async sync(): Promise<void> {
     const { realtime, tracker } = this;
     if (!realtime.isConnected) return;
     const takeCamera = this.wantsCamera;
-    const reply = await realtime
-      .request("booth:sync", { lastBoothId: tracker.lastBoothId, takeCamera })
-      .catch(() => null);
+    const reply = await this.fetchSeat(takeCamera).catch(() => null);
     if (!reply) {
       // Until a sync gets through, the server counts this device as away.
       if (realtime.isConnected)
@@ -226,7 +275,7 @@ export class BoothService {
       return;
     }
     if (takeCamera) this.wantsCamera = false;
-    if (reply.booth) tracker.accept(reply.booth);
+    if (reply.booth) this.accept(reply.booth);
     if (reply.ending) tracker.end(reply.ending);
     this.offered.emit(reply.offer);
     this.synced.emit();

@@ -1,4 +1,4 @@
-import type { Booth, EndReason, Ending, Seat } from "@booth/protocol";
+import type { Booth, Ending, Seat } from "@booth/protocol";
 import { Signal } from "../../utils/signal";
 import type { Credentials } from "../transport/credentials";
 
@@ -21,7 +21,7 @@ export class BoothTracker {
     return this.booth ? this.seatIn(this.booth) : undefined;
   }
 
-  accept(booth: Booth, reason: EndReason = "left"): void {
+  accept(booth: Booth, reason: Ending["reason"] = "left"): void {
     if (booth.revision <= (this.revisions.get(booth.id) ?? 0)) return;
     this.revisions.set(booth.id, booth.revision);
 
@@ -29,8 +29,11 @@ export class BoothTracker {
     if (!seat || seat.left) {
       const closedByMe =
         booth.endReason === "host_left" && booth.hostId === seat?.person.id;
-      const closing = seat && !closedByMe ? booth.endReason : null;
-      this.end({ boothId: booth.id, reason: closing ?? reason });
+      const isClosing = seat && !closedByMe && booth.state === "closed";
+      this.end({
+        boothId: booth.id,
+        reason: isClosing ? booth.endReason : reason,
+      });
       return;
     }
     const isOlderSeat = seat.joinedAt < (this.mySeat?.joinedAt ?? 0);

@@ -53,7 +53,7 @@ export class CutService {
   ) {
     tracker.changed.on(() => this.followBooth());
     tracker.ended.on(({ reason }) => {
-      if (!MAY_RETURN.includes(reason)) this.discard();
+      if (!reason || !MAY_RETURN.includes(reason)) this.discard();
     });
     booths.synced.on(() => this.upload());
   }

@@ -1,16 +1,17 @@
 import {
+  NOT_AFTER_HEADER,
   pathOf,
+  readRefusal,
   Refusal,
-  RefusalBody,
   type Endpoint,
   type EndpointInput,
   type EndpointReply,
 } from "@booth/protocol";
+import { unanswered, type Answers } from "./answers";
 import type { Credentials } from "./credentials";
 
 const TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 60_000;
-const UNREACHED = "The server can't be reached. Check your connection.";
 
 export interface Outgoing {
   method: string;
@@ -33,12 +34,16 @@ export interface CallOptions {
   onProgress?: Outgoing["onProgress"];
   /** For a request that ends its own session, and whose answer is still wanted. */
   outlivesSession?: boolean;
+  /** Nobody is waiting to hear whether this change was made. */
+  inBackground?: boolean;
+  timeoutMs?: number;
 }
 
 interface Limits {
   timeoutMs: number;
   signal?: AbortSignal;
   ofSession: boolean;
+  onTimeout?: () => Refusal;
 }
 
 interface Parts {
@@ -64,48 +69,64 @@ export class Http {
   constructor(
     readonly baseUrl: string,
     private readonly credentials: Credentials,
+    private readonly answers: Answers,
     private readonly uploader: Uploader = sendByFetch,
   ) {}
 
   async call<E extends Endpoint>(
     endpoint: E,
     input: EndpointInput<E>,
-    { signal, onProgress, outlivesSession }: CallOptions = {},
+    options: CallOptions = {},
   ): Promise<EndpointReply<E>> {
+    const { method, access, maxBytes } = endpoint;
+    const { onProgress } = options;
+    const { timeoutMs = maxBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS } = options;
     const { params, query = {}, body } = input as Parts;
     const search = Object.entries(query)
       .flatMap(([name, value]) =>
         value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
       )
       .join("&");
-    const token = endpoint.access === "anyone" ? null : this.credentials.token;
+    const token = access === "anyone" ? null : this.credentials.token;
     const isFile = body instanceof Uint8Array;
     const contentType = isFile
       ? "application/octet-stream"
       : "application/json";
 
-    const send = onProgress ? this.uploader : sendByFetch;
-    const timeoutMs = endpoint.maxBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS;
-    const ofSession = token !== null && !outlivesSession;
-    const limits = { timeoutMs, signal, ofSession };
-    const incoming = await this.within(limits, (signal) =>
-      send({
-        method: endpoint.method,
+    const send = async (signal: AbortSignal, notAfter?: number) => {
+      const incoming = await (onProgress ? this.uploader : sendByFetch)({
+        method,
         url: this.baseUrl + pathOf(endpoint, params) + (search && `?${search}`),
         headers: {
           ...bearer(token),
           ...(body !== undefined && { "content-type": contentType }),
+          ...(notAfter && { [NOT_AFTER_HEADER]: String(notAfter) }),
         },
         body: isFile ? body : JSON.stringify(body),
         signal,
         onProgress,
-      }),
-    );
-    if (incoming.status >= 300) throw this.refusalOf(incoming, token);
+      });
+      const json = parseJson(incoming.text);
+      // A hotel's sign-in page answers 200 too.
+      if (incoming.status < 300 && json !== undefined) return json;
+      throw this.refusalOf(incoming, token);
+    };
 
-    const reply = endpoint.reply.safeParse(parseJson(incoming.text));
-    if (reply.success) return reply.data as EndpointReply<E>;
-    throw new Refusal("internal", "The server's answer could not be read.");
+    // An upload with a progress bar says for itself how it is going, and is safe to repeat.
+    const isAwaited = method !== "GET" && !onProgress && !options.inBackground;
+    const answer = await this.within(
+      {
+        timeoutMs,
+        signal: options.signal,
+        ofSession: token !== null && !options.outlivesSession,
+        onTimeout: isAwaited ? unanswered : unreached,
+      },
+      (signal) =>
+        isAwaited
+          ? this.answers.awaitChange(timeoutMs, (time) => send(signal, time))
+          : send(signal),
+    );
+    return this.answers.read(endpoint.reply, answer) as EndpointReply<E>;
   }
 
   /** Fetches a picture or a voice tag by its `MediaPath`. */
@@ -122,37 +143,40 @@ export class Http {
   }
 
   /** Android's HTTP stack never times out by itself, and Hermes lacks `AbortSignal.timeout`. */
-  private within<T>(
-    { timeoutMs, signal, ofSession }: Limits,
+  private async within<T>(
+    { timeoutMs, signal, ofSession, onTimeout = unreached }: Limits,
     work: (signal: AbortSignal) => Promise<T>,
   ): Promise<T> {
     const controller = new AbortController();
     const abort = () => controller.abort();
-    const timer = setTimeout(abort, timeoutMs);
+    let failure = unreached;
+    const timer = setTimeout(() => {
+      failure = onTimeout;
+      abort();
+    }, timeoutMs);
     signal?.addEventListener("abort", abort);
     if (signal?.aborted) abort();
-
-    const answer = work(controller.signal).catch((error: unknown) => {
-      throw error instanceof Refusal
-        ? error
-        : new Refusal("offline", UNREACHED);
-    });
-    return (ofSession ? this.credentials.guard(answer, abort) : answer).finally(
-      () => {
-        clearTimeout(timer);
-        signal?.removeEventListener("abort", abort);
-      },
-    );
+    try {
+      const answer = work(controller.signal);
+      return await (ofSession ? this.credentials.guard(answer, abort) : answer);
+    } catch (error) {
+      throw error instanceof Refusal ? error : failure();
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener("abort", abort);
+    }
   }
 
   private refusalOf({ status, text }: Incoming, token: string | null): Refusal {
-    const { data } = RefusalBody.safeParse(parseJson(text));
-    if (data?.code === "unauthorized") this.credentials.reject(token);
-    if (data) return new Refusal(data.code, data.message);
-    // Not our words, so a proxy in front of the server has answered.
-    return new Refusal(status === 413 ? "too_large" : "unavailable");
+    const refusal = readRefusal(parseJson(text), status);
+    if (refusal?.code === "unauthorized") this.credentials.reject(token);
+    // If these are not our words, something in front of the server has answered.
+    return refusal ?? new Refusal(status === 413 ? "too_large" : "unavailable");
   }
 }
+
+const unreached = () =>
+  new Refusal("offline", "The server can't be reached. Check your connection.");
 
 const bearer = (token: string | null): Record<string, string> =>
   token ? { authorization: `Bearer ${token}` } : {};

@@ -1,10 +1,10 @@
 import {
-  Acknowledgement,
+  APP_VERSION,
   CLOCK_PROBE,
   commands,
   Moment,
+  readRefusal,
   Refusal,
-  RefusalBody,
   serverEvents,
   type Command,
   type CommandInput,
@@ -13,7 +13,10 @@ import {
   type ServerPayload,
 } from "@booth/protocol";
 import { io, type Socket } from "socket.io-client";
+import { z } from "zod";
+import { reportError } from "../../utils/reportError";
 import { Signal } from "../../utils/signal";
+import { unanswered, type Answers } from "./answers";
 import type { Credentials } from "./credentials";
 
 /** How long a command waits, across reconnects, before the person is told. */
@@ -21,22 +24,40 @@ const PATIENCE_MS = 15_000;
 const PROBE_TIMEOUT_MS = 4000;
 const REDIAL_MS = 1000;
 
+/** The app sends these by itself. A person is waiting on each of the others. */
+const IN_BACKGROUND: Command[] = [
+  "booth:sync",
+  "seat:status",
+  "seat:react",
+  "shoot:fired",
+  "offer:decline",
+  "lobby:watch",
+  "lobby:unwatch",
+];
+
+const Answer = z.object({ error: z.unknown(), reply: z.unknown() }).partial();
+
 /** The app's one socket. It reconnects with backoff until `disconnect` is called. */
 export class Realtime {
   /** Emits true on each connect, and false on each loss or failed attempt. */
   readonly connection = new Signal<[isConnected: boolean]>();
   private readonly socket: Socket;
   private isWanted = false;
+  private hasFailed = false;
+  private isTooOld = false;
   private sentToken: string | null = null;
   private redial: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     baseUrl: string,
     private readonly credentials: Credentials,
+    private readonly answers: Answers,
     readonly deviceId: string,
   ) {
     this.socket = io(baseUrl, {
-      transports: ["websocket"],
+      // Long-polling is for networks that block WebSockets.
+      transports: ["websocket", "polling"],
+      tryAllTransports: true,
       autoConnect: false,
       forceNew: true,
       reconnectionDelay: 400,
@@ -44,19 +65,20 @@ export class Realtime {
       timeout: 10_000,
       auth: (send) => {
         this.sentToken = credentials.token;
-        send({ token: this.sentToken, deviceId });
+        send({ token: this.sentToken, deviceId, appVersion: APP_VERSION });
       },
     });
-    this.socket.on("connect", () => this.connection.emit(true));
-    this.socket.on("disconnect", () => this.handleLoss());
-    this.socket.on("connect_error", (error) => {
-      const refusal = RefusalBody.safeParse("data" in error && error.data).data;
-      if (refusal?.code === "unauthorized") {
-        this.isWanted = this.sentToken !== credentials.token;
-        credentials.reject(this.sentToken);
-      }
-      this.handleLoss();
+    this.socket.on("connect", () => {
+      this.hasFailed = this.isTooOld = false;
+      this.connection.emit(true);
     });
+    this.socket.on("disconnect", () => this.handleLoss());
+    this.socket.on("connect_error", (error) => this.handleFailure(error));
+  }
+
+  /** It is wanted, and has dropped or could not connect. False during the first try. */
+  get isLost(): boolean {
+    return this.hasFailed;
   }
 
   get isConnected(): boolean {
@@ -72,6 +94,7 @@ export class Realtime {
     this.isWanted = false;
     clearTimeout(this.redial);
     this.socket.disconnect();
+    if (this.hasFailed) this.handleLoss();
   }
 
   /** For a return to the foreground or the network: skips the backoff, or finds a dead link. */
@@ -86,7 +109,9 @@ export class Realtime {
   async probe(): Promise<number | null> {
     if (!this.isConnected) return null;
     const answer = await this.send(PROBE_TIMEOUT_MS, CLOCK_PROBE);
-    return Moment.safeParse(answer).data ?? null;
+    const serverNow = Moment.safeParse(answer).data ?? null;
+    if (serverNow) this.answers.hearTime(serverNow);
+    return serverNow;
   }
 
   on<E extends ServerEvent>(
@@ -94,49 +119,65 @@ export class Realtime {
     listener: (payload: ServerPayload<E>) => void,
   ): () => void {
     const name: string = event;
-    const receive = (payload: unknown) =>
-      listener(serverEvents[event].parse(payload) as ServerPayload<E>);
+    const receive = (payload: unknown) => {
+      try {
+        const shape = serverEvents[event];
+        listener(this.answers.read(shape, payload) as ServerPayload<E>);
+      } catch (error) {
+        // Thrown from here, it would stop the event's other listeners.
+        reportError(error);
+      }
+    };
     this.socket.on(name, receive);
     return () => void this.socket.off(name, receive);
   }
 
-  request<C extends Command>(
+  async request<C extends Command>(
     command: C,
     input: CommandInput<C>,
   ): Promise<CommandReply<C>> {
-    return this.credentials.guard(this.insist(command, input));
+    const giveUpAt = performance.now() + PATIENCE_MS;
+    const send = (notAfter?: number) =>
+      this.insist(command, { ...input, notAfter }, giveUpAt);
+    const reply = await this.credentials.guard(
+      IN_BACKGROUND.includes(command)
+        ? send()
+        : this.answers.awaitChange(PATIENCE_MS, send),
+    );
+    return this.answers.read(commands[command].reply, reply) as CommandReply<C>;
   }
 
   /** Every command is safe to repeat, so one whose answer is lost is sent again. */
-  private async insist<C extends Command>(
-    command: C,
-    input: CommandInput<C>,
-  ): Promise<CommandReply<C>> {
+  private async insist(
+    command: Command,
+    input: object,
+    giveUpAt: number,
+  ): Promise<unknown> {
     const { token } = this.credentials;
-    const giveUpAt = performance.now() + PATIENCE_MS;
     const timeLeft = () => giveUpAt - performance.now();
+    let wasSent = false;
 
     while (
       this.isWanted &&
       token === this.credentials.token &&
       timeLeft() > 0
     ) {
+      if (this.isTooOld) throw new Refusal("app_too_old");
       if (!this.isConnected) {
         await this.nextChange(timeLeft());
         continue;
       }
+      wasSent = true;
       const answer = await this.send(timeLeft(), command, input);
       if (answer === undefined) continue;
-      const acknowledgement = Acknowledgement.parse(answer);
-      if ("error" in acknowledgement) {
-        const { code, message } = acknowledgement.error;
-        throw new Refusal(code, message);
-      }
-      return commands[command].reply.parse(
-        acknowledgement.reply,
-      ) as CommandReply<C>;
+      const { error, reply } = this.answers.read(Answer, answer);
+      const refusal = readRefusal(error);
+      if (refusal) throw refusal;
+      return reply;
     }
-    throw new Refusal("offline");
+    throw wasSent && !IN_BACKGROUND.includes(command)
+      ? unanswered()
+      : new Refusal("offline");
   }
 
   /** Undefined if the time runs out or the socket drops first. */
@@ -163,10 +204,24 @@ export class Realtime {
     });
   }
 
+  private handleFailure(error: Error): void {
+    const code = readRefusal("data" in error && error.data)?.code;
+    if (code === "unauthorized") {
+      this.isWanted = this.sentToken !== this.credentials.token;
+      this.credentials.reject(this.sentToken);
+    }
+    this.isTooOld = code === "app_too_old";
+    if (this.isTooOld) this.answers.outdated.emit();
+    // A network that swallows WebSockets in silence gives no error, so the other way goes first.
+    if (error.message === "timeout") this.socket.io.opts.transports?.reverse();
+    this.handleLoss();
+  }
+
   private handleLoss(): void {
+    this.hasFailed = this.isWanted && !this.isTooOld;
     this.connection.emit(false);
     // Socket.IO gives up when the server ends the connection or refuses the handshake.
-    if (!this.isWanted || this.socket.active) return;
+    if (!this.hasFailed || this.socket.active) return;
     clearTimeout(this.redial);
     this.redial = setTimeout(
       () => this.socket.connect(),
