@@ -10,9 +10,9 @@ import {
   confirmStrip,
 } from "../apps/server/test/stripFactories";
 import { setStage } from "./support";
-import { dialogButton, openBooth, seatNamed } from "./support/booth";
+import { dialogButton, openBooth, seatNamed, setHidden } from "./support/booth";
 import { installProbe, probeOf } from "./support/cameraProbe";
-import { joinFromNode, lockAndFetch } from "./support/shooting";
+import { joinFromNode, lockAndFetch, seatInBrowser } from "./support/shooting";
 
 const stage = setStage();
 
@@ -71,6 +71,40 @@ test("the fill calls a host back from another tab, and three reconnects give one
     "Strip archived",
   ]);
   expect(await page.evaluate("wakeLocks")).toBe(0);
+});
+
+test("the booth waits for a tab in the background, which is called back by a notice, a chime and its title", async () => {
+  stage.server.skipsPoseTime = false;
+  const ada = await stage.openPhone({ path: null });
+  const { page } = ada;
+  await page.addInitScript(DEVICE);
+  await page.addInitScript(installProbe, "well");
+  await page.goto("/");
+  const code = await openBooth(ada, "Private");
+  await setHidden(ada, true);
+  const { phone: ben } = await seatInBrowser(stage, code, { name: "Ben" });
+  const cleo = await joinFromNode(stage, "Cleo", code);
+  const dev = await joinFromNode(stage, "Dev", code);
+  await Promise.all([cleo, dev].map(getReady));
+
+  await ben.sees("Ada is in another app");
+  await ben.button("Start now").waitFor();
+  await ben.screenshot("shoot-other-app");
+  await expect.poll(() => page.title()).toBe("Your friends are waiting");
+  expect(await page.evaluate("notices")).toContain("Your friends are waiting");
+  await expect
+    .poll(() => probeOf(ada))
+    .toMatchObject({ ticks: 3, isOn: false });
+  expect(boothOf(cleo).round).toBe(0);
+
+  await setHidden(ada, false);
+  await ada.button("Wait").click();
+  expect(await page.title()).toBe("Shared Photo Booth");
+  await ben.sees("Ada asked for a moment");
+  stage.server.skipsPoseTime = true;
+  await ada.button("Ready").click();
+  await lockAndFetch(ada, cleo);
+  expect((await probeOf(ada)).frames).toHaveLength(1);
 });
 
 test("someone who closed the app in Strip Lab opens it on the finished strip", async () => {

@@ -17,6 +17,7 @@ import {
 const stage = setStage();
 
 test("acceptance: Shoot starts", async () => {
+  stage.server.skipsPoseTime = false;
   const { phone: ada, booth } = await seatInBrowser(stage, null, {
     camera: "#f00",
   });
@@ -44,6 +45,7 @@ test("acceptance: Shoot starts", async () => {
   await joinByCode(dev, booth.code);
 
   const phones = [ada, ben, cleo, dev];
+  await Promise.all(phones.map((phone) => phone.sees("Strike a pose")));
   for (const phone of phones) await phone.button("Lock cut").waitFor();
   const probes = await Promise.all(phones.map(probeOf));
   for (const { digits, announced, frames, starts, flashed } of probes) {
@@ -87,7 +89,7 @@ test("every seat sees who is awaited, and the countdown does not wait long for a
   await ada.sees(/^Waiting for Cleo$/);
   await stage.server.pass(CAMERA_WAIT_MS);
   await expect.poll(() => boothOf(cleo).round).toBe(1);
-  await ada.sees(/^(Get ready|You missed the countdown)$/);
+  await ada.sees(/^(Strike a pose|Get ready|You missed the countdown)$/);
 });
 
 test("the cut is the mirrored square, and Retake and Again together keep the earlier shot", async () => {
@@ -149,7 +151,7 @@ test("a scheduled shot fires offline and without a flash for reduced motion, and
   await ada.page.reload();
   await ada.page.getByRole("img", { name: "1 of 4 ready" }).waitFor();
   await Promise.all([ben, cleo, dev].map(getReady));
-  await ada.page.getByRole("heading", { name: "Get ready" }).waitFor();
+  await ada.page.getByRole("timer", { name: "Countdown" }).waitFor();
   await ada.setOffline(true);
 
   await ada.button("Lock cut").waitFor();

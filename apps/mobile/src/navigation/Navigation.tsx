@@ -4,6 +4,7 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { COLORS } from "../config/tokens";
+import { useIsCalledBack } from "../hooks/booth/useBoothRoom";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
@@ -21,15 +22,16 @@ const THEME: Theme = {
   },
 };
 
-const DOCUMENT_TITLE = { formatter: () => "Shared Photo Booth" };
-
 export default function Navigation(screens: LateScreens) {
+  const title = useIsCalledBack()
+    ? "Your friends are waiting"
+    : "Shared Photo Booth";
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
       linking={linking}
-      documentTitle={DOCUMENT_TITLE}
+      documentTitle={{ formatter: () => title }}
     >
       <RootStack {...screens} />
     </NavigationContainer>

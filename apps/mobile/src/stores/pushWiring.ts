@@ -1,6 +1,8 @@
 import { push } from "../services/appClient";
 import { notifier } from "../services/device/system/notifier";
 import type { PushMessage } from "../types/push";
+import { isCalledBack } from "../utils/shootSeats";
+import { useBoothStore } from "./booth";
 
 /** They name nobody, since a lock screen shows them to anyone. */
 const NOTICES: Record<PushMessage["type"], { title: string; body: string }> = {
@@ -14,6 +16,12 @@ const NOTICES: Record<PushMessage["type"], { title: string; body: string }> = {
   },
 };
 
+const CALL_BACK = {
+  title: "Your friends are waiting",
+  body: "Come back to the booth for the 3-2-1.",
+  isUrgent: true,
+};
+
 /** The app says all of this on screen too, so it goes on without notifications. */
 const withoutPush = () => undefined;
 
@@ -22,6 +30,13 @@ export function wirePush(): void {
   push.onMessage(({ type, boothId }) => {
     notifier
       .show({ id: `${type} ${boothId}`, ...NOTICES[type] })
+      .catch(withoutPush);
+  });
+  useBoothStore.subscribe(({ room }, before) => {
+    if (!room || !isCalledBack(room) || isCalledBack(before.room)) return;
+    // It shares the fill's id, so that the two never lie side by side.
+    notifier
+      .show({ id: `booth filled ${room.booth.id}`, ...CALL_BACK })
       .catch(withoutPush);
   });
 }

@@ -11,9 +11,17 @@ export interface Push {
   onMessage(handler: (message: PushMessage) => void): () => void;
 }
 
+export interface Notice {
+  id: string;
+  title: string;
+  body: string;
+  /** A browser chimes for it, even without the permission. On a phone every notice sounds. */
+  isUrgent?: boolean;
+}
+
 /** The device's own notifications. */
 export interface Notifier {
   requestPermission(): Promise<boolean>;
-  /** Does nothing without the permission. One with the same id as an earlier one replaces it. */
-  show(notice: { id: string; title: string; body: string }): Promise<void>;
+  /** Shows nothing without the permission. One with the same id as an earlier one replaces it. */
+  show(notice: Notice): Promise<void>;
 }

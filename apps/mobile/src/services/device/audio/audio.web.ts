@@ -3,9 +3,9 @@ import { Refusal } from "@booth/protocol";
 import type { DeviceAudio } from "../../../types/audio";
 import { levelOf } from "../../../utils/levelOf";
 import { permissionOf } from "../system/browserPermission";
+import { audioContext, prepareTick, tick } from "./tones";
 
 const METER_INTERVAL_MS = 80;
-const TICK = { hertz: 1200, seconds: 0.06, volume: 0.2 };
 
 /** The smallest WebAssembly module with a SIMD instruction, which the encoder needs. */
 const USES_SIMD = Uint8Array.from(
@@ -18,14 +18,6 @@ const loadEncoder = () =>
   import("./aacEncoder").catch(() => {
     throw new Refusal("offline");
   });
-
-let shared: AudioContext | undefined;
-function audioContext(): AudioContext {
-  shared ??= new AudioContext();
-  // It stays suspended until the person has touched the page.
-  void shared.resume();
-  return shared;
-}
 
 async function openMicrophone(): Promise<MediaStream> {
   try {
@@ -70,30 +62,8 @@ export const audio: DeviceAudio = {
     return { ended, stop };
   },
 
-  prepareTick() {
-    audioContext();
-    // Safari wakes a context only from within a touch.
-    addEventListener("click", audioContext, true);
-    return () => {
-      removeEventListener("click", audioContext, true);
-      void shared?.suspend();
-    };
-  },
-
-  tick() {
-    const context = audioContext();
-    // Ticks that queued up in a suspended context would all sound at the first touch.
-    if (context.state !== "running") return;
-    const now = context.currentTime;
-    const tone = new OscillatorNode(context, { frequency: TICK.hertz });
-    const envelope = new GainNode(context);
-    envelope.gain
-      .setValueAtTime(TICK.volume, now)
-      .exponentialRampToValueAtTime(0.001, now + TICK.seconds);
-    tone.connect(envelope).connect(context.destination);
-    tone.start();
-    tone.stop(now + TICK.seconds);
-  },
+  prepareTick,
+  tick,
 
   async isMicrophoneDenied() {
     return !isSecureContext || (await permissionOf("microphone")) === "denied";

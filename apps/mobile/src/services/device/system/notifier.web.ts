@@ -1,4 +1,5 @@
 import type { Notifier } from "../../../types/push";
+import { chime } from "../audio/tones";
 
 /** Safari on an iPhone has notifications only for pages on the home screen. */
 const permission = () =>
@@ -10,7 +11,8 @@ export const notifier: Notifier = {
     return permission() === "granted";
   },
 
-  async show({ id, title, body }) {
+  async show({ id, title, body, isUrgent }) {
+    if (isUrgent) chime();
     if (permission() !== "granted") return;
     const silent = document.hasFocus();
     const options = { body, tag: id, icon: "/icon.png", silent };
