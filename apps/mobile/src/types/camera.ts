@@ -32,8 +32,11 @@ export interface CameraDriver<Preview> {
   ): Promise<"starting" | CameraProblem>;
   stop(): void;
   show(preview: Preview | null): void;
-  /** The viewfinder's square, mirrored as it is shown. The camera is told before this returns. */
-  take(): Promise<Photo>;
+  /**
+   * The viewfinder's square, mirrored as it is shown, from as near `moment` as the camera allows.
+   * That is by `performance.now()`, and has just passed. The camera is told before this returns.
+   */
+  take(moment: number): Promise<Photo>;
   /** Only in a browser, since a computer can have several cameras. */
   choice?: {
     /** Says whether there are several, now and as they come and go. Returns how to stop. */

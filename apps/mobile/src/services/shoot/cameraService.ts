@@ -86,9 +86,9 @@ export class CameraService<Preview> {
   };
 
   /** Call it straight from the shutter: the camera hears of it before any listener does. */
-  shoot(): void {
+  shoot(moment = performance.now()): void {
     if (this.state !== "live") return;
-    const picture = this.driver.take();
+    const picture = this.driver.take(moment);
     const shot = (this.shots += 1);
     const settle = (photo: Photo | null) => {
       clearTimeout(timer);

@@ -12,7 +12,7 @@ const DIGITS: Digit[] = [1, 2, 3];
 export interface CountdownListener {
   onDigit(): void;
   /** Called once. A fair zero is on time, and followed a digit that there was time to see. */
-  onZero(isFair: boolean): void;
+  onZero(moment: number, isFair: boolean): void;
 }
 
 /** A 3-2-1 towards a moment on the device's monotonic clock, which may move on the way. */
@@ -59,6 +59,7 @@ export class Countdown {
   private finish(moment: number): void {
     const now = this.device.now();
     this.listener.onZero(
+      moment,
       this.digit !== null &&
         now - this.warnedAt >= LEAST_WARNING_MS &&
         now - moment <= MOST_LATENESS_MS,

@@ -60,8 +60,8 @@ export class ShootSession<Preview = unknown> {
     this.snapshot = this.read();
 
     let isShared = false;
-    shutter.fired.on((kind) => {
-      camera.shoot();
+    shutter.fired.on((kind, moment) => {
+      camera.shoot(moment);
       isShared = kind === "shared";
     });
     shutter.changed.on((state) => {

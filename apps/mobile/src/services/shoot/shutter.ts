@@ -38,7 +38,7 @@ export class Shutter {
   state: ShutterState = { phase: "idle" };
   readonly changed = new Signal<[ShutterState]>();
   /** Emits straight from the timer, before `changed`, and at most once a round. */
-  readonly fired = new Signal<[ShotKind]>();
+  readonly fired = new Signal<[ShotKind, localMoment: number]>();
   /** `round` is null for a private countdown. */
   private running: { countdown: Countdown; round: Round | null } | null = null;
   private lastRound: Round | null = null;
@@ -98,7 +98,7 @@ export class Shutter {
     this.running?.countdown.cancel();
     const countdown = new Countdown(this.parts.device, {
       onDigit: () => this.showCounting(),
-      onZero: (isFair) => this.handleZero(round, isFair),
+      onZero: (moment, isFair) => this.handleZero(round, moment, isFair),
     });
     this.running = { countdown, round };
     return countdown;
@@ -111,7 +111,11 @@ export class Shutter {
     if (moment !== null) running.countdown.aim(moment);
   }
 
-  private handleZero(round: Round | null, isFair: boolean): void {
+  private handleZero(
+    round: Round | null,
+    moment: number,
+    isFair: boolean,
+  ): void {
     const { clock, device, realtime } = this.parts;
     this.running = null;
     if (!this.isShooter(round)) return this.stop();
@@ -119,7 +123,7 @@ export class Shutter {
       return this.stop("missed");
 
     const firedAt = clock.serverNow();
-    this.fired.emit(round ? "shared" : "own");
+    this.fired.emit(round ? "shared" : "own", moment);
     this.stop();
     if (!round) return;
     const report = { boothId: round.boothId, round: round.round, firedAt };

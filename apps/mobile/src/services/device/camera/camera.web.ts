@@ -7,6 +7,7 @@ import type {
 } from "../../../types/camera";
 import { cutSizeOf, viewfinderOf } from "../../../utils/cutSize";
 import { permissionOf } from "../system/browserPermission";
+import { FrameTimes } from "./frameTimes";
 import {
   canReadCanvas,
   givesPictures,
@@ -48,6 +49,7 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
   private stream: MediaStream | null = null;
   video: HTMLVideoElement | null = null;
   private film: CanvasRenderingContext2D | null = null;
+  private frameTimes: FrameTimes | null = null;
   private onLost: (problem: CameraProblem) => void = () => {};
   private blankTimer: ReturnType<typeof setTimeout> | undefined;
   /** Changes with each start and stop, so that a stream that comes too late is let go. */
@@ -102,6 +104,8 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
 
   show(preview: HTMLVideoElement | null): void {
     this.video = preview;
+    this.frameTimes?.stop();
+    this.frameTimes = preview && new FrameTimes(preview);
     clearTimeout(this.blankTimer);
     if (!preview) return;
     preview.onresize = () => this.loadFilm(preview);
@@ -109,16 +113,21 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
     preview.srcObject = this.stream;
   }
 
-  async take() {
-    const { video, film } = this;
+  async take(moment: number) {
+    const { video, film, frameTimes } = this;
     // A muted track, as during a phone call, shows a frozen or black frame.
     const isMuted = this.stream?.getVideoTracks()[0]?.muted;
-    if (!video || !film || isMuted) throw new Refusal("camera_failed");
+    if (!video || !film || !frameTimes || isMuted)
+      throw new Refusal("camera_failed");
     const frame = { width: video.videoWidth, height: video.videoHeight };
     const { x, y, width, height } = viewfinderOf(frame);
     const side = film.canvas.width;
-    film.drawImage(video, x, y, width, height, 0, 0, side, side);
-    if (!givesPictures(video)) throw new Refusal("camera_failed");
+    await frameTimes.keepNearest(moment, () =>
+      film.drawImage(video, x, y, width, height, 0, 0, side, side),
+    );
+    // A camera that was let go meanwhile has nothing more to give, and the picture stands.
+    if (film === this.film && !givesPictures(video))
+      throw new Refusal("camera_failed");
     return photoOf(film.canvas);
   }
 
