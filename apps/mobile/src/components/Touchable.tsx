@@ -25,6 +25,8 @@ export default function Touchable({
     <Pressable
       role="button"
       {...props}
+      // On a phone, `false` would overrule `aria-disabled`.
+      disabled={props.disabled || undefined}
       {...useAriaDisabled(isIgnoring)}
       onPress={(event) => {
         if (isIgnoring) return;

@@ -1,24 +1,23 @@
 import { Image } from "expo-image";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { LiveTileProps } from "../../types/live";
 
 const uriOf = (jpeg: Uint8Array) =>
   `data:image/jpeg;base64,${btoa(String.fromCharCode(...jpeg))}`;
 
-/** One mounted picture, which takes the next frame only once it has loaded the last. */
+/** One mounted picture. A new source would cancel the one that is loading, so it waits its turn. */
 export default function LiveTile({ name, tile }: LiveTileProps) {
-  const [shown, setShown] = useState({ jpeg: tile.jpeg, isLoading: true });
-  const isNew = uriOf(shown.jpeg) !== uriOf(tile.jpeg);
-  if (!shown.isLoading && isNew) setShown({ jpeg: tile.jpeg, isLoading: true });
-  const handleEnd = () => setShown(({ jpeg }) => ({ jpeg, isLoading: false }));
+  const newest = useMemo(() => uriOf(tile.jpeg), [tile.jpeg]);
+  const [shown, setShown] = useState({ uri: newest, isLoading: true });
+  if (!shown.isLoading && shown.uri !== newest)
+    setShown({ uri: newest, isLoading: true });
 
   return (
     <Image
-      source={{ uri: uriOf(shown.jpeg) }}
+      source={{ uri: shown.uri }}
       cachePolicy="none"
-      onLoad={handleEnd}
-      onError={handleEnd}
+      onLoadEnd={() => setShown(({ uri }) => ({ uri, isLoading: false }))}
       accessible
       role="img"
       aria-label={`${name}, live`}

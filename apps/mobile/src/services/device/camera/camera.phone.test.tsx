@@ -1,11 +1,13 @@
 import { render } from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
+import sharp from "sharp";
 import { camera, quartersOf, SCENE } from "../../../../test/native/camera";
 import { filesOnDisk } from "../../../../test/native/disk";
 import { permissions } from "../../../../test/native/permissions";
 import { bitmaps } from "../../../../test/native/pictures";
 import CameraPreview from "../../../components/Shoot/CameraPreview";
 import { cameraDriver } from "./camera";
+import { frameSource } from "./frameSource";
 
 beforeEach(() => {
   Object.assign(camera, { tilt: 0, calls: [] });
@@ -48,3 +50,31 @@ test("starting an allowed camera keeps the app in front, or each return would st
   expect(await cameraDriver.start()).toBe("starting");
   expect(onChange).not.toHaveBeenCalled();
 });
+
+test("a live frame is a small, silent picture of the viewfinder", async () => {
+  camera.tilt = 60;
+  const frame = await frameSource.grab(160);
+  expect(await sharp(Buffer.from(frame)).metadata()).toMatchObject({
+    format: "jpeg",
+    width: 160,
+    height: 160,
+  });
+  expect([await quartersOf(frame), camera.clicks]).toEqual([SCENE, 0]);
+});
+
+test.each(["arrives", "fails"])(
+  "a frame that is under way at the shutter, and then %s, does not cost the cut",
+  async (outcome) => {
+    let expose;
+    const exposure = new Promise((resolve, reject) => {
+      expose = outcome === "arrives" ? resolve : reject;
+    });
+    jest.spyOn(camera, "exposure").mockReturnValueOnce(exposure);
+    const frame = frameSource.grab(160).catch(() => null);
+    const cut = cameraDriver.take();
+    expect(camera.calls).toHaveLength(Platform.select({ ios: 1, android: 2 }));
+    expose();
+    expect(await cut).toMatchObject({ width: 1080 });
+    expect((await frame) !== null).toBe(outcome === "arrives");
+  },
+);

@@ -42,9 +42,13 @@ export async function takeStill(options: PhotoOptions = {}): Promise<Photo> {
   const taking = viewfinder.camera.takePictureAsync({
     pictureRef: true,
     shutterSound: false,
+    // iOS encodes even a reference.
+    quality: options.quality,
   });
-  const free = () => (underWay = null);
-  underWay = taking.then(free, free);
+  const settled = Promise.allSettled([taking]).then(() => {
+    if (underWay === settled) underWay = null;
+  });
+  underWay = settled;
   const gravity = viewfinder.gravity();
 
   const picture = await taking;
