@@ -12,4 +12,5 @@ afterEach(() => {
 /** Remote push, which the app does not use, and how the toast library calls Reanimated. */
 const LIBRARY_NOTICES = /^\[?expo-notifications|^\[Reanimated\] Dependencies/;
 const { warn } = console;
+console.debug = () => undefined;
 console.warn = (...parts) => LIBRARY_NOTICES.test(parts[0]) || warn(...parts);

@@ -1,21 +1,16 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { Linking } from "react-native";
+import { launchWithLink, openLink } from "../../test/native/app";
 import { presentToastsWith } from "../utils/toast";
 import { settleInvite, useInviteStore, wireInvites } from "./invite";
 
-jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
-jest.mock("../services/device/storage/mediaCache", () => ({}));
-
 const pending = () => useInviteStore.getState().pending;
 
-/** Starts the app afresh on the same storage. Gives a way to open links while it runs. */
+/** Starts the app afresh on the same storage. */
 async function launch(url = null) {
   useInviteStore.setState({ pending: null });
-  Linking.getInitialURL.mockResolvedValue(url);
+  launchWithLink(url);
   wireInvites();
   await new Promise((resolve) => setTimeout(resolve));
-  const [, listener] = Linking.addEventListener.mock.lastCall;
-  return (opened) => listener({ url: opened });
 }
 
 beforeEach(() => AsyncStorage.clear());
@@ -27,8 +22,8 @@ test.each([
 ])(
   "%s invites, whether it launches the app or finds it running",
   async (url) => {
-    const open = await launch();
-    open(url);
+    await launch();
+    openLink(url);
     expect(pending()).toBe("K7M2QX");
 
     await AsyncStorage.clear();
@@ -40,9 +35,9 @@ test.each([
 test("other links are no invites, and a damaged one says so", async () => {
   const toasts = [];
   presentToastsWith(({ words }) => toasts.push(words));
-  const open = await launch("sharedphotobooth://sign-in?code=/j/K7M2QX");
+  await launch("sharedphotobooth://sign-in?code=/j/K7M2QX");
   expect(toasts).toEqual([]);
-  open("sharedphotobooth://j/K7M");
+  openLink("sharedphotobooth://j/K7M");
   expect(toasts).toEqual([expect.stringContaining("link is damaged")]);
   expect(pending()).toBeNull();
 });

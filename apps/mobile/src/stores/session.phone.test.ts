@@ -1,6 +1,7 @@
 import { accountApi, Refusal } from "@booth/protocol";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as SecureStore from "expo-secure-store";
+import { system } from "../../test/native/system";
 import { client } from "../services/appClient";
 import { mediaCache } from "../services/device/storage/mediaCache";
 import {
@@ -10,20 +11,9 @@ import {
   useSessionStore,
 } from "./session";
 
-jest.mock("expo-secure-store", () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
-    setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
-    deleteItemAsync: async (key) => void keychain.delete(key),
-  };
-});
-
 jest.mock("../services/device/storage/mediaCache", () => ({
   mediaCache: { clear: jest.fn() },
 }));
-
-jest.mock("../services/device/system/notifier", () => ({}));
 
 const ANN = {
   id: "0b0e3f0e-6f0c-4c56-9d3e-3a4f1a2b7c11",
@@ -34,7 +24,8 @@ const ANN = {
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
-function relaunch() {
+async function relaunch() {
+  await jest.advanceTimersByTimeAsync(0);
   jest.clearAllTimers();
   client.credentials.set(null);
   useSessionStore.setState(useSessionStore.getInitialState());
@@ -47,13 +38,14 @@ jest.useFakeTimers();
 beforeEach(async () => {
   jest.spyOn(client.http, "call").mockRejectedValue(new Refusal("offline"));
   jest.spyOn(client.realtime, "connect").mockImplementation(() => undefined);
-  await beginSession({ token: "the token", account: ANN });
+  useSessionStore.setState(useSessionStore.getInitialState());
+  await beginSession({ token: "the-token", account: ANN });
   jest.clearAllMocks();
 });
 
 test("the token is in the keychain alone, and opens the app with no network", async () => {
-  expect(await SecureStore.getItemAsync("sessionToken")).toBe("the token");
-  expect(await everythingStored()).not.toContain("the token");
+  expect(await SecureStore.getItemAsync("sessionToken")).toBe("the-token");
+  expect(await everythingStored()).not.toContain("the-token");
 
   await relaunch();
 
@@ -63,16 +55,14 @@ test("the token is in the keychain alone, and opens the app with no network", as
     hasExpired: false,
   });
   expect(client.credentials).toMatchObject({
-    token: "the token",
+    token: "the-token",
     userId: ANN.id,
   });
   expect(client.realtime.connect).toHaveBeenCalledTimes(1);
 });
 
 test("a keychain that can't be read leads to Sign in, with the last person's things gone", async () => {
-  SecureStore.getItemAsync.mockRejectedValueOnce(
-    new Error("Could not decrypt"),
-  );
+  system.keychain.set("sessionToken", new Error("Could not decrypt"));
   await relaunch();
 
   expect(useSessionStore.getState().stage).toBe("signedOut");
@@ -85,7 +75,7 @@ test("signing out offline empties the device, and revokes the token at the next 
 
   expect(useSessionStore.getState().stage).toBe("signedOut");
   expect(await SecureStore.getItemAsync("sessionToken")).toBeNull();
-  expect(await everythingStored()).not.toMatch(/ann@example|the token/);
+  expect(await everythingStored()).not.toMatch(/ann@example|the-token/);
 
   await relaunch();
   await jest.advanceTimersByTimeAsync(0);
@@ -93,7 +83,7 @@ test("signing out offline empties the device, and revokes the token at the next 
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(client.http.call.mock.calls).toEqual([
-    [accountApi.signOut, { body: { token: "the token" } }],
+    [accountApi.signOut, { body: { token: "the-token" } }],
   ]);
   expect(await SecureStore.getItemAsync("tokensToRevoke")).toBeNull();
 });

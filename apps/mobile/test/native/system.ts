@@ -2,7 +2,8 @@
 export const system = {
   haptics: [] as string[],
   awakeTags: new Set<string>(),
-  keychain: new Map<string, string>(),
+  /** An error stands for a value that can no longer be decrypted. */
+  keychain: new Map<string, string | Error>(),
 };
 
 export const systemModules = {
@@ -15,7 +16,11 @@ export const systemModules = {
     deactivate: async (tag) => void system.awakeTags.delete(tag),
   },
   ExpoSecureStore: {
-    getValueWithKeyAsync: async (key) => system.keychain.get(key) ?? null,
+    async getValueWithKeyAsync(key) {
+      const value = system.keychain.get(key) ?? null;
+      if (value instanceof Error) throw value;
+      return value;
+    },
     setValueWithKeyAsync: async (value, key) =>
       void system.keychain.set(key, value),
     deleteValueWithKeyAsync: async (key) => void system.keychain.delete(key),

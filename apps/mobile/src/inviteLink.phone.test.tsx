@@ -1,0 +1,40 @@
+import { waitFor } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { launchWithLink, turnApp } from "../test/native/app";
+import { camera } from "../test/native/camera";
+import { setReachable } from "../test/native/network";
+import { notifications } from "../test/native/notifications";
+import { permissions } from "../test/native/permissions";
+import { system } from "../test/native/system";
+import { launchApp, press, seatOf, sees, withFriends } from "../test/wholeApp";
+
+const friends = withFriends();
+
+test("a link starts the app and seats Ada, and the booth waits while she is in another app", async () => {
+  const { token } = await friends.call("createUser", "Ada");
+  system.keychain.set("sessionToken", token);
+  if (Platform.OS === "android") permissions.camera.reset("lapsed");
+  const { code } = await friends.call("open");
+  launchWithLink(`sharedphotobooth://j/${code}`);
+  launchApp();
+
+  await sees("Ben");
+  await press("Get camera ready");
+  await seatOf(friends, "Ada", { ready: true });
+
+  turnApp("background");
+  await seatOf(friends, "Ada", { ready: false });
+  expect(camera.view).toBeNull();
+  await friends.call("join", code);
+  await waitFor(() => expect(notifications.shown).not.toEqual([]));
+  setReachable(false);
+  await seatOf(friends, "Ada", { awaySince: expect.any(Number) });
+  expect(await friends.call("booth")).toMatchObject({ shutterAt: null });
+
+  setReachable(true);
+  turnApp("active");
+  await press("Lock cut");
+  await seatOf(friends, "Ada", { cut: expect.anything() });
+  expect([camera.openings, camera.calls.length]).toEqual([2, 1]);
+  expect(permissions.camera.prompts).toBe(1);
+});
