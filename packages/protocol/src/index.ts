@@ -10,6 +10,7 @@ export * from "./invite";
 export * from "./inviteCode";
 export * from "./limits";
 export * from "./live";
+export * from "./loopback";
 export * from "./pacer";
 export * from "./person";
 export * from "./safety";

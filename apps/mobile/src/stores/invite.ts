@@ -40,13 +40,11 @@ export function wireInvites(): void {
   });
   watchOpenedLinks(keepInvite);
 
-  const stopAsking = client.booths.synced.on(() => {
+  // At each connect, since the server may have come back as a party, or on another network.
+  client.realtime.connection.on((isConnected) => {
+    if (!isConnected) return;
     client.invites.origin().then(
-      (origin) => {
-        stopAsking();
-        useInviteStore.setState({ origin });
-      },
-      // Asked again at the next reconnect.
+      (origin) => useInviteStore.setState({ origin }),
       () => undefined,
     );
   });

@@ -1,5 +1,5 @@
+import { isLoopback } from "@booth/protocol";
 import { createTransport } from "nodemailer";
-import { isLoopback } from "../config/loopback";
 
 export interface Mail {
   to: string;

@@ -1,5 +1,5 @@
+import { isLoopback } from "@booth/protocol";
 import { renderUnicodeCompact } from "uqr";
-import { isLoopback } from "../config/loopback";
 import { blameSetting } from "../config/operatorError";
 import { readPartySettings } from "../config/settings";
 import { keptCertificate } from "../party/certificate";

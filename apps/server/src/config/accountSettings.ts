@@ -1,5 +1,5 @@
+import { isLoopback } from "@booth/protocol";
 import { z } from "zod";
-import { isLoopback } from "./loopback";
 import { OperatorError } from "./operatorError";
 import { parseVariables, requireTogether, type Variables } from "./variables";
 

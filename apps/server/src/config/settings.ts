@@ -1,9 +1,8 @@
 import { resolve } from "node:path";
-import { PING_INTERVAL_MS, PING_TIMEOUT_MS } from "@booth/protocol";
+import { isLoopback, PING_INTERVAL_MS, PING_TIMEOUT_MS } from "@booth/protocol";
 import { z } from "zod";
 import { readAccountSettings } from "./accountSettings";
 import { DEFAULT_LIMITS } from "./limits";
-import { isLoopback } from "./loopback";
 import {
   addressList,
   origin,

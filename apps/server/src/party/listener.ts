@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { createServer as createHttpServer, type Server } from "node:http";
 import { createServer, isIPv6, type AddressInfo, type Socket } from "node:net";
 import { createServer as createTlsServer } from "node:tls";
-import { isLoopback } from "../config/loopback";
+import { isLoopback } from "@booth/protocol";
 
 const TLS_HANDSHAKE = 0x16;
 const GREETING_WITHIN_MS = 20_000;
