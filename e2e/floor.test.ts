@@ -34,7 +34,7 @@ test("an older browser gets a sentence", async () => {
   await ada.context.addInitScript("delete window.structuredClone");
   await ada.page.route("**/_expo/static/js/**", (route) => route.abort());
   await ada.page.goto("/j/K7M2QX");
-  await ada.sees(/too old .* Safari 15\.4, Chrome 98, Firefox 104 or newer/);
+  await ada.sees(/too old .* Safari 15\.4, Chrome 98, Firefox 125 or newer/);
 });
 
 test("the manifest lets the app go on a home screen", async () => {

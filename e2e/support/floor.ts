@@ -1,5 +1,5 @@
 /** The oldest browsers that the web build starts in, as `public/oldBrowser.js` states them. */
-export const FLOOR = ["safari15.4", "chrome98", "firefox104"];
+export const FLOOR = ["safari15.4", "chrome98", "firefox125"];
 
 /** Runs in every page: takes away the language's built-ins that one of those browsers lacks. */
 export function dropNewBuiltIns() {
@@ -15,7 +15,6 @@ export function dropNewBuiltIns() {
     [URL, "canParse", "parse"],
     [Uint8Array, "fromBase64"],
     [Uint8Array.prototype, "toBase64"],
-    [Intl, "Segmenter"],
     [globalThis, "requestIdleCallback", "cancelIdleCallback"],
   ];
   for (const [owner, ...names] of lacking) {
