@@ -1,6 +1,6 @@
-import type { CameraView } from "expo-camera";
 import { View } from "react-native";
 import type { Webcam } from "../../types/camera";
+import type { Viewfinder } from "../../types/phoneCamera";
 import {
   explain,
   isCameraProblem,
@@ -12,7 +12,7 @@ import CameraPreview from "../Shoot/CameraPreview";
 import SquareNotice from "../Shoot/SquareNotice";
 import Spinner from "../Spinner";
 
-export type WebcamSheetProps = Webcam<CameraView>;
+export type WebcamSheetProps = Webcam<Viewfinder>;
 
 export default function WebcamSheet({
   state,
