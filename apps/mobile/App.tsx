@@ -9,6 +9,7 @@ import { MediaContext } from "./src/components/MediaContext";
 import { useBundledFonts } from "./src/hooks/useBundledFonts";
 import { useMedia } from "./src/hooks/strips/useMedia";
 import Root from "./src/navigation/Root";
+import ServerNotices from "./src/screens/ServerNotices";
 
 export default function App() {
   const fontsReady = useBundledFonts();
@@ -22,6 +23,7 @@ export default function App() {
           <AppRoot>
             <Root />
           </AppRoot>
+          <ServerNotices />
         </CrashGuard>
       </MediaContext>
     </SafeAreaProvider>

@@ -7,6 +7,7 @@ import {
   type TypeName,
 } from "../config/tokens";
 import { TYPEFACES } from "../config/typefaces";
+import { sentenceOf } from "./sentence";
 
 interface AppTextProps extends TextProps {
   variant?: TypeName;
@@ -22,9 +23,11 @@ export default function AppText({
   weight,
   center = false,
   style,
+  children,
   ...props
 }: AppTextProps) {
   const { weight: usualWeight, ...metrics } = TYPE[variant];
+  const sentence = sentenceOf(children);
   return (
     <Text
       {...props}
@@ -33,8 +36,11 @@ export default function AppText({
         TYPEFACES[weight ?? usualWeight],
         { color: COLORS[tone] },
         center && { textAlign: "center" },
+        sentence.style,
         style,
       ]}
-    />
+    >
+      {sentence.children}
+    </Text>
   );
 }

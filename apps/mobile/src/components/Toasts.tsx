@@ -6,6 +6,7 @@ import { COLORS, RADII, TYPE } from "../config/tokens";
 import { TYPEFACES } from "../config/typefaces";
 import { presentToastsWith } from "../utils/toast";
 import Icon from "./Icon";
+import { sentenceOf } from "./sentence";
 
 const ICONS = {
   success: <Icon name="checkmark-circle" size={20} tone="white" />,
@@ -23,6 +24,7 @@ const OPTIONS = {
   titleStyle: {
     color: COLORS.white,
     fontWeight: "normal",
+    writingDirection: "ltr",
     ...TYPEFACES.medium,
     fontSize: TYPE.small.fontSize,
     lineHeight: TYPE.small.lineHeight,
@@ -48,7 +50,10 @@ export default function Toasts() {
     () =>
       presentToastsWith(({ kind, words }) => {
         // The words are the id, so saying the same thing twice shows one toast.
-        toast[kind](words, { id: words, ...(kind === "error" && URGENT) });
+        toast[kind](sentenceOf(words).children as string, {
+          id: words,
+          ...(kind === "error" && URGENT),
+        });
         AccessibilityInfo.announceForAccessibility(words);
       }),
     [],
