@@ -11,9 +11,9 @@ import { expect, onTestFinished, test } from "vitest";
 import { COMMANDS, ROUTES } from "./accessTable";
 import {
   drawPicture,
-  fourPhones,
   lockCut,
   lockTake,
+  NAMES,
   seat,
   uploadPicture,
 } from "./factories";
@@ -29,8 +29,15 @@ const SECRET_FIELDS = /authSubject|pushToken|passwordHash|tokenHash|mediaKey/;
 
 /** Four people's private booth, taken as far as `stage`. The last seat's cut has a voice tag. */
 async function setScene(stage) {
-  const phones = await fourPhones(t.server);
-  const [host, member, , last] = phones;
+  const users = await Promise.all(
+    NAMES.map((name) => t.server.createUser(name)),
+  );
+  await t.server.app.deps.store.users.update(users[2].userId, {
+    kind: "nameOnly",
+    email: null,
+  });
+  const phones = await Promise.all(users.map((user) => t.server.phone(user)));
+  const [host, member, nameOnly, last] = phones;
   const stranger = await t.server.createUser("Eve");
   const { userId: outsiderId } = await t.server.createUser("Finn");
   const { portrait } = await host.http.call(accountApi.savePortrait, {
@@ -38,7 +45,7 @@ async function setScene(stage) {
   });
   const emails = phones.map(({ userId }) => `${userId}@example.test`);
   const scene = {
-    askers: [{}, stranger, member, host],
+    askers: [{}, stranger, nameOnly, member, host],
     last,
     outsiderId,
     portrait,
@@ -48,7 +55,7 @@ async function setScene(stage) {
   const reaches = (name) => STAGES.indexOf(stage) >= STAGES.indexOf(name);
   if (!reaches("waiting")) return scene;
   const { id: boothId, code } = await seat(
-    reaches("shooting") ? phones : [host, member],
+    reaches("shooting") ? phones : [host, member, nameOnly],
   );
   Object.assign(scene, { boothId, code });
   if (!reaches("shooting")) return scene;

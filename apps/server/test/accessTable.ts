@@ -4,15 +4,22 @@ import { silence } from "./silence";
 import { drawPicture } from "./factories";
 import { renderStrip } from "./stripFactories";
 
-// Each row gives the outcome for a signed-out person, a stranger, a member and the host, tried in
-// that order on a private booth or strip. `at` is the stage that they find it in, and `send` makes
-// the request from the scene and from who is asking.
+// Each row gives the outcome for a signed-out person, a stranger, a member with only a name, a member
+// and the host, tried in that order on a private booth or strip. `at` is the stage that they find it
+// in, and `send` makes the request from the scene.
 
 const OK = "ok";
-const ALL = (outcome) => [outcome, outcome, outcome, outcome];
-const SIGNED_IN = ["unauthorized", OK, OK, OK];
-const members = (refusal) => ["unauthorized", refusal, OK, OK];
-const HOST_ONLY = ["unauthorized", "no_such_booth", "host_only", OK];
+const ALL = (outcome) => Array(5).fill(outcome);
+const SIGNED_IN = ["unauthorized", OK, OK, OK, OK];
+const registered = (outcomes) => outcomes.with(2, "account_needed");
+const members = (refusal) => ["unauthorized", refusal, OK, OK, OK];
+const HOST_ONLY = [
+  "unauthorized",
+  "no_such_booth",
+  "host_only",
+  "host_only",
+  OK,
+];
 
 const PASSWORD = "a long password";
 const take = ({ boothId }) => ({ boothId, takeId: randomUUID() });
@@ -35,6 +42,25 @@ export const ROUTES = {
   "GET /api/site": { outcomes: ALL(OK) },
   "GET /api/invite-origin": { outcomes: ALL(OK) },
 
+  "GET /api/invites/:code": {
+    at: "waiting",
+    outcomes: ALL(OK),
+    send: ({ code }) => ({ params: { code } }),
+  },
+  "POST /api/invites/:code/seats": {
+    at: "shooting",
+    outcomes: ALL("booth_full"),
+    send: ({ code }) => ({
+      params: { code },
+      body: { displayName: "Gus", secret: randomUUID(), timeZone: "UTC" },
+    }),
+  },
+  "POST /api/merges": {
+    outcomes: ALL("unauthorized"),
+    send: ({ askers }) => ({
+      body: { nameOnlyToken: askers[2].token, accountToken: "unknown" },
+    }),
+  },
   "POST /api/accounts": {
     outcomes: ALL(OK),
     send: () => ({
@@ -94,17 +120,20 @@ export const ROUTES = {
 
   "GET /api/wallet": { outcomes: SIGNED_IN },
   "POST /api/wallet/receipts": {
-    outcomes: SIGNED_IN,
+    outcomes: registered(SIGNED_IN),
     send: () => ({
       body: { store: TEST_STORE, packId: "emulsion_50", proof: randomUUID() },
     }),
   },
   "PUT /api/wallet/additions/:additionId": {
-    outcomes: ["unauthorized", ...ALL("not_enough_emulsion").slice(1)],
+    outcomes: registered([
+      "unauthorized",
+      ...ALL("not_enough_emulsion").slice(1),
+    ]),
     send: () => ({ params: { additionId: "heart" } }),
   },
 
-  "GET /api/lobby": { at: "waiting", outcomes: SIGNED_IN },
+  "GET /api/lobby": { at: "waiting", outcomes: registered(SIGNED_IN) },
   "GET /api/rolls/unfinished": { at: "lab", outcomes: SIGNED_IN },
   "PUT /api/booths/:boothId/pictures/:takeId": {
     at: "shooting",
@@ -148,7 +177,7 @@ export const ROUTES = {
     }),
   },
   "GET /api/rolls": { at: "archived", outcomes: SIGNED_IN },
-  "GET /api/archive": { at: "archived", outcomes: SIGNED_IN },
+  "GET /api/archive": { at: "archived", outcomes: registered(SIGNED_IN) },
   "GET /api/strips/:stripId": {
     at: "archived",
     outcomes: members("no_such_strip"),
@@ -199,7 +228,7 @@ const againstLast = ({ boothId, last }) => ({ boothId, userId: last.userId });
 
 export const COMMANDS = {
   "clock:probe": { outcomes: SIGNED_IN },
-  "lobby:watch": { at: "waiting", outcomes: SIGNED_IN },
+  "lobby:watch": { at: "waiting", outcomes: registered(SIGNED_IN) },
   "lobby:unwatch": { outcomes: SIGNED_IN },
   "booth:sync": {
     at: "waiting",
@@ -208,12 +237,12 @@ export const COMMANDS = {
   },
   "booth:open": {
     at: "waiting",
-    outcomes: members("no_such_booth"),
+    outcomes: registered(members("no_such_booth")),
     send: inBooth({ kind: "private", frameStyleId: "paper", ...arriving }),
   },
   "booth:join": {
     at: "waiting",
-    outcomes: ["unauthorized", ...ALL("no_such_booth").slice(1)],
+    outcomes: registered(["unauthorized", ...ALL("no_such_booth").slice(1)]),
     send: ({ boothId }) => ({ to: { boothId }, ...arriving }),
   },
   "booth:again": {
@@ -240,7 +269,7 @@ export const COMMANDS = {
   "seat:remove": { at: "shooting", outcomes: HOST_ONLY, send: againstLast },
   "seat:free": {
     at: "shooting",
-    outcomes: ["unauthorized", "no_such_booth", "lock_first", "lock_first"],
+    outcomes: ["unauthorized", "no_such_booth", ...ALL("lock_first").slice(2)],
     send: againstLast,
   },
   "seat:react": {
@@ -285,7 +314,11 @@ export const COMMANDS = {
   },
   "cut:lock": {
     at: "shooting",
-    outcomes: ["unauthorized", "no_such_booth", "take_missing", "take_missing"],
+    outcomes: [
+      "unauthorized",
+      "no_such_booth",
+      ...ALL("take_missing").slice(2),
+    ],
     send: ({ boothId, cut }) => ({
       boothId,
       pictureId: cut.id,

@@ -35,6 +35,8 @@ export interface ServerOptions {
   settings?: Partial<Settings>;
   limits?: Partial<Limits>;
   log?: Logger;
+  /** Data that exists already, and the time at which to open it. */
+  stored?: { place: Place; at: number };
 }
 
 /** The real server on a free port, with a database and media folder of its own. */
@@ -56,9 +58,11 @@ export class TestServer {
     settings,
     limits,
     log = pino({ level: "error" }),
+    stored,
   }: ServerOptions = {}): Promise<TestServer> {
     const clock = new TestClock();
-    const place = await createPlace();
+    if (stored) clock.skip(stored.at - clock.now());
+    const place = stored?.place ?? (await createPlace());
     const app = await startApp({
       settings: {
         ...readSettings({ PORT: "0", ...place.env, ...env }),

@@ -52,11 +52,16 @@ export const Account = z.object({
   /** Null until Profile setup is done. */
   displayName: z.string().nullable(),
   portrait: MediaPath.nullable(),
+  /** Came by an invite, and has neither an email nor a provider yet. */
+  isNameOnly: z.boolean().default(false),
 });
 export type Account = z.infer<typeof Account>;
 
 export const Session = z.object({ token: Secret, account: Account });
 export type Session = z.infer<typeof Session>;
+
+export const Merge = z.object({ nameOnlyToken: Secret, accountToken: Secret });
+export type Merge = z.infer<typeof Merge>;
 
 export const accountApi = {
   signUp: {
@@ -82,6 +87,15 @@ export const accountApi = {
     access: "anyone",
     body: z.object({ token: Secret }),
     reply: Done,
+  },
+  merge: {
+    method: "POST",
+    path: "/api/merges",
+    summary:
+      "Make a user with only a name part of an account, whose token then stands for both",
+    access: "anyone",
+    body: Merge,
+    reply: Account,
   },
   askForReset: {
     method: "POST",

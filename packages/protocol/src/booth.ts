@@ -189,7 +189,7 @@ export const boothApi = {
     method: "GET",
     path: "/api/lobby",
     summary: "Waiting Lobby booths, newest first",
-    access: "person",
+    access: "registered",
     query: PageQuery,
     reply: LobbyPage,
   },

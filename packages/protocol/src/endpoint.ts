@@ -6,8 +6,8 @@ export interface Endpoint {
   /** `:name` marks a member of `params`. */
   path: string;
   summary: string;
-  /** `account` admits someone who has yet to choose a display name; `person` does not. */
-  access: "anyone" | "account" | "person";
+  /** `account` admits someone who has yet to choose a display name; `person` does not. `registered` also refuses someone with only a name. */
+  access: "anyone" | "account" | "person" | "registered";
   params?: z.ZodType;
   query?: z.ZodType;
   /** JSON, or `Bytes` for a file. */

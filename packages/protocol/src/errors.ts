@@ -18,6 +18,7 @@ const FROM_SERVER = {
 
   // Accounts
   profile_needed: [403, "Choose a display name first."],
+  account_needed: [403, "That needs an account. Your rolls come with you."],
   wrong_password: [
     403,
     "That email and password don't match. Try again, or create an account.",

@@ -1,7 +1,41 @@
 import { z } from "zod";
-import type { Endpoint } from "./endpoint";
+import { ProfileForm, Session } from "./account";
+import { Booth } from "./booth";
+import { Id, type Endpoint } from "./endpoint";
+
+const ByCode = z.object({ code: z.string().max(100) });
+
+export const InviteStatus = z.object({
+  state: z.enum(["open", "full", "ended"]).catch("open"),
+  seatsFilled: z.int(),
+});
+export type InviteStatus = z.infer<typeof InviteStatus>;
+
+export const SitDown = ProfileForm.extend({
+  /** Random, and chosen by the caller. A repeat with the same one is the same person. */
+  secret: Id,
+  timeZone: z.string().max(64),
+});
+export type SitDown = z.infer<typeof SitDown>;
 
 export const inviteApi = {
+  status: {
+    method: "GET",
+    path: "/api/invites/:code",
+    summary: "Whether a code's booth has room, and how many are in it",
+    access: "anyone",
+    params: ByCode,
+    reply: InviteStatus,
+  },
+  sitDown: {
+    method: "POST",
+    path: "/api/invites/:code/seats",
+    summary: "Take a seat as a new user with only a name, and sign in",
+    access: "anyone",
+    params: ByCode,
+    body: SitDown,
+    reply: Session.extend({ booth: Booth }),
+  },
   origin: {
     method: "GET",
     path: "/api/invite-origin",

@@ -84,7 +84,7 @@ export const stripApi = {
     method: "GET",
     path: "/api/archive",
     summary: "Shown strips, the one shown last first",
-    access: "person",
+    access: "registered",
     query: StripQuery,
     reply: StripPage,
   },

@@ -20,6 +20,7 @@ const ANN = {
   email: "ann@example.com",
   displayName: "Ann",
   portrait: null,
+  isNameOnly: false,
 };
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

@@ -1,6 +1,7 @@
 import type { Command, CommandReply, CommandRequest } from "@booth/protocol";
 import type { Socket } from "socket.io";
 import type { Services } from "../services";
+import { requireAccount } from "../services/account/sessionService";
 import type { ConnectedCaller } from "../services/booth/presenceService";
 import type { LobbyFeed } from "./lobbyFeed";
 
@@ -62,7 +63,8 @@ export const createHandlers = (
     booths.decorate(caller, boothId, stickers),
   "lab:pass": ({ userId }, { boothId }) =>
     booths.act(boothId, { type: "passHosting", userId }),
-  "lobby:watch": (caller, _request, socket) => lobbyFeed.watch(caller, socket),
+  "lobby:watch": (caller, _request, socket) =>
+    lobbyFeed.watch(requireAccount(caller), socket),
   "lobby:unwatch": (_caller, _request, socket) =>
     lobbyFeed.unwatch(socket).then(done),
 });

@@ -51,7 +51,7 @@ export class BoothRepository {
     statuses: SeatRow["status"][],
   ): Promise<string[]> {
     const rows = await queries.selectIdsOfUser(this.db, { userId, statuses });
-    return rows.map((row) => row.boothId);
+    return [...new Set(rows.map((row) => row.boothId))];
   }
 
   async occupiedIds(): Promise<string[]> {

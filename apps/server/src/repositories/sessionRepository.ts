@@ -6,7 +6,7 @@ const selectLive = compiledOnce(
     db
       .selectFrom("sessions")
       .innerJoin("users", "users.id", "sessions.userId")
-      .select(["sessions.userId", "users.displayName"])
+      .select(["sessions.userId", "users.displayName", "users.kind"])
       .where("tokenHash", "=", tokenHash)
       .where("expiresAt", ">", now),
 );

@@ -7,6 +7,7 @@ import { IdentityRepository } from "./identityRepository";
 import { InstanceRepository } from "./instanceRepository";
 import { LobbyRepository } from "./lobbyRepository";
 import { MediaKeyRepository } from "./mediaKeyRepository";
+import { MergeRepository } from "./mergeRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
 import { OutboxRepository } from "./outboxRepository";
@@ -26,6 +27,7 @@ const repositoriesOn = (db: Db) => ({
   instances: new InstanceRepository(db),
   lobby: new LobbyRepository(db),
   mediaKeys: new MediaKeyRepository(db),
+  merges: new MergeRepository(db),
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
   outbox: new OutboxRepository(db),

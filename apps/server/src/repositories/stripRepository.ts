@@ -44,6 +44,19 @@ export class StripRepository {
       .innerJoin("strips", "strips.id", "mine.stripId")
       .selectAll("strips")
       .where("mine.userId", "=", userId)
+      // After a merge, two cells of a strip can be one person's.
+      .where((eb) =>
+        eb.not(
+          eb.exists(
+            eb
+              .selectFrom("stripMembers as earlier")
+              .select("seatIndex")
+              .whereRef("earlier.stripId", "=", "mine.stripId")
+              .whereRef("earlier.userId", "=", "mine.userId")
+              .whereRef("earlier.seatIndex", "<", "mine.seatIndex"),
+          ),
+        ),
+      )
       .orderBy("mine.archivedAt", "desc")
       .orderBy("mine.stripId", "desc")
       .limit(limit + 1);

@@ -10,6 +10,7 @@ export const toAccount = (user: User): Account => ({
   ...toPerson({ ...user, personId: user.id }),
   displayName: user.displayName,
   email: user.email,
+  isNameOnly: user.kind === "nameOnly",
 });
 
 const holdUser = compiledOnce((db, { id }: { id: string }) =>
@@ -31,6 +32,47 @@ export class UserRepository {
       .onConflict((conflict) => conflict.column("email").doNothing())
       .returningAll()
       .executeTakeFirst();
+  }
+
+  /** Makes or renames a user with only a name. Undefined if the id is now an account's. */
+  putNameOnly(
+    user: Pick<User, "id" | "displayName" | "createdAt">,
+  ): Promise<User | undefined> {
+    return this.db
+      .insertInto("users")
+      .values({ ...user, kind: "nameOnly" })
+      .onConflict((conflict) =>
+        conflict
+          .column("id")
+          .doUpdateSet({ displayName: user.displayName })
+          .where("users.kind", "=", "nameOnly"),
+      )
+      .returningAll()
+      .executeTakeFirst();
+  }
+
+  /** Marks for deletion the older users with only a name who have no strip and no seat. */
+  async retireUnused(createdBefore: number): Promise<string[]> {
+    const rows = await this.db
+      .updateTable("users")
+      .set({ standing: "deleting" })
+      .where("kind", "=", "nameOnly")
+      .where("createdAt", "<=", createdBefore)
+      .where((eb) => {
+        const strips = eb
+          .selectFrom("stripMembers")
+          .select("stripId")
+          .whereRef("userId", "=", "users.id");
+        const seats = eb
+          .selectFrom("seats")
+          .select("boothId")
+          .whereRef("userId", "=", "users.id")
+          .where("status", "!=", "done");
+        return eb.not(eb.exists(strips).or(eb.exists(seats)));
+      })
+      .returning("id")
+      .execute();
+    return rows.map(({ id }) => id);
   }
 
   find(id: string): Promise<User | undefined> {

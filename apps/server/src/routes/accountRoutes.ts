@@ -1,4 +1,10 @@
-import { accountApi, handoverApi, siteApi, socialApi } from "@booth/protocol";
+import {
+  accountApi,
+  handoverApi,
+  inviteApi,
+  siteApi,
+  socialApi,
+} from "@booth/protocol";
 import type { Services } from "../services";
 import type { Route } from "./router";
 
@@ -6,6 +12,8 @@ export function accountRoutes(
   route: Route,
   {
     handovers,
+    merges,
+    nameOnly,
     passwords,
     profiles,
     resets,
@@ -24,6 +32,14 @@ export function accountRoutes(
     await sessions.revoke(body.token);
     return {};
   });
+
+  route(inviteApi.status, ({ params, address }) =>
+    nameOnly.status(params.code, address),
+  );
+  route(inviteApi.sitDown, ({ params, body, address }) =>
+    nameOnly.sitDown(params.code, body, address),
+  );
+  route(accountApi.merge, ({ body }) => merges.merge(body));
 
   route(handoverApi.begin, ({ caller }) => handovers.begin(caller));
   route(handoverApi.owner, ({ body }) => handovers.owner(body.code));

@@ -9,6 +9,8 @@ import { IdentityService } from "./account/identityService";
 import { LimitService } from "./runtime/limitService";
 import { LobbyService } from "./booth/lobbyService";
 import { MediaService } from "./media/mediaService";
+import { MergeService } from "./account/mergeService";
+import { NameOnlyService } from "./account/nameOnlyService";
 import { MetricsService } from "./runtime/metricsService";
 import { OrphanService } from "./media/orphanService";
 import { PasswordService } from "./account/passwordService";
@@ -70,7 +72,23 @@ export function createServices(deps: Dependencies) {
     cutRemovals,
     files,
   );
-  const jobs = new JobService(deps, changes, presence, orphans, accountStatus);
+  const nameOnly = new NameOnlyService(
+    deps,
+    changes,
+    seating,
+    sessions,
+    accountStatus,
+    tries,
+  );
+  const merges = new MergeService(deps, changes, sessions, strips, files);
+  const jobs = new JobService(
+    deps,
+    changes,
+    presence,
+    orphans,
+    accountStatus,
+    nameOnly,
+  );
 
   return {
     seating,
@@ -81,7 +99,9 @@ export function createServices(deps: Dependencies) {
     handovers,
     limits,
     lobby,
+    merges,
     metrics,
+    nameOnly,
     orphans,
     passwords,
     presence,

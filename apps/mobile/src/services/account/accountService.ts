@@ -50,6 +50,11 @@ export class AccountService {
     return this.http.call(socialApi.socialSignIn, { body });
   }
 
+  merge(nameOnlyToken: string, accountToken: string): Promise<Account> {
+    const body = { nameOnlyToken, accountToken };
+    return this.http.call(accountApi.merge, { body });
+  }
+
   async beginHandover(): Promise<string> {
     return (await this.http.call(handoverApi.begin, {})).code;
   }
@@ -86,7 +91,11 @@ export class AccountService {
   }
 
   async signOut(token: string): Promise<void> {
-    await this.http.call(accountApi.signOut, { body: { token } });
+    await this.http.call(
+      accountApi.signOut,
+      { body: { token } },
+      { inBackground: true },
+    );
   }
 
   me(): Promise<Account> {

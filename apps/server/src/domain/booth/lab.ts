@@ -88,6 +88,7 @@ export function resume(
     seat.left = false;
     seat.joinedAt = now;
   }
+  if (!connection) return;
   attend(booth, { userId: person.id, connection, takeCamera: true }, now);
 }
 

@@ -106,5 +106,6 @@ export interface BoothRecord {
 export interface Joiner {
   person: Person;
   timeZone: string;
-  connection: Connection;
+  /** Null for someone whose socket is still to come. */
+  connection: Connection | null;
 }

@@ -47,6 +47,7 @@ import {
   freeStalled,
   join,
   leave,
+  reassign,
   remove,
 } from "./seating";
 
@@ -58,6 +59,7 @@ export type BoothAction =
       userId: string;
       targetId: string;
     }
+  | { type: "reassign"; userId: string; person: Person }
   | { type: "changeProfile"; person: Person }
   | ({ type: "attend" } & Attendance)
   | { type: "drop"; connectionId: string; heardAt: number }
@@ -142,6 +144,8 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return remove(booth, action, now);
     case "block":
       return block(booth, action, now);
+    case "reassign":
+      return reassign(booth, action.userId, action.person);
     case "changeProfile":
       return changeProfile(booth, action.person);
     case "freeStalled":

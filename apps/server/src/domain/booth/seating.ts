@@ -52,6 +52,7 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
       callRound(booth, now);
     }
   }
+  if (!connection) return;
   attend(booth, { userId: person.id, connection, takeCamera: true }, now);
 }
 
@@ -98,6 +99,17 @@ export function block(
 export function changeProfile(booth: BoothRecord, person: Person): void {
   const seat = seatOf(booth, person.id);
   if (seat) Object.assign(seat.person, person);
+}
+
+/** A seat passes to the account that its holder has become part of. */
+export function reassign(
+  booth: BoothRecord,
+  userId: string,
+  person: Person,
+): void {
+  const seat = seatOf(booth, userId);
+  if (seat) seat.person = person;
+  if (booth.hostId === userId) booth.hostId = person.id;
 }
 
 export function freeStalled(

@@ -1,24 +1,37 @@
-import { Refusal, type Session } from "@booth/protocol";
+import { Refusal, type Endpoint, type Session } from "@booth/protocol";
 import { hashOf, newSecret } from "../../adapters/secrets";
 import type { Repositories } from "../../repositories/store";
 import { toAccount, type User } from "../../repositories/userRepository";
 import type { Dependencies } from "../dependencies";
 
 const SESSION_LIFE_MS = 90 * 24 * 60 * 60 * 1000;
+/** Someone with only a name has no other way back to their strips. */
+const NAME_ONLY_LIFE_MS = 400 * SESSION_LIFE_MS;
 
 export interface Caller {
   userId: string;
+  isNameOnly?: boolean;
+}
+
+/** For what lies outside a person's own booths and strips. */
+export function requireAccount<Who extends Caller>(caller: Who): Who {
+  if (caller.isNameOnly) throw new Refusal("account_needed");
+  return caller;
 }
 
 export class SessionService {
   constructor(private readonly deps: Dependencies) {}
 
-  async issue(userId: string, tx: Repositories = this.deps.store) {
+  async issue(
+    userId: string,
+    tx: Repositories = this.deps.store,
+    lifeMs = SESSION_LIFE_MS,
+  ) {
     const token = newSecret();
     await tx.sessions.insert({
       tokenHash: hashOf(token),
       userId,
-      expiresAt: this.deps.clock.now() + SESSION_LIFE_MS,
+      expiresAt: this.deps.clock.now() + lifeMs,
     });
     return token;
   }
@@ -26,23 +39,33 @@ export class SessionService {
   /** Signs in a user who has shown who they are, and whose row the transaction holds. */
   async open(tx: Repositories, user: User): Promise<Session> {
     if (user.standing !== "active") throw new Refusal("suspended");
-    return { token: await this.issue(user.id, tx), account: toAccount(user) };
+    const lifeMs =
+      user.kind === "nameOnly" ? NAME_ONLY_LIFE_MS : SESSION_LIFE_MS;
+    return {
+      token: await this.issue(user.id, tx, lifeMs),
+      account: toAccount(user),
+    };
   }
 
   async authenticate(
     token: string,
-    access: "account" | "person",
+    access: Exclude<Endpoint["access"], "anyone">,
   ): Promise<Caller> {
-    const { store, expiryClock } = this.deps;
-    const session = await store.sessions.findLive(
-      hashOf(token),
-      expiryClock.now(),
-    );
+    const session = await this.find(token);
     if (!session) throw new Refusal("unauthorized");
-    if (access === "person" && session.displayName === null) {
+    if (access !== "account" && session.displayName === null) {
       throw new Refusal("profile_needed");
     }
-    return { userId: session.userId };
+    const caller = {
+      userId: session.userId,
+      isNameOnly: session.kind === "nameOnly",
+    };
+    return access === "registered" ? requireAccount(caller) : caller;
+  }
+
+  find(token: string) {
+    const { store, expiryClock } = this.deps;
+    return store.sessions.findLive(hashOf(token), expiryClock.now());
   }
 
   /** Voids reset links too. After the commit, the caller disconnects the user's sockets. */

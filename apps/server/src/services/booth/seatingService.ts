@@ -17,15 +17,24 @@ import { snapshotOf } from "../../domain/booth/snapshot";
 import type { Repositories } from "../../repositories/store";
 import type { BoothChanges, BoothTransaction } from "./boothChanges";
 import { additionsOf, type Buyer } from "../account/additions";
+import { requireAccount } from "../account/sessionService";
 import type { Dependencies } from "../dependencies";
 import type { ConnectedCaller } from "./presenceService";
 import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
 
 const WRONG_CODE_WINDOW_MS = 10 * 60 * 1000;
 
+/** Someone signed out has only their address. */
+interface Asker {
+  userId?: string;
+  address: string;
+}
+
 /** Looser for an address, since a whole party shares one. */
-const wrongCodeLimits = ({ userId, address }: ConnectedCaller): TryLimit[] => [
-  { key: `code:${userId}`, max: 10, windowMs: WRONG_CODE_WINDOW_MS },
+const wrongCodeLimits = ({ userId, address }: Asker): TryLimit[] => [
+  ...(userId
+    ? [{ key: `code:${userId}`, max: 10, windowMs: WRONG_CODE_WINDOW_MS }]
+    : []),
   { key: `code:${address}`, max: 100, windowMs: WRONG_CODE_WINDOW_MS },
 ];
 
@@ -58,7 +67,7 @@ export class SeatingService {
 
   open(caller: ConnectedCaller, request: CommandRequest<"booth:open">) {
     const { boothId: id, kind, frameStyleId } = request;
-    return this.move(caller, request, async (move) => {
+    return this.move(requireAccount(caller), request, async (move) => {
       if (!(await ownsFrame(this.deps, caller, move.tx, frameStyleId))) {
         throw new Refusal("not_owned");
       }
@@ -68,6 +77,7 @@ export class SeatingService {
 
   async join(caller: ConnectedCaller, request: CommandRequest<"booth:join">) {
     const { to } = request;
+    if ("boothId" in to) requireAccount(caller);
     const boothId =
       "code" in to ? await this.lookUp(caller, to.code) : to.boothId;
     return this.move(caller, request, async (move) => {
@@ -76,6 +86,19 @@ export class SeatingService {
       if (!booth || !isReachable) throw new Refusal("no_such_booth");
       return this.sit(move, booth);
     });
+  }
+
+  /** Seats someone whom `tx` has just made, and who has no socket yet. */
+  async seatNewcomer(
+    tx: BoothTransaction,
+    boothId: string,
+    { userId, timeZone }: { userId: string; timeZone: string },
+  ): Promise<Booth> {
+    const options = { timeZone, leaveCurrent: false };
+    const move = await beginMove(tx, { userId, connection: null }, options);
+    const booth = await move.lock(boothId);
+    if (!booth) throw new Refusal("no_such_booth");
+    return snapshotOf(await this.sit(move, booth));
   }
 
   resume(caller: ConnectedCaller, request: CommandRequest<"booth:resume">) {
@@ -147,7 +170,7 @@ export class SeatingService {
     }
   }
 
-  private async lookUp(caller: ConnectedCaller, text: string): Promise<string> {
+  async lookUp(caller: Asker, text: string): Promise<string> {
     const code = readInviteCode(text);
     const limits = wrongCodeLimits(caller);
     await this.tries.check(limits);
@@ -162,35 +185,13 @@ export class SeatingService {
   }
 
   private async move(
-    { userId, connection }: ConnectedCaller,
-    { timeZone, leaveCurrent }: Options,
+    caller: ConnectedCaller,
+    options: Options,
     toSeat: (move: Move) => Promise<BoothRecord>,
   ): Promise<{ booth: Booth }> {
-    const booth = await this.changes.transact(async (tx) => {
-      const person = await tx.users.lock(userId);
-      if (!person) throw new Refusal("unauthorized");
-      const [currentId] = await tx.booths.idsOf(userId, ["seated"]);
-      const locked = new Map<string, BoothRecord | undefined>();
-
-      return toSeat({
-        tx,
-        joiner: { person, timeZone, connection },
-        holdsSeat: currentId !== undefined,
-        async lock(boothId) {
-          // Always in one order, so that two people who swap booths cannot deadlock.
-          for (const id of new Set([boothId, currentId ?? boothId].sort())) {
-            locked.set(id, await tx.booths.lock(id));
-          }
-          return locked.get(boothId);
-        },
-        async standUp() {
-          const current = currentId && locked.get(currentId);
-          if (!current || !isSeated(current, userId)) return;
-          if (!leaveCurrent) throw new Refusal("in_another_booth");
-          await tx.apply(current, { type: "leave", userId });
-        },
-      });
-    });
+    const booth = await this.changes.transact(async (tx) =>
+      toSeat(await beginMove(tx, caller, options)),
+    );
     return { booth: snapshotOf(booth) };
   }
 
@@ -232,6 +233,36 @@ export class SeatingService {
     await tx.insert(booth);
     return booth;
   }
+}
+
+async function beginMove(
+  tx: BoothTransaction,
+  { userId, connection }: { userId: string } & Pick<Joiner, "connection">,
+  { timeZone, leaveCurrent }: Options,
+): Promise<Move> {
+  const person = await tx.users.lock(userId);
+  if (!person) throw new Refusal("unauthorized");
+  const [currentId] = await tx.booths.idsOf(userId, ["seated"]);
+  const locked = new Map<string, BoothRecord | undefined>();
+
+  return {
+    tx,
+    joiner: { person, timeZone, connection },
+    holdsSeat: currentId !== undefined,
+    async lock(boothId) {
+      // Always in one order, so that two people who swap booths cannot deadlock.
+      for (const id of new Set([boothId, currentId ?? boothId].sort())) {
+        locked.set(id, await tx.booths.lock(id));
+      }
+      return locked.get(boothId);
+    },
+    async standUp() {
+      const current = currentId && locked.get(currentId);
+      if (!current || !isSeated(current, userId)) return;
+      if (!leaveCurrent) throw new Refusal("in_another_booth");
+      await tx.apply(current, { type: "leave", userId });
+    },
+  };
 }
 
 const randomCode = (): string =>

@@ -7,6 +7,7 @@ import type { PresenceService } from "../booth/presenceService";
 import { publishOutbox } from "./outbox";
 import { RepeatingJob } from "./repeatingJob";
 import type { AccountStatusService } from "../account/accountStatusService";
+import type { NameOnlyService } from "../account/nameOnlyService";
 
 const DEADLINES_MS = 250;
 const BEAT_MS = 1000;
@@ -29,6 +30,7 @@ export class JobService {
     private readonly presence: PresenceService,
     private readonly orphans: OrphanService,
     private readonly accountStatus: AccountStatusService,
+    private readonly nameOnly: NameOnlyService,
   ) {
     this.instance = new InstanceService(deps, changes, presence.instanceId);
   }
@@ -56,6 +58,7 @@ export class JobService {
       every(BEAT_MS, "outbox", () => publishOutbox(deps)),
       every(EXPIRY_MS, "expiry", () => this.removeExpired()),
       every(EXPIRY_MS, "deletions", () => this.accountStatus.finishDeletions()),
+      every(ORPHANS_MS, "unused names", () => this.nameOnly.removeUnused()),
       every(ORPHANS_MS, "orphans", () => orphans.sweepIfDue(stopping.signal)),
     ];
     for (const job of this.jobs) job.start();

@@ -16,7 +16,7 @@ import {
 } from "../../domain/strip/record";
 import type { Dependencies } from "../dependencies";
 import type { MediaFile, MediaService } from "../media/mediaService";
-import type { Caller } from "../account/sessionService";
+import { requireAccount, type Caller } from "../account/sessionService";
 
 const viewOfPage = ({ items, nextCursor }: Page<StripRecord>): StripPage => ({
   items: items.map(viewOf),
@@ -99,16 +99,17 @@ export class StripService {
   }
 
   /** A strip that is private, or hidden by a block, is refused like one that never was. */
-  async requireVisible(
-    { userId }: Caller,
-    stripId: string,
-  ): Promise<StripRecord> {
+  async requireVisible(caller: Caller, stripId: string): Promise<StripRecord> {
+    const { userId } = caller;
     const { strips, blocks } = this.deps.store;
     const strip = await strips.find(stripId);
     if (strip && memberOf(strip, userId)) return strip;
     if (strip && strip.shownAt !== null) {
       const blocked = await blocks.among(userId, memberIdsOf(strip));
-      if (blocked.length === 0) return strip;
+      if (blocked.length === 0) {
+        requireAccount(caller);
+        return strip;
+      }
     }
     throw new Refusal("no_such_strip");
   }
