@@ -89,6 +89,10 @@ export class Shutter {
       this.lastRound = { boothId, round, shutterAt };
       this.start(this.lastRound);
       this.aim();
+    } else if (shutterAt !== this.lastRound.shutterAt) {
+      // The server's clock was set back.
+      this.lastRound.shutterAt = shutterAt;
+      this.aim();
     }
     if (!this.running?.round && !this.isShooter(null)) this.stop();
     this.showCounting();
