@@ -81,6 +81,24 @@ test("a canvas that gets nothing from the video is named, and no white cut is ke
   expect(await ada.button("Lock cut").count()).toBe(0);
 });
 
+test("a shot whose first draws leave nothing is drawn again", async () => {
+  const { ada, ben } = await adaInFullBooth(stage, {
+    camera: "#00f",
+    script: () => {
+      const pen = CanvasRenderingContext2D.prototype;
+      const draw = pen.drawImage;
+      let blanks = 5;
+      pen.drawImage = function (source, ...rest) {
+        const isShot =
+          source instanceof HTMLVideoElement && this.canvas.width > 320;
+        if (!isShot || (blanks -= 1) < 0) draw.call(this, source, ...rest);
+      };
+    },
+  });
+  const cut = await lockAndFetch(ada, ben);
+  expect(await quartersOf(cut.bytes)).toEqual(Array(4).fill("blue"));
+});
+
 /** Runs in the page: a computer with a red and a blue webcam, each named by its colour. */
 function plugInTwoWebcams() {
   const devices = navigator.mediaDevices;

@@ -84,7 +84,10 @@ export class ShootSession<Preview = unknown> {
       drafts.save(draft).catch(withoutStorage);
     });
     tracker.changed.on((booth, previous) => {
-      if (booth?.id !== previous?.id) this.hasLeftRoom = false;
+      if (booth?.id !== previous?.id) {
+        this.hasLeftRoom = false;
+        recorder.discard();
+      }
       // A countdown of my own that is no longer on show would fire by surprise.
       if (booth?.state !== previous?.state) shutter.cancelOwn();
     });

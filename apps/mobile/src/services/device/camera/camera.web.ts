@@ -10,8 +10,8 @@ import { permissionOf } from "../system/browserPermission";
 import { FrameTimes } from "./frameTimes";
 import {
   canReadCanvas,
-  givesPictures,
   photoOf,
+  redrawIfBlank,
   whiteCanvas,
 } from "./photoCanvas";
 import {
@@ -26,8 +26,6 @@ const PROBLEMS: Record<string, CameraProblem> = {
   SecurityError: "denied",
   NotFoundError: "missing",
 };
-/** A video can be playing a moment before its first frame can be drawn. */
-const FIRST_FRAME_MS = 1500;
 
 export const cameraHelp: PermissionHelp = {
   words:
@@ -51,7 +49,6 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
   private film: CanvasRenderingContext2D | null = null;
   private frameTimes: FrameTimes | null = null;
   private onLost: (problem: CameraProblem) => void = () => {};
-  private blankTimer: ReturnType<typeof setTimeout> | undefined;
   /** Changes with each start and stop, so that a stream that comes too late is let go. */
   private turn = 0;
 
@@ -96,7 +93,6 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
 
   stop(): void {
     this.turn += 1;
-    clearTimeout(this.blankTimer);
     release(this.stream);
     this.stream = null;
     this.film = null;
@@ -106,10 +102,9 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
     this.video = preview;
     this.frameTimes?.stop();
     this.frameTimes = preview && new FrameTimes(preview);
-    clearTimeout(this.blankTimer);
     if (!preview) return;
     preview.onresize = () => this.loadFilm(preview);
-    preview.onplaying = () => this.expectPictures(preview);
+    preview.onplaying = () => void this.expectPictures(preview);
     preview.srcObject = this.stream;
   }
 
@@ -122,12 +117,11 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
     const frame = { width: video.videoWidth, height: video.videoHeight };
     const { x, y, width, height } = viewfinderOf(frame);
     const side = film.canvas.width;
-    await frameTimes.keepNearest(moment, () =>
-      film.drawImage(video, x, y, width, height, 0, 0, side, side),
-    );
-    // A camera that was let go meanwhile has nothing more to give, and the picture stands.
-    if (film === this.film && !givesPictures(video))
-      throw new Refusal("camera_failed");
+    const draw = () =>
+      film.drawImage(video, x, y, width, height, 0, 0, side, side);
+    film.clearRect(0, 0, side, side);
+    await frameTimes.keepNearest(moment, draw);
+    if (!(await redrawIfBlank(film, draw))) throw new Refusal("camera_failed");
     return photoOf(film.canvas);
   }
 
@@ -142,12 +136,13 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
   }
 
   /** Finds a blank camera before the shutter does, so that the seat can turn to the library. */
-  private expectPictures(video: HTMLVideoElement): void {
-    clearTimeout(this.blankTimer);
-    if (givesPictures(video)) return;
-    this.blankTimer = setTimeout(() => {
-      if (!givesPictures(video)) this.onLost("blank");
-    }, FIRST_FRAME_MS);
+  private async expectPictures(video: HTMLVideoElement): Promise<void> {
+    const { turn } = this;
+    const speck = whiteCanvas({ width: 1, height: 1 });
+    speck.clearRect(0, 0, 1, 1);
+    const draw = () => speck.drawImage(video, 0, 0, 1, 1);
+    const isBlank = !(await redrawIfBlank(speck, draw));
+    if (isBlank && turn === this.turn) this.onLost("blank");
   }
 }
 

@@ -1,6 +1,9 @@
 import { CUT_JPEG_QUALITY, Refusal, type Size } from "@booth/protocol";
 import type { Photo } from "../../../types/takes";
 
+const REDRAWS = 45;
+const FRAME_MS = 33;
+
 /** For browsers: a white canvas, so that transparency does not turn black in the JPEG. */
 export function whiteCanvas({ width, height }: Size): CanvasRenderingContext2D {
   const canvas = document.createElement("canvas");
@@ -26,12 +29,22 @@ export function canReadCanvas(): boolean {
   return data.every((value) => value > 240);
 }
 
-/** Whether drawing the video leaves a mark. Even a black frame does; WebKit with no GPU leaves none. */
-export function givesPictures(video: HTMLVideoElement): boolean {
-  const context = whiteCanvas({ width: 1, height: 1 });
-  context.clearRect(0, 0, 1, 1);
-  context.drawImage(video, 0, 0, 1, 1);
-  return context.getImageData(0, 0, 1, 1).data.some((value) => value > 127);
+/**
+ * Whether a cleared canvas has got a picture, drawing again for a while if not. Even a black frame
+ * leaves a mark. WebKit with no GPU leaves none for some frames, or for all.
+ */
+export async function redrawIfBlank(
+  context: CanvasRenderingContext2D,
+  draw: () => void,
+): Promise<boolean> {
+  const isMarked = () =>
+    context.getImageData(0, 0, 1, 1).data.some((value) => value > 127);
+  for (let left = REDRAWS; !isMarked(); left -= 1) {
+    if (left === 0) return false;
+    await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
+    draw();
+  }
+  return true;
 }
 
 export async function photoOf(canvas: HTMLCanvasElement): Promise<Photo> {
