@@ -39,6 +39,7 @@ export default defineConfig({
         test: {
           name: "e2e",
           include: ["e2e/**/*.test.ts"],
+          exclude: ["e2e/engines/**"],
           globalSetup: "e2e/support/globalSetup.ts",
           // Each file has a Chromium of its own, so they run after the rest and few at a time.
           sequence: { groupOrder: 1 },
@@ -46,6 +47,16 @@ export default defineConfig({
           testTimeout: 180_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 30_000, interval: 50 } },
+        },
+      },
+      {
+        test: {
+          // These need the display and the network namespace that `npm run test:browsers` sets up.
+          name: "engines",
+          include: ["e2e/engines/*.test.ts"],
+          testTimeout: 300_000,
+          hookTimeout: 60_000,
+          expect: { poll: { timeout: 30_000, interval: 100 } },
         },
       },
     ],

@@ -1,0 +1,118 @@
+import { setTimeout } from "node:timers/promises";
+import { COVER, PRINT, stripApi } from "@booth/protocol";
+import sharp from "sharp";
+import { expect, test, vi } from "vitest";
+import {
+  boothOf,
+  getReady,
+  lockCut,
+  SEAT_COLOURS,
+} from "../../apps/server/test/factories";
+import { cellColours } from "../../apps/server/test/stripFactories";
+import { firefox, webKit } from "./engines";
+import { listenTo } from "./inPage";
+import { visitWith, type Visit } from "./visit";
+
+const FRIENDS = ["Ben", "Cleo", "Dev"];
+
+/** Ada signs up in the browser and opens a booth. Gives its code. */
+async function openBooth(ada: Visit): Promise<string> {
+  await ada.open("/");
+  await ada.press("Create account");
+  await ada.type("Email", "ada@example.test");
+  await ada.type("Password", "four friends");
+  await ada.press("Create account");
+  await ada.type("Display name", "Ada");
+  await ada.press("Continue");
+  await ada.press("Open booth");
+  await ada.press("Private", "radio");
+  await ada.press("Open");
+  return ada.run(
+    "arguments[0].innerText",
+    await ada.find("group", "Invite code"),
+  );
+}
+
+async function joinFromNode({ server }: Visit, code: string, names: string[]) {
+  const phones = await Promise.all(names.map((name) => server.phone(name)));
+  for (const phone of phones) await phone.booths.join({ code });
+  await Promise.all(phones.map(getReady));
+  return phones;
+}
+
+test.each([
+  ["WebKit", webKit],
+  ["Firefox", firefox],
+])(
+  "%s makes a strip with a voice tag, and reads it back",
+  async (_, engine) => {
+    const ada = await visitWith(engine());
+    const code = await openBooth(ada);
+    const friends = await joinFromNode(ada, code, FRIENDS);
+    const [ben] = friends;
+
+    await ada.press("Add voice tag");
+    await ada.find("button", "Stop recording");
+    await setTimeout(2500);
+    await ada.press("Stop recording");
+    await ada.find("button", "Play voice tag");
+    await ada.press("Lock cut");
+    const cut = await vi.waitUntil(() => boothOf(ben).seats[0]?.cut, 60_000);
+    const photo = await ben.http.download(cut.picture);
+    // A blank would be all black or all white, and neither engine's made-up camera films that.
+    const { channels } = await sharp(photo).stats();
+    expect(channels.some(({ max }) => max > 100)).toBe(true);
+    expect(channels.some(({ min }) => min < 200)).toBe(true);
+
+    for (const friend of friends) await lockCut(friend);
+    await ada.press("Confirm");
+    await ada.find("button", "Save to library");
+    const shown = await ada.find("img", "Print strip");
+    await expect
+      .poll(() => ada.run("arguments[0].naturalWidth", shown))
+      .toBe(PRINT.width);
+
+    const [strip] = (await ben.http.call(stripApi.rolls, { query: {} })).items;
+    for (const [path, layout] of [
+      [strip.cover, COVER],
+      [strip.print, PRINT],
+    ]) {
+      const picture = await ben.http.download(path);
+      const [, ...others] = await cellColours(picture, layout, SEAT_COLOURS);
+      expect(others).toEqual(SEAT_COLOURS.slice(1));
+    }
+
+    // The browser drew the frame, whose caption lies under the last cell.
+    const top = PRINT.cells[3].y + PRINT.cells[3].height + 8;
+    const foot = await sharp(await ben.http.download(strip.print))
+      .extract({ left: 0, top, width: PRINT.width, height: PRINT.height - top })
+      .toBuffer();
+    expect((await sharp(foot).stats()).channels[1].stdev).toBeGreaterThan(10);
+
+    const { voice } = strip.members[0];
+    const bytes = Buffer.from(await ben.http.download(voice.path));
+    const heard = await ada.run(listenTo, bytes.toString("base64"));
+    expect(heard.ms).toBeGreaterThan(1500);
+    expect(Math.abs(heard.ms - voice.ms)).toBeLessThan(200);
+    expect(heard.peak).toBeGreaterThan(0.01);
+  },
+);
+
+test("Firefox with resistFingerprinting names the cause, and offers the library", async () => {
+  const ada = await visitWith(
+    firefox({ "privacy.resistFingerprinting": true }),
+  );
+  await joinFromNode(ada, await openBooth(ada), FRIENDS);
+  await ada.sees("fingerprinting protection");
+  await ada.find("button", "Choose from library");
+});
+
+test("a call of console.error is noticed", async () => {
+  const ada = await visitWith(webKit());
+  await ada.open("/");
+  await ada.run(`console.error("oops")`);
+  expect(await ada.run("sessionStorage.offences")).toBe(
+    "logged an error: oops\n",
+  );
+  await ada.run("sessionStorage.clear()");
+});
