@@ -118,10 +118,8 @@ test("the cut is the mirrored square, and Retake and Again together keep the ear
   await ada.screenshot("shoot-locked");
 
   await ada.button("Unlock").click();
-  await Promise.all([
-    ada.button("Cancel").dispatchEvent("click"),
-    ada.button("Retake").click(),
-  ]);
+  await ada.button("Retake").click();
+  await ada.button("Cancel").click();
   expect((await lockAndFetch(ada, ben)).id).toBe(first.id);
 
   await ada.button("Unlock").click();
@@ -129,7 +127,7 @@ test("the cut is the mirrored square, and Retake and Again together keep the ear
   await ada.button("Retake").click();
   await ada.page.getByRole("timer", { name: "Countdown" }).waitFor();
   await ada.screenshot("shoot-countdown");
-  await ada.button("Use other shot").click();
+  await ada.page.getByRole("radio", { name: "Take 1" }).click();
   expect((await probeOf(ada)).ticks).toBe(before.ticks + 4);
   expect(boothOf(ben).round).toBe(1);
 
@@ -138,7 +136,7 @@ test("the cut is the mirrored square, and Retake and Again together keep the ear
     .poll(async () => (await probeOf(ada)).frames.length)
     .toBe(before.frames.length + 2);
   expect(boothOf(ben).round).toBe(2);
-  await ada.button("Use other shot").click();
+  await ada.page.getByRole("radio", { name: "Take 1" }).click();
   expect((await lockAndFetch(ada, ben)).id).toBe(first.id);
 });
 
@@ -187,7 +185,7 @@ test("whoever comes back to a freed seat can lock the picture that they had", as
   await ada.setOffline(false);
   await ada.sees(/your seat was freed/);
   await ada.page.goto(`/j/${booth.code}`);
-  await ada.button("Use other shot").click();
+  await ada.page.getByRole("radio", { name: "Take 1" }).click();
   expect((await lockAndFetch(ada, ben)).id).toBe(first.id);
 });
 

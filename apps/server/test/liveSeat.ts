@@ -15,11 +15,11 @@ export const drawFrame = async (background: string, side = 240) =>
       .toBuffer(),
   );
 
-/** The app's live frames on a phone whose camera shows one picture, and shoots a golden one. */
-export function goLive(phone, jpeg: Uint8Array) {
+/** The app's live frames on a phone whose camera shows one picture, and shoots another. */
+export function goLive(phone, jpeg: Uint8Array, shot = drawFrame("gold")) {
   const camera = { grabs: 0, isBroken: false };
   const shoot = headlessShoot(phone, async () => ({
-    bytes: await drawFrame("gold"),
+    bytes: await shot,
     width: 240,
     height: 240,
   }));

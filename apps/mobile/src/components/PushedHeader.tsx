@@ -6,6 +6,7 @@ import IconButton from "./IconButton";
 
 interface PushedHeaderProps {
   title: string;
+  subtitle?: ReactNode;
   onBack: () => void;
   backIcon?: "arrow-back" | "close";
   backLabel?: string;
@@ -15,6 +16,7 @@ interface PushedHeaderProps {
 
 export default function PushedHeader({
   title,
+  subtitle,
   onBack,
   backIcon = "arrow-back",
   backLabel = "Back",
@@ -27,15 +29,12 @@ export default function PushedHeader({
       style={{ paddingTop: top + 6 }}
     >
       <IconButton icon={backIcon} label={backLabel} onPress={onBack} />
-      <AppText
-        role="heading"
-        variant="section"
-        center
-        numberOfLines={1}
-        className="flex-1"
-      >
-        {title}
-      </AppText>
+      <View className="flex-1">
+        <AppText role="heading" variant="section" center numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle}
+      </View>
       <View className="min-w-touch">{action}</View>
     </View>
   );

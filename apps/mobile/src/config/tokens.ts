@@ -23,11 +23,23 @@ export const COLORS = {
   dangerTint: "#FEF2F2",
   info: "#326FD2",
   infoTint: "#F4F8FF",
+  /** The booth's bulbs, and text only on black. The next two are for reactions. */
+  lamp: "#FFC145",
+  flame: "#E8590C",
+  violet: "#7C3AED",
   scrim: "rgba(0, 0, 0, 0.5)",
   black: "#000000",
   white: "#FFFFFF",
 } as const;
 export type ColorName = keyof typeof COLORS;
+
+/** The ground of each seat's cell, in seat order. */
+export const SEAT_COLORS = [
+  "#FFC9BD",
+  "#BCE3DC",
+  "#FFE297",
+  "#D2CDFA",
+] as const;
 
 /** One family for each weight, as phones need it. */
 export const FONTS = {
@@ -62,3 +74,5 @@ export const SHADOWS = {
 /** On a wider window the app sits in a centred column of this width. */
 export const COLUMN_WIDTH = 440;
 export const TOUCH_TARGET = 44;
+/** How long a reaction floats. */
+export const REACTION_MS = 2000;

@@ -1,6 +1,7 @@
 import type { Focus, Size } from "@booth/protocol";
 import type { BoothRoom } from "./booth";
 import type { CameraState } from "./camera";
+import type { LiveState } from "./live";
 import type { Upload } from "./takes";
 
 /** A picture that can be drawn now, with the place of its crop. */
@@ -46,7 +47,7 @@ export interface Shoot extends ShownDraft, RoundChoices {
   upload: Upload | null;
 }
 
-/** What the square in the middle of the shooting view is for. */
+/** What my cell of the cover is for. */
 export type Stage =
   | "locked"
   /** Another of my devices has the camera. */
@@ -61,8 +62,10 @@ export type Stage =
   /** There is no picture yet, and no round for me. */
   | "empty";
 
-/** What each part of the shooting view draws from. */
+/** What each part of the room draws from. */
 export interface ShootParts {
   room: BoothRoom;
   shoot: Shoot;
+  /** Null where the booth or the server has no live frames. */
+  live: (LiveState & Record<"show" | "hide", () => void>) | null;
 }

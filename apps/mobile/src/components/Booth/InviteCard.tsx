@@ -4,6 +4,7 @@ import { COLORS } from "../../config/tokens";
 import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
+import IconButton from "../IconButton";
 
 const LABEL = "Invite code";
 /** Under this height the QR code shrinks, so that the seats and the buttons stay in view. */
@@ -24,52 +25,53 @@ export default function InviteCard({
 }: InviteCardProps) {
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
   return (
-    <Card padded={false} className="gap-3 p-4">
-      <View className="items-center">
-        <AppText aria-hidden variant="caption" tone="muted">
-          {LABEL}
-        </AppText>
-        <View role="group" aria-label={LABEL}>
-          <AppText
-            variant="display"
-            selectable
-            maxFontSizeMultiplier={1.2}
-            // The spacing follows the last letter too, so the padding centres it again.
-            className="pl-2 tracking-[8px]"
-          >
-            {code}
-          </AppText>
-        </View>
+    <Card
+      padded={false}
+      className="flex-row flex-wrap items-center justify-center gap-3 p-3"
+    >
+      <View accessible role="img" aria-label="QR code of the invite link">
+        <QRCode
+          value={link}
+          size={isTall ? 132 : 104}
+          color={COLORS.black}
+          backgroundColor={COLORS.white}
+        />
       </View>
-      <View className="flex-row flex-wrap items-center justify-center gap-4">
-        <View accessible role="img" aria-label="QR code of the invite link">
-          <QRCode
-            value={link}
-            size={isTall ? 148 : 112}
-            color={COLORS.black}
-            backgroundColor={COLORS.white}
-          />
-        </View>
-        <View className="min-w-32 flex-1 gap-2">
-          {isTall && (
-            <AppText variant="small" tone="muted" center>
-              Friends can scan this.{"\n"}They need no app.
+      <View className="flex-1 basis-[176px] gap-2">
+        <View className="flex-row items-center justify-between">
+          <View>
+            <AppText aria-hidden variant="caption" tone="muted">
+              {LABEL}
             </AppText>
-          )}
-          <Button
-            label="Share invite"
-            icon="share-outline"
-            compact
-            onPress={onShare}
-          />
-          <Button
-            label="Copy code"
+            <View role="group" aria-label={LABEL}>
+              <AppText
+                variant={isTall ? "hero" : "title"}
+                selectable
+                maxFontSizeMultiplier={1.2}
+                style={{ letterSpacing: 2 }}
+              >
+                {code}
+              </AppText>
+            </View>
+          </View>
+          <IconButton
             icon="copy-outline"
-            variant="outline"
-            compact
+            label="Copy code"
+            variant="fill"
             onPress={onCopy}
           />
         </View>
+        <Button
+          label="Share invite"
+          icon="share-outline"
+          compact
+          onPress={onShare}
+        />
+        {isTall && (
+          <AppText variant="caption" tone="muted" center>
+            Friends need no app.
+          </AppText>
+        )}
       </View>
     </Card>
   );

@@ -20,16 +20,21 @@ export default function SitDown({
     const isNew = personId !== undefined && personId !== shownId.current;
     shownId.current = personId;
     if (!isNew || isReduced) return;
-    scale.setValue(0.4);
+    scale.setValue(0.6);
     Animated.spring(scale, {
       toValue: 1,
-      friction: 5,
+      friction: 7,
       tension: 110,
       useNativeDriver: false,
     }).start();
   }, [personId, isReduced, scale]);
 
   return (
-    <Animated.View style={{ transform: [{ scale }] }}>{children}</Animated.View>
+    <Animated.View
+      collapsable={false}
+      style={{ flex: 1, transform: [{ scale }] }}
+    >
+      {children}
+    </Animated.View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Focus, Rect } from "@booth/protocol";
+import { COVER, cropFor, type Focus, type Rect } from "@booth/protocol";
 import { Image } from "expo-image";
 import { useState } from "react";
 import {
@@ -9,8 +9,8 @@ import {
 import { COLORS } from "../../config/tokens";
 import type { ShownPicture } from "../../types/shoot";
 import { cropViewOf, dragFocus } from "../../utils/cropView";
-import Pill from "../Pill";
 import { placeAt } from "../Strip/placeAt";
+import CellTag from "./CellTag";
 
 const STEP = 0.1;
 const ARROWS: Record<string, number> = {
@@ -43,9 +43,10 @@ interface CropReviewProps {
   onMove: (focus: Focus) => void;
 }
 
-/** My picture, with what the cover and the print keep of it. A drag or the arrow keys move the crop. */
+/** My picture as the cover keeps it. A drag or the arrow keys move the crop, and show its guides meanwhile. */
 export default function CropReview({ picture, side, onMove }: CropReviewProps) {
   const [drag, setDrag] = useState<{ from: Focus; focus: Focus } | null>(null);
+  const [isNudging, setIsNudging] = useState(false);
   const focus = drag?.focus ?? picture.focus;
   const view = cropViewOf(picture, focus, side);
   const { travel } = view;
@@ -72,13 +73,17 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
     const by = ARROWS[event.key];
     if (by === undefined) return;
     event.preventDefault();
+    setIsNudging(true);
     nudge(by);
   }
   function handleAction({ nativeEvent }: AccessibilityActionEvent) {
     nudge(nativeEvent.actionName === "increment" ? STEP : -STEP);
   }
 
-  const cover = placeAt(view.cover, 1);
+  const showsGuides = drag !== null || isNudging;
+  // At rest the cover's crop fills the cell.
+  const kept = cropFor(picture, COVER.cells[0], focus);
+  const whole = { ...picture, x: -kept.x, y: -kept.y };
   const print = placeAt(view.print, 1);
   const percent = Math.round(focus[axis] * 100);
   return (
@@ -94,6 +99,7 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
       accessibilityActions={ACTIONS}
       onAccessibilityAction={handleAction}
       onKeyDown={handleKeyDown}
+      onBlur={() => setIsNudging(false)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={(event) => setDrag({ from: pointOf(event), focus })}
@@ -108,21 +114,31 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
           accessibilityLabel=""
           contentFit="fill"
           cachePolicy="memory"
-          style={[placeAt(view.picture, 1), { backgroundColor: COLORS.white }]}
+          style={[
+            showsGuides
+              ? placeAt(view.picture, 1)
+              : placeAt(whole, side / kept.width),
+            { backgroundColor: COLORS.white },
+          ]}
         />
-        <Shade rect={view.cover} side={side} />
-        <Shade rect={view.print} side={side} />
-        <View className="border-2 border-white" style={cover} />
-        <View
-          className="border-2 border-dashed border-accentBright"
-          style={print}
-        />
-        <View className="items-start justify-end p-2" style={cover}>
-          <Pill label="Cover" tone="dark" icon="grid-outline" />
-        </View>
-        <View className="items-end justify-end p-2" style={print}>
-          <Pill label="Print" tone="accent" icon="film-outline" />
-        </View>
+        {showsGuides && (
+          <>
+            <Shade rect={view.cover} side={side} />
+            <Shade rect={view.print} side={side} />
+            <View
+              className="border border-white"
+              style={placeAt(view.cover, 1)}
+            />
+            <View
+              className="flex-row items-end justify-end border-2 border-dashed border-accentBright p-1"
+              style={print}
+            >
+              <View>
+                <CellTag accent text="Print" />
+              </View>
+            </View>
+          </>
+        )}
       </View>
     </View>
   );

@@ -1,9 +1,11 @@
 import { useEffect, useState } from "react";
-import { Animated, Easing, StyleSheet } from "react-native";
+import { Animated, StyleSheet } from "react-native";
 import { COLORS } from "../../config/tokens";
 import { useReducedMotion } from "../useReducedMotion";
 
-const FADE_MS = 450;
+/** The camera is still choosing its frame, and an animation would compete with it. */
+const HOLD_MS = 300;
+const FADE_MS = 200;
 
 /** Turns the page white for a moment each time that the shutter fires. */
 export default function Flash({ isTaking }: { isTaking: boolean }) {
@@ -15,8 +17,8 @@ export default function Flash({ isTaking }: { isTaking: boolean }) {
     opacity.setValue(1);
     Animated.timing(opacity, {
       toValue: 0,
+      delay: HOLD_MS,
       duration: FADE_MS,
-      easing: Easing.in(Easing.quad),
       useNativeDriver: false,
     }).start();
   }, [isTaking, isReduced, opacity]);

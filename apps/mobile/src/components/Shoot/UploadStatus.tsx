@@ -20,7 +20,7 @@ export default function UploadStatus({
 
   if (upload.phase === "failed") {
     return (
-      <View className="absolute inset-0 items-center justify-center gap-3 bg-black/70 px-6">
+      <View className="absolute inset-0 items-center justify-center gap-3 rounded-control bg-black/70 px-6">
         <Icon name="cloud-offline-outline" size={32} tone="white" />
         <AppText role="alert" variant="small" tone="white" center>
           {upload.refusal.message}
@@ -46,7 +46,7 @@ export default function UploadStatus({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="absolute top-3 flex-row items-center gap-2 self-center rounded-sheet bg-black/70 px-3 py-1.5"
+      className="absolute top-1/2 -mt-3.5 flex-row items-center gap-2 self-center rounded-sheet bg-black/70 px-3 py-1.5"
     >
       <AppText variant="caption" weight="semibold" tone="white">
         {upload.isRetry ? "Trying again" : "Uploading"}

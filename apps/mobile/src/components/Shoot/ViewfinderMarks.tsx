@@ -14,11 +14,11 @@ export default function ViewfinderMarks({ side }: { side: number }) {
   const print = cropFor({ width: side, height: side }, PRINT.cells[0], CENTRED);
   return (
     <View style={placeAt(print, 1)}>
-      <View className="mx-3 flex-1">
+      <View className="mx-1.5 flex-1">
         {CORNERS.map((corner) => (
           <View
             key={corner}
-            className={`absolute size-5 border-white/80 ${corner}`}
+            className={`absolute size-3 border-white/80 ${corner}`}
           />
         ))}
       </View>

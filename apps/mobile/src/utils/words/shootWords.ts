@@ -1,14 +1,26 @@
 import type { Booth, Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
-import type { Shoot } from "../../types/shoot";
+import type { Shoot, ShootParts } from "../../types/shoot";
 import { isCameraProblem } from "./cameraWords";
 import { isGathering, isReady, isShooter, othersShooting } from "../shootSeats";
 
-const PROGRESS = {
+export const SEAT_STATES = {
+  here: "Here",
+  arriving: "Arriving",
+  away: "Away",
+  other_app: "In another app",
+  other_screen: "On another screen",
+  recording: "Recording",
+  holding: "Asked to wait",
+  sitting_out: "Sitting out",
+  ready: "Ready",
+  unready: "Not ready",
   posing: "Posing",
   uploading: "Uploading",
   reviewing: "Reviewing",
-} as const;
+  locked: "Locked",
+};
+export type SeatState = keyof typeof SEAT_STATES;
 
 const DISTRACTIONS = {
   other_app: "is in another app",
@@ -16,12 +28,17 @@ const DISTRACTIONS = {
   recording: "is recording a voice tag",
 } as const;
 
-export function seatStateOf(booth: Booth, seat: Seat) {
-  if (seat.awaySince !== null) return "Away";
-  if (seat.cut) return "Locked";
-  if (seat.sitsOut) return PROGRESS.reviewing;
-  if (booth.shutterAt !== null) return PROGRESS[seat.progress];
-  return isReady(seat) ? "Ready" : "Not ready";
+export function seatStateOf(booth: Booth, seat: Seat): SeatState {
+  // A seat taken through an invite link is there before its device has connected.
+  if (seat.awaySince === seat.joinedAt) return "arriving";
+  if (seat.awaySince !== null) return "away";
+  if (seat.cut) return "locked";
+  if (seat.attention !== "booth") return seat.attention;
+  if (booth.state === "waiting") return "here";
+  if (seat.heldUntil !== null) return "holding";
+  if (!isGathering(booth)) return seat.progress;
+  if (seat.sitsOut) return "sitting_out";
+  return isReady(seat) ? "ready" : "unready";
 }
 
 /** Hermes has no `Intl.ListFormat`. */
@@ -39,7 +56,7 @@ function waitingFor(room: BoothRoom, isAwaited: (seat: Seat) => boolean) {
 type Headline = [title: string, hint: string];
 
 /** Why the round has yet to start, if the reason is someone else. */
-export function delayOf(room: BoothRoom): string | null {
+function delayOf(room: BoothRoom): string | null {
   if (!isGathering(room.booth)) return null;
   const others = room.booth.seats.filter(
     (seat) => seat.index !== room.mySeat.index,
@@ -75,36 +92,41 @@ function emptyHeadline(room: BoothRoom, shoot: Shoot): Headline {
   ];
 }
 
-/** The two lines above the seats. */
-export function headlineOf(room: BoothRoom, shoot: Shoot): Headline {
+function stageHeadline(parts: ShootParts, poseHint?: string): Headline {
+  const { room, shoot, live } = parts;
   switch (shoot.stage) {
-    case "locked": {
-      const awaited = waitingFor(room, () => true);
+    case "locked":
       return [
         room.mySeat.cut ? "Your cut is locked" : "Locking your cut",
-        awaited ?? "Strip Lab is next",
+        delayOf(room) ?? waitingFor(room, () => true) ?? "Strip Lab is next",
       ];
-    }
     case "elsewhere":
       return ["The shoot is on", "You are here on two devices"];
     case "gathering":
       return gatheringHeadline(room);
     case "posing":
-      return ["Strike a pose", "The 3-2-1 is next"];
-    case "counting": {
-      // The digit is here too, since a short window can leave the dial out of view.
-      const { kind, digit } = shoot.countdown ?? {};
-      const who = kind === "own" ? "Just you" : "All together";
-      return ["Get ready", digit ? `${who} in ${digit}` : who];
-    }
+    case "counting":
+      return ["Strike a pose", poseHint ?? "The 3-2-1 is next"];
     case "taking":
       return ["Hold still", "Taking your cut"];
-    case "review":
-      return [
-        "Keep this one?",
-        "Drag to frame it.\nNobody sees it until you lock it.",
-      ];
+    case "review": {
+      const seen = live?.isSeen
+        ? "Your friends see it too"
+        : "Only you see it so far";
+      return ["Keep this one?", delayOf(room) ?? `${seen}. Drag to frame it`];
+    }
     case "empty":
       return emptyHeadline(room, shoot);
   }
+}
+
+/** The two lines above the cover. */
+export function headlineOf(parts: ShootParts, poseHint?: string): Headline {
+  const [title, hint] = stageHeadline(parts, poseHint);
+  const { kind, digit } = parts.shoot.countdown ?? {};
+  if (kind !== "watching") return [title, hint];
+  return [
+    title,
+    digit ? `The others shoot in ${digit}` : "The others are posing",
+  ];
 }

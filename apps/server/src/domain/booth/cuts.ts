@@ -9,13 +9,14 @@ export const MAX_TAKES = 8;
 export const findTake = (booth: BoothRecord, userId: string, takeId: string) =>
   seatOf(booth, userId)?.takes.find((take) => take.id === takeId);
 
+/** Waiting counts too: a picture from a shoot that stopped can still be locked. */
 export function requireOpenSeat(
   booth: BoothRecord,
   userId: string,
 ): SeatRecord {
   const seat = requireSeat(booth, userId);
   if (seat.cut) throw new Refusal("cut_locked");
-  requireState(booth, "shooting");
+  requireState(booth, "waiting", "shooting");
   return seat;
 }
 
@@ -40,7 +41,8 @@ export function lock(booth: BoothRecord, userId: string, cut: CutRecord): void {
     throw new Refusal("take_missing");
   }
   seat.takes = voice ? [picture, voice] : [picture];
-  if (booth.seats.every((each) => each.cut)) enterLab(booth);
+  const isFull = booth.state === "shooting";
+  if (isFull && booth.seats.every((each) => each.cut)) enterLab(booth);
 }
 
 export function unlock(booth: BoothRecord, userId: string): void {

@@ -3,7 +3,7 @@ import { useState } from "react";
 import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
 import type { BoothRoom } from "../../../types/booth";
-import { seatStateOf } from "../../../utils/words/shootWords";
+import { SEAT_STATES, seatStateOf } from "../../../utils/words/shootWords";
 import RemoveGuestDialog from "../RemoveGuestDialog";
 
 interface GuestsSheetProps {
@@ -30,7 +30,7 @@ export default function GuestsSheet({ room, onClose }: GuestsSheetProps) {
             key={seat.index}
             icon="person-remove-outline"
             label={`Remove ${seat.person.displayName}`}
-            description={seatStateOf(booth, seat)}
+            description={SEAT_STATES[seatStateOf(booth, seat)]}
             danger
             onPress={() => setGuest(seat.person)}
           />

@@ -1,0 +1,154 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import AppText from "../../../components/AppText";
+import Button from "../../../components/Button";
+import IconButton from "../../../components/IconButton";
+import { useCameraSwitch } from "../../../hooks/shoot/useCameraSwitch";
+import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
+import { useOnline } from "../../../hooks/useOnline";
+import { useTask } from "../../../hooks/useTask";
+import type { ShootParts } from "../../../types/shoot";
+import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
+import ContinueInBrowser from "../ContinueInBrowser";
+import { liveChoiceOf } from "./liveChoice";
+
+interface Note {
+  title: string;
+  hint: string;
+  action?: ReactNode;
+}
+
+/** Pinned under the waiting room: how my camera or my cut stands, and who sees it. */
+export default function CameraDock(parts: ShootParts) {
+  const { room, shoot, live } = parts;
+  const { camera, stage } = shoot;
+  const session = useShootSession();
+  const { help } = useCamera();
+  const switchCamera = useCameraSwitch(session.camera, camera);
+  const unlocking = useTask(session.unlock);
+  const isOffline = !useOnline();
+  const liveChoice = liveChoiceOf(parts, session.askForCamera);
+  const minor = {
+    variant: "outline",
+    compact: true,
+    className: "grow",
+  } as const;
+
+  function noteOf(): Note {
+    if (stage === "locked") {
+      return {
+        title: room.mySeat.cut ? "Your cut is locked" : "Locking your cut",
+        hint: "It is kept for the strip.",
+        action: (
+          <Button
+            {...minor}
+            label="Unlock"
+            busy={unlocking.busy}
+            disabled={isOffline || !room.mySeat.cut}
+            onPress={() => void unlocking.run()}
+          />
+        ),
+      };
+    }
+    if (stage === "elsewhere") {
+      return {
+        title: "The camera is on your other device",
+        hint: "One device shoots for your seat.",
+        action: (
+          <Button
+            {...minor}
+            label="Shoot here"
+            disabled={isOffline}
+            onPress={session.takeCamera}
+          />
+        ),
+      };
+    }
+    if (stage === "review") {
+      return {
+        title: "Your picture is kept",
+        hint: "Lock it, or shoot again when all four are in.",
+        action: (
+          <Button
+            {...minor}
+            variant="accent"
+            label="Lock cut"
+            disabled={isOffline}
+            onPress={() => void session.lock()}
+          />
+        ),
+      };
+    }
+    if (isCameraProblem(camera)) {
+      const { title, message } = explain(camera, help);
+      const openSettings = camera === "denied" ? help.openSettings : undefined;
+      return {
+        title,
+        hint: message,
+        action: camera !== "insecure" && (
+          <Button
+            {...minor}
+            label={openSettings ? "Open Settings" : "Try again"}
+            onPress={openSettings ?? session.askForCamera}
+          />
+        ),
+      };
+    }
+    const hint = live?.isSeen
+      ? "Your friends can see you."
+      : "Only you see this mirror.";
+    if (camera === "unasked" || camera === "asking") {
+      return {
+        title: "Your camera is off",
+        hint: "The shoot starts when all four are in.",
+        action: (
+          <Button
+            {...minor}
+            variant={liveChoice ? "outline" : "dark"}
+            label="Get camera ready"
+            busy={camera === "asking"}
+            onPress={session.askForCamera}
+          />
+        ),
+      };
+    }
+    const title =
+      camera === "live" ? "Your camera is ready" : "Starting your camera";
+    return { title, hint };
+  }
+
+  const { title, hint, action } = noteOf();
+  return (
+    <View className="gap-2">
+      <View className="min-h-touch flex-row flex-wrap items-center gap-2">
+        <View className="min-w-36 flex-[100]" aria-live="polite">
+          <AppText variant="small" weight="semibold">
+            {title}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {hint}
+          </AppText>
+        </View>
+        <View className="max-w-full grow flex-row flex-wrap gap-2">
+          {switchCamera && (
+            <IconButton
+              icon="camera-reverse-outline"
+              label="Switch camera"
+              variant="fill"
+              onPress={switchCamera}
+            />
+          )}
+          {action}
+          {liveChoice && (
+            <Button
+              {...minor}
+              {...liveChoice}
+              variant={live?.isChosen ? "outline" : "dark"}
+            />
+          )}
+        </View>
+      </View>
+      {isCameraProblem(camera) && <ContinueInBrowser />}
+    </View>
+  );
+}

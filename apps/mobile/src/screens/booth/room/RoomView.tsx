@@ -1,0 +1,109 @@
+import { useEffect, useRef, useState } from "react";
+import {
+  ScrollView,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import PictureRetry from "../../../components/PictureRetry";
+import Flash from "../../../components/Shoot/Flash";
+import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
+import { useLive } from "../../../hooks/shoot/useLive";
+import { useShoot } from "../../../hooks/shoot/useShoot";
+import type { BoothRoom } from "../../../types/booth";
+import ReconnectingBanner from "../ReconnectingBanner";
+import CameraDock from "./CameraDock";
+import RoomCover from "./RoomCover";
+import ShootActions from "./ShootActions";
+import ShootControls from "./ShootControls";
+import ShootHeader from "./ShootHeader";
+import WaitingHeader from "./WaitingHeader";
+import WaitingPanel from "./WaitingPanel";
+
+const GUTTER = 16;
+/** The cover gives way to the controls down to this. After that the page scrolls. */
+const SMALLEST_COVER = 232;
+
+interface RoomViewProps {
+  room: BoothRoom;
+  /** Goes to the tabs, and keeps the seat. */
+  onBack: () => void;
+}
+
+/**
+ * The waiting room and the shoot, around one cover. It keeps its place in the tree from one to the
+ * other, so the camera in it is warm when the countdown starts. The views above it change styles
+ * and never classes, which can make NativeWind remount them.
+ */
+export default function RoomView({ room, onBack }: RoomViewProps) {
+  const shoot = useShoot();
+  const live = useLive(room.booth);
+  const parts = { room, shoot, live };
+  const isShooting = room.booth.state === "shooting";
+  const insets = useSafeAreaInsets();
+  const widest =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
+  const [coverRoom, setCoverRoom] = useState(widest);
+
+  const page = useRef<ScrollViewInstance>(null);
+  const isAiming = shoot.stage === "posing" || shoot.stage === "counting";
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [isShooting, isAiming]);
+
+  return (
+    <View
+      collapsable={false}
+      style={{
+        flex: 1,
+        backgroundColor: isShooting ? COLORS.black : COLORS.page,
+      }}
+    >
+      {isShooting ? (
+        <ShootHeader {...parts} />
+      ) : (
+        <WaitingHeader room={room} onBack={onBack} />
+      )}
+      <ReconnectingBanner className="mx-4 my-2" />
+      <PictureRetry>
+        <ScrollView
+          ref={page}
+          contentContainerStyle={{
+            flexGrow: 1,
+            gap: 4,
+            paddingHorizontal: GUTTER,
+            paddingVertical: isShooting ? 0 : 10,
+          }}
+        >
+          <View
+            collapsable={false}
+            // A screen that is covered is laid out at no size.
+            onLayout={({ nativeEvent: { layout } }) =>
+              layout.height > 0 && setCoverRoom(layout.height)
+            }
+            style={{
+              flexGrow: 100,
+              minHeight: isShooting ? Math.min(widest, SMALLEST_COVER) : widest,
+              maxHeight: widest,
+            }}
+          >
+            <RoomCover {...parts} side={Math.floor(coverRoom)} />
+          </View>
+          {isShooting ? (
+            <ShootControls {...parts} />
+          ) : (
+            <WaitingPanel {...parts} />
+          )}
+        </ScrollView>
+      </PictureRetry>
+      <View
+        className={`px-4 ${isShooting ? "pt-2" : "border-t border-line bg-surface pt-3"}`}
+        style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      >
+        {isShooting ? <ShootActions {...parts} /> : <CameraDock {...parts} />}
+      </View>
+      {isShooting && <Flash isTaking={shoot.stage === "taking"} />}
+    </View>
+  );
+}
