@@ -12,7 +12,7 @@ const FORMATS = ["jpeg", "png", "webp"];
 const PREVIEW = { side: 400, quality: 75 };
 /** The app's own uploads are all well below this. */
 const LARGE_PIXELS = 4_000_000;
-const MAX_DECODED_BYTES = 200_000_000;
+const MAX_DECODED_BYTES = 150_000_000;
 /** Of a picture that can be decoded from top to bottom, about this many rows are held. */
 const ROWS_HELD = 1024;
 
@@ -45,9 +45,17 @@ export async function toBitmap(picture: Sharp): Promise<Bitmap> {
     .flatten({ background: "white" })
     .toColourspace("srgb")
     .raw()
-    .toBuffer({ resolveWithObject: true })
+    .toUint8Array()
     .catch(() => Promise.reject(new Refusal("picture_damaged")));
   return { pixels: data, width: info.width, height: info.height };
+}
+
+/**
+ * Gives a bitmap's memory to an object that nothing holds. Left to itself, V8 would get it back by
+ * collecting the whole heap about once a booth, which costs as much as the pictures do.
+ */
+export function release({ pixels: { buffer } }: Bitmap): void {
+  structuredClone(buffer, { transfer: [buffer as ArrayBuffer] });
 }
 
 export const decoding = (file: Uint8Array) => sharp(file, { failOn: "error" });
@@ -87,7 +95,7 @@ export async function checkHeader(upload: Uint8Array): Promise<Size> {
   if (decodedBytesOf(header) > MAX_DECODED_BYTES) {
     throw new Refusal(
       "picture_too_large",
-      "That picture takes more than 200 MB to open. Choose a smaller copy.",
+      "That picture takes more than 150 MB to open. Choose a smaller copy.",
     );
   }
   return header;
@@ -101,9 +109,11 @@ async function clean<T>(
 ): Promise<T> {
   const { width, height } = await checkHeader(upload);
   const work = () =>
-    queuePictureWork(() =>
-      toBitmap(decoding(upload).autoOrient().resize(resize)).then(encode),
-    );
+    queuePictureWork(async () => {
+      const picture = decoding(upload).autoOrient().resize(resize);
+      const bitmap = await toBitmap(picture);
+      return encode(bitmap).finally(() => release(bitmap));
+    });
   return width * height > LARGE_PIXELS ? queueLargeUpload(work) : work();
 }
 

@@ -18,6 +18,7 @@ import {
   decoding,
   open,
   queuePictureWork,
+  release,
   toBitmap,
   toJpeg,
   type Bitmap,
@@ -69,6 +70,7 @@ export const stampStrip = (parts: StripParts) =>
         if (!seat) blank(sheet, cell);
         else if (cut) paste(sheet, await fit(cut, cell, seat.focus), cell);
       }
+      if (cut) release(cut);
     }
     for (const [{ stickers: places }, sheet] of sheets) {
       for (const [index, place] of places.entries()) {
@@ -76,12 +78,14 @@ export const stampStrip = (parts: StripParts) =>
         if (svg) await overlay(sheet, svg, place);
       }
     }
-    return {
+    const pictures = {
       // Full colour resolution keeps the frame's edges and the date crisp.
       cover: await toJpeg(open(cover), QUALITY, "4:4:4"),
       print: await toJpeg(open(print), QUALITY, "4:4:4"),
       thumbnail: await encodeThumbnail(cover),
     };
+    sheets.forEach(release);
+    return pictures;
   });
 
 export const encodeThumbnail = (cover: Bitmap) =>

@@ -57,7 +57,9 @@ async function copyFrames(input: Input): Promise<CleanVoice> {
 
   const source = new EncodedAudioPacketSource("aac");
   const target = new BufferTarget();
-  const output = new Output({ format: new Mp4OutputFormat(), target });
+  // An index at the front would be built twice, and a tag is fetched whole before it plays.
+  const mp4 = new Mp4OutputFormat({ fastStart: false });
+  const output = new Output({ format: mp4, target });
   output.addAudioTrack(source);
   await output.start();
 
