@@ -119,6 +119,27 @@ test("a refused camera is asked for once in a booth, and again in the next", asy
   await expect.poll(() => camera.start).toHaveBeenCalledTimes(2);
 });
 
+test("Android's permission prompt is not another app, and leaving the room is another screen", async () => {
+  const camera = cameraThat("unasked");
+  let allow;
+  camera.start.mockReturnValueOnce(new Promise((resolve) => (allow = resolve)));
+  const { ada, session, reaches } = await adaShoots({ camera });
+  await reaches({ camera: "asking" });
+  session.setInForeground(false);
+  // Commands run in order, so this answer follows any status.
+  const { seats } = await ada.booths.choosePose("jump");
+  expect(seats[0].attention).toBe("booth");
+
+  session.setInForeground(true);
+  allow("starting");
+  await expect.poll(() => ada.tracker.mySeat.ready).toBe(true);
+  const leaveRoom = session.show();
+  leaveRoom();
+  await expect
+    .poll(() => ada.tracker.mySeat)
+    .toMatchObject({ ready: false, attention: "other_screen" });
+});
+
 test("a countdown of my own ends when the booth goes back to waiting", async () => {
   const { friends, session, reaches } = await adaShoots();
   await reaches({ camera: "live" });

@@ -205,7 +205,11 @@ export class ShootSession<Preview = unknown> {
   }
 
   private get attention(): Attention {
-    if (!this.isInForeground) return "other_app";
+    // Android's permission prompt counts as the background.
+    const isPrompted =
+      this.camera.state === "asking" ||
+      this.recorder.state.phase === "starting";
+    if (!this.isInForeground && !isPrompted) return "other_app";
     if (this.hasLeftRoom) return "other_screen";
     return this.recorder.isBusy ? "recording" : "booth";
   }
