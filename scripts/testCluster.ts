@@ -1,8 +1,9 @@
 // Runs the server's tests, and those for several instances, on PostgreSQL and SeaweedFS.
 // Any arguments go to vitest.
-import { chmodSync, mkdtempSync, rmSync } from "node:fs";
+import { chmodSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { createCertificate } from "../apps/server/src/party/certificate";
 import type { Daemon } from "./cluster/daemon";
 import { startPostgres } from "./cluster/postgres";
 import { startSeaweed } from "./cluster/seaweed";
@@ -22,6 +23,12 @@ for (const signal of ["SIGINT", "SIGTERM"]) {
 }
 
 try {
+  // For the proxy. Node takes a certificate to trust only as it starts.
+  process.env.NODE_EXTRA_CA_CERTS = join(folder, "proxy.pem");
+  writeFileSync(
+    process.env.NODE_EXTRA_CA_CERTS,
+    await createCertificate("localhost"),
+  );
   process.env.BOOTH_TEST_CLUSTER = JSON.stringify({
     ...(await startPostgres(join(folder, "postgres"), started)),
     ...(await startSeaweed(join(folder, "seaweed"), started)),

@@ -25,7 +25,7 @@ export async function freePorts(count: number): Promise<number[]> {
 export class Daemon {
   private readonly child: ChildProcess;
   private readonly exited: Promise<unknown>;
-  private output = "";
+  output = "";
 
   constructor(
     private readonly program: string,

@@ -1,4 +1,4 @@
-// Finds PostgreSQL and SeaweedFS, and installs whichever is missing from conda-forge.
+// Finds PostgreSQL, SeaweedFS and Caddy, and installs whichever is missing from conda-forge.
 import { existsSync, readdirSync } from "node:fs";
 import { dirname, join } from "node:path";
 import { find, fromCondaForge, missing } from "../programs";
@@ -25,3 +25,6 @@ export const postgresFolder = (): string =>
 
 export const seaweedProgram = (): string =>
   find("weed") ?? fromCondaForge("seaweedfs", "weed") ?? missing("SeaweedFS");
+
+export const caddyProgram = (): string =>
+  find("caddy") ?? fromCondaForge("caddy", "caddy") ?? missing("Caddy");
