@@ -13,7 +13,7 @@ import {
 describe("opening a link", () => {
   const stage = setStage();
 
-  test("seats a newcomer after one form and a name, through reloads, and shows nobody before", async () => {
+  test("seats a newcomer who makes an account, through reloads, and shows nobody before", async () => {
     const ada = await stage.server.phone("Adalberta");
     const { code } = await seat([ada]);
     const ben = await stage.openPhone({
@@ -26,6 +26,10 @@ describe("opening a link", () => {
     await page.reload();
     await ben.sees(`You're invited to booth ${code}.`);
     expect(await page.content()).not.toContain("Adalberta");
+    await ben.button("I have an account").click();
+    await ben.button("Sign in").waitFor();
+    await page.reload();
+    await ben.sees(`You're invited to booth ${code}.`);
     await ben.expectAccessible();
 
     await ben.button("Create account").click();

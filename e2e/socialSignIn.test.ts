@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { openProvider } from "../apps/server/test/localProvider";
 import { publish, signUp, SOME_PUBLIC_URL } from "../apps/server/test/signUp";
+import { stripWithNameOnly } from "../apps/server/test/sitDown";
 import { setStage } from "./support";
 
 let provider;
@@ -31,6 +32,7 @@ test("an invited person signs in through a provider and is seated", async () => 
   const host = await stage.server.phone("Ben");
   const { code } = await host.booths.open("private", "paper");
   const ann = await openVisitor(`/j/${code}`);
+  await ann.button("I have an account").click();
   await ann.button("Continue with Acme").waitFor();
   await ann.screenshot("sign-in-social");
   await ann.expectAccessible();
@@ -44,6 +46,24 @@ test("an invited person signs in through a provider and is seated", async () => 
   expect(ann.page.url()).not.toContain("code=");
   await ann.button("Continue").click();
   await ann.sees("Waiting 2/4");
+});
+
+test("someone with only a name keeps their rolls through a provider", async () => {
+  const { dev: user, strip } = await stripWithNameOnly(stage.server);
+  const dev = await stage.openPhone({
+    user,
+    path: "/rolls",
+    alsoVisits: [provider.url],
+  });
+  await dev.button("Keep your rolls").click();
+  await continueAs(dev, "Ann");
+
+  await dev.sees("No open booths — open one.");
+  await dev.tab("Atelier").click();
+  await dev.sees("ann@example.com");
+  const token = await dev.page.evaluate("localStorage.sessionToken");
+  const { strips } = await stage.server.phone({ ...user, token });
+  expect((await strips.rolls()).items).toMatchObject([{ id: strip.id }]);
 });
 
 test("a return that this tab did not start, or an email with a password, signs nobody in", async () => {

@@ -11,7 +11,8 @@ const ICONS = "@expo/vector-icons/build/vendor/react-native-vector-icons";
 
 /** A browser fetches a part only when it has to draw one of its characters. Other scripts use the system's fonts. */
 const TEXT_PARTS = {
-  latin: "20-FF 2010-2027 2039-203A 20AC 2122 2190-2193 2212 2713",
+  latin: "20-7E A0 B7 D7 2010-2027 2039-203A 20AC 2122 2190-2193 2212 2713",
+  western: "A1-B6 B8-D6 D8-FF",
   extended: "100-36F 1E00-1EFF 20A0-20AB 20AD-20BF",
   "greek-cyrillic": "370-52F 1F00-1FFF",
 };
@@ -83,7 +84,6 @@ export async function writeFonts(build: string): Promise<string> {
   rules.push(
     `@font-face{font-family:${ICON_FONT};src:url(${url});font-display:block}`,
   );
-  preloads.push(url);
 
   return [
     ...preloads.map(

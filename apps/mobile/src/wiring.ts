@@ -8,14 +8,9 @@ import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";
 import { wirePush } from "./stores/pushWiring";
-import {
-  endSession,
-  refreshAccount,
-  restoreSession,
-  sessionEnded,
-} from "./stores/session";
+import { endSession, refreshAccount, sessionEnded } from "./stores/session";
 import { wireStrips } from "./stores/strips";
-import { resumeSocialSignIn } from "./stores/socialSignIn";
+import { resumeSession } from "./stores/socialSignIn";
 import { wireWallet } from "./stores/wallet";
 import { showError } from "./utils/toast";
 
@@ -46,4 +41,4 @@ client.credentials.rejected.on(() => void endSession());
 onForegroundChange((active) => {
   if (active) void refreshAccount();
 });
-void resumeSocialSignIn().then(restoreSession);
+void resumeSession();

@@ -1,12 +1,20 @@
 import { useEffect } from "react";
 import { useSession } from "../hooks/account/useSession";
+import { useShownInvite } from "../hooks/booth/useInvitePage";
+import InviteScreen from "../screens/InviteScreen";
 import { BoothRoomScreen, loadTheRest, Navigation } from "./chunks";
 
+/** An invite's page stands outside the navigator, so that a browser can show it before that has loaded. */
 export default function Root() {
   const { stage } = useSession();
+  const code = useShownInvite();
   useEffect(() => {
     if (stage === "signedIn") loadTheRest();
   }, [stage]);
 
+  if (code && stage === "restoring") return null;
+  if (code && stage === "signedOut") {
+    return <InviteScreen key={code} code={code} onReady={loadTheRest} />;
+  }
   return <Navigation BoothRoomScreen={BoothRoomScreen} />;
 }

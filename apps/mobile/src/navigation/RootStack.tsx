@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { PrintLabNeedsAccount } from "../screens/AccountNeeded";
 import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
 import { useSession } from "../hooks/account/useSession";
 import EditProfileScreen from "../screens/atelier/EditProfileScreen";
@@ -6,6 +7,7 @@ import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
 import HandoverScreen from "../screens/HandoverScreen";
+import KeepRollsScreen from "../screens/KeepRollsScreen";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
 import ResetPasswordScreen from "../screens/ResetPasswordScreen";
 import SignInScreen from "../screens/SignInScreen";
@@ -20,7 +22,7 @@ const Stack = createNativeStackNavigator<RootParams>();
 
 /** The session decides which routes exist, so a 401 lands on Sign in by itself. */
 export default function RootStack({ BoothRoomScreen }: LateScreens) {
-  const { stage } = useSession();
+  const { stage, account } = useSession();
   if (stage === "restoring") return null;
   return (
     <Stack.Navigator
@@ -43,7 +45,15 @@ export default function RootStack({ BoothRoomScreen }: LateScreens) {
           <Stack.Screen name="StripDetail" component={StripDetailScreen} />
           <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-          <Stack.Screen name="PrintLab" component={PrintLabScreen} />
+          <Stack.Screen
+            name="PrintLab"
+            component={
+              account?.isNameOnly ? PrintLabNeedsAccount : PrintLabScreen
+            }
+          />
+          {account?.isNameOnly && (
+            <Stack.Screen name="KeepRolls" component={KeepRollsScreen} />
+          )}
         </Stack.Group>
       )}
       <Stack.Screen name="Legal" component={LegalScreen} />

@@ -3,6 +3,8 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useIsNameOnly } from "../hooks/account/useSession";
+import { ArchiveNeedsAccount } from "../screens/AccountNeeded";
 import AtelierScreen from "../screens/atelier/AtelierScreen";
 import BoothsScreen from "../screens/booth/BoothsScreen";
 import MyBoothBar from "../screens/booth/MyBoothBar";
@@ -16,6 +18,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export default function Tabs() {
   const { bottom } = useSafeAreaInsets();
+  const isNameOnly = useIsNameOnly();
   return (
     <Tab.Navigator
       tabBar={(props) => (
@@ -29,7 +32,10 @@ export default function Tabs() {
     >
       <Tab.Screen name="Booths" component={BoothsScreen} />
       <Tab.Screen name="Rolls" component={RollsScreen} />
-      <Tab.Screen name="Archive" component={ArchiveScreen} />
+      <Tab.Screen
+        name="Archive"
+        component={isNameOnly ? ArchiveNeedsAccount : ArchiveScreen}
+      />
       <Tab.Screen name="Atelier" component={AtelierScreen} />
     </Tab.Navigator>
   );

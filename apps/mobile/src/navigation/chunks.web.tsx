@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { create } from "zustand";
 import ErrorState from "../components/ErrorState";
 import Spinner from "../components/Spinner";
+import { ICON_FONT } from "../config/tokens";
 
 const RETRY_MS = 2000;
 /** Lets the invite's fonts arrive first. Nobody types a name this fast. */
@@ -55,5 +56,6 @@ export function loadTheRest(): void {
   setTimeout(() => {
     Navigation.load();
     BoothRoomScreen.load();
+    void Promise.allSettled([document.fonts.load(`1em ${ICON_FONT}`)]);
   }, PAUSE_MS);
 }

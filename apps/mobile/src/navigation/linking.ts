@@ -12,6 +12,7 @@ export const linking: LinkingOptions<RootParams> = {
       SignIn: "sign-in",
       ResetPassword: "reset-password",
       Handover: HANDOVER_PATH,
+      KeepRolls: "keep-rolls",
       ProfileSetup: "profile-setup",
       Tabs: {
         screens: {

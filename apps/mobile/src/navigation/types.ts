@@ -17,6 +17,7 @@ export type RootParams = {
   SignIn: undefined;
   ResetPassword: { token?: string } | undefined;
   Handover: undefined;
+  KeepRolls: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   JoinByCode: undefined;

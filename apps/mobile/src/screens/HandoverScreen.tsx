@@ -26,7 +26,7 @@ export default function HandoverScreen() {
           </AppText>
           {replaced && (
             <Banner
-              message={`This signs ${replaced.displayName ?? "the present account"} out of this browser.`}
+              message={`This signs ${replaced.displayName ?? "the present account"} out of this browser.${replaced.isNameOnly ? " With only a name, their rolls would be lost." : ""}`}
             />
           )}
           <Button

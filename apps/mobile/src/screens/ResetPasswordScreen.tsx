@@ -6,6 +6,7 @@ import PasswordField from "../components/Session/PasswordField";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { usePasswordReset } from "../hooks/account/usePasswordReset";
+import { useIsNameOnly } from "../hooks/account/useSession";
 import { useWayBack } from "../hooks/useWayBack";
 import type { RootScreenProps } from "../navigation/types";
 
@@ -15,6 +16,7 @@ export default function ResetPasswordScreen({
   const { link, control, failure, busy, isDone, submit } = usePasswordReset(
     route.params?.token,
   );
+  const isNameOnly = useIsNameOnly();
   const goBack = useWayBack();
   useEffect(() => {
     if (isDone) goBack();
@@ -44,6 +46,12 @@ export default function ResetPasswordScreen({
         isNew
         onSubmitEditing={submit}
       />
+      {isNameOnly && (
+        <Banner
+          tone="info"
+          message="The rolls on this device will move into that account."
+        />
+      )}
       {failure && <Banner tone="danger" message={failure} />}
       <Button
         label="Save password"

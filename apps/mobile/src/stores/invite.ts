@@ -18,6 +18,9 @@ interface InviteStore {
   origin: string;
   /** The code of a link that was opened, until the server has answered it. */
   pending: string | null;
+  /** The same code, while someone signed out would see its page and not Sign in. */
+  shown: string | null;
+  isLaunchLinkRead: boolean;
   /** A link that got no seat, until Join by code has shown why. */
   refused: { code: string; error: unknown } | null;
 }
@@ -25,6 +28,8 @@ interface InviteStore {
 export const useInviteStore = create<InviteStore>(() => ({
   origin: SERVER_URL,
   pending: null,
+  shown: null,
+  isLaunchLinkRead: false,
   refused: null,
 }));
 
@@ -38,7 +43,9 @@ export function wireInvites(): void {
       pending: pending ?? kept.code,
     }));
   });
-  watchOpenedLinks(keepInvite);
+  void watchOpenedLinks(keepInvite).then(() =>
+    useInviteStore.setState({ isLaunchLinkRead: true }),
+  );
 
   // At each connect, since the server may have come back as a party, or on another network.
   client.realtime.connection.on((isConnected) => {
@@ -54,17 +61,25 @@ function keepInvite(url: string): void {
   const [address = ""] = url.split(/[?#]/);
   if (!/\/j\//i.test(address)) return;
   try {
-    const code = readInviteCode(address);
-    useInviteStore.setState({ pending: code });
-    keyValue.write(KEY, { code, openedAt: Date.now() }).catch(withoutStorage);
+    openInvite(readInviteCode(address));
   } catch {
     showError("That invite link is damaged. Ask your friend for the code.");
   }
 }
 
+export function openInvite(code: string): void {
+  useInviteStore.setState({ pending: code, shown: code });
+  keyValue.write(KEY, { code, openedAt: Date.now() }).catch(withoutStorage);
+}
+
+/** Makes way for Sign in. The seat is taken after that. */
+export function hideInvite(): void {
+  useInviteStore.setState({ shown: null });
+}
+
 /** Forgets the invite, unless a newer link has replaced it. */
 export function settleInvite(code: string): void {
   if (useInviteStore.getState().pending !== code) return;
-  useInviteStore.setState({ pending: null });
+  useInviteStore.setState({ pending: null, shown: null });
   keyValue.remove(KEY).catch(withoutStorage);
 }

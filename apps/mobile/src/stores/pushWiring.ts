@@ -1,6 +1,8 @@
 import { push } from "../services/appClient";
 import { notifier } from "../services/device/system/notifier";
 import type { PushMessage } from "../types/push";
+import { useInviteStore } from "./invite";
+import { useSessionStore } from "./session";
 import { isCalledBack } from "../utils/shootSeats";
 import { useBoothStore } from "./booth";
 
@@ -25,8 +27,23 @@ const CALL_BACK = {
 /** The app says all of this on screen too, so it goes on without notifications. */
 const withoutPush = () => undefined;
 
+let hasAsked = false;
+
+export function askForNotifications(): void {
+  if (!hasAsked) push.register().catch(withoutPush);
+  hasAsked = true;
+}
+
+/** The app asks when it opens, but on an invite's page the question waits for "Sit down". */
+function askUnlessInvited(): void {
+  const { shown, isLaunchLinkRead } = useInviteStore.getState();
+  const { account } = useSessionStore.getState();
+  if (account || (isLaunchLinkRead && !shown)) askForNotifications();
+}
+
 export function wirePush(): void {
-  push.register().catch(withoutPush);
+  useInviteStore.subscribe(askUnlessInvited);
+  useSessionStore.subscribe(askUnlessInvited);
   push.onMessage(({ type, boothId }) => {
     notifier
       .show({ id: `${type} ${boothId}`, ...NOTICES[type] })

@@ -5,6 +5,7 @@ import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
 import { storedSecret } from "../services/device/storage/secrets";
 import { Signal } from "../utils/signal";
+import { showSuccess } from "../utils/toast";
 import { resumeRevocations, revoke } from "./revocations";
 
 const ACCOUNT_KEY = `${PRIVATE}account`;
@@ -65,14 +66,58 @@ export async function refreshAccount(): Promise<void> {
   }
 }
 
+/** True if another tab of this browser has signed in, whose session is now this one's too. */
+export async function joinOtherTabsSession(): Promise<boolean> {
+  if (!client.credentials.token && (await sessionToken.read())) {
+    await restoreSession();
+  }
+  return useSessionStore.getState().account !== null;
+}
+
+/** Signs in to an account. Whoever had only a name on this device becomes part of it. */
+export async function signIn(session: Session): Promise<void> {
+  // After a visit to a provider, the page has loaded anew and only the device remembers.
+  const token = client.credentials.token ?? (await sessionToken.read());
+  const before =
+    useSessionStore.getState().account ??
+    (await keyValue.read(ACCOUNT_KEY, Account));
+  if (!token || !before?.isNameOnly) return beginSession(session);
+
+  const account = await endingSession(() =>
+    client.accounts.merge(token, session.token),
+  ).catch(async (error: unknown) => {
+    await revoke(session.token);
+    throw error;
+  });
+  await beginSession({ ...session, account });
+  showSuccess("Your rolls are now in your account.");
+}
+
+/** For a request that ends the session on the server, which the socket would take for an expiry. */
+export async function endingSession<T>(request: () => Promise<T>): Promise<T> {
+  client.realtime.disconnect();
+  try {
+    return await request();
+  } catch (error) {
+    if (useSessionStore.getState().account) client.realtime.connect();
+    throw error;
+  }
+}
+
 export async function beginSession({ token, account }: Session): Promise<void> {
-  if (useSessionStore.getState().account) await signOut();
-  // Another tab of this browser may have signed someone else in meanwhile.
-  await clearDevice();
+  const { account: before } = useSessionStore.getState();
+  const replaced = client.credentials.token;
+  if (before?.id !== account.id) {
+    if (before) await endSession({ hasExpired: false });
+    // Another tab of this browser may have signed someone else in meanwhile.
+    await clearDevice();
+  }
   client.credentials.set({ token, userId: account.id });
   // A device that cannot store the token still has a session until the app closes.
   await Promise.allSettled([sessionToken.write(token)]);
   showAccount(account);
+  if (account.displayName !== null) client.realtime.connect();
+  if (replaced) await revoke(replaced);
 }
 
 export function showAccount(account: Account): void {

@@ -5,8 +5,9 @@ import {
   resumeVisit,
   visitProvider,
 } from "../services/device/sharing/socialVisit";
+import { showError } from "../utils/toast";
 import { wordsOf } from "../utils/words/wordsOf";
-import { beginSession } from "./session";
+import { restoreSession, signIn, useSessionStore } from "./session";
 
 interface SocialState {
   busyId: string | null;
@@ -22,7 +23,7 @@ export const useSocialStore = create<SocialState>(() => ({
 async function signInAfter(visit: Promise<SocialProof | null>): Promise<void> {
   try {
     const proof = await visit;
-    if (proof) await beginSession(await client.accounts.signInSocially(proof));
+    if (proof) await signIn(await client.accounts.signInSocially(proof));
   } catch (error) {
     useSocialStore.setState({ failure: wordsOf(error) });
   }
@@ -35,8 +36,13 @@ export async function signInWith(providerId: string): Promise<void> {
   useSocialStore.setState({ busyId: null });
 }
 
-export function resumeSocialSignIn(): Promise<void> {
-  return signInAfter(resumeVisit());
+/** At launch: finishes a visit that left the page, and then opens whatever session there is. */
+export async function resumeSession(): Promise<void> {
+  await signInAfter(resumeVisit());
+  await restoreSession();
+  // Someone with only a name comes back to the tabs, where no form would show it.
+  const { failure } = useSocialStore.getState();
+  if (failure && useSessionStore.getState().account) showError(failure);
 }
 
 export function dismissSocialFailure(): void {

@@ -20,6 +20,7 @@ interface CodeFieldProps {
   code: string;
   /** Offered as buttons, when a pasted message could hold several codes. */
   choices?: string[];
+  autoFocus?: boolean;
   /** The id of the element that says what is wrong. */
   errorId?: string;
   /** The field's whole text, which may be a pasted message. */
@@ -31,6 +32,7 @@ interface CodeFieldProps {
 export default function CodeField({
   code,
   choices,
+  autoFocus = true,
   errorId,
   onChangeText,
   onSubmit,
@@ -78,7 +80,7 @@ export default function CodeField({
           aria-invalid={Boolean(errorId)}
           aria-describedby={errorId}
           value={composing ?? code}
-          autoFocus
+          autoFocus={autoFocus}
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

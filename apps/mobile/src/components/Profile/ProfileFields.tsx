@@ -1,12 +1,8 @@
-import {
-  DISPLAY_NAME_MAX,
-  displayNameLength,
-  type ProfileForm,
-} from "@booth/protocol";
+import type { ProfileForm } from "@booth/protocol";
 import { useWatch, type Control } from "react-hook-form";
 import { View } from "react-native";
 import Banner from "../Banner";
-import FormField from "../FormField";
+import NameField from "./NameField";
 import PortraitPicker from "./PortraitPicker";
 import WebcamSheet, { type WebcamSheetProps } from "./WebcamSheet";
 
@@ -45,19 +41,7 @@ export default function ProfileFields({
         onChoose={onPortrait}
       />
       {webcam && <WebcamSheet {...webcam} />}
-      <FormField
-        control={control}
-        name="displayName"
-        label="Display name"
-        hint="Others see it in booths and beside your strips."
-        counter={`${displayNameLength(displayName)}/${DISPLAY_NAME_MAX}`}
-        autoComplete="nickname"
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        readOnly={isSaving}
-        onSubmitEditing={onSubmit}
-      />
+      <NameField control={control} readOnly={isSaving} onSubmit={onSubmit} />
       {failure && <Banner tone="danger" message={failure} />}
     </View>
   );

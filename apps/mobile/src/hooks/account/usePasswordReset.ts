@@ -3,7 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useCallback } from "react";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
-import { beginSession } from "../../stores/session";
+import { signIn } from "../../stores/session";
 import { showSuccess } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
 import { useAnswer } from "../useAnswer";
@@ -22,7 +22,7 @@ export function usePasswordReset(token: unknown) {
 
   const submit = form.handleSubmit(async ({ password }) => {
     try {
-      await beginSession(await client.accounts.resetPassword(secret, password));
+      await signIn(await client.accounts.resetPassword(secret, password));
       showSuccess("Your password is changed.");
     } catch (error) {
       form.setError("root", { message: wordsOf(error) });

@@ -3,7 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
-import { beginSession } from "../../stores/session";
+import { signIn } from "../../stores/session";
 import {
   dismissSocialFailure,
   signInWith,
@@ -12,8 +12,8 @@ import {
 import { wordsOf } from "../../utils/words/wordsOf";
 
 /** One form for signing in and for a new account, so that switching loses nothing typed. */
-export function useSignIn() {
-  const [isNew, setIsNew] = useState(false);
+export function useSignIn({ startsNew = false } = {}) {
+  const [isNew, setIsNew] = useState(startsNew);
   const social = useSocialStore();
   const form = useForm<SignInForm>({
     resolver: zodResolver(isNew ? SignUpForm : SignInForm),
@@ -25,7 +25,7 @@ export function useSignIn() {
     const { accounts } = client;
     dismissSocialFailure();
     try {
-      await beginSession(
+      await signIn(
         await (isNew ? accounts.signUp(values) : accounts.signIn(values)),
       );
     } catch (error) {

@@ -10,6 +10,7 @@ export function useDestination(go: (destination: Destination) => void): void {
       return;
     }
     useBoothStore.setState({ destination: null });
-    go(destination);
+    // A navigator that mounts with a destination waiting is ready only after its own effects.
+    queueMicrotask(() => go(destination));
   }, [destination, go]);
 }

@@ -1,13 +1,15 @@
 import { useEffect } from "react";
 import { goTo } from "../../stores/booth";
-import { settleInvite, useInviteStore } from "../../stores/invite";
+import { openInvite, settleInvite, useInviteStore } from "../../stores/invite";
 import { useIsSeatKnown } from "./useBoothRoom";
 import { useOnline } from "../useOnline";
 import { takeSeat } from "./useSeatTaking";
 
 export function usePendingInvite() {
   const code = useInviteStore((state) => state.pending);
-  return code === null ? null : { code, dismiss: () => settleInvite(code) };
+  return code === null
+    ? null
+    : { code, show: () => openInvite(code), dismiss: () => settleInvite(code) };
 }
 
 async function follow(code: string): Promise<void> {

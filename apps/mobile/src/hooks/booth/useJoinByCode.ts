@@ -1,11 +1,18 @@
 import { CODE_LENGTH, readInviteCode } from "@booth/protocol";
 import { useEffect, useState } from "react";
-import { useInviteStore } from "../../stores/invite";
+import { openInvite, useInviteStore } from "../../stores/invite";
+import { useSessionStore } from "../../stores/session";
 import { enterCode, type CodeEntry } from "../../utils/codeEntry";
 import { wordsOf } from "../../utils/words/wordsOf";
 import { useOnline } from "../useOnline";
 import { takeSeat } from "./useSeatTaking";
 import { useTask } from "../useTask";
+
+async function follow(typed: string): Promise<void> {
+  const code = readInviteCode(typed);
+  if (!useSessionStore.getState().account) return openInvite(code);
+  await takeSeat({ type: "join", to: { code } });
+}
 
 export function useJoinByCode() {
   const isOnline = useOnline();
@@ -15,7 +22,7 @@ export function useJoinByCode() {
   useEffect(() => useInviteStore.setState({ refused: null }), []);
 
   const { run, busy } = useTask(
-    () => takeSeat({ type: "join", to: { code: readInviteCode(code) } }),
+    () => follow(code),
     (refusal) => setEntry((entry) => ({ ...entry, error: refusal })),
   );
   const canJoin = isOnline && code.length === CODE_LENGTH;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 import { client } from "../../services/appClient";
 import { onForegroundChange } from "../../services/device/system/foreground";
 import { useBlockedIds } from "../account/useBlockedPeople";
@@ -19,8 +19,10 @@ function watchWhileInFront(): () => void {
 }
 
 /** The live Lobby, while the screen that calls this is in view. */
-export function useLobby() {
-  useFocusEffect(watchWhileInFront);
+export function useLobby(isWanted: boolean) {
+  useFocusEffect(
+    useCallback(() => (isWanted ? watchWhileInFront() : undefined), [isWanted]),
+  );
   const blockedIds = useBlockedIds();
   const { booths, hasMore, error } = useSyncExternalStore(
     subscribe,

@@ -11,6 +11,7 @@ import { useAccountDeletion } from "../../hooks/account/useAccountDeletion";
 import { useEmulsion } from "../../hooks/account/useEmulsion";
 import { useSession } from "../../hooks/account/useSession";
 import type { TabScreenProps } from "../../navigation/types";
+import KeepRollsNotice from "../KeepRollsNotice";
 
 export default function AtelierScreen({
   navigation,
@@ -18,11 +19,12 @@ export default function AtelierScreen({
   const { wallet, pending } = useEmulsion();
   const { account, signOut } = useSession();
   const deletion = useAccountDeletion();
-  const [isAsking, setIsAsking] = useState(false);
+  const [question, setQuestion] = useState<"signOut" | "delete" | null>(null);
 
   return (
     <Screen inTabs header={<TabHeader title="Atelier" />}>
       {account && <ProfileCard account={account} />}
+      <KeepRollsNotice />
       <WalletCard emulsion={wallet?.emulsion} pending={pending}>
         <Button
           label="Print Lab"
@@ -54,25 +56,44 @@ export default function AtelierScreen({
           {
             icon: "log-out-outline",
             label: "Sign out",
-            onPress: () => void signOut(),
+            onPress: () =>
+              account?.isNameOnly ? setQuestion("signOut") : void signOut(),
           },
           {
             icon: "trash-outline",
             label: "Delete my account",
             danger: true,
-            onPress: () => setIsAsking(true),
+            onPress: () => setQuestion("delete"),
           },
         ]}
       />
       <ConfirmDialog
-        visible={isAsking}
+        visible={question === "signOut"}
+        title="Sign out and lose your rolls?"
+        message="With only a name, there is no way to sign back in. Your cuts would stay in your friends' strips, and you couldn't remove them."
+        confirmLabel="Sign out"
+        destructive
+        onConfirm={() => void signOut()}
+        onCancel={() => setQuestion(null)}
+      >
+        <Button
+          label="Keep your rolls"
+          variant="dark"
+          onPress={() => {
+            setQuestion(null);
+            navigation.navigate("KeepRolls");
+          }}
+        />
+      </ConfirmDialog>
+      <ConfirmDialog
+        visible={question === "delete"}
         title="Delete your account?"
         message="Your cut and voice tag are blanked in every strip, and your friends keep theirs. Your profile, Emulsion and additions go too. This can't be undone."
         confirmLabel="Delete for good"
         destructive
         busy={deletion.busy}
         onConfirm={() => void deletion.run()}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setQuestion(null)}
       />
     </Screen>
   );

@@ -10,12 +10,14 @@ import OfflineBanner from "../../components/OfflineBanner";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
 import TabHeader from "../../components/TabHeader";
+import { useIsNameOnly } from "../../hooks/account/useSession";
 import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
 import { useLobby } from "../../hooks/booth/useLobby";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
 import type { TabScreenProps } from "../../navigation/types";
+import AccountNeeded from "../AccountNeeded";
 import PersonSheet from "../strips/PersonSheet";
 import InviteNotice from "./InviteNotice";
 import OpenBoothSheet from "./OpenBoothSheet";
@@ -24,7 +26,8 @@ const AGE_TICK_MS = 5000;
 
 export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
   const isOnline = useOnline();
-  const lobby = useLobby();
+  const isNameOnly = useIsNameOnly();
+  const lobby = useLobby(!isNameOnly);
   const now = useServerTime(AGE_TICK_MS);
   const myBoothId = useBoothRoom()?.booth.id;
   const { takeSeat, busy } = useSeatTaking();
@@ -49,7 +52,9 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
           label="Open booth"
           variant="accent"
           disabled={!isOnline}
-          onPress={() => setPanel("open")}
+          onPress={() =>
+            isNameOnly ? navigation.navigate("KeepRolls") : setPanel("open")
+          }
         />
         <ActionTile
           icon="keypad-outline"
@@ -73,6 +78,14 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
     </View>
   );
 
+  if (isNameOnly) {
+    return (
+      <Screen inTabs header={<TabHeader title="Booths" />}>
+        {header}
+        <AccountNeeded place="The Lobby" />
+      </Screen>
+    );
+  }
   return (
     <Screen inTabs scroll={false} header={<TabHeader title="Booths" />}>
       <PagedList

@@ -14,6 +14,7 @@ import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useRolls } from "../../hooks/strips/useStripLists";
 import type { TabScreenProps } from "../../navigation/types";
 import { namesOf } from "../../utils/words/stripWords";
+import KeepRollsNotice from "../KeepRollsNotice";
 
 export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
   const { list, unfinished } = useRolls();
@@ -62,6 +63,7 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
   return (
     <Screen inTabs scroll={false} header={<TabHeader title="Rolls" />}>
       {!online && <OfflineBanner className="mx-4 mt-3" />}
+      <KeepRollsNotice className="mx-4 mt-3" />
       <PagedList
         {...list}
         keyOf={({ id }) => id}

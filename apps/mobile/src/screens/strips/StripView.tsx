@@ -21,6 +21,7 @@ import { useSession } from "../../hooks/account/useSession";
 import { useStripVisibility } from "../../hooks/strips/useStrip";
 import { useVoicePlayer } from "../../hooks/strips/useVoicePlayer";
 import { shootDay } from "../../utils/words/shootDay";
+import KeepRollsNotice from "../KeepRollsNotice";
 import ExportButtons from "./ExportButtons";
 import PersonSheet from "./PersonSheet";
 import RemoveCutDialog from "./RemoveCutDialog";
@@ -54,6 +55,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
       footer={<ExportButtons strip={strip} format={format} />}
     >
       {!online && <OfflineBanner />}
+      <KeepRollsNotice />
       <StripStage strip={strip} format={format} onChooseFormat={setFormat} />
       {isMember && isFresh && people.length === SEAT_COUNT && (
         <Button

@@ -1,7 +1,10 @@
 import { Linking } from "react-native";
 
-/** Reports the link that launched the app, and each one that is opened while it runs. */
-export function watchOpenedLinks(listener: (url: string) => void): void {
-  void Linking.getInitialURL().then((url) => url && listener(url));
+/** Reports each link that is opened while the app runs. Resolves after the one that launched it. */
+export async function watchOpenedLinks(
+  listener: (url: string) => void,
+): Promise<void> {
   Linking.addEventListener("url", ({ url }) => listener(url));
+  const url = await Linking.getInitialURL();
+  if (url) listener(url);
 }

@@ -1,0 +1,92 @@
+import { SEAT_COUNT, type InviteStatus } from "@booth/protocol";
+import { useEffect, useState } from "react";
+import { View } from "react-native";
+import AppText from "../components/AppText";
+import Banner from "../components/Banner";
+import SeatDots from "../components/Booth/SeatDots";
+import Button from "../components/Button";
+import PanelTitle from "../components/PanelTitle";
+import NameField from "../components/Profile/NameField";
+import LegalLinks from "../components/Session/LegalLinks";
+import WelcomePage from "../components/Session/WelcomePage";
+import Spinner from "../components/Spinner";
+import { useInvitePage } from "../hooks/booth/useInvitePage";
+import LegalView from "./atelier/LegalView";
+
+const SHUT = {
+  full: {
+    title: "Booth full",
+    message: "If someone leaves, you can sit down here.",
+  },
+  ended: {
+    title: "This booth has ended",
+    message: "Ask your friend for a new code.",
+  },
+};
+
+function SeatCount({ state, seatsFilled }: InviteStatus) {
+  if (state === "ended") return null;
+  return (
+    <View
+      aria-live="polite"
+      className="flex-row items-center justify-center gap-2"
+    >
+      <SeatDots filled={seatsFilled} />
+      <AppText weight="semibold">
+        {`${seatsFilled} of ${SEAT_COUNT} seats taken`}
+      </AppText>
+    </View>
+  );
+}
+
+interface InviteScreenProps {
+  code: string;
+  /** The server has answered, so the page is as usable as it will be. */
+  onReady: () => void;
+}
+
+/** What someone signed out sees of an invite: how many are in, and nobody's name or face. */
+export default function InviteScreen({ code, onReady }: InviteScreenProps) {
+  const { status, control, failure, refusal, busy, submit, signIn, dismiss } =
+    useInvitePage(code);
+  const [legalPage, setLegalPage] = useState<string | null>(null);
+  const isReady = Boolean(status ?? failure);
+  useEffect(() => {
+    if (isReady) onReady();
+  }, [isReady, onReady]);
+
+  if (legalPage) {
+    return <LegalView page={legalPage} onBack={() => setLegalPage(null)} />;
+  }
+  const isOpen = status?.state === "open";
+  const problem = (isOpen && refusal) || failure;
+  return (
+    <WelcomePage
+      title="Take a seat"
+      subtitle={`You're invited to booth ${code}.`}
+      links={<LegalLinks onOpen={setLegalPage} />}
+    >
+      {!isReady && <Spinner size="large" label="Finding the booth" />}
+      {status && status.state !== "open" && (
+        <PanelTitle {...SHUT[status.state]} />
+      )}
+      {status && <SeatCount {...status} />}
+      {isOpen && (
+        <NameField control={control} readOnly={busy} onSubmit={submit} />
+      )}
+      {problem && <Banner tone="danger" message={problem} />}
+      {isOpen && <Button label="Sit down" busy={busy} onPress={submit} />}
+      {isReady && !isOpen && (
+        <Button label="Use another code" variant="outline" onPress={dismiss} />
+      )}
+      {isReady && (
+        <Button
+          label="I have an account"
+          variant="quiet"
+          compact
+          onPress={status?.state === "ended" ? dismiss : signIn}
+        />
+      )}
+    </WelcomePage>
+  );
+}

@@ -1,0 +1,22 @@
+import { useNavigation, type NavigationProp } from "@react-navigation/native";
+import Banner from "../components/Banner";
+import { useIsNameOnly } from "../hooks/account/useSession";
+import type { RootParams } from "../navigation/types";
+
+/** Offers an account to someone with only a name. Anyone else sees nothing. */
+export default function KeepRollsNotice({ className }: { className?: string }) {
+  const navigation = useNavigation<NavigationProp<RootParams>>();
+  if (!useIsNameOnly()) return null;
+  return (
+    <Banner
+      tone="info"
+      icon="film-outline"
+      message="Only this device can open your strips."
+      action={{
+        label: "Keep your rolls",
+        onPress: () => navigation.navigate("KeepRolls"),
+      }}
+      className={className}
+    />
+  );
+}
