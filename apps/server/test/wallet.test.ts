@@ -139,6 +139,10 @@ describe("receipts", () => {
     answer = () => Promise.resolve({ id: "payment", packId: "emulsion_50" });
     await ada.emulsion.redeem(receipt);
     await ada.emulsion.redeem({ ...receipt, proof: "another copy" });
+    await expectRefusal(
+      ada.emulsion.redeem(receiptFor("emulsion_50")),
+      "packs_unavailable",
+    );
 
     expect(await deltasOf(ada)).toEqual([50]);
   });

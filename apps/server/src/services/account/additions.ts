@@ -12,8 +12,10 @@ export function verifiersFor(
   { verifiers, settings }: Dependencies,
   { isLocal }: Buyer,
 ) {
-  const allowsFakes = settings.isLocalRun && isLocal;
-  return verifiers.filter(({ store }) => allowsFakes || store !== TEST_STORE);
+  const real = verifiers.filter(({ store }) => store !== TEST_STORE);
+  // A proxy can pass for a local browser, so fakes never count where Emulsion costs money.
+  const allowsFakes = real.length === 0 && settings.isLocalRun && isLocal;
+  return allowsFakes ? verifiers : real;
 }
 
 /** What someone may use. Where they could never get Emulsion, that is everything. */
