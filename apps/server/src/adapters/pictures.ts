@@ -12,7 +12,7 @@ const FORMATS = ["jpeg", "png", "webp"];
 const PREVIEW = { side: 400, quality: 75 };
 /** The app's own uploads are all well below this. */
 const LARGE_PIXELS = 4_000_000;
-const MAX_DECODED_BYTES = 150_000_000;
+const MAX_DECODED_BYTES = 50_000_000;
 /** Of a picture that can be decoded from top to bottom, about this many rows are held. */
 const ROWS_HELD = 1024;
 
@@ -95,7 +95,7 @@ export async function checkHeader(upload: Uint8Array): Promise<Size> {
   if (decodedBytesOf(header) > MAX_DECODED_BYTES) {
     throw new Refusal(
       "picture_too_large",
-      "That picture takes more than 150 MB to open. Choose a smaller copy.",
+      "That picture takes more than 50 MB to open. Choose a smaller copy.",
     );
   }
   return header;
