@@ -48,7 +48,7 @@ describe("deleting an account", () => {
     await seat([ada, cleo]);
     const filesBefore = await server.mediaKeys();
 
-    await ada.accounts.deleteAccount();
+    expect(await ada.accounts.deleteAccount()).toEqual({ isComplete: true });
 
     expect(await tablesWith(ada.userId)).toEqual([]);
     await expectRefusal(ada.accounts.me(), "unauthorized");
@@ -62,6 +62,18 @@ describe("deleting an account", () => {
     await expectRefusal(ben.emulsion.redeem(RECEIPT), "receipt_refused");
   });
 
+  test("is complete though the person's strip has lost its files", async () => {
+    const { phones, strip } = await archivedStrip(context.server);
+    const { store, media } = context.server.app.deps;
+    const { keys } = await store.strips.find(strip.id);
+    await media.remove(keys.print);
+
+    expect(await phones[0].accounts.deleteAccount()).toEqual({
+      isComplete: true,
+    });
+    expect(await printSeenBy(phones[1], strip.id)).toEqual(WITHOUT_HOST);
+  });
+
   test("when cut short, has closed the account already and is finished later", async () => {
     const { server } = context;
     const { phones, strip } = await archivedStrip(server);
@@ -73,7 +85,7 @@ describe("deleting an account", () => {
       .spyOn(server.app.deps.media, "put")
       .mockRejectedValue(new Error("The disk is full."));
 
-    await ada.accounts.deleteAccount();
+    expect(await ada.accounts.deleteAccount()).toEqual({ isComplete: false });
     await expectRefusal(ada.accounts.me(), "unauthorized");
     expect(await tablesWith(ada.userId)).toContain("stripMembers");
     const newcomer = await signUp(server, email);

@@ -126,7 +126,8 @@ export const accountApi = {
     path: "/api/me",
     summary: "Delete my account, and blank my cut in every strip",
     access: "account",
-    reply: Done,
+    /** False if a cut could not be removed yet. The server keeps trying. */
+    reply: z.object({ isComplete: z.boolean() }),
   },
   me: {
     method: "GET",

@@ -53,10 +53,9 @@ export function accountRoutes(
   route(accountApi.resetPassword, ({ body, gone }) =>
     resets.reset(body.token, body.password, gone),
   );
-  route(accountApi.deleteAccount, async ({ caller }) => {
-    await accountStatus.delete(caller.userId);
-    return {};
-  });
+  route(accountApi.deleteAccount, async ({ caller }) => ({
+    isComplete: await accountStatus.delete(caller.userId),
+  }));
 
   route(accountApi.me, ({ caller }) => profiles.me(caller));
   route(accountApi.saveProfile, ({ caller, body }) =>

@@ -82,8 +82,8 @@ export class AccountService {
     );
   }
 
-  async deleteAccount(): Promise<void> {
-    await this.http.call(
+  deleteAccount() {
+    return this.http.call(
       accountApi.deleteAccount,
       {},
       { outlivesSession: true },
