@@ -60,7 +60,7 @@ export function release({ pixels: { buffer } }: Bitmap): void {
 
 export const decoding = (file: Uint8Array) => sharp(file, { failOn: "error" });
 
-/** Fitted Huffman tables would save 3% of the bytes, for the same pixels at three times the CPU. */
+/** Fitted Huffman tables would save a few percent of a photo's bytes, for the same pixels at three times the CPU. */
 export const toJpeg = (
   picture: Sharp,
   quality: number,
