@@ -37,10 +37,12 @@ test("the screens before signing in are accessible", async () => {
   const { page, button } = ada;
   await inspect(ada, "Sign in");
   await page.goto("/reset-password?token=old");
-  await inspect(ada, "Reset password", "New password");
+  await inspect(ada, "Reset password", "This link has expired");
 
   const { code } = await seat([await stage.server.phone("Ben")]);
   await page.goto(invitePath(code));
+  await inspect(ada, "Invite", "Display name");
+  await button("I have an account").click();
   await button("Create account").click();
   await page.getByLabel("Email").fill("ada");
   await button("Create account").click();
