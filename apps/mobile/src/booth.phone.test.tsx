@@ -1,4 +1,5 @@
 import { PRINT } from "@booth/protocol";
+import { waitFor } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import sharp from "sharp";
 import { microphone, speaker } from "../test/native/audio";
@@ -19,7 +20,7 @@ import {
 
 const friends = withFriends();
 
-test("Ada signs up, hosts three friends, shoots, records, locks, confirms and saves", async () => {
+test("Ada signs up, hosts three friends, goes live, shoots, records, locks, confirms and saves", async () => {
   microphone.sound = await friends.call("silence", 2);
   launchApp();
 
@@ -34,12 +35,30 @@ test("Ada signs up, hosts three friends, shoots, records, locks, confirms and sa
   await press(/^Private/, "radio");
   await press("Open");
   const [code] = await sees(/^[A-Z2-9]{6}$/);
-  await friends.call("join", code.props.children);
+  await friends.call("join", code.props.children, 1);
   expect(system.awakeTags.size).toBe(1);
 
-  await press("Add voice tag");
+  // Ada sees Ben, and Ben sees her only once she chooses it.
+  await find("img", "Ben, live");
+  await press("Get camera ready");
+  const { person } = await seatOf(friends, "Ada", { ready: true });
+  expect(camera.calls).toEqual([]);
+  await press("Show me live");
+  const benSees = (isStill) =>
+    waitFor(async () => {
+      const tile = await friends.call("tileOf", person.id);
+      expect(tile).toMatchObject({ isStill });
+      expect(await quartersOf(tile.jpeg)).toEqual(SCENE);
+    });
+  await benSees(false);
+
+  await friends.call("join", code.props.children);
+  await find("button", "Add voice tag");
+  await benSees(true);
   const { shutterAt } = await friends.call("booth");
-  expect(camera.calls.at(-1)).toBeGreaterThan(shutterAt - 100);
+  const [lastFrame, shot] = camera.calls.slice(-2);
+  expect(lastFrame).toBeLessThan(shutterAt - 1000);
+  expect(shot).toBeGreaterThan(shutterAt - 500);
   expect([camera.openings, camera.clicks]).toEqual([1, 0]);
   expect(system.haptics.slice(-4)).toEqual([
     "light",
@@ -47,6 +66,7 @@ test("Ada signs up, hosts three friends, shoots, records, locks, confirms and sa
     "light",
     "heavy",
   ]);
+  await press("Add voice tag");
   await press("Stop recording");
   await find("button", "Play voice tag");
   await press("Lock cut");

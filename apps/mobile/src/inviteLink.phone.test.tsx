@@ -5,19 +5,19 @@ import { camera } from "../test/native/camera";
 import { setReachable } from "../test/native/network";
 import { notifications } from "../test/native/notifications";
 import { permissions } from "../test/native/permissions";
-import { system } from "../test/native/system";
-import { launchApp, press, seatOf, sees, withFriends } from "../test/wholeApp";
+import { fill, launchApp, press, seatOf, sees, withFriends } from "../test/wholeApp";
 
 const friends = withFriends();
 
-test("a link starts the app and seats Ada, and the booth waits while she is in another app", async () => {
-  const { token } = await friends.call("createUser", "Ada");
-  system.keychain.set("sessionToken", token);
+test("a link starts the app and seats Ada by her name, and the booth waits while she is in another app", async () => {
   if (Platform.OS === "android") permissions.camera.reset("lapsed");
   const { code } = await friends.call("open");
   launchWithLink(`sharedphotobooth://j/${code}`);
   launchApp();
 
+  await fill("Display name", "Ada");
+  expect(permissions.notifications.prompts).toBe(0);
+  await press("Sit down");
   await sees("Ben");
   await press("Get camera ready");
   await seatOf(friends, "Ada", { ready: true });

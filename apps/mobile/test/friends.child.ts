@@ -2,31 +2,37 @@
 import { randomUUID } from "node:crypto";
 import { DEFAULT_FRAME_ID } from "@booth/protocol";
 import { pino } from "pino";
+import sharp from "sharp";
+import { WebSocket } from "ws";
 import { serveParent } from "../../../bench/support/child";
 import { startApp, type App } from "../../server/src/app";
 import { readSettings } from "../../server/src/config/settings";
 import { createUser } from "../../server/test/createUser";
 import { silence } from "../../server/test/silence";
-import sharp from "sharp";
-import { createClient, type Client } from "../src/services/client";
+import { createClient } from "../src/services/client";
 import { headlessShoot } from "../src/services/shoot/headlessShoot";
+import { LiveFrames } from "../src/services/shoot/liveFrames";
 
 let app: App;
-let friends: Client[];
+let friends: Awaited<ReturnType<typeof befriend>>[];
 
 async function takePhoto() {
-  const size = { width: 400, height: 400 };
+  const size = { width: 240, height: 240 };
   const create = { ...size, channels: 3 as const, background: "orange" };
   return { ...size, bytes: await sharp({ create }).jpeg().toBuffer() };
 }
 
-async function befriend(name: string): Promise<Client> {
+async function befriend(name: string) {
   const client = createClient({ baseUrl: app.url, newId: randomUUID });
   client.credentials.set(await createUser(app, name));
   client.realtime.connect();
   const session = headlessShoot(client, takePhoto);
   session.camera.taken.on(() => void session.lock());
-  return client;
+  const grab = async () => (await takePhoto()).bytes;
+  const frames = { quietMs: 150, grab, shrink: grab };
+  const live = new LiveFrames(client, session, { WebSocket, frames });
+  live.setInForeground(true);
+  return { ...client, live };
 }
 
 const methods = {
@@ -36,15 +42,17 @@ const methods = {
     friends = await Promise.all(["Ben", "Cleo", "Dev"].map(befriend));
     return app.url;
   },
-  createUser: (name: string) => createUser(app, name),
   /** Ben hosts. */
   open: () => friends[0].booths.open("private", DEFAULT_FRAME_ID),
-  async join(code: string) {
-    for (const { booths, tracker } of friends)
+  /** Seats the first `count` of them. Ben is live. */
+  async join(code: string, count = friends.length) {
+    for (const { booths, tracker } of friends.slice(0, count))
       if (!tracker.booth) await booths.join({ code });
+    friends[0].live.show();
   },
   /** As Ben sees it. */
   booth: () => friends[0].tracker.booth,
+  tileOf: (userId: string) => friends[0].live.tiles.of(userId),
   download: (path: string) => friends[0].http.download(path),
   silence,
 };
