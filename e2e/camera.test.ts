@@ -70,8 +70,11 @@ test("the camera is asked for on Get camera ready or at the fill, and never duri
   expect((await probeOf(ben)).starts).toBe(1);
 
   // After a reload the permission is open again, and the shutter already has its moment.
+  await ben.page.goto("about:blank");
   await Promise.all([cleo, dev].map(getReady));
-  await ben.page.reload();
+  await ada.button("Start now").click();
+  await ada.button("Lock cut").waitFor();
+  await ben.page.goto("/");
   await ben.button("Get camera ready").waitFor();
   expect(await probeOf(ben)).toMatchObject({ starts: 0, frames: [] });
   await ben.button("Get camera ready").click();
