@@ -1,6 +1,7 @@
+import { siteApi } from "@booth/protocol";
 import type { BrowserContext } from "playwright-core";
 
-/** Collects what must never happen in a page: another host, an error thrown or logged, a broken security policy. */
+/** Collects what must never happen in a page: another host, an error thrown, logged or reported, a broken security policy. */
 export async function guard(
   context: BrowserContext,
   origins: string[],
@@ -15,7 +16,11 @@ export async function guard(
     }
   }
 
-  context.on("request", (request) => checkAddress(request.url()));
+  context.on("request", (request) => {
+    checkAddress(request.url());
+    if (request.url().endsWith(siteApi.reportError.path))
+      report(`reported an error: ${request.postData()}`);
+  });
   context.on("page", (page) =>
     page.on("websocket", (socket) => checkAddress(socket.url())),
   );

@@ -40,6 +40,12 @@ export const ROUTES = {
   "GET /.well-known/apple-app-site-association": { outcomes: ALL("not_found") },
   "GET /.well-known/assetlinks.json": { outcomes: ALL("not_found") },
   "GET /api/site": { outcomes: ALL(OK) },
+  "POST /api/app-errors": {
+    outcomes: ALL(OK),
+    send: () => ({
+      body: { platform: "web", type: "Error", message: "", frames: [] },
+    }),
+  },
   "GET /api/invite-origin": { outcomes: ALL(OK) },
 
   "GET /api/invites/:code": {
@@ -242,7 +248,7 @@ export const COMMANDS = {
   },
   "booth:join": {
     at: "waiting",
-    outcomes: registered(["unauthorized", ...ALL("no_such_booth").slice(1)]),
+    outcomes: members("no_such_booth"),
     send: ({ boothId }) => ({ to: { boothId }, ...arriving }),
   },
   "booth:again": {
@@ -253,6 +259,21 @@ export const COMMANDS = {
       stripId: boothId,
       ...arriving,
     }),
+  },
+  "booth:reopen": {
+    at: "archived",
+    outcomes: ["unauthorized", ...ALL("not_found").slice(1)],
+    send: ({ boothId }) => ({
+      boothId: randomUUID(),
+      expiredId: boothId,
+      ...arriving,
+    }),
+  },
+  "booth:wayBack": { at: "waiting", outcomes: SIGNED_IN, send: inBooth() },
+  "booth:newCode": {
+    at: "waiting",
+    outcomes: HOST_ONLY,
+    send: ({ boothId, code }) => ({ boothId, oldCode: code }),
   },
   "booth:resume": {
     at: "lab",

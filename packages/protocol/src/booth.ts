@@ -133,6 +133,10 @@ export const Ending = z.object({
 });
 export type Ending = z.infer<typeof Ending>;
 
+/** What someone whose seat or booth ended can do about it, if anything. */
+export const WayBack = z.enum(["rejoin", "reopen"]).nullable().catch(null);
+export type WayBack = z.infer<typeof WayBack>;
+
 /** A whole booth at one revision, the same for all its members. */
 export const Booth = z.object({
   id: Id,
@@ -178,8 +182,13 @@ export type LobbyBooth = z.infer<typeof LobbyBooth>;
 export const LobbyPage = pageOf(LobbyBooth);
 export type LobbyPage = z.infer<typeof LobbyPage>;
 
-/** A seat offered by "Same four again". */
-export const Offer = z.object({ boothId: Id, code: z.string(), host: Person });
+/** A seat offered by "Same four again", or in a booth that ran out of time and was opened again. */
+export const Offer = z.object({
+  boothId: Id,
+  code: z.string(),
+  host: Person,
+  isReopened: z.boolean(),
+});
 export type Offer = z.infer<typeof Offer>;
 
 const TakeParams = z.object({ boothId: Id, takeId: Id });

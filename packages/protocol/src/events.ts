@@ -13,10 +13,12 @@ import {
   SeatProgress,
   Stickers,
   Visibility,
+  WayBack,
 } from "./booth";
 import { AdditionId } from "./catalogue";
 import { Bytes, Done, Id, Moment } from "./endpoint";
 import { RefusalBody } from "./errors";
+import { CODE_LENGTH } from "./inviteCode";
 import { Strip } from "./strip";
 import { Focus } from "./stripLayout";
 
@@ -114,9 +116,16 @@ export const commands = {
     input: Seating.extend({ boothId: Id, stripId: Id }),
     reply: Snapshot,
   },
+  /** The host opens a booth that ran out of time again, and the others are offered their seats. */
+  "booth:reopen": {
+    input: Seating.extend({ boothId: Id, expiredId: Id }),
+    reply: Snapshot,
+  },
+  /** Whether the caller could rejoin or reopen a booth that has ended for them. */
+  "booth:wayBack": { input: InBooth, reply: z.object({ way: WayBack }) },
   "booth:join": {
     input: Seating.extend({
-      /** A code in any form that `readInviteCode` takes, or a Lobby booth's id. */
+      /** A code in any form that `readInviteCode` takes, or the id of a Lobby booth or one to rejoin. */
       to: z.union([z.object({ code: z.string().max(2000) }), InBooth]),
     }),
     reply: Snapshot,
@@ -139,6 +148,11 @@ export const commands = {
   },
   /** The host removes a guest for good. */
   "seat:remove": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
+  /** The host replaces the code, if it is still this one. */
+  "booth:newCode": {
+    input: InBooth.extend({ oldCode: z.string().max(CODE_LENGTH) }),
+    reply: Snapshot,
+  },
   /** A seat that has locked frees one that has stalled. */
   "seat:free": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
   "seat:react": { input: InBooth.extend({ reaction: Reaction }), reply: Done },

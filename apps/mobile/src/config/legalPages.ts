@@ -22,6 +22,7 @@ const PRIVACY = [
     heading: "What this software does not do",
     paragraphs: [
       "It has no advertising, analytics, tracking or face recognition. The app talks only to the operator's server, and to a sign-in provider or app store when you choose to use one. The only mail is a reset link that you ask for.",
+      "When the app meets an error that it did not expect, it sends the operator's server a report for its log: the error, where in the app's code it happened, and whether you use iOS, Android or a browser. It is not tied to your account, and names, invite codes and sign-in tokens are removed from it.",
       "Your network address is used to limit repeated tries, in a scrambled form that is dropped within about an hour. One from which you sign in with a password is kept that way for 90 days, so that a stranger's guesses can't lock you out. The operator's own hosting may keep logs besides.",
     ],
   },

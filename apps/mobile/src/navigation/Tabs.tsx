@@ -7,6 +7,7 @@ import { useIsNameOnly } from "../hooks/account/useSession";
 import { ArchiveNeedsAccount } from "../screens/AccountNeeded";
 import AtelierScreen from "../screens/atelier/AtelierScreen";
 import BoothsScreen from "../screens/booth/BoothsScreen";
+import EndingNotice from "../screens/booth/EndingNotice";
 import MyBoothBar from "../screens/booth/MyBoothBar";
 import ArchiveScreen from "../screens/strips/ArchiveScreen";
 import RollsScreen from "../screens/strips/RollsScreen";
@@ -23,6 +24,7 @@ export default function Tabs() {
     <Tab.Navigator
       tabBar={(props) => (
         <>
+          <EndingNotice />
           <MyBoothBar />
           <BottomTabBar {...props} />
         </>

@@ -1,17 +1,26 @@
-import type { Ending, Offer } from "@booth/protocol";
+import type { Booth, Ending, Offer } from "@booth/protocol";
 import { create } from "zustand";
+import { PRIVATE } from "../config/storage";
+import { keyValue } from "../services/device/storage/keyValue";
 import type {
   BoothRoom,
   Destination,
+  RoomNews,
   SeatChoice,
   SeatRequest,
 } from "../types/booth";
+
+/** Kept until I have dismissed its ending, so that the server can say again what that was. */
+export const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
 
 interface BoothStore {
   room: BoothRoom | null;
   /** The server has said whether I have a seat. */
   isKnown: boolean;
   offer: Offer | null;
+  /** Why I am no longer in my last booth, until I dismiss it or sit down again. */
+  ending: Ending | null;
+  news: RoomNews | null;
   /** A request that waits for me to choose between my seat and the new one. */
   conflict: {
     request: SeatRequest;
@@ -25,6 +34,8 @@ export const useBoothStore = create<BoothStore>(() => ({
   room: null,
   isKnown: false,
   offer: null,
+  ending: null,
+  news: null,
   conflict: null,
   destination: null,
 }));
@@ -36,12 +47,16 @@ export function goTo(destination: Destination): void {
 /** A new seat, a countdown and Strip Lab each call me to the room, wherever I am in the app. */
 export function showRoom(room: BoothRoom | null): void {
   const { room: shown, offer, conflict } = useBoothStore.getState();
-  useBoothStore.setState({ room });
+  const before = shown?.booth;
+  useBoothStore.setState({ room, news: newsAfter(before, room?.booth) });
   if (!room) return;
   const { id, state, round } = room.booth;
   if (offer?.boothId === id) useBoothStore.setState({ offer: null });
 
-  const before = shown?.booth;
+  if (id !== before?.id) {
+    useBoothStore.setState({ ending: null });
+    void keyValue.write(LAST_BOOTH_KEY, id);
+  }
   const isCalled =
     id !== before?.id ||
     (state !== "waiting" && (state !== before.state || round !== before.round));
@@ -51,10 +66,43 @@ export function showRoom(room: BoothRoom | null): void {
   goTo({ to: "room" });
 }
 
-export function leaveRoom({ boothId: stripId, reason }: Ending): void {
+/** News lasts while the booth waits. */
+function newsAfter(before?: Booth, booth?: Booth): RoomNews | null {
+  if (booth?.state !== "waiting" || booth.id !== before?.id) return null;
+  if (before.state === "waiting") return useBoothStore.getState().news;
+  const gone = before.seats
+    .map(({ person }) => person)
+    .filter(({ id }) => !booth.seats.some(({ person }) => person.id === id));
+  // After a spell offline, whoever left may already be back.
+  if (gone.length === 0) return null;
+  return {
+    gone,
+    hasNewHost: booth.hostId !== before.hostId,
+    hasRemoved: false,
+  };
+}
+
+export function noteRemoval(): void {
+  const { room, news } = useBoothStore.getState();
+  if (!room?.isHost || room.booth.state !== "waiting") return;
+  useBoothStore.setState({
+    news: { gone: [], hasNewHost: false, ...news, hasRemoved: true },
+  });
+}
+
+export function leaveRoom(ending: Ending): void {
+  const { boothId: stripId, reason } = ending;
+  // Leaving needs no words, and an archived strip speaks for itself.
+  if (reason === "left" || reason === "archived") dismissEnding();
+  else useBoothStore.setState({ ending });
   goTo(reason === "archived" ? { to: "strip", stripId } : { to: "outside" });
   // With no seat left to choose, the request goes ahead.
   useBoothStore.getState().conflict?.choose("leave");
+}
+
+export function dismissEnding(): void {
+  useBoothStore.setState({ ending: null });
+  void keyValue.remove(LAST_BOOTH_KEY);
 }
 
 export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {

@@ -1,19 +1,17 @@
 import { Id } from "@booth/protocol";
-import { PRIVATE } from "../config/storage";
 import { client } from "../services/appClient";
 import { onForegroundChange } from "../services/device/system/foreground";
 import { haptics } from "../services/device/system/haptics";
 import { keyValue } from "../services/device/storage/keyValue";
-import { whenInForeground } from "../services/device/system/whenInForeground";
-import { ENDING_WORDS } from "../utils/words/boothWords";
-import { showNotice } from "../utils/toast";
-import { leaveRoom, resetBooth, showRoom, useBoothStore } from "./booth";
+import {
+  LAST_BOOTH_KEY,
+  leaveRoom,
+  noteRemoval,
+  resetBooth,
+  showRoom,
+  useBoothStore,
+} from "./booth";
 import { sessionEnded } from "./session";
-
-const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
-
-/** Only the news of an ending is then lost. */
-const withoutStorage = () => undefined;
 
 /** Feeds the booth store from the client. */
 export function wireBooth(): void {
@@ -31,21 +29,14 @@ export function wireBooth(): void {
           }
         : null,
     );
-    if (!booth) {
-      keyValue.remove(LAST_BOOTH_KEY).catch(withoutStorage);
-    } else if (booth.id !== previous?.id) {
-      keyValue.write(LAST_BOOTH_KEY, booth.id).catch(withoutStorage);
-    } else if (booth.seats.length > previous.seats.length) {
-      if (booth.state === "waiting") haptics.tap();
-      else haptics.success();
-    }
+    if (booth?.id !== previous?.id || !booth || !previous) return;
+    if (booth.seats.length <= previous.seats.length) return;
+    if (booth.state === "waiting") haptics.tap();
+    else haptics.success();
   });
-  tracker.ended.on((ending) => {
-    leaveRoom(ending);
-    const words = ending.reason
-      ? ENDING_WORDS[ending.reason]
-      : "You are no longer in that booth.";
-    if (words) whenInForeground(() => showNotice(words));
+  tracker.ended.on(leaveRoom);
+  client.realtime.on("seat:left", ({ reason }) => {
+    if (reason === "removed") noteRemoval();
   });
   booths.synced.on(() => useBoothStore.setState({ isKnown: true }));
   booths.offered.on((offer) => useBoothStore.setState({ offer }));

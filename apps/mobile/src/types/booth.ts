@@ -1,4 +1,10 @@
-import type { Booth, BoothKind, CommandInput, Seat } from "@booth/protocol";
+import type {
+  Booth,
+  BoothKind,
+  CommandInput,
+  Person,
+  Seat,
+} from "@booth/protocol";
 
 /** The booth that I sit in, and my part in it. */
 export interface BoothRoom {
@@ -9,11 +15,20 @@ export interface BoothRoom {
   holdsCamera: boolean;
 }
 
+/** What has happened in the booth that I wait in, until I dismiss it. */
+export interface RoomNews {
+  /** Who stopped the shoot by leaving it. */
+  gone: Person[];
+  hasNewHost: boolean;
+  /** I have removed someone, who still knows the code. */
+  hasRemoved: boolean;
+}
+
 /** The ways to get a seat. */
 export type SeatRequest =
   | { type: "open"; kind: BoothKind; frameStyleId: string }
   | { type: "join"; to: CommandInput<"booth:join">["to"]; isOffer?: boolean }
-  | { type: "resume"; boothId: string }
+  | { type: "resume" | "reopen"; boothId: string }
   | { type: "again"; stripId: string };
 
 /** The answers to "You are in another booth". */

@@ -9,6 +9,8 @@ export const DEFAULT_LIMITS = {
   requestsAMinuteForAddress: 30_000,
   requestsAMinuteForAccount: 3000,
   eventsAMinuteForConnection: 3000,
+  appErrorsAMinuteForAddress: 10,
+  appErrorsAMinute: 100,
   queuedCommandsForConnection: 32,
   /** How long a connection may leave what it is sent unread. */
   unreadMs: MINUTE,

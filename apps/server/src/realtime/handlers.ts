@@ -22,6 +22,11 @@ export const createHandlers = (
   "booth:sync": (caller, request) => presence.sync(caller, request),
   "booth:open": (caller, request) => seating.open(caller, request),
   "booth:again": (caller, request) => seating.again(caller, request),
+  "booth:reopen": (caller, request) => seating.reopen(caller, request),
+  "booth:wayBack": async (caller, { boothId }) => ({
+    way: await seating.wayBack(caller, boothId),
+  }),
+  "booth:newCode": (caller, request) => seating.renewCode(caller, request),
   "booth:join": (caller, request) => seating.join(caller, request),
   "booth:resume": (caller, request) => seating.resume(caller, request),
   "booth:leave": (caller, { boothId }) =>

@@ -8,7 +8,13 @@ const selectOpen = compiledOnce((db, { userId }: { userId: string }) =>
     .selectFrom("offers")
     .innerJoin("booths", "booths.id", "offers.boothId")
     .innerJoin("users", "users.id", "booths.hostId")
-    .select(["offers.boothId", "booths.code", ...PERSON_COLUMNS])
+    .leftJoin("booths as earlier", "earlier.id", "booths.againOf")
+    .select([
+      "offers.boothId",
+      "booths.code",
+      "earlier.endReason",
+      ...PERSON_COLUMNS,
+    ])
     .where("offers.userId", "=", userId)
     .where("booths.state", "=", "waiting"),
 );
@@ -30,7 +36,12 @@ export class OfferRepository {
   async findOpen(userId: string): Promise<Offer | null> {
     const [row] = await selectOpen(this.db, { userId });
     return row
-      ? { boothId: row.boothId, code: row.code, host: toPerson(row) }
+      ? {
+          boothId: row.boothId,
+          code: row.code,
+          host: toPerson(row),
+          isReopened: row.endReason === "expired",
+        }
       : null;
   }
 

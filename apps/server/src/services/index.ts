@@ -1,4 +1,5 @@
 import { SeatingService } from "./booth/seatingService";
+import { AppErrorService } from "./runtime/appErrorService";
 import { BoothChanges } from "./booth/boothChanges";
 import { BoothService } from "./booth/boothService";
 import { ConfirmService } from "./strip/confirmService";
@@ -91,6 +92,7 @@ export function createServices(deps: Dependencies) {
   );
 
   return {
+    appErrors: new AppErrorService(deps, limits),
     seating,
     booths,
     changes,

@@ -15,6 +15,8 @@ function send(request: SeatRequest, options?: SeatingOptions) {
       return booths.join(request.to, options);
     case "resume":
       return booths.resume(request.boothId, options);
+    case "reopen":
+      return booths.reopen(request.boothId, options);
     case "again":
       return booths.sameFourAgain(request.stripId, options);
   }

@@ -13,8 +13,8 @@ export default function OfferSheet() {
     <Sheet
       visible
       busy={offer.busy}
-      title="Same four again?"
-      subtitle={`${offer.host.displayName} opened a private booth for another strip.`}
+      title={offer.isReopened ? "Take your seat again?" : "Same four again?"}
+      subtitle={`${offer.host.displayName} ${offer.isReopened ? "opened the booth again." : "opened a private booth for another strip."}`}
       cancelLabel="Not now"
       onClose={offer.decline}
       footer={

@@ -17,7 +17,7 @@ export default function RemoveGuestDialog({
     <ConfirmDialog
       visible
       title={`Remove ${guest.displayName}?`}
-      message="They lose their seat and can't come back to this booth."
+      message="They lose their seat and can't come back to this booth. You can then get a new code."
       confirmLabel="Remove"
       destructive
       busy={removal.busy}

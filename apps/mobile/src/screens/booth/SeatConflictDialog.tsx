@@ -15,7 +15,9 @@ export default function SeatConflictDialog() {
       title="You are in another booth"
       message={room ? costOfLeaving(room) : undefined}
       confirmLabel={
-        request.type === "open" ? "Leave it and open" : "Leave it and join"
+        request.type === "open" || request.type === "reopen"
+          ? "Leave it and open"
+          : "Leave it and join"
       }
       destructive
       onConfirm={() => choose("leave")}

@@ -122,6 +122,19 @@ export class BoothService {
     );
   }
 
+  reopen(expiredId: string, options: SeatingOptions = {}) {
+    const input = { boothId: this.newId(), expiredId, ...seating(options) };
+    return this.askForSeat(
+      "booth:reopen",
+      input,
+      ({ againOf }) => againOf === expiredId,
+    );
+  }
+
+  async wayBack(boothId: string) {
+    return (await this.realtime.request("booth:wayBack", { boothId })).way;
+  }
+
   resume(boothId: string, options: SeatingOptions = {}) {
     const input = { boothId, ...seating(options) };
     return this.askForSeat("booth:resume", input, ({ id }) => id === boothId);
@@ -140,6 +153,11 @@ export class BoothService {
 
   removeGuest(userId: string) {
     return this.send("seat:remove", { ...this.here(), userId });
+  }
+
+  renewCode() {
+    const oldCode = this.tracker.booth?.code ?? "";
+    return this.send("booth:newCode", { ...this.here(), oldCode });
   }
 
   freeSeat(userId: string) {

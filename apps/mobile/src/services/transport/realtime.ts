@@ -27,6 +27,7 @@ const REDIAL_MS = 1000;
 /** The app sends these by itself. A person is waiting on each of the others. */
 const IN_BACKGROUND: Command[] = [
   "booth:sync",
+  "booth:wayBack",
   "seat:status",
   "seat:react",
   "shoot:fired",

@@ -5,12 +5,9 @@ import {
   type Booth,
   type EndReason,
 } from "@booth/protocol";
-import type { BoothRoom } from "../../types/booth";
+import type { BoothRoom, RoomNews } from "../../types/booth";
 
-/** Why I am no longer in a booth. Leaving needs no words, and an archived strip speaks for itself. */
-export const ENDING_WORDS: Record<EndReason, string | null> = {
-  archived: null,
-  left: null,
+const ENDING_WORDS: Partial<Record<EndReason, string>> = {
   expired: `The booth closed because it didn't fill in ${WAITING_LIMIT_MS / 60_000} minutes.`,
   host_left: "The host closed the booth.",
   emptied: "The booth closed because everyone had left.",
@@ -18,6 +15,30 @@ export const ENDING_WORDS: Record<EndReason, string | null> = {
   away: `You were away for over ${AWAY_LIMIT_MS / 1000} seconds, so your seat was freed.`,
   stalled: "Your cut wasn't locked in time, so your seat was freed.",
 };
+
+export const endingWordsOf = (reason: EndReason | null): string =>
+  (reason && ENDING_WORDS[reason]) ?? "You are no longer in that booth.";
+
+export function roomNewsWordsOf(
+  { gone, hasNewHost, hasRemoved }: RoomNews,
+  { booth, isHost }: BoothRoom,
+  hasPicture: boolean,
+): string {
+  const names = gone.map(({ displayName }) => displayName).join(" and ");
+  const host = booth.seats.find(({ person }) => person.id === booth.hostId);
+  return [
+    hasRemoved
+      ? "The guest you removed still knows this code, and could come back under another name."
+      : `${names} left, so the shoot has stopped.`,
+    hasNewHost &&
+      (isHost
+        ? "You are the host now."
+        : `${host?.person.displayName} is the host now.`),
+    gone.length > 0 && hasPicture && "Your picture is kept.",
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
 
 const closesBooth = ({ booth, isHost }: BoothRoom) =>
   isHost && booth.state === "waiting";
@@ -32,9 +53,13 @@ export function costOfLeaving(room: BoothRoom): string {
     return "Leaving keeps the four cuts. The roll waits in Rolls until one of you finishes it.";
   }
   if (closesBooth(room)) {
-    return booth.seats.length > 1
-      ? "Leaving closes the booth for everyone in it, and its code stops working."
-      : "Leaving closes the booth, and its code stops working.";
+    const closing =
+      booth.seats.length > 1
+        ? "Leaving closes the booth for everyone in it, and its code stops working."
+        : "Leaving closes the booth, and its code stops working.";
+    return booth.seats.some(({ cut }) => cut)
+      ? `${closing} The locked cuts will be lost.`
+      : closing;
   }
   const loss = mySeat.cut
     ? "Leaving frees your seat and deletes your cut."

@@ -42,6 +42,7 @@ import {
 import type { Joiner, BoothRecord, CutRecord, Take } from "./record";
 import {
   block,
+  changeCode,
   changeProfile,
   erase,
   freeStalled,
@@ -49,6 +50,7 @@ import {
   leave,
   reassign,
   remove,
+  type CodeChange,
 } from "./seating";
 
 export type BoothAction =
@@ -60,6 +62,7 @@ export type BoothAction =
       targetId: string;
     }
   | { type: "reassign"; userId: string; person: Person }
+  | ({ type: "changeCode" } & CodeChange)
   | { type: "changeProfile"; person: Person }
   | ({ type: "attend" } & Attendance)
   | { type: "drop"; connectionId: string; heardAt: number }
@@ -146,6 +149,8 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return block(booth, action, now);
     case "reassign":
       return reassign(booth, action.userId, action.person);
+    case "changeCode":
+      return changeCode(booth, action);
     case "changeProfile":
       return changeProfile(booth, action.person);
     case "freeStalled":

@@ -17,6 +17,12 @@ import {
   seatOf,
 } from "./seats";
 
+export interface CodeChange {
+  userId: string;
+  oldCode: string;
+  code: string;
+}
+
 export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
   const { person, timeZone, connection } = joiner;
   if (!isSeated(booth, person.id)) {
@@ -95,6 +101,40 @@ export function block(
     remove(booth, removal, now);
   }
 }
+
+export function changeCode(
+  booth: BoothRecord,
+  { userId, oldCode, code }: CodeChange,
+): void {
+  requireHost(booth, userId);
+  if (booth.code === oldCode) booth.code = code;
+}
+
+/** A closed booth with nobody in it. It holds a replaced code, which then rests like any other. */
+export const holderOfOldCode = (
+  booth: BoothRecord,
+  id: string,
+  now: number,
+): BoothRecord => ({
+  ...booth,
+  id,
+  state: "closed",
+  closedAt: now,
+  endReason: "emptied",
+  againOf: null,
+  listed: false,
+  seats: [],
+  departures: {},
+});
+
+/** Whoever lost a seat by being away or slow needs no code to take one again, nor to repeat that. */
+export const mayRejoin = (booth: BoothRecord, userId: string): boolean =>
+  isSeated(booth, userId) ||
+  booth.departures[userId] === "away" ||
+  booth.departures[userId] === "stalled";
+
+export const mayReopen = (booth: BoothRecord, userId: string): boolean =>
+  booth.endReason === "expired" && booth.hostId === userId;
 
 export function changeProfile(booth: BoothRecord, person: Person): void {
   const seat = seatOf(booth, person.id);

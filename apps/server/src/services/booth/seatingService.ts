@@ -1,4 +1,4 @@
-import { randomInt } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 import {
   CODE_ALPHABET,
   CODE_LENGTH,
@@ -9,9 +9,15 @@ import {
   type Booth,
   type CommandRequest,
   type Person,
+  type WayBack,
 } from "@booth/protocol";
 import type { Joiner, BoothRecord } from "../../domain/booth/record";
 import { openBooth, reduce, type BoothPlan } from "../../domain/booth/reduce";
+import {
+  holderOfOldCode,
+  mayRejoin,
+  mayReopen,
+} from "../../domain/booth/seating";
 import { isSeated, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import type { Repositories } from "../../repositories/store";
@@ -61,7 +67,10 @@ export class SeatingService {
     changes.observe(({ before, after }) => {
       const hasStoppedWaiting =
         before?.state === "waiting" && after.state !== "waiting";
-      if (after.againOf && hasStoppedWaiting) void this.endOffers(after.id);
+      // An offer names the code, so its holders fetch it again when that changes.
+      const hasNewCode = before && before.code !== after.code;
+      if (after.againOf && (hasStoppedWaiting || hasNewCode))
+        void this.endOffers(after.id);
     });
   }
 
@@ -77,13 +86,15 @@ export class SeatingService {
 
   async join(caller: ConnectedCaller, request: CommandRequest<"booth:join">) {
     const { to } = request;
-    if ("boothId" in to) requireAccount(caller);
     const boothId =
       "code" in to ? await this.lookUp(caller, to.code) : to.boothId;
     return this.move(caller, request, async (move) => {
       const booth = await move.lock(boothId);
-      const isReachable = booth?.kind === "lobby" || "code" in to;
-      if (!booth || !isReachable) throw new Refusal("no_such_booth");
+      const isInvited =
+        "code" in to || (booth && mayRejoin(booth, caller.userId));
+      if (!isInvited) requireAccount(caller);
+      if (!booth || !(isInvited || booth.kind === "lobby"))
+        throw new Refusal("no_such_booth");
       return this.sit(move, booth);
     });
   }
@@ -111,16 +122,75 @@ export class SeatingService {
     });
   }
 
-  async again(caller: ConnectedCaller, request: CommandRequest<"booth:again">) {
+  again(caller: ConnectedCaller, request: CommandRequest<"booth:again">) {
+    return this.gatherAgain(
+      caller,
+      request,
+      request.stripId,
+      (booth) =>
+        booth.endReason === "archived" &&
+        seatOf(booth, caller.userId) !== undefined,
+    );
+  }
+
+  reopen(caller: ConnectedCaller, request: CommandRequest<"booth:reopen">) {
+    return this.gatherAgain(caller, request, request.expiredId, (booth) =>
+      mayReopen(booth, caller.userId),
+    );
+  }
+
+  /** A booth that would refuse the caller is the same as one with no seat free. */
+  async wayBack(
+    { userId }: ConnectedCaller,
+    boothId: string,
+  ): Promise<WayBack> {
+    const { booths, blocks } = this.deps.store;
+    const booth = await booths.find(boothId);
+    if (booth && mayReopen(booth, userId)) return "reopen";
+    if (booth?.state !== "waiting" || !mayRejoin(booth, userId)) return null;
+    const blockedIds = await blocks.among(userId, othersIn(booth, userId));
+    return blockedIds.length === 0 ? "rejoin" : null;
+  }
+
+  async renewCode(
+    { userId }: ConnectedCaller,
+    { boothId, oldCode }: CommandRequest<"booth:newCode">,
+  ): Promise<{ booth: Booth }> {
+    const booth = await this.changes.transact(async (tx) => {
+      const before = await tx.booths.lock(boothId);
+      if (!before) throw new Refusal("no_such_booth");
+      const code = await this.freeCode(tx);
+      const after = await tx.apply(before, {
+        type: "changeCode",
+        userId,
+        oldCode,
+        code,
+      });
+      if (after.code !== before.code) {
+        const now = this.deps.clock.now();
+        await tx.booths.save(null, holderOfOldCode(before, randomUUID(), now));
+      }
+      return after;
+    });
+    return { booth: snapshotOf(booth) };
+  }
+
+  /** Opens a booth for the members of a closed one, and offers the others their seats. */
+  private async gatherAgain(
+    caller: ConnectedCaller,
+    request: Options & { boothId: string },
+    finishedId: string,
+    isAllowed: (finished: BoothRecord) => boolean,
+  ) {
     const { userId } = caller;
+    let isReopened = false;
     const offeredIds: string[] = [];
     const reply = await this.move(caller, request, async (move) => {
       const { tx } = move;
       // The finished booth's lock makes two members who ask at once take turns.
-      const finished = await tx.booths.lock(request.stripId);
-      if (finished?.endReason !== "archived" || !seatOf(finished, userId)) {
-        throw new Refusal("not_found");
-      }
+      const finished = await tx.booths.lock(finishedId);
+      if (!finished || !isAllowed(finished)) throw new Refusal("not_found");
+      isReopened = finished.endReason === "expired";
       const waitingId = await tx.booths.idWaitingAgain(finished.id);
       const waiting = waitingId && (await move.lock(waitingId));
       if (waiting) return this.sit(move, waiting);
@@ -133,7 +203,7 @@ export class SeatingService {
       );
       const booth = await this.openOnce(move, {
         id: request.boothId,
-        kind: "private",
+        kind: isReopened ? finished.kind : "private",
         frameStyleId: keepsFrame ? finished.frameStyleId : DEFAULT_FRAME_ID,
         againOf: finished.id,
       });
@@ -151,6 +221,7 @@ export class SeatingService {
         boothId,
         code,
         host,
+        isReopened,
       });
     }
     return reply;
@@ -182,6 +253,12 @@ export class SeatingService {
 
   private holderOf({ booths }: Repositories, code: string) {
     return booths.idByCode(code, this.deps.clock.now() - CODE_REST_MS);
+  }
+
+  private async freeCode(tx: Repositories): Promise<string> {
+    let code = randomCode();
+    while (await this.holderOf(tx, code)) code = randomCode();
+    return code;
   }
 
   private async move(
@@ -227,8 +304,7 @@ export class SeatingService {
     }
 
     await move.standUp();
-    let code = randomCode();
-    while (await this.holderOf(tx, code)) code = randomCode();
+    const code = await this.freeCode(tx);
     const booth = openBooth({ ...plan, code }, joiner, this.deps.clock.now());
     await tx.insert(booth);
     return booth;

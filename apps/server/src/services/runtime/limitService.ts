@@ -34,6 +34,14 @@ export class LimitService {
     return this.count(connectionId) <= this.limits.eventsAMinuteForConnection;
   }
 
+  admitAppError(address: string): boolean {
+    const { appErrorsAMinuteForAddress, appErrorsAMinute } = this.limits;
+    return (
+      this.count(`errors:${address}`) <= appErrorsAMinuteForAddress &&
+      this.count("errors") <= appErrorsAMinute
+    );
+  }
+
   /** Sets memory aside for a body before it is read, or refuses. Returns how to give it back. */
   reserveUpload(userId: string, bytes: number): () => void {
     const { uploadsForAccount, uploadBytes } = this.limits;

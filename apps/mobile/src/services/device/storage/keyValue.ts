@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ZodType } from "zod";
 
-/** Small JSON values that outlive the app's process. Not for secrets. */
+/**
+ * Small JSON values that outlive the app's process. Not for secrets. Private windows and full disks
+ * refuse storage, and the app goes on without it, so `write` and `remove` never reject.
+ */
 export const keyValue = {
   /** Null when the value is missing, unreadable or of an older shape. */
   async read<Value>(key: string, shape: ZodType<Value>): Promise<Value | null> {
@@ -13,12 +16,14 @@ export const keyValue = {
     }
   },
 
-  write(key: string, value: unknown): Promise<void> {
-    return AsyncStorage.setItem(key, JSON.stringify(value));
+  async write(key: string, value: unknown): Promise<void> {
+    await Promise.allSettled([
+      AsyncStorage.setItem(key, JSON.stringify(value)),
+    ]);
   },
 
-  remove(key: string): Promise<void> {
-    return AsyncStorage.removeItem(key);
+  async remove(key: string): Promise<void> {
+    await Promise.allSettled([AsyncStorage.removeItem(key)]);
   },
 
   async removeAll(prefix: string): Promise<void> {
