@@ -1,6 +1,7 @@
 // Browsers and computers whose camera does not behave as desktop Chromium's does.
 import sharp from "sharp";
 import { expect, test } from "vitest";
+import { drawPicture } from "../apps/server/test/factories";
 import { setStage } from "./support";
 import {
   adaInFullBooth,
@@ -95,6 +96,37 @@ test("a shot whose first draws leave nothing is drawn again", async () => {
       };
     },
   });
+  const cut = await lockAndFetch(ada, ben);
+  expect(await quartersOf(cut.bytes)).toEqual(Array(4).fill("blue"));
+});
+
+test("on plain HTTP a phone takes its cut with its own camera app", async () => {
+  const { ada, ben } = await adaInFullBooth(stage, {
+    viewport: "small",
+    hasTouch: true,
+    script: () => {
+      Object.defineProperty(globalThis, "isSecureContext", { value: false });
+      Reflect.deleteProperty(Navigator.prototype, "mediaDevices");
+    },
+  });
+  await ada.sees("Your phone's own camera app can take your cut.");
+  for (const colour of ["#f00", "#00f"]) {
+    await ada.screenshot(`camera-app-${colour.slice(1)}`);
+    const opened = ada.page.waitForEvent("filechooser");
+    await ada.button("Take a photo").click();
+    const chooser = await opened;
+    expect(await chooser.element().getAttribute("capture")).toBe("user");
+    const buffer = await drawPicture(colour);
+    await chooser.setFiles({
+      name: "image.jpg",
+      mimeType: "image/jpeg",
+      buffer,
+    });
+    await ada.button("Lock cut").waitFor();
+  }
+  await ada.page
+    .getByRole("radio", { name: "Take 2", checked: true })
+    .waitFor();
   const cut = await lockAndFetch(ada, ben);
   expect(await quartersOf(cut.bytes)).toEqual(Array(4).fill("blue"));
 });

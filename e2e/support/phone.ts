@@ -24,6 +24,7 @@ export interface PhoneOptions {
   viewport?: keyof typeof VIEWPORTS;
   /** Device pixels for each CSS pixel. */
   density?: number;
+  hasTouch?: boolean;
   /** Where the browser goes first. With null it waits, so that a test can prepare the page. */
   path?: string | null;
   /** Lets the service worker install. `page.route` then misses the app's own files. */
@@ -48,6 +49,7 @@ export async function openPhone(
     microphone = "granted",
     viewport = "phone",
     density = 1,
+    hasTouch = false,
     path = "/",
     serviceWorker = false,
     alsoVisits = [],
@@ -62,6 +64,7 @@ export async function openPhone(
     baseURL: server.url,
     viewport: VIEWPORTS[viewport],
     deviceScaleFactor: density,
+    hasTouch,
     proxy: line.proxy,
     serviceWorkers: serviceWorker ? "allow" : "block",
     storageState: {

@@ -25,6 +25,8 @@ const CAMERA = {
   },
   chooseFromLibrary: () =>
     void shootSession.chooseFrom(() => pickPhoto("library")),
+  takeWithCameraApp: () =>
+    void shootSession.chooseFrom(() => pickPhoto("camera")),
 };
 
 /** What the views need of this platform's camera and library. */

@@ -42,8 +42,16 @@ const CAMERA_PROBLEMS: Record<
   },
 };
 
+const CAMERA_APP_ADVICE =
+  "Browsers give no camera to a page on plain HTTP. Your phone's own camera app can take your cut.";
+
+export const needsCameraApp = (state: CameraState, help: PermissionHelp) =>
+  state === "insecure" && help.hasCameraApp === true;
+
 export function explain(problem: CameraProblem, help: PermissionHelp) {
   const { title, advice } = CAMERA_PROBLEMS[problem];
+  if (needsCameraApp(problem, help))
+    return { title, message: CAMERA_APP_ADVICE };
   const message = problem === "denied" ? `${advice} ${help.words}` : advice;
   return { title, message };
 }

@@ -6,7 +6,10 @@ import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import { useOnline } from "../../../hooks/useOnline";
 import { useTask } from "../../../hooks/useTask";
 import type { ShootParts } from "../../../types/shoot";
-import { isCameraProblem } from "../../../utils/words/cameraWords";
+import {
+  isCameraProblem,
+  needsCameraApp,
+} from "../../../utils/words/cameraWords";
 
 interface Action {
   label: string;
@@ -37,7 +40,8 @@ function ActionButton({ label, icon, act, isMain, isBusy, isOff }: Action) {
 export default function ShootActions({ room, shoot }: ShootParts) {
   const { stage, camera, countdown } = shoot;
   const session = useShootSession();
-  const { chooseFromLibrary } = useCamera();
+  const { chooseFromLibrary, takeWithCameraApp, help } = useCamera();
+  const usesCameraApp = needsCameraApp(camera, help);
   const isOff = !useOnline();
   const lacksPicture = stage === "empty" || stage === "gathering";
 
@@ -79,12 +83,20 @@ export default function ShootActions({ room, shoot }: ShootParts) {
         isMain: true,
         isBusy: camera === "asking",
       },
+    cameraApp: lacksPicture &&
+      usesCameraApp && {
+        label: "Take a photo",
+        icon: "camera-outline",
+        act: takeWithCameraApp,
+        isMain: true,
+        isOff,
+      },
     library: lacksPicture &&
       isCameraProblem(camera) && {
         label: "Choose from library",
         icon: "images-outline",
         act: chooseFromLibrary,
-        isMain: true,
+        isMain: !usesCameraApp,
         isOff,
       },
     alone: stage === "empty" &&

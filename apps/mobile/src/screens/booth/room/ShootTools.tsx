@@ -8,7 +8,10 @@ import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import { useOnline } from "../../../hooks/useOnline";
 import { useTask } from "../../../hooks/useTask";
 import type { ShootParts } from "../../../types/shoot";
-import { isCameraProblem } from "../../../utils/words/cameraWords";
+import {
+  isCameraProblem,
+  needsCameraApp,
+} from "../../../utils/words/cameraWords";
 import FreeSeatTool from "./FreeSeatTool";
 import { liveChoiceOf } from "./liveChoice";
 import PoseSheet from "./PoseSheet";
@@ -45,7 +48,7 @@ export default function ShootTools(parts: ShootParts) {
   const { room, shoot } = parts;
   const { stage, camera, countdown, isRecording } = shoot;
   const session = useShootSession();
-  const { chooseFromLibrary, help } = useCamera();
+  const { chooseFromLibrary, takeWithCameraApp, help } = useCamera();
   const switchCamera = useCameraSwitch(session.camera, camera);
   const again = useTask(session.shootAgain);
   const liveChoice = liveChoiceOf(parts, session.askForCamera);
@@ -56,6 +59,10 @@ export default function ShootTools(parts: ShootParts) {
   const isOff = !useOnline() || isRecording || isCounting;
   const hasProblem = isCameraProblem(camera);
   const mayAsk = hasProblem || (stage === "review" && camera === "unasked");
+  // With no camera and no picture, they are the main actions.
+  const showsPickers =
+    (isInRound || isChoosing) &&
+    !(hasProblem && (stage === "empty" || stage === "gathering"));
 
   return (
     <PressArea place={isInRound || stage}>
@@ -84,8 +91,15 @@ export default function ShootTools(parts: ShootParts) {
             onPress={session.startOwnCountdown}
           />
         )}
-        {/* With no camera and no picture, it is the main action. */}
-        {(isInRound || stage === "review" || (isChoosing && !hasProblem)) && (
+        {showsPickers && needsCameraApp(camera, help) && (
+          <Tool
+            label="Take a photo"
+            icon="camera-outline"
+            disabled={isOff}
+            onPress={takeWithCameraApp}
+          />
+        )}
+        {showsPickers && (
           <Tool
             label="Choose from library"
             icon="images-outline"
