@@ -70,7 +70,7 @@ test("the camera is asked for on Get camera ready or at the fill, and never duri
   expect((await probeOf(ben)).starts).toBe(1);
 
   // After a reload the permission is open again, and the shutter already has its moment.
-  await ben.page.goto("about:blank");
+  await ben.page.goto("/health");
   await Promise.all([cleo, dev].map(getReady));
   await ada.button("Start now").click();
   await ada.button("Lock cut").waitFor();

@@ -2,6 +2,7 @@ import { COVER } from "@booth/protocol";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import FrameArt from "../Strip/FrameArt";
+import { frameOf } from "../Strip/frames";
 import { placeAt } from "../Strip/placeAt";
 
 interface CoverProps {
@@ -12,11 +13,12 @@ interface CoverProps {
 
 /** The booth's frame around four cells, laid out as the finished cover will be. */
 export default function Cover({ frameStyleId, side, renderCell }: CoverProps) {
+  const { paper } = frameOf(frameStyleId);
   const scale = side / COVER.width;
   return (
     <View
-      className="rounded-control bg-surface shadow-float"
-      style={{ width: side, height: side }}
+      className="rounded-control shadow-float"
+      style={{ width: side, height: side, backgroundColor: paper }}
     >
       <View
         aria-hidden

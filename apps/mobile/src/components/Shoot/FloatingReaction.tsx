@@ -5,8 +5,8 @@ import { REACTION_MS } from "../../config/tokens";
 import { useReducedMotion } from "../useReducedMotion";
 import ReactionMark, { REACTIONS } from "./ReactionMark";
 
-/** Across the cell, so that reactions in a row don't hide each other. */
-const LANES = [0.68, 0.08, 0.52, 0.24, 0.72, 0.38];
+/** Up either side of the face, and apart, so that reactions in a row don't hide each other. */
+const LANES = [0.04, 0.76, 0.14, 0.66];
 
 interface FloatingReactionProps {
   reaction: Reaction;
@@ -56,7 +56,7 @@ export default function FloatingReaction({
         ],
       }}
     >
-      <ReactionMark reaction={reaction} size={side * 0.24} />
+      <ReactionMark reaction={reaction} size={side * 0.2} />
     </Animated.View>
   );
 }

@@ -9,6 +9,7 @@ interface PoseArtProps {
   part: PosePart;
   /** An outline lies over a picture and hides none of it. The others are solid, and a card is for drawing small. */
   look: "outline" | "figure" | "card";
+  /** Of the figure. Its marks keep their strength, since they join up across cells. */
   opacity?: number;
 }
 
@@ -39,21 +40,23 @@ function PoseArt({ part, look, opacity }: PoseArtProps) {
   return (
     <View
       aria-hidden
-      style={[StyleSheet.absoluteFill, { opacity, pointerEvents: "none" }]}
+      style={[StyleSheet.absoluteFill, { pointerEvents: "none" }]}
     >
       <Svg width="100%" height="100%" viewBox="0 0 100 100">
         <G transform={part.isMirrored ? "matrix(-1 0 0 1 100 0)" : undefined}>
-          {look === "outline" ? (
-            <Outline part={part} />
-          ) : (
-            <PoseFigure
-              part={part}
-              edge={COLORS.ink}
-              edgeWidth={look === "card" ? 2.5 : 1.3}
-              fill={COLORS.white}
-              eyes={COLORS.ink}
-            />
-          )}
+          <G opacity={opacity}>
+            {look === "outline" ? (
+              <Outline part={part} />
+            ) : (
+              <PoseFigure
+                part={part}
+                edge={COLORS.ink}
+                edgeWidth={look === "card" ? 2.5 : 1.3}
+                fill={COLORS.white}
+                eyes={COLORS.ink}
+              />
+            )}
+          </G>
           {part.marks && (
             <Path
               d={part.marks}

@@ -47,7 +47,9 @@ export default function SeatPortrait({
         }}
       >
         {hasPortrait ? (
-          <Portrait person={person} size={size} />
+          <View className="rounded-full border-2 border-white">
+            <Portrait person={person} size={size} />
+          </View>
         ) : (
           !part && (
             <AppText

@@ -99,7 +99,7 @@ export default function CameraDock(parts: ShootParts) {
       : "Only you see this mirror.";
     if (camera === "unasked" || camera === "asking") {
       return {
-        title: "Your camera is off",
+        title: "Your camera is not on yet",
         hint: "The shoot starts when all four are in.",
         action: (
           <Button

@@ -21,7 +21,19 @@ interface Action {
   isOff?: boolean;
 }
 
-function ActionButton({ label, icon, act, isMain, isBusy, isOff }: Action) {
+const offered = (actions: Record<string, Action | false>) =>
+  Object.entries(actions).flatMap(([key, action]) =>
+    action ? { key, action } : [],
+  );
+
+function ActionButton({
+  action,
+  compact,
+}: {
+  action: Action;
+  compact?: boolean;
+}) {
+  const { label, icon, act, isMain, isBusy, isOff } = action;
   const task = useTask(async () => await act());
   return (
     <Button
@@ -30,13 +42,14 @@ function ActionButton({ label, icon, act, isMain, isBusy, isOff }: Action) {
       variant={isMain && !isOff ? "accent" : "glass"}
       busy={task.busy || isBusy}
       disabled={isOff}
+      compact={compact}
       className="max-w-full grow"
       onPress={() => void task.run()}
     />
   );
 }
 
-/** Pinned to the bottom: what I can decide just now. It keeps its height, so the cover stays put. */
+/** Pinned to the bottom: what I can decide just now. Through a round it keeps its height, so the cover stays put. */
 export default function ShootActions({ room, shoot }: ShootParts) {
   const { stage, camera, countdown } = shoot;
   const session = useShootSession();
@@ -45,7 +58,7 @@ export default function ShootActions({ room, shoot }: ShootParts) {
   const isOff = !useOnline();
   const lacksPicture = stage === "empty" || stage === "gathering";
 
-  const actions: Record<string, Action | false> = {
+  const aboutRound = offered({
     sitOut: shoot.canSitOut && {
       label: "Sit this one out",
       act: session.sitOut,
@@ -71,6 +84,8 @@ export default function ShootActions({ room, shoot }: ShootParts) {
       isMain: true,
       isOff,
     },
+  });
+  const aboutMyCut = offered({
     cancel: countdown?.kind === "own" && {
       label: "Cancel",
       act: session.cancelOwnCountdown,
@@ -127,17 +142,26 @@ export default function ShootActions({ room, shoot }: ShootParts) {
       act: session.unlock,
       isOff: isOff || !room.mySeat.cut,
     },
-  };
-  const offered = Object.entries(actions).flatMap(([key, action]) =>
-    action ? { key, action } : [],
-  );
+  });
   return (
-    <PressArea place={offered.map(({ key }) => key).join()}>
-      <View className="min-h-[52px] flex-row flex-wrap gap-2">
-        {offered.map(({ key, action }) => (
-          <ActionButton key={key} {...action} />
-        ))}
-      </View>
-    </PressArea>
+    <View className="min-h-[52px] gap-2">
+      {aboutRound.length > 0 && (
+        <PressArea place={aboutRound.map(({ key }) => key).join()}>
+          <View className="flex-row flex-wrap gap-2">
+            {aboutRound.map(({ key, action }) => (
+              <ActionButton
+                key={key}
+                action={action}
+                compact={aboutMyCut.length > 0}
+              />
+            ))}
+          </View>
+        </PressArea>
+      )}
+      {/* On a row of its own, so that it never moves as the others come and go. */}
+      {aboutMyCut.map(({ key, action }) => (
+        <ActionButton key={key} action={action} />
+      ))}
+    </View>
   );
 }
