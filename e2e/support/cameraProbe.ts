@@ -5,7 +5,7 @@ export interface CameraProbe {
   /** Calls of `getUserMedia` for video. */
   starts: number;
   tracks: MediaStreamTrack[];
-  /** The wall time of each shot, which may draw several frames on its way to the nearest. */
+  /** The wall time of each full-sized frame taken from the video. */
   frames: number[];
   digits: string[];
   announced: string[];
@@ -63,8 +63,7 @@ export function installProbe(mood: CameraProbe["mood"]) {
   intercept(CanvasRenderingContext2D.prototype, "drawImage", (draw, args) => {
     if (args[0] instanceof HTMLVideoElement && Number(args.at(-1)) > 320) {
       if (probe.mood === "throws") throw new DOMException("No frame");
-      const isNewShot = Date.now() - (probe.frames.at(-1) ?? 0) > 2500;
-      if (isNewShot) probe.frames.push(Date.now());
+      probe.frames.push(Date.now());
     }
     draw();
   });

@@ -73,6 +73,24 @@ test("a seat goes from the fill to the lock, and nothing buzzes between the mome
   expect(session.snapshot.camera).toBe("off");
 });
 
+test("nothing is redrawn or taken until the frame of the moment has come", async () => {
+  let handOver;
+  const camera = {
+    ...cameraThat(),
+    reach: () => new Promise((resolve) => (handOver = resolve)),
+    take: vi.fn(photo),
+  };
+  const { friends, session, stages, reaches } = await adaShoots({ camera });
+  await Promise.all(friends.map(getReady));
+  await expect.poll(() => handOver).toBeDefined();
+  expect(session.snapshot.countdown.digit).toBe(1);
+  expect(camera.take).not.toHaveBeenCalled();
+
+  handOver();
+  await reaches({ stage: "review" });
+  expect(stages.slice(-3)).toEqual(["counting", "taking", "review"]);
+});
+
 test("a full disk and a listener that throws cost neither the picture nor the lock", async () => {
   const fail = () => {
     throw new Error("No space left on device");

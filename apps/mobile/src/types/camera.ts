@@ -33,10 +33,12 @@ export interface CameraDriver<Preview> {
   stop(): void;
   show(preview: Preview | null): void;
   /**
-   * The viewfinder's square, mirrored as it is shown, from as near `moment` as the camera allows.
-   * That is by `performance.now()`, and has just passed. The camera is told before this returns.
+   * Only where frames come with their time. Resolves once the frame of `moment`, by
+   * `performance.now()`, is the one that `take` would get.
    */
-  take(moment: number): Promise<Photo>;
+  reach?(moment: number): Promise<void>;
+  /** The viewfinder's square, mirrored as it is shown. The camera is told before this returns. */
+  take(): Promise<Photo>;
   /** Only in a browser, since a computer can have several cameras. */
   choice?: {
     /** Says whether there are several, now and as they come and go. Returns how to stop. */

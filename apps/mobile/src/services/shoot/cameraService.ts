@@ -14,6 +14,8 @@ export class CameraService<Preview> {
   state: CameraState = "off";
   /** From the shutter until the picture is there. */
   isTaking = false;
+  /** The first part of that, while the frame of the moment is still on its way. */
+  isAwaitingFrame = false;
   /** Counts openings, so that each gets a preview of its own and late answers are dropped. */
   opening = 0;
   readonly changed = new Signal();
@@ -88,7 +90,7 @@ export class CameraService<Preview> {
   /** Call it straight from the shutter: the camera hears of it before any listener does. */
   shoot(moment = performance.now()): void {
     if (this.state !== "live") return;
-    const picture = this.driver.take(moment);
+    const picture = this.takeAt(moment);
     const shot = (this.shots += 1);
     const settle = (photo: Photo | null) => {
       clearTimeout(timer);
@@ -102,6 +104,17 @@ export class CameraService<Preview> {
     picture.then(settle, () => settle(null));
     this.isTaking = true;
     this.changed.emit();
+  }
+
+  private async takeAt(moment: number): Promise<Photo> {
+    const { driver } = this;
+    if (!driver.reach) return driver.take();
+    this.isAwaitingFrame = true;
+    await driver.reach(moment);
+    this.isAwaitingFrame = false;
+    const picture = driver.take();
+    this.changed.emit();
+    return picture;
   }
 
   /** A camera that failed once is started anew before the next go. */

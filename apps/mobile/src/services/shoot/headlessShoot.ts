@@ -17,7 +17,7 @@ export function headlessShoot(
       start: () => Promise.resolve("starting"),
       stop: nothing,
       show: nothing,
-      take: () => take(),
+      take,
     },
     audio: {
       prepareTick: () => nothing,

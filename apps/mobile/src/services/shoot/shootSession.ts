@@ -215,6 +215,8 @@ export class ShootSession<Preview = unknown> {
   }
 
   private update(): void {
+    // A render now could make the page miss that frame. The camera calls again once it has it.
+    if (this.camera.isAwaitingFrame) return;
     const { shutter, status } = this.client;
     shutter.setInView(this.isOnShow && this.isInForeground);
     this.runCamera();

@@ -108,19 +108,22 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
     preview.srcObject = this.stream;
   }
 
-  async take(moment: number) {
-    const { video, film, frameTimes } = this;
+  async reach(moment: number): Promise<void> {
+    await this.frameTimes?.reach(moment);
+  }
+
+  async take() {
+    const { video, film } = this;
     // A muted track, as during a phone call, shows a frozen or black frame.
     const isMuted = this.stream?.getVideoTracks()[0]?.muted;
-    if (!video || !film || !frameTimes || isMuted)
-      throw new Refusal("camera_failed");
+    if (!video || !film || isMuted) throw new Refusal("camera_failed");
     const frame = { width: video.videoWidth, height: video.videoHeight };
     const { x, y, width, height } = viewfinderOf(frame);
     const side = film.canvas.width;
     const draw = () =>
       film.drawImage(video, x, y, width, height, 0, 0, side, side);
     film.clearRect(0, 0, side, side);
-    await frameTimes.keepNearest(moment, draw);
+    draw();
     if (!(await redrawIfBlank(film, draw))) throw new Refusal("camera_failed");
     return photoOf(film.canvas);
   }

@@ -1,15 +1,14 @@
-/** Past this, a camera has stopped giving frames, and the best so far has to do. */
+/** Past this, a camera has stopped giving frames, or their times are by some other clock. */
 const LONGEST_LAG_MS = 600;
-/** Frames further from the moment than this have a nearer one behind them. */
-const NEAR_MS = 50;
+const FRAMES_KEPT = 10;
 
 /**
  * Follows when a video's frames were captured, by `performance.now()`. A camera hands a frame over
  * late, so the one on show at a moment is not the picture of that moment.
  */
 export class FrameTimes {
-  /** Undefined where frames carry no time. */
-  private shownAt: number | undefined;
+  /** Of the last frames shown. Empty where frames carry no time. */
+  private times: number[] = [];
   private onFrame: (() => void) | undefined;
   private isStopped = false;
 
@@ -21,14 +20,8 @@ export class FrameTimes {
     this.isStopped = true;
   }
 
-  /** Calls `keep` for the frame on show, and again for each that turns out nearer the moment. */
-  keepNearest(moment: number, keep: () => void): Promise<void> {
-    const offset = () => (this.shownAt ?? Infinity) - moment;
-    keep();
-    let nearest = Math.abs(offset());
-    // A frame with no time, or one too old to be believed, is taken as it is.
-    if (offset() >= 0 || nearest > LONGEST_LAG_MS) return Promise.resolve();
-
+  /** Resolves once no frame to come would be nearer the moment than the one on show. */
+  reach(moment: number): Promise<void> {
     return new Promise((resolve) => {
       const finish = () => {
         clearTimeout(timer);
@@ -37,20 +30,26 @@ export class FrameTimes {
       };
       const timer = setTimeout(finish, LONGEST_LAG_MS);
       this.onFrame = () => {
-        if (offset() > -NEAR_MS && Math.abs(offset()) < nearest) {
-          nearest = Math.abs(offset());
-          keep();
-        }
-        if (offset() >= 0) finish();
+        const early = moment - (this.times.at(-1) ?? moment);
+        if (early <= this.frameMs / 2 || early > LONGEST_LAG_MS) finish();
       };
+      this.onFrame();
     });
+  }
+
+  /** The shortest gap, since a busy page does not hear of every frame. */
+  private get frameMs(): number {
+    const { times } = this;
+    const gaps = times.slice(1).map((time, n) => time - (times[n] ?? time));
+    return gaps.length > 0 ? Math.min(...gaps) : 0;
   }
 
   private follow(): void {
     // Firefox before 132 has no such callback.
-    this.video.requestVideoFrameCallback?.((_, frame) => {
+    this.video.requestVideoFrameCallback?.((_, { captureTime }) => {
       if (this.isStopped) return;
-      this.shownAt = frame.captureTime;
+      if (captureTime !== undefined)
+        this.times = [...this.times, captureTime].slice(-FRAMES_KEPT);
       this.follow();
       this.onFrame?.();
     });
