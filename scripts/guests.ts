@@ -1,12 +1,20 @@
 // Fills a booth's seats with practice guests, so that one person can try the whole shoot.
-import { join } from "node:path";
+import { randomUUID } from "node:crypto";
+import { setTimeout } from "node:timers/promises";
 import { parseArgs } from "node:util";
-import { isRefusal, readInviteCode, SEAT_COUNT } from "@booth/protocol";
+import {
+  inviteApi,
+  isRefusal,
+  practiceApi,
+  readInviteCode,
+  Refusal,
+  SEAT_COUNT,
+} from "@booth/protocol";
+import { createClient } from "../apps/mobile/src/services/client";
 import { readSettings } from "../apps/server/src/config/settings";
-import { sendGuests } from "./guests/party";
-import { ROOT } from "./paths";
 import { loadSettingsFile } from "./settingsFile";
 
+const WATCH_MS = 1000;
 const MOST_GUESTS = SEAT_COUNT - 1;
 const USAGE = `Usage: npm run guests -- CODE [--count N]
 CODE is a booth's invite code, and N is from 1 to ${MOST_GUESTS}.`;
@@ -31,23 +39,29 @@ function serverAddress(): string {
 }
 
 async function run(): Promise<void> {
-  const party = { ...readArguments(), baseUrl: serverAddress() };
-  const stopping = new AbortController();
-  // npm passes on the terminal's Ctrl-C, so one press arrives twice.
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.on(signal, () => stopping.abort());
-  }
-  await sendGuests({
-    ...party,
-    rosterFolder: join(ROOT, ".guests"),
-    say: console.log,
-    signal: stopping.signal,
-  }).catch((error: unknown) => {
-    if (!isRefusal(error, "offline")) throw error;
-    throw new Error(
-      `No server answers at ${party.baseUrl}. Start one with npm start, or set PORT.`,
+  const { code, count } = readArguments();
+  const baseUrl = serverAddress();
+  const { http } = createClient({ baseUrl, newId: randomUUID });
+  const params = { code };
+  const { names } = await http
+    .call(practiceApi.add, { params, body: { count } })
+    .catch((error: unknown) => {
+      if (!isRefusal(error, "offline")) throw error;
+      throw new Error(
+        `No server answers at ${baseUrl}. Start one with npm start, or set PORT.`,
+      );
+    });
+  for (const name of names) console.log(`${name} has a seat.`);
+  console.log("They stay until the booth closes, or the host removes them.");
+
+  // The guests live in the server, so they outlast a restart of it, and this only watches.
+  const isOpen = () =>
+    http.call(inviteApi.status, { params }).then(
+      ({ state }) => state !== "ended",
+      (error: unknown) => error instanceof Refusal && error.isRetryable,
     );
-  });
+  while (await isOpen()) await setTimeout(WATCH_MS);
+  console.log("The booth has closed, or has a new code.");
 }
 
 try {

@@ -61,6 +61,15 @@ export const ROUTES = {
       body: { displayName: "Gus", secret: randomUUID(), timeZone: "UTC" },
     }),
   },
+  "POST /api/invites/:code/practice-guests": {
+    at: "shooting",
+    outcomes: ALL("booth_full"),
+    send: ({ code }) => ({ params: { code }, body: { count: 1 } }),
+  },
+  "GET /api/practice-guests/:animal/:pose": {
+    outcomes: ALL(OK),
+    send: () => ({ params: { animal: "Fox", pose: 0 } }),
+  },
   "POST /api/merges": {
     outcomes: ALL("unauthorized"),
     send: ({ askers }) => ({
@@ -353,6 +362,7 @@ export const COMMANDS = {
     outcomes: members("no_such_booth"),
     send: inBooth(),
   },
+  "booth:practise": { at: "waiting", outcomes: HOST_ONLY, send: inBooth() },
   "lab:choose": {
     at: "lab",
     outcomes: members("no_such_booth"),

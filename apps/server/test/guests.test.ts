@@ -1,76 +1,201 @@
 import { execFile } from "node:child_process";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { promisify } from "node:util";
-import { AWAY_LIMIT_MS } from "@booth/protocol";
-import { afterEach, beforeEach, expect, test } from "vitest";
-import { sendGuests } from "../../../scripts/guests/party";
+import {
+  AWAY_LIMIT_MS,
+  BLANK_CELL,
+  COUNTDOWN_MS,
+  inviteApi,
+  POSE_MS,
+  practiceApi,
+  PRINT,
+} from "@booth/protocol";
+import { expect, test, vi } from "vitest";
 import { ROOT } from "../../../scripts/paths";
-import { boothOf, getReady, lockCut, seat } from "./factories";
-import { reconnect, type Phone } from "./harness";
-import { confirmStrip } from "./stripFactories";
+import { boothOf, getReady, lockCut, seat, SEAT_COLOURS } from "./factories";
+import {
+  cellColours,
+  colourIn,
+  confirmStrip,
+  nameOfColour,
+} from "./stripFactories";
 import { expectRefusal, useServer } from "./useServer";
+import { ANIMALS } from "../src/adapters/practice/animals";
 
-const context = useServer();
-const PATIENTLY = { timeout: 40_000 };
+const the = useServer();
 
-let rosterFolder: string;
-beforeEach(async () => {
-  rosterFolder = await mkdtemp(join(tmpdir(), "booth-guests-"));
-});
-afterEach(() => rm(rosterFolder, { recursive: true }));
-
-const command = (args: string[], port = new URL(context.server.url).port) =>
+const command = (args: string[], port = new URL(the.server.url).port) =>
   promisify(execFile)(
     process.execPath,
     ["--import", "tsx", "scripts/guests.ts", ...args],
     { cwd: ROOT, env: { ...process.env, HOST: "127.0.0.1", PORT: port } },
   );
 
-function invite(code: string, count: number) {
-  const stopping = new AbortController();
-  const said: string[] = [];
-  const gone = sendGuests({
-    baseUrl: context.server.url,
-    code,
-    count,
-    rosterFolder,
-    say: (line) => said.push(line),
-    signal: stopping.signal,
+const guestsOf = (phone) =>
+  boothOf(phone).seats.filter(({ person }) => person.isPractice);
+const cutsOf = (phone) =>
+  guestsOf(phone).flatMap(({ cut }) => cut?.picture ?? []);
+const passShutter = () => the.server.pass(POSE_MS + COUNTDOWN_MS);
+
+async function boothWith(...names) {
+  const phones = await Promise.all(names.map((name) => the.server.phone(name)));
+  await seat(phones);
+  await phones[0].booths.addPracticeGuests();
+  return phones;
+}
+
+async function expectInCells(phone, strip, guests) {
+  const print = await phone.http.download(strip.print);
+  for (const { index, person } of guests) {
+    const { backdrop } = ANIMALS[person.displayName.split(" ")[0]];
+    const corner = { ...PRINT.cells[index], width: 6, height: 6 };
+    expect(nameOfColour(await colourIn(print, corner), [backdrop])).toBe(
+      backdrop,
+    );
+  }
+  return print;
+}
+
+test("a host who is alone makes a strip with them, and they leave nothing but their cells", async () => {
+  const [ada] = await boothWith("Ada");
+  expect(await ada.booths.addPracticeGuests()).toMatchObject({
+    state: "shooting",
   });
-  return { gone, said, stop: () => stopping.abort() };
-}
+  const guests = guestsOf(ada);
+  expect(new Set(guests.map(({ person }) => person.displayName)).size).toBe(3);
 
-const guestsOf = (host: Phone) => boothOf(host).seats.slice(1);
-const seesGuests = (host: Phone, count: number) =>
-  expect
-    .poll(() => guestsOf(host).filter(({ ready }) => ready), PATIENTLY)
-    .toHaveLength(count);
+  expect((await getReady(ada)).shutterAt).not.toBeNull();
+  expect(cutsOf(ada)).toEqual([]);
+  await the.server.restart();
+  await passShutter();
+  await expect.poll(() => cutsOf(ada), { timeout: 20_000 }).toHaveLength(3);
+  await lockCut(ada);
+  const strip = await confirmStrip(ada, "shown");
 
-async function hostWithBooth(name = "Ada") {
-  const host = await context.server.phone(name);
-  return { host, code: (await seat([host])).code };
-}
+  await expectInCells(ada, strip, guests);
+  expect(strip.members.slice(1)).toEqual(
+    [1, 2, 3].map((seatIndex) => ({
+      seatIndex,
+      person: null,
+      voice: null,
+      isPractice: true,
+    })),
+  );
+  const { db } = the.server.app;
+  for (const table of ["users", "sessions", "seats", "takes", "stripMembers"])
+    expect(await db.selectFrom(table).selectAll().execute()).toHaveLength(1);
+  expect(await the.server.mediaKeys()).toHaveLength(4);
 
-test("the command's three guests shoot on the shared shutter, lock, and exit with the strip", async () => {
-  const { host, code } = await hostWithBooth();
+  await ada.strips.removeCut(strip.id);
+  expect(await the.server.mediaKeys()).toEqual([]);
+});
+
+test("they take a new pose in each round, and never keep the people from Strip Lab", async () => {
+  const [ada] = await boothWith("Ada");
+  await getReady(ada);
+  await passShutter();
+  await expect.poll(() => cutsOf(ada)).toHaveLength(3);
+  const first = cutsOf(ada);
+
+  await ada.booths.shootAgain();
+  expect(cutsOf(ada)).toEqual([]);
+  expect(await lockCut(ada)).toMatchObject({ state: "lab" });
+  expect(cutsOf(ada)).toHaveLength(3);
+  expect(cutsOf(ada).filter((path) => first.includes(path))).toEqual([]);
+});
+
+test("they are never host, blocked, reported or offered a seat, and keep their cells when a person goes", async () => {
+  const [ada, ben] = await boothWith("Ada", "Ben");
+  const guests = guestsOf(ada);
+  const { id } = guests[0].person;
+  await expectRefusal(ada.safety.block(id), "no_such_person");
+  await expectRefusal(
+    ada.safety.report({
+      subject: { kind: "person", id },
+      reason: "spam",
+      note: "",
+    }),
+    "no_such_person",
+  );
+  await lockCut(ada);
+  await lockCut(ben);
+  expect((await ada.booths.passHosting()).hostId).toBe(ben.userId);
+  expect((await ben.booths.passHosting()).hostId).toBe(ada.userId);
+
+  const strip = await confirmStrip(ada);
+  await ada.booths.sameFourAgain(strip.id);
+  const offers = await the.server.app.db
+    .selectFrom("offers")
+    .select("userId")
+    .execute();
+  expect(offers).toEqual([{ userId: ben.userId }]);
+
+  await ben.strips.removeCut(strip.id);
+  const print = await expectInCells(
+    ada,
+    await ada.strips.find(strip.id),
+    guests,
+  );
+  const colours = await cellColours(print, PRINT, [
+    ...SEAT_COLOURS,
+    BLANK_CELL,
+  ]);
+  expect(colours.slice(0, 2)).toEqual([SEAT_COLOURS[0], BLANK_CELL]);
+});
+
+test("one that is removed makes room for a friend, and the booth closes when its people have gone", async () => {
+  const [ada] = await boothWith("Ada");
+  const { code, id } = boothOf(ada);
+  const ben = await the.server.phone("Ben");
+  await expectRefusal(ben.booths.join({ code }), "booth_full");
+
+  await ada.booths.removeGuest(guestsOf(ada)[1].person.id);
+  expect(await ben.http.call(inviteApi.status, { params: { code } })).toEqual({
+    state: "open",
+    seatsFilled: 3,
+  });
+  expect(await ben.booths.join({ code })).toMatchObject({ state: "shooting" });
+  expect(ben.tracker.mySeat.index).toBe(2);
+
+  await ada.booths.leave();
+  expect((await getReady(ben)).hostId).toBe(ben.userId);
+  await ben.booths.addPracticeGuests();
+  ben.realtime.disconnect();
+  const stored = () => the.server.app.deps.store.booths.find(id);
+  await vi.waitUntil(
+    async () => (await stored()).seats[0].connections.length === 0,
+  );
+  await the.server.pass(AWAY_LIMIT_MS);
+  expect(await stored()).toMatchObject({
+    state: "closed",
+    endReason: "emptied",
+  });
+});
+
+test("the button is refused in a Lobby booth, and a code fills only the seats there are", async () => {
+  const [ada, ben] = [
+    await the.server.phone("Ada"),
+    await the.server.phone("Ben"),
+  ];
+  const { code } = await seat([ada, ben], "lobby");
+  await expectRefusal(ada.booths.addPracticeGuests(), "bad_request");
+  const add = () =>
+    the.server
+      .client()
+      .http.call(practiceApi.add, { params: { code }, body: { count: 3 } });
+  expect((await add()).names).toHaveLength(2);
+  await expectRefusal(add(), "booth_full");
+});
+
+test("the command seats three, and exits when the booth closes", async () => {
+  const ada = await the.server.phone("Ada");
+  const { code } = await seat([ada], "lobby");
   const run = command([code.toLowerCase()]);
-  await seesGuests(host, 3);
-  expect(guestsOf(host).map(({ cut }) => cut)).toEqual([null, null, null]);
-
-  const { shutterAt } = await getReady(host);
-  const cuts = () => guestsOf(host).flatMap(({ cut }) => cut ?? []);
-  await expect.poll(cuts, PATIENTLY).toHaveLength(3);
-  expect(context.server.clock.now()).toBeGreaterThan(shutterAt ?? Infinity);
-
-  const names = guestsOf(host).map(({ person }) => person.displayName);
-  expect(new Set(names).size).toBe(3);
-  for (const name of names) expect(name).toMatch(/\(practice guest\)$/);
-
-  await lockCut(host);
-  await confirmStrip(host);
-  expect((await run).stdout.match(/in the finished strip/g)).toHaveLength(3);
+  await expect.poll(() => guestsOf(ada), { timeout: 40_000 }).toHaveLength(3);
+  await lockCut(ada);
+  await confirmStrip(ada);
+  expect(
+    (await run).stdout.match(/\(practice guest\) has a seat/g),
+  ).toHaveLength(3);
 });
 
 test("the command says what is wrong with a code, a count or the server", async () => {
@@ -84,78 +209,4 @@ test("the command says what is wrong with a code, a count or the server", async 
     fails(command(["K7M", "2QX"]), "No booth has this code"),
     fails(command(["K7M2QX"], "0"), "No server answers at http://127.0.0.1:0"),
   ]);
-});
-
-test("a later run uses the same accounts, and a run alongside uses others", async () => {
-  const [first, second] = [await hostWithBooth(), await hostWithBooth("Ben")];
-  const idsOf = (host: Phone) => guestsOf(host).map(({ person }) => person.id);
-  const earlier = invite(first.code, 1);
-  await seesGuests(first.host, 1);
-  const earlierIds = idsOf(first.host);
-
-  const alongside = invite(second.code, 1);
-  await seesGuests(second.host, 1);
-  expect(idsOf(second.host)).not.toEqual(earlierIds);
-
-  earlier.stop();
-  await earlier.gone;
-  await seesGuests(first.host, 0);
-  const later = invite(first.code, 1);
-  await seesGuests(first.host, 1);
-  expect(idsOf(first.host)).toEqual(earlierIds);
-
-  await first.host.booths.leave();
-  await second.host.booths.leave();
-  await Promise.all([later.gone, alongside.gone]);
-  expect(later.said.at(-1)).toContain("the host closed the booth");
-});
-
-test("a removed guest exits, and another comes in its place", async () => {
-  const { host, code } = await hostWithBooth();
-  const removed = invite(code, 1);
-  await seesGuests(host, 1);
-  await host.booths.removeGuest(guestsOf(host)[0].person.id);
-  await removed.gone;
-  expect(removed.said.at(-1)).toContain("was removed");
-
-  const next = invite(code, 1);
-  await seesGuests(host, 1);
-  next.stop();
-  await next.gone;
-});
-
-test("guests take the seats there are, and leave when no real person is left", async () => {
-  const { host, code } = await hostWithBooth();
-  const friend = await context.server.phone("Ben");
-  await friend.booths.join({ code });
-  const { gone, said } = invite(code, 3);
-  await expect
-    .poll(() => said, PATIENTLY)
-    .toContain("The booth had room for 2 of 3 guests.");
-  await expectRefusal(invite(code, 1).gone, "booth_full");
-
-  await host.booths.leave();
-  await friend.booths.leave();
-  await gone;
-  await expectRefusal(host.booths.join({ code }), "booth_ended");
-});
-
-test("guests hand Strip Lab back to a host who was away", async () => {
-  const { host, code } = await hostWithBooth();
-  const { gone } = invite(code, 3);
-  await seesGuests(host, 3);
-  await lockCut(host);
-  await expect.poll(() => boothOf(host).state, PATIENTLY).toBe("lab");
-
-  const { id } = boothOf(host);
-  host.realtime.disconnect();
-  const stored = () => context.server.app.deps.store.booths.find(id);
-  await expect
-    .poll(async () => (await stored())?.seats[0].connections)
-    .toEqual([]);
-  await context.server.pass(AWAY_LIMIT_MS);
-  await gone;
-
-  await reconnect(host);
-  expect(boothOf(host).hostId).toBe(host.userId);
 });

@@ -140,6 +140,7 @@ export async function storeStrips(
       archivedAt: at,
       shownAt: at,
       members: [{ seatIndex: 0, person, voice: null }],
+      practiceSeats: [],
     });
     stored.push({ id, at });
   }

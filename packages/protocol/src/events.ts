@@ -146,6 +146,8 @@ export const commands = {
     }),
     reply: Snapshot,
   },
+  /** The host of a Private booth fills its empty seats with practice guests. */
+  "booth:practise": { input: InBooth, reply: Snapshot },
   /** The host removes a guest for good. */
   "seat:remove": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
   /** The host replaces the code, if it is still this one. */

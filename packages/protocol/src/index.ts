@@ -13,6 +13,7 @@ export * from "./live";
 export * from "./loopback";
 export * from "./pacer";
 export * from "./person";
+export * from "./practice";
 export * from "./safety";
 export * from "./site";
 export * from "./social";

@@ -6,5 +6,7 @@ export const Person = z.object({
   id: Id,
   displayName: z.string(),
   portrait: MediaPath.nullable(),
+  /** A drawn animal in a booth. No user has its id. */
+  isPractice: z.boolean().optional(),
 });
 export type Person = z.infer<typeof Person>;

@@ -19,6 +19,8 @@ export const StripMember = z.object({
   /** Null once the member has removed their cut or deleted their account. */
   person: Person.nullable(),
   voice: VoiceTag.nullable(),
+  /** The cell shows a practice guest, so `person` is null. */
+  isPractice: z.boolean().optional(),
 });
 export type StripMember = z.infer<typeof StripMember>;
 

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 import Banner from "../components/Banner";
 import LegalLinks from "../components/Session/LegalLinks";
+import SampleStrip from "../components/Session/SampleStrip";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { useSession } from "../hooks/account/useSession";
@@ -21,6 +22,7 @@ export default function SignInScreen({
 
   return (
     <WelcomePage
+      picture={<SampleStrip />}
       notice={
         invite ? (
           <View>

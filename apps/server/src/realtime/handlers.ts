@@ -40,6 +40,8 @@ export const createHandlers = (
       connectionId: connection.id,
       ...status,
     }),
+  "booth:practise": ({ userId }, { boothId }) =>
+    booths.act(boothId, { type: "practise", userId }),
   "seat:remove": ({ userId }, { boothId, userId: targetId }) =>
     booths.act(boothId, { type: "remove", userId, targetId }),
   "seat:free": ({ userId }, { boothId, userId: targetId }) =>

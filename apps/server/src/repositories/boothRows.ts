@@ -1,6 +1,7 @@
 import type { BoothRow, SeatRow, TakeRow } from "../db/tables/booths";
 import { nextDeadline } from "../domain/booth/deadlines";
 import type { BoothRecord, SeatRecord, Take } from "../domain/booth/record";
+import { seatsFilled } from "../domain/booth/seating";
 import { toPerson, type PersonRow } from "./personRow";
 
 // The JSON columns are written only here, so reading them back needs no validation.
@@ -10,8 +11,9 @@ export function toBoothRow({ seats, ...booth }: BoothRecord): BoothRow {
     ...booth,
     stickers: JSON.stringify(booth.stickers),
     departures: JSON.stringify(booth.departures),
+    practiceGuests: JSON.stringify(booth.practiceGuests),
     listed: booth.listed ? 1 : 0,
-    seatsFilled: seats.length,
+    seatsFilled: seatsFilled({ ...booth, seats }),
     deadlineAt: nextDeadline({ ...booth, seats }),
   };
 }
@@ -68,6 +70,9 @@ export function toBoothRecord(
     againOf: row.againOf,
     seats: seats.map((seat) => toSeatRecord(seat, takes)),
     departures: JSON.parse(row.departures) as BoothRecord["departures"],
+    practiceGuests: JSON.parse(
+      row.practiceGuests,
+    ) as BoothRecord["practiceGuests"],
     listed: row.listed === 1,
     createdAt: row.createdAt,
     waitingSince: row.waitingSince,

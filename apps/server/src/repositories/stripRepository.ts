@@ -7,6 +7,7 @@ import { PERSON_COLUMNS, toPerson } from "./personRow";
 
 const toRow = ({ keys, members: _, ...strip }: StripRecord): StripRow => ({
   ...strip,
+  practiceSeats: JSON.stringify(strip.practiceSeats),
   coverKey: keys.cover,
   printKey: keys.print,
   thumbnailKey: keys.thumbnail,
@@ -202,6 +203,7 @@ export class StripRepository {
       .execute();
     return rows.map(({ coverKey, printKey, thumbnailKey, ...strip }) => ({
       ...strip,
+      practiceSeats: JSON.parse(strip.practiceSeats) as number[],
       keys: { cover: coverKey, print: printKey, thumbnail: thumbnailKey },
       members: members
         .filter((member) => member.stripId === strip.id)

@@ -1,14 +1,21 @@
-import { boothApi } from "@booth/protocol";
+import { boothApi, practiceApi } from "@booth/protocol";
 import type { Services } from "../services";
 import type { Route } from "./router";
 
-export function boothRoutes(route: Route, { lobby, booths, takes }: Services) {
+export function boothRoutes(
+  route: Route,
+  { lobby, booths, takes, practice }: Services,
+) {
   route(boothApi.lobby, ({ caller, query }) =>
     lobby.page(caller, query.cursor),
   );
   route(boothApi.unfinishedRolls, async ({ caller }) => ({
     booths: await booths.unfinishedRolls(caller),
   }));
+  route(practiceApi.add, ({ params, body, address }) =>
+    practice.addByCode(params.code, body.count, address),
+  );
+  route(practiceApi.picture, ({ params }) => practice.picture(params));
   route(boothApi.uploadPicture, ({ caller, params, body }) =>
     takes.addPicture(caller, params, body),
   );

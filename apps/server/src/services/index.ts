@@ -15,6 +15,7 @@ import { NameOnlyService } from "./account/nameOnlyService";
 import { MetricsService } from "./runtime/metricsService";
 import { OrphanService } from "./media/orphanService";
 import { PasswordService } from "./account/passwordService";
+import { PracticeService } from "./booth/practiceService";
 import { PresenceService } from "./booth/presenceService";
 import { ProfileService } from "./account/profileService";
 import { ReactionService } from "./booth/reactionService";
@@ -48,6 +49,7 @@ export function createServices(deps: Dependencies) {
   const presence = new PresenceService(deps, changes);
   const booths = new BoothService(deps, changes);
   const seating = new SeatingService(deps, changes, tries);
+  const practice = new PracticeService(changes, seating);
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
   const limits = new LimitService(deps);
@@ -106,6 +108,7 @@ export function createServices(deps: Dependencies) {
     nameOnly,
     orphans,
     passwords,
+    practice,
     presence,
     profiles,
     reactions,

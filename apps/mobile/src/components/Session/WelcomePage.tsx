@@ -10,6 +10,8 @@ const LOGO = { width: 64, height: 64, borderRadius: RADII.photo };
 interface WelcomePageProps extends PropsWithChildren {
   title: string;
   subtitle: string;
+  /** In place of the logo. */
+  picture?: ReactNode;
   /** Above the form card. */
   notice?: ReactNode;
   /** Below it. */
@@ -20,6 +22,7 @@ interface WelcomePageProps extends PropsWithChildren {
 export default function WelcomePage({
   title,
   subtitle,
+  picture = <Image source={logo} alt="" aria-hidden style={LOGO} />,
   notice,
   links,
   children,
@@ -27,7 +30,7 @@ export default function WelcomePage({
   return (
     <Screen className="justify-center">
       <View className="items-center gap-1">
-        <Image source={logo} alt="" aria-hidden style={LOGO} />
+        {picture}
         <AppText role="heading" variant="hero" center className="mt-2">
           {title}
         </AppText>

@@ -15,7 +15,7 @@ interface MemberRowProps {
 }
 
 export default function MemberRow({
-  member: { person, voice },
+  member: { person, voice, isPractice },
   isMe,
   playing,
   onToggleVoice,
@@ -26,9 +26,15 @@ export default function MemberRow({
     return (
       <View className={row}>
         <View className="size-10 items-center justify-center rounded-full bg-fill">
-          <Icon name="person-outline" size={20} tone="muted" />
+          <Icon
+            name={isPractice ? "paw-outline" : "person-outline"}
+            size={20}
+            tone="muted"
+          />
         </View>
-        <AppText tone="muted">Cut removed</AppText>
+        <AppText tone="muted">
+          {isPractice ? "Practice guest" : "Cut removed"}
+        </AppText>
       </View>
     );
   }

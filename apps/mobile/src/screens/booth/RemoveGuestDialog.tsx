@@ -17,11 +17,15 @@ export default function RemoveGuestDialog({
     <ConfirmDialog
       visible
       title={`Remove ${guest.displayName}?`}
-      message="They lose their seat and can't come back to this booth. You can then get a new code."
+      message={
+        guest.isPractice
+          ? "Its seat is then free for a friend."
+          : "They lose their seat and can't come back to this booth. You can then get a new code."
+      }
       confirmLabel="Remove"
       destructive
       busy={removal.busy}
-      onConfirm={() => void removal.run(guest.id).then(onClose)}
+      onConfirm={() => void removal.run(guest).then(onClose)}
       onCancel={onClose}
     />
   );

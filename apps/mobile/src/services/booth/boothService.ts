@@ -151,6 +151,10 @@ export class BoothService {
     this.tracker.end({ boothId, reason: "left" });
   }
 
+  addPracticeGuests() {
+    return this.send("booth:practise", this.here());
+  }
+
   removeGuest(userId: string) {
     return this.send("seat:remove", { ...this.here(), userId });
   }

@@ -8,5 +8,7 @@ export const FORMAT_LABELS: Record<StripFormat, string> = {
 /** The people in a strip or a booth, in seat order. */
 export const namesOf = (members: { person: Person | null }[]): string =>
   members
-    .flatMap(({ person }) => (person ? [person.displayName] : []))
+    .flatMap(({ person }) =>
+      person && !person.isPractice ? [person.displayName] : [],
+    )
     .join(", ");

@@ -1,6 +1,7 @@
 import type { Migration } from "kysely";
 import * as accounts from "./accounts";
 import * as booths from "./booths";
+import * as practiceGuests from "./practiceGuests";
 import * as rounds from "./rounds";
 import * as safety from "./safety";
 import * as strips from "./strips";
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   "0006-safety": safety,
   "0007-user-kinds": userKinds,
   "0008-rounds": rounds,
+  "0009-practice-guests": practiceGuests,
 };

@@ -19,6 +19,7 @@ export interface BoothRow {
   stickers: string;
   againOf: string | null;
   departures: string;
+  practiceGuests: string;
   listed: 0 | 1;
   createdAt: number;
   waitingSince: number;

@@ -9,6 +9,7 @@ export interface StripRow {
   shotOn: string;
   archivedAt: number;
   shownAt: number | null;
+  practiceSeats: string;
 }
 
 export interface StripTables {

@@ -42,6 +42,7 @@ export interface RoundRequest {
 export function callRound(booth: BoothRecord, now: number): void {
   booth.shutterAt = null;
   booth.calledAt = now;
+  for (const guest of booth.practiceGuests) guest.hasShot = false;
   for (const seat of booth.seats) {
     seat.sitsOut = false;
     seat.heldUntil = null;

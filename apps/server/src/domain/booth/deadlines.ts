@@ -1,6 +1,7 @@
 import { AWAY_LIMIT_MS, WAITING_LIMIT_MS } from "@booth/protocol";
 import { countdownDueAt } from "./countdown";
 import { handOver, handOverDueAt } from "./lab";
+import { practiceShotAt } from "./practice";
 import { awaySince } from "./presence";
 import type { BoothRecord, SeatRecord } from "./record";
 import { close, vacate } from "./seating";
@@ -32,6 +33,7 @@ export function nextDeadline(booth: BoothRecord): number | null {
     closesAt(booth),
     countdownDueAt(booth),
     handOverDueAt(booth),
+    practiceShotAt(booth),
     booth.listed ? listedUntil(booth) : Infinity,
     ...booth.seats.map((seat) => freedAt(booth, seat)),
     ...booth.seats.map(releasedAt),
@@ -45,6 +47,9 @@ export function expire(booth: BoothRecord, now: number): void {
   if (overdue.length > 0) vacate(booth, overdue, "away", now);
   for (const seat of booth.seats) {
     if (releasedAt(seat) <= now) seat.heldUntil = null;
+  }
+  if (practiceShotAt(booth) <= now) {
+    for (const guest of booth.practiceGuests) guest.hasShot = true;
   }
   if (closesAt(booth) <= now) close(booth, "expired", now);
   if (handOverDueAt(booth) <= now) handOver(booth);

@@ -1,4 +1,5 @@
 import type {
+  Animal,
   Attention,
   BoothKind,
   BoothState,
@@ -72,6 +73,15 @@ export interface SeatRecord {
   cut: CutRecord | null;
 }
 
+export interface PracticeGuest {
+  id: string;
+  index: number;
+  animal: Animal;
+  joinedAt: number;
+  /** In this round. */
+  hasShot: boolean;
+}
+
 export interface BoothRecord {
   id: string;
   revision: number;
@@ -86,6 +96,7 @@ export interface BoothRecord {
   againOf: string | null;
   /** In seat order. */
   seats: SeatRecord[];
+  practiceGuests: PracticeGuest[];
   /** Who had a seat and has it no longer, and why. */
   departures: Record<string, EndReason>;
   listed: boolean;

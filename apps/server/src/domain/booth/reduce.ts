@@ -32,6 +32,7 @@ import {
   type Confirmation,
   type Decoration,
 } from "./lab";
+import { practise, seatPracticeGuests } from "./practice";
 import {
   attend,
   drop,
@@ -76,7 +77,8 @@ export type BoothAction =
   | { type: "addTake"; userId: string; take: Take }
   | { type: "lock"; userId: string; cut: CutRecord }
   | { type: "choose"; userId: string; visibility: Visibility }
-  | { type: "passHosting"; userId: string }
+  | { type: "passHosting" | "practise"; userId: string }
+  | { type: "seatPracticeGuests"; count: number }
   | ({ type: "decorate" } & Decoration)
   | ({ type: "confirm" } & Confirmation)
   | { type: "tick" };
@@ -99,6 +101,7 @@ export function openBooth(
     visibilityDraft: "private",
     stickers: Array.from({ length: STICKER_PLACES }, () => null),
     seats: [],
+    practiceGuests: [],
     departures: {},
     listed: false,
     createdAt: now,
@@ -153,6 +156,10 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return changeCode(booth, action);
     case "changeProfile":
       return changeProfile(booth, action.person);
+    case "practise":
+      return practise(booth, action.userId, now);
+    case "seatPracticeGuests":
+      return seatPracticeGuests(booth, action.count, now);
     case "freeStalled":
       return freeStalled(booth, action, now);
     case "attend":

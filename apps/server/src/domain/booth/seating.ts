@@ -32,9 +32,8 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
     }
     if (booth.state !== "waiting") throw new Refusal("booth_full");
 
-    let index = 0;
-    while (booth.seats[index]?.index === index) index += 1;
-    booth.seats.splice(index, 0, {
+    const [index = 0] = freeIndexes(booth);
+    booth.seats.push({
       index,
       person,
       timeZone,
@@ -51,15 +50,28 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
       takes: [],
       cut: null,
     });
+    booth.seats.sort((a, b) => a.index - b.index);
     Reflect.deleteProperty(booth.departures, person.id);
-    if (booth.seats.length === SEAT_COUNT) {
-      booth.state = "shooting";
-      booth.filledAt = now;
-      callRound(booth, now);
-    }
+    fill(booth, now);
   }
   if (!connection) return;
   attend(booth, { userId: person.id, connection, takeCamera: true }, now);
+}
+
+export const seatsFilled = (booth: BoothRecord): number =>
+  booth.seats.length + booth.practiceGuests.length;
+
+export function freeIndexes({ seats, practiceGuests }: BoothRecord): number[] {
+  const taken = [...seats, ...practiceGuests].map(({ index }) => index);
+  return [...Array(SEAT_COUNT).keys()].filter((i) => !taken.includes(i));
+}
+
+/** Starts the shoot if the fourth seat has just been taken. */
+export function fill(booth: BoothRecord, now: number): void {
+  if (seatsFilled(booth) < SEAT_COUNT) return;
+  booth.state = "shooting";
+  booth.filledAt = now;
+  callRound(booth, now);
 }
 
 export function leave(booth: BoothRecord, userId: string, now: number): void {
@@ -83,6 +95,13 @@ export function remove(
   requireState(booth, "waiting", "shooting");
   if (targetId === userId) {
     throw new Refusal("bad_request", "Leave the booth to give up your seat.");
+  }
+  const practising = booth.practiceGuests.findIndex(
+    ({ id }) => id === targetId,
+  );
+  if (practising !== -1) {
+    booth.practiceGuests.splice(practising, 1);
+    return vacate(booth, [], "removed", now);
   }
   const target = seatOf(booth, targetId);
   if (target) vacate(booth, [target], "removed", now);

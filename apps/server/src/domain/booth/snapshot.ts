@@ -5,9 +5,11 @@ import {
   type Booth,
   type Cut,
   type Ending,
+  type Seat,
 } from "@booth/protocol";
 import { isGathering, waitsUntil } from "./countdown";
 import { closesAt } from "./deadlines";
+import { practiceSeatOf } from "./practice";
 import { awaySince } from "./presence";
 import type { BoothRecord, SeatRecord } from "./record";
 import {
@@ -32,21 +34,10 @@ export function snapshotOf(booth: BoothRecord): Booth {
     visibilityDraft: booth.visibilityDraft,
     stickers: booth.stickers,
     againOf: booth.againOf,
-    seats: booth.seats.map((seat) => ({
-      index: seat.index,
-      person: seat.person,
-      joinedAt: seat.joinedAt,
-      awaySince: awaySince(seat),
-      left: seat.left,
-      cameraDeviceId: cameraOf(seat)?.deviceId ?? null,
-      ready: isReady(seat),
-      attention: attentionOf(seat),
-      progress: seat.progress,
-      sitsOut: seat.sitsOut,
-      heldUntil: seat.heldUntil,
-      holdsLeft: HOLDS_A_ROUND - seat.holds,
-      cut: cutOf(booth.id, seat),
-    })),
+    seats: [
+      ...booth.seats.map((seat) => seatViewOf(booth, seat)),
+      ...booth.practiceGuests.map((guest) => practiceSeatOf(booth, guest)),
+    ].sort((a, b) => a.index - b.index),
     closesAt: booth.state === "waiting" ? closesAt(booth) : null,
     filledAt: booth.filledAt,
     poseId: booth.poseId,
@@ -58,6 +49,22 @@ export function snapshotOf(booth: BoothRecord): Booth {
     endReason: booth.endReason,
   };
 }
+
+const seatViewOf = (booth: BoothRecord, seat: SeatRecord): Seat => ({
+  index: seat.index,
+  person: seat.person,
+  joinedAt: seat.joinedAt,
+  awaySince: awaySince(seat),
+  left: seat.left,
+  cameraDeviceId: cameraOf(seat)?.deviceId ?? null,
+  ready: isReady(seat),
+  attention: attentionOf(seat),
+  progress: seat.progress,
+  sitsOut: seat.sitsOut,
+  heldUntil: seat.heldUntil,
+  holdsLeft: HOLDS_A_ROUND - seat.holds,
+  cut: cutOf(booth.id, seat),
+});
 
 function cutOf(boothId: string, seat: SeatRecord): Cut | null {
   const picture = pictureOf(seat);

@@ -31,6 +31,8 @@ export interface StripRecord {
   shownAt: number | null;
   /** Those whose cuts are still in it. */
   members: MemberRecord[];
+  /** The cells that show practice guests. */
+  practiceSeats: number[];
 }
 
 export const memberOf = (strip: StripRecord, userId: string) =>
@@ -70,6 +72,7 @@ export function viewOf(strip: StripRecord): Strip {
       return {
         seatIndex,
         person,
+        ...(strip.practiceSeats.includes(seatIndex) && { isPractice: true }),
         voice: voice && {
           path: pathOf(stripApi.voice, { stripId, voiceId: voice.id }),
           ms: voice.ms,

@@ -6,6 +6,7 @@ import {
   type Session,
   type SitDown,
 } from "@booth/protocol";
+import { seatsFilled } from "../../domain/booth/seating";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { SeatingService } from "../booth/seatingService";
 import type { Dependencies } from "../dependencies";
@@ -41,7 +42,7 @@ export class NameOnlyService {
       return { state: "ended", seatsFilled: 0 };
     }
     const state = booth.state === "waiting" ? "open" : "full";
-    return { state, seatsFilled: booth.seats.length };
+    return { state, seatsFilled: seatsFilled(booth) };
   }
 
   /** Makes the user and seats them in one transaction, so a refusal leaves nobody behind. */

@@ -25,6 +25,7 @@ export class BoothAnnouncer {
   announce({ before, after }: BoothChange): void {
     const { publisher } = this.deps;
     const booth = snapshotOf(after);
+    const earlier = before && snapshotOf(before);
     const wereSeated = seatedIn(before);
     const seated = seatedIn(after);
     const departed = wereSeated.filter((userId) => !isSeated(after, userId));
@@ -47,19 +48,25 @@ export class BoothAnnouncer {
       const { reason } = endingFor(after, userId);
       tell("seat:left", { booth, userId, reason }, [...seated, userId]);
     }
-    for (const userId of seated) {
-      if (!wereSeated.includes(userId)) tell("seat:joined", { booth, userId });
+    const formerSeat = (userId: string) =>
+      earlier?.seats.find(({ person, left }) => person.id === userId && !left);
+    for (const { person, left } of booth.seats) {
+      if (!left && !formerSeat(person.id))
+        tell("seat:joined", { booth, userId: person.id });
     }
     if (!before) return;
 
     if (after.shutterAt !== null && after.round !== before.round) {
       tell("shoot:start", { booth, shutterAt: after.shutterAt });
     }
-    for (const seat of after.seats) {
-      if (!seat.cut || seatOf(before, seat.person.id)?.cut) continue;
+    for (const { index: seatIndex, person, cut } of booth.seats) {
+      if (!cut || formerSeat(person.id)?.cut !== null) continue;
+      const seat = seatOf(after, person.id);
       // If this instance does not have the preview at hand, members fetch it.
-      const preview = this.files.previews.get(pictureOf(seat)?.mediaKey ?? "");
-      tell("cut:locked", { booth, seatIndex: seat.index, preview });
+      const preview = this.files.previews.get(
+        (seat && pictureOf(seat))?.mediaKey ?? "",
+      );
+      tell("cut:locked", { booth, seatIndex, preview });
     }
     if (after.state === "lab" && before.state !== "lab") {
       tell("lab:ready", { booth });
@@ -68,10 +75,7 @@ export class BoothAnnouncer {
       tell("visibility:changed", { booth });
     }
     const looksTheSame = () =>
-      isDeepStrictEqual(
-        booth,
-        snapshotOf({ ...before, revision: after.revision }),
-      );
+      isDeepStrictEqual(booth, { ...earlier, revision: after.revision });
     if (!hasSpoken && !looksTheSame()) tell("booth:changed", { booth });
   }
 }

@@ -69,6 +69,7 @@ export class ConfirmService {
             ? await tx.strips.topOfArchive(closedAt)
             : null,
         members: membersFrom(booth),
+        practiceSeats: booth.practiceGuests.map(({ index }) => index),
       });
       return true;
     });

@@ -9,7 +9,7 @@ import type { BoothChanges } from "../booth/boothChanges";
 import type { BoothService } from "../booth/boothService";
 import type { Dependencies } from "../dependencies";
 import type { Caller } from "../account/sessionService";
-import type { StripPictureService } from "./stripPictureService";
+import { NO_ROLL, type StripPictureService } from "./stripPictureService";
 import type { StripService } from "./stripService";
 
 /**
@@ -68,7 +68,7 @@ export class CutRemovalService {
     for (;;) {
       const strip = await strips.find(stripId);
       if (!strip || !memberOf(strip, userId)) return;
-      const roll = (await booths.find(stripId)) ?? { seats: [], stickers: [] };
+      const roll = (await booths.find(stripId)) ?? NO_ROLL;
       const keys = await this.pictures.fromStrip(roll, strip.keys);
       await this.pictures.keepIf(keys, () => this.replace(strip, userId, keys));
     }

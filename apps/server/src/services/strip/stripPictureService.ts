@@ -5,13 +5,25 @@ import {
   stampStrip,
   type StripParts,
 } from "../../adapters/stripPictures";
+import { poseOf } from "../../domain/booth/practice";
 import type { BoothRecord } from "../../domain/booth/record";
 import { pictureOf } from "../../domain/booth/seats";
 import type { PictureKeys } from "../../domain/strip/record";
+import { practiceCut } from "../booth/practiceService";
 import type { MediaService } from "../media/mediaService";
 
 /** The booth says whose cuts are in its strip, also after it has closed. */
-type Roll = Pick<BoothRecord, "seats" | "stickers">;
+type Roll = Pick<
+  BoothRecord,
+  "seats" | "practiceGuests" | "round" | "stickers"
+>;
+
+export const NO_ROLL: Roll = {
+  seats: [],
+  practiceGuests: [],
+  round: 0,
+  stickers: [],
+};
 
 /** Makes the stored pictures of a strip. Each call saves a new set, and changes no row. */
 export class StripPictureService {
@@ -57,13 +69,16 @@ export class StripPictureService {
     frameOf: StripParts["frameOf"],
   ): Promise<PictureKeys> {
     const { files } = this;
-    const seats = await Promise.all(
-      roll.seats.map(async (seat) => {
-        const take = pictureOf(seat);
-        const cut = take ? await files.find(take.mediaKey) : null;
-        return { index: seat.index, cut, focus: seat.cut?.focus ?? CENTRED };
-      }),
-    );
+    const people = roll.seats.map(async (seat) => {
+      const take = pictureOf(seat);
+      const cut = take ? await files.find(take.mediaKey) : null;
+      return { index: seat.index, cut, focus: seat.cut?.focus ?? CENTRED };
+    });
+    const animals = roll.practiceGuests.map(async (guest) => {
+      const cut = await practiceCut(guest.animal, poseOf(roll.round, guest));
+      return { index: guest.index, cut, focus: CENTRED };
+    });
+    const seats = await Promise.all([...people, ...animals]);
     const made = await stampStrip({ frameOf, seats, stickers: roll.stickers });
     const [cover, print, thumbnail] = await Promise.all([
       files.save(made.cover, "jpg"),

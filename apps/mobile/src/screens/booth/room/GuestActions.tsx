@@ -17,11 +17,13 @@ export default function GuestActions({ person, mayRemove }: GuestActionsProps) {
   const handleClose = () => setOpened(null);
   return (
     <>
-      <Touchable
-        aria-label={`Report or block ${person.displayName}`}
-        onPress={() => setOpened("report")}
-        className="absolute inset-0 active:bg-white/30 web:-outline-offset-2"
-      />
+      {!person.isPractice && (
+        <Touchable
+          aria-label={`Report or block ${person.displayName}`}
+          onPress={() => setOpened("report")}
+          className="absolute inset-0 active:bg-white/30 web:-outline-offset-2"
+        />
+      )}
       {mayRemove && (
         <Touchable
           aria-label={`Remove ${person.displayName}`}

@@ -14,6 +14,7 @@ import { useOnline } from "../../../hooks/useOnline";
 import type { BoothRoom } from "../../../types/booth";
 import type { ShootParts } from "../../../types/shoot";
 import PoseSheet from "./PoseSheet";
+import PracticeGuestsButton from "./PracticeGuestsButton";
 import Reactions from "./Reactions";
 
 function PoseRow({ booth, mySeat, isHost }: BoothRoom) {
@@ -78,6 +79,7 @@ export default function WaitingPanel({ room }: ShootParts) {
             ? "One more friend and the countdown starts."
             : `${missing} more friends and the countdown starts.`}
         </AppText>
+        <PracticeGuestsButton {...room} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
+import type { Animal } from "@booth/protocol";
+
 /** A head drawn around the origin, about 500 wide. The eyes are added at x = ±95, y = `eyeY`. */
-export interface Animal {
-  name: string;
+interface Drawing {
   backdrop: string;
   jumper: string;
   eyeY: number;
@@ -26,9 +27,8 @@ export const line = (path: string, width = 11): string =>
 const snout = (nose: string) =>
   paired(line("M0 70V92q4 30 34 30q20 0 28-18")) + oval(0, 58, 28, 20, nose);
 
-export const ANIMALS: readonly Animal[] = [
-  {
-    name: "Fox",
+export const ANIMALS: Record<Animal, Drawing> = {
+  Fox: {
     backdrop: "#BFE6E0",
     jumper: "#2F6F73",
     eyeY: -5,
@@ -43,8 +43,7 @@ export const ANIMALS: readonly Animal[] = [
       ) +
       snout(INK),
   },
-  {
-    name: "Frog",
+  Frog: {
     backdrop: "#FFD9DF",
     jumper: "#F2B134",
     eyeY: -140,
@@ -58,8 +57,7 @@ export const ANIMALS: readonly Animal[] = [
       `<path d="M-115 45H115C105 160-105 160-115 45Z" fill="${INK}"/>` +
       oval(0, 110, 48, 21, "#FF8597"),
   },
-  {
-    name: "Bear",
+  Bear: {
     backdrop: "#FFE7A0",
     jumper: "#D8495A",
     eyeY: -30,
@@ -71,8 +69,7 @@ export const ANIMALS: readonly Animal[] = [
       oval(0, 85, 105, 82, "#E9C39C") +
       snout(INK),
   },
-  {
-    name: "Cat",
+  Cat: {
     backdrop: "#DCD2FA",
     jumper: "#3F4C9A",
     eyeY: -10,
@@ -88,8 +85,7 @@ export const ANIMALS: readonly Animal[] = [
       paired(line("M185 55L290 35M185 90L285 105", 7)) +
       snout("#F2788F"),
   },
-  {
-    name: "Pig",
+  Pig: {
     backdrop: "#C5E1FB",
     jumper: "#4C9A62",
     eyeY: -35,
@@ -100,8 +96,7 @@ export const ANIMALS: readonly Animal[] = [
       paired(oval(27, 45, 11, 19, INK)) +
       line("M-48 128Q0 162 48 128"),
   },
-  {
-    name: "Mouse",
+  Mouse: {
     backdrop: "#D6EFB8",
     jumper: "#E8743B",
     eyeY: -5,
@@ -114,4 +109,4 @@ export const ANIMALS: readonly Animal[] = [
       `<rect x="-22" y="108" width="44" height="44" rx="9" fill="${CREAM}"/>` +
       snout("#F2788F"),
   },
-];
+};
