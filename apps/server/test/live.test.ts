@@ -143,6 +143,7 @@ test("at the shutter a live cell freezes on its shot, a hidden one shows nothing
     .poll(() => ben.live.tiles.of(ada.userId), { timeout: 30_000 })
     .toEqual({ jpeg: await drawFrame("gold"), isStill: true, isStale: false });
   await expect.poll(() => dan.shoot.snapshot.stage).toBe("review");
+  dan.live.show();
   await sleep(A_WHILE_MS);
   expect([boothOf(ada).seats[0].cut, ada.sees(dan)]).toEqual([null, null]);
 

@@ -30,20 +30,23 @@ export interface LiveFrame {
 export type LiveMessage =
   | LiveFrame
   | { kind: "hidden"; userId: string }
-  | { kind: "ping" }
-  /** A server under load asks for this pause between frames. */
-  | { kind: "pong"; pauseMs: number };
+  /** With the link's bare round trip, which the device knows best from its clock probes. */
+  | { kind: "ping"; ms: number }
+  /** With the pause between frames that a server under load asks for. */
+  | { kind: "pong"; ms: number };
 
-// The first byte is the kind. A frame goes on with its sender's id in ASCII, and then the JPEG.
+// The first byte is the kind. A frame goes on with its sender's id in ASCII, and then the JPEG;
+// a ping or a pong with its milliseconds in two bytes.
 const KINDS = ["moving", "still", "hidden", "ping", "pong"] as const;
 const JPEG_AT = 1 + 36;
-const PAUSE_STEP_MS = 10;
+const ids = new TextDecoder();
 
 export function encodeLive(message: LiveMessage): Uint8Array<ArrayBuffer> {
   const kind = KINDS.indexOf(message.kind);
-  if (message.kind === "ping") return Uint8Array.of(kind);
-  if (message.kind === "pong")
-    return Uint8Array.of(kind, message.pauseMs / PAUSE_STEP_MS);
+  if ("ms" in message) {
+    const ms = Math.min(message.ms, 0xffff);
+    return Uint8Array.of(kind, ms >> 8, ms);
+  }
 
   const jpeg = message.kind === "hidden" ? [] : message.jpeg;
   const bytes = new Uint8Array(JPEG_AT + jpeg.length);
@@ -55,12 +58,11 @@ export function encodeLive(message: LiveMessage): Uint8Array<ArrayBuffer> {
 /** Null for anything else, such as a kind that a newer server has added. */
 export function decodeLive(bytes: Uint8Array): LiveMessage | null {
   const kind = KINDS[bytes[0] ?? -1];
-  if (kind === "ping") return { kind };
-  if (kind === "pong")
-    return { kind, pauseMs: (bytes[1] ?? 0) * PAUSE_STEP_MS };
+  if (kind === "ping" || kind === "pong")
+    return { kind, ms: (bytes[1] ?? 0) * 256 + (bytes[2] ?? 0) };
   if (!kind || bytes.length < JPEG_AT) return null;
 
-  const userId = new TextDecoder().decode(bytes.subarray(1, JPEG_AT));
+  const userId = ids.decode(bytes.subarray(1, JPEG_AT));
   return kind === "hidden"
     ? { kind, userId }
     : { kind, userId, jpeg: bytes.subarray(JPEG_AT) };

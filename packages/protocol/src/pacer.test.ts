@@ -3,7 +3,7 @@ import { Pacer } from "./pacer";
 
 /** A link with a round trip of 60 ms, on which the first frame has been timed. */
 function pacerAfter(frameMs) {
-  const pacer = new Pacer(1);
+  const pacer = new Pacer(0.4, 1);
   pacer.notePing(0);
   pacer.noteAnswer(60);
   expect([pacer.waitMs(100), pacer.noteFrame(100)]).toEqual([0, true]);
@@ -24,4 +24,15 @@ test("a stalled link gets no frame until it answers, and the stall is not taken 
   expect([pacer.waitMs(1000), pacer.waitMs(1100)]).toEqual([0, Infinity]);
   pacer.noteAnswer(3000);
   expect([pacer.costMs, pacer.waitMs(3000)]).toEqual([10, 0]);
+});
+
+test("a queue that holds up every ping is not taken for a longer link", () => {
+  const pacer = pacerAfter(0);
+  for (let at = 1000; at <= 8000; at += 1000) {
+    pacer.notePing(at);
+    pacer.noteFrame(at);
+    pacer.noteAnswer(at + 260);
+    pacer.noteAnswer(at + 260);
+  }
+  expect(pacer.costMs).toBe(200);
 });

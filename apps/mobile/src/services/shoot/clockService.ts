@@ -4,6 +4,7 @@ import {
   fitsProbe,
   localTime,
   remoteTime,
+  roundTripOf,
   type ClockEstimate,
   type ClockProbe,
 } from "@booth/protocol";
@@ -60,6 +61,11 @@ export class ClockService {
   /** When a moment of the server's falls on the device's monotonic clock. Null before any probe. */
   localMoment(serverMoment: number): number | null {
     return this.estimate && localTime(this.estimate, serverMoment);
+  }
+
+  /** Infinity before any probe. */
+  get quickestRoundTripMs(): number {
+    return Math.min(...this.probes.map(roundTripOf));
   }
 
   /** False from a possible sleep, which the monotonic clock may have missed, to the next answer. */

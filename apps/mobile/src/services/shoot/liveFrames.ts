@@ -21,6 +21,8 @@ export class LiveFrames {
   readonly tiles = new LiveTiles();
   /** The booth for which I chose to be seen. It outlasts an archived booth, for `keepChoice`. */
   private chosenIn: string | null = null;
+  /** Nobody sees any other take before the lock: one from the library, or shot while hidden. */
+  private readonly liveShots = new WeakSet<Uint8Array>();
   private isInForeground = false;
   private link: {
     boothId: string;
@@ -32,7 +34,7 @@ export class LiveFrames {
 
   constructor(
     private readonly client: Client,
-    private readonly shoot: Pick<ShootSession, "snapshot" | "changed">,
+    private readonly shoot: ShootSession,
     private readonly devices: LiveDevices,
   ) {
     const { clock, realtime, tracker } = client;
@@ -40,6 +42,9 @@ export class LiveFrames {
       signal.on(() => this.update());
     tracker.ended.on(({ reason }) => {
       if (reason !== "archived") this.hide();
+    });
+    shoot.camera.taken.on(({ bytes }) => {
+      if (this.isChosen) this.liveShots.add(bytes);
     });
     clock.asked.on(() => this.link?.sender.followProbe());
   }
@@ -70,9 +75,8 @@ export class LiveFrames {
     const { stage, camera, upload } = this.shoot.snapshot;
     const { picture } = this.client.cuts;
     if (!this.isChosen) return null;
-    // A photo from the library is not me live, so nobody sees it before the lock.
     if (stage === "review" || stage === "locked")
-      return picture?.source === "camera" ? { still: picture } : null;
+      return picture && this.liveShots.has(picture.bytes) ? { still: picture } : null;
     if (camera !== "live") return null;
     const isHeld =
       stage === "taking" || upload?.phase === "sending" || this.isShutterNear;
@@ -109,14 +113,14 @@ export class LiveFrames {
   }
 
   private connect(boothId: string, userId: string, token: string): void {
-    const { http, realtime } = this.client;
+    const { clock, http, realtime } = this.client;
     const { WebSocket, frames } = this.devices;
     const socket = new LiveSocket(WebSocket, {
       baseUrl: http.baseUrl,
       boothId,
       deviceId: realtime.deviceId,
       token,
-    });
+    }, () => clock.quickestRoundTripMs);
     const sender = new LiveSender(socket, userId, frames, () => this.scene());
     this.link = { boothId, socket, sender };
     sender.changed.on(() => this.publish());

@@ -20,7 +20,7 @@ export class LiveSender {
   /** The server holds a frame of mine. */
   isSeen = false;
   readonly changed = new Signal();
-  private side = SIDE.most;
+  private side = SIDE.least;
   private isBusy = false;
   private sentStill: Uint8Array | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;

@@ -9,6 +9,7 @@ import {
 } from "@booth/protocol";
 import { Signal } from "../../utils/signal";
 
+const LINK_SHARE = 0.4;
 const PING_MS = 1000;
 const SILENCE_LIMIT_MS = 10_000;
 
@@ -24,7 +25,7 @@ export class LiveSocket {
   readonly received = new Signal<[LiveMessage]>();
   readonly closed = new Signal();
   private readonly socket: WebSocket;
-  private readonly pacer = new Pacer(1);
+  private readonly pacer = new Pacer(LINK_SHARE, 1);
   private pinging: ReturnType<typeof setInterval> | undefined;
   /** Null until the server has answered a ping. */
   private pauseMs: number | null = null;
@@ -33,6 +34,7 @@ export class LiveSocket {
   constructor(
     Socket: typeof WebSocket,
     { baseUrl, boothId, deviceId, token }: LiveAddress,
+    private readonly roundTripMs: () => number,
   ) {
     const url = `${baseUrl.replace(/^http/, "ws")}${LIVE_PATH}?booth=${boothId}&device=${deviceId}`;
     const socket = (this.socket = new Socket(url, [LIVE_PROTOCOL, token]));
@@ -63,7 +65,7 @@ export class LiveSocket {
   send(frame: LiveFrame): void {
     this.sentAt = performance.now();
     this.write(frame);
-    if (this.pacer.noteFrame(this.sentAt)) this.write({ kind: "ping" });
+    if (this.pacer.noteFrame(this.sentAt)) this.writePing();
   }
 
   hide(userId: string): void {
@@ -82,18 +84,23 @@ export class LiveSocket {
     this.socket.send(encodeLive(message));
   }
 
+  private writePing(): void {
+    this.pacer.noteRoundTrip(this.roundTripMs());
+    this.write({ kind: "ping", ms: this.pacer.roundTripMs });
+  }
+
   private ping(): void {
     const now = performance.now();
     if (this.pacer.silenceMs(now) > SILENCE_LIMIT_MS) return this.fail();
     this.pacer.notePing(now);
-    this.write({ kind: "ping" });
+    this.writePing();
   }
 
   private receive(data: unknown): void {
     const message = decodeLive(new Uint8Array(data as ArrayBuffer));
     if (message?.kind === "pong") {
       this.pacer.noteAnswer(performance.now());
-      this.pauseMs = message.pauseMs;
+      this.pauseMs = message.ms;
     }
     if (message) this.received.emit(message);
   }

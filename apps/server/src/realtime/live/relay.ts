@@ -19,8 +19,8 @@ const BEAT_MS = 1000;
 /** Events end frames at once. This is for an event that another instance failed to pass on. */
 const BEATS_BETWEEN_CHECKS = 10;
 /** Once the event loop is busier than this, senders are asked to slow down. */
-const BUSY_SHARE = 0.7;
-const PAUSE_MS = { step: 100, most: 1000 };
+const BUSY_SHARE = 0.5;
+const PAUSE_MS = { least: 80, most: 1000 };
 
 const LiveHandshake = Handshake.extend({ boothId: Id });
 
@@ -35,7 +35,7 @@ export class LiveRelay {
   });
   private readonly timer = setInterval(() => this.beat(), BEAT_MS);
   private beats = 0;
-  private pauseMs = 0;
+  private pauseMs = PAUSE_MS.least;
   private loopUse = performance.eventLoopUtilization();
 
   constructor(
@@ -119,9 +119,9 @@ export class LiveRelay {
   private weighLoad(): void {
     const { utilization } = performance.eventLoopUtilization(this.loopUse);
     this.loopUse = performance.eventLoopUtilization();
-    this.pauseMs =
-      utilization > BUSY_SHARE
-        ? Math.min(PAUSE_MS.most, 2 * Math.max(this.pauseMs, PAUSE_MS.step))
-        : Math.max(0, this.pauseMs - PAUSE_MS.step);
+    const { least, most } = PAUSE_MS;
+    // By the root, so that one busy second is not overanswered.
+    const wanted = this.pauseMs * Math.sqrt(utilization / BUSY_SHARE);
+    this.pauseMs = Math.min(most, Math.max(least, wanted));
   }
 }

@@ -1,6 +1,5 @@
 import {
   decodeLive,
-  encodeLive,
   isLiveDevice,
   MAX_FRAME_SIDE,
   type Booth,
@@ -132,7 +131,7 @@ export class LiveRoom {
     const message = isWithinLimits(member, bytes) && decodeLive(bytes);
     if (!message || message.kind === "pong") return false;
     if (message.kind === "ping") {
-      member.socket.send(encodeLive({ kind: "pong", pauseMs: this.pauseMs() }));
+      member.viewer.answer(message.ms, this.pauseMs());
       return true;
     }
     if (message.userId !== member.userId) return false;

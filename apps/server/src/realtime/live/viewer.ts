@@ -1,11 +1,13 @@
 import { encodeLive, Pacer, SEAT_COUNT } from "@booth/protocol";
 import type { WebSocket } from "ws";
 
+/** Less than on the way up, where a frame can be timed to miss the probes. */
+const LINK_SHARE = 0.3;
 const SILENCE_LIMIT_MS = 10_000;
 
 /** The leg from the server to one device. It holds the newest frame of each other seat, and no more. */
 export class Viewer {
-  private readonly pacer = new Pacer(SEAT_COUNT - 1);
+  private readonly pacer = new Pacer(LINK_SHARE, SEAT_COUNT - 1);
   /** By sender, the one who has waited longest first. */
   private readonly waiting = new Map<string, Uint8Array>();
   private readonly shownIds = new Set<string>();
@@ -30,6 +32,11 @@ export class Viewer {
     this.waiting.delete(senderId);
     if (this.shownIds.delete(senderId))
       this.socket.send(encodeLive({ kind: "hidden", userId: senderId }));
+  }
+
+  answer(roundTripMs: number, pauseMs: number): void {
+    this.pacer.noteRoundTrip(roundTripMs);
+    this.socket.send(encodeLive({ kind: "pong", ms: pauseMs }));
   }
 
   /** Call it every second. It also ends a device that has stopped reading. */
