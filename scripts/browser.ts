@@ -31,12 +31,13 @@ export async function ensureBrowser(): Promise<string> {
 }
 
 /** A headless Chromium with a made-up camera and microphone, which can reach only this machine. */
-export async function launchBrowser(): Promise<Browser> {
+export async function launchBrowser(...args: string[]): Promise<Browser> {
   return chromium.launch({
     executablePath: await ensureBrowser(),
     args: [
       "--use-fake-device-for-media-stream",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
+      ...args,
     ],
   });
 }

@@ -15,7 +15,7 @@ export interface LiveDevices {
 }
 
 /** Seeing my friends in a Private booth, and being seen by them if I choose it. */
-export class LiveFrames {
+export class LiveFrames<Preview = unknown> {
   snapshot: LiveState = { isChosen: false, isSeen: false };
   readonly changed = new Signal();
   readonly tiles = new LiveTiles();
@@ -34,7 +34,7 @@ export class LiveFrames {
 
   constructor(
     private readonly client: Client,
-    private readonly shoot: ShootSession,
+    private readonly shoot: ShootSession<Preview>,
     private readonly devices: LiveDevices,
   ) {
     const { clock, realtime, tracker } = client;
@@ -76,7 +76,9 @@ export class LiveFrames {
     const { picture } = this.client.cuts;
     if (!this.isChosen) return null;
     if (stage === "review" || stage === "locked")
-      return picture && this.liveShots.has(picture.bytes) ? { still: picture } : null;
+      return picture && this.liveShots.has(picture.bytes)
+        ? { still: picture }
+        : null;
     if (camera !== "live") return null;
     const isHeld =
       stage === "taking" || upload?.phase === "sending" || this.isShutterNear;
@@ -115,12 +117,16 @@ export class LiveFrames {
   private connect(boothId: string, userId: string, token: string): void {
     const { clock, http, realtime } = this.client;
     const { WebSocket, frames } = this.devices;
-    const socket = new LiveSocket(WebSocket, {
-      baseUrl: http.baseUrl,
-      boothId,
-      deviceId: realtime.deviceId,
-      token,
-    }, () => clock.quickestRoundTripMs);
+    const socket = new LiveSocket(
+      WebSocket,
+      {
+        baseUrl: http.baseUrl,
+        boothId,
+        deviceId: realtime.deviceId,
+        token,
+      },
+      () => clock.quickestRoundTripMs,
+    );
     const sender = new LiveSender(socket, userId, frames, () => this.scene());
     this.link = { boothId, socket, sender };
     sender.changed.on(() => this.publish());
