@@ -28,6 +28,8 @@ export default {
     ),
     elevation: mapValues(SHADOWS, ({ elevation }) => `${elevation}`),
     extend: {
+      keyframes: { rise: { from: { transform: "translateY(32px)" } } },
+      animation: { rise: "rise 180ms ease-out" },
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
       spacing: { touch: `${TOUCH_TARGET}px` },

@@ -1,16 +1,9 @@
-import { useEffect, useState, type PropsWithChildren } from "react";
-import {
-  AccessibilityInfo,
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  View,
-} from "react-native";
+import type { PropsWithChildren } from "react";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDialog } from "./overlayFocus";
 import { useSettling } from "./PressArea";
-
-const RISE = 32;
+import Rise from "./Rise";
 
 export interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -54,29 +47,5 @@ export default function OverlayLayer({
         <Rise>{children}</Rise>
       </KeyboardAvoidingView>
     </View>
-  );
-}
-
-/** Lifts its content into place as it appears, unless the person prefers less motion. */
-function Rise({ children }: PropsWithChildren) {
-  const [offset] = useState(() => new Animated.Value(RISE));
-
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
-      Animated.timing(offset, {
-        toValue: 0,
-        duration: reduced ? 0 : 180,
-        easing: Easing.out((time) => time ** 3),
-        useNativeDriver: false,
-      }).start(),
-    );
-  }, [offset]);
-
-  return (
-    <Animated.View
-      style={{ flexShrink: 1, transform: [{ translateY: offset }] }}
-    >
-      {children}
-    </Animated.View>
   );
 }

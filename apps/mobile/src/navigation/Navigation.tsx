@@ -4,7 +4,7 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { COLORS } from "../config/tokens";
-import { useIsCalledBack } from "../hooks/booth/useBoothRoom";
+import { useIsCalledBack, useIsJustSeated } from "../hooks/booth/useBoothRoom";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
@@ -22,15 +22,19 @@ const THEME: Theme = {
   },
 };
 
+const IN_ROOM = { routes: [{ name: "Tabs" }, { name: "BoothRoom" }] };
+
 export default function Navigation(screens: LateScreens) {
   const title = useIsCalledBack()
     ? "Your friends are waiting"
     : "Shared Photo Booth";
+  const isJustSeated = useIsJustSeated();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
       linking={linking}
+      initialState={isJustSeated ? IN_ROOM : undefined}
       documentTitle={{ formatter: () => title }}
     >
       <RootStack {...screens} />

@@ -1,4 +1,4 @@
-import { Account, type Session } from "@booth/protocol";
+import { Account, type Booth, type Session } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
@@ -104,19 +104,25 @@ export async function endingSession<T>(request: () => Promise<T>): Promise<T> {
   }
 }
 
-export async function beginSession({ token, account }: Session): Promise<void> {
+/** With a `booth`, the room opens at once, while the socket connects. */
+export async function beginSession({
+  token,
+  account,
+  booth,
+}: Session & { booth?: Booth }): Promise<void> {
   const { account: before } = useSessionStore.getState();
   const replaced = client.credentials.token;
   if (before?.id !== account.id) {
     if (before) await endSession({ hasExpired: false });
     // Another tab of this browser may have signed someone else in meanwhile.
-    await clearDevice();
+    if (await sessionToken.read()) await clearDevice();
   }
   client.credentials.set({ token, userId: account.id });
   // A device that cannot store the token still has a session until the app closes.
   await Promise.allSettled([sessionToken.write(token)]);
   showAccount(account);
   if (account.displayName !== null) client.realtime.connect();
+  if (booth) client.tracker.accept(booth);
   if (replaced) await revoke(replaced);
 }
 

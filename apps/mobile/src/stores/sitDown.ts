@@ -46,14 +46,7 @@ async function send(code: string, name: string): Promise<void> {
   if (await joinOtherTabsSession()) return;
   const { secret } = await keep({ ...(await attemptAt(code)), name });
   try {
-    const { booth, ...session } = await client.invites.sitDown(
-      code,
-      name,
-      secret,
-    );
-    await beginSession(session);
-    // The room opens from this answer, while the socket connects.
-    client.tracker.accept(booth);
+    await beginSession(await client.invites.sitDown(code, name, secret));
     settleInvite(code);
     await forget();
   } catch (error) {

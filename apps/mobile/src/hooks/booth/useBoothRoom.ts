@@ -11,6 +11,11 @@ export function useIsSeatKnown(): boolean {
   return useBoothStore((state) => state.isKnown);
 }
 
+/** True from "Sit down" on an invite's page until the socket has connected. */
+export function useIsJustSeated(): boolean {
+  return useBoothStore(({ room, isKnown }) => room !== null && !isKnown);
+}
+
 export function useIsCalledBack(): boolean {
   return useBoothStore((state) => isCalledBack(state.room));
 }

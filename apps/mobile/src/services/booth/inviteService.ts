@@ -5,15 +5,17 @@ export class InviteService {
   constructor(private readonly http: Http) {}
 
   status(code: string): Promise<InviteStatus> {
-    return this.http.call(inviteApi.status, { params: { code } });
+    const status = this.http.call(inviteApi.status, { params: { code } });
+    // The first look-up takes tens of milliseconds, which pass unnoticed during this request.
+    this.timeZone();
+    return status;
   }
 
   /** Needs no session, and answers with one. Requests with the same `secret` are one person. */
   sitDown(code: string, displayName: string, secret: string) {
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
     return this.http.call(inviteApi.sitDown, {
       params: { code },
-      body: { displayName, secret, timeZone },
+      body: { displayName, secret, timeZone: this.timeZone() },
     });
   }
 
@@ -21,5 +23,9 @@ export class InviteService {
   async origin(): Promise<string> {
     const { origin } = await this.http.call(inviteApi.origin, {});
     return origin ?? this.http.baseUrl;
+  }
+
+  private timeZone(): string {
+    return Intl.DateTimeFormat().resolvedOptions().timeZone;
   }
 }

@@ -6,6 +6,7 @@ import {
   type ScrollViewInstance,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Later from "../../../components/Later";
 import PictureRetry from "../../../components/PictureRetry";
 import Flash from "../../../components/Shoot/Flash";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
@@ -93,7 +94,9 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
           {isShooting ? (
             <ShootControls {...parts} />
           ) : (
-            <WaitingPanel {...parts} />
+            <Later>
+              <WaitingPanel {...parts} />
+            </Later>
           )}
         </ScrollView>
       </PictureRetry>
