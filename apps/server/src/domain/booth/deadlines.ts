@@ -1,7 +1,7 @@
 import { AWAY_LIMIT_MS, WAITING_LIMIT_MS } from "@booth/protocol";
 import { countdownDueAt } from "./countdown";
 import { handOver, handOverDueAt } from "./lab";
-import { practiceShotAt } from "./practice";
+import { practiceShotAt, shootPractice } from "./practice";
 import { awaySince } from "./presence";
 import type { BoothRecord, SeatRecord } from "./record";
 import { close, vacate } from "./seating";
@@ -48,9 +48,7 @@ export function expire(booth: BoothRecord, now: number): void {
   for (const seat of booth.seats) {
     if (releasedAt(seat) <= now) seat.heldUntil = null;
   }
-  if (practiceShotAt(booth) <= now) {
-    for (const guest of booth.practiceGuests) guest.hasShot = true;
-  }
+  if (practiceShotAt(booth) <= now) shootPractice(booth);
   if (closesAt(booth) <= now) close(booth, "expired", now);
   if (handOverDueAt(booth) <= now) handOver(booth);
 }

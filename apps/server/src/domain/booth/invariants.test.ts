@@ -62,6 +62,10 @@ const MOVES = {
   sitOut: (_, s, { who }) => s.ask(who, "sitOut", { sitsOut: true }),
   joinIn: (_, s, { who }) => s.ask(who, "sitOut", { sitsOut: false }),
   remove: (_, s, { whom }) => s.remove(s.booth.hostId, whom),
+  practise: (_, s, { flag }) =>
+    s.act({ type: "seatPracticeGuests", count: flag ? 1 : 3 }),
+  removePracticeGuest: (_, s) =>
+    s.remove(s.booth.hostId, s.booth.practiceGuests[0]?.id ?? "nobody"),
   free: (_, s, { who, whom }) =>
     s.act({ type: "freeStalled", userId: who, targetId: whom }),
   lock: (_, s, { who }) => s.lock(who),
@@ -105,20 +109,24 @@ function check(holds, what) {
   if (!holds) throw new Error(`Broken: ${what}`);
 }
 
-function checkBooth(before, { booth, now }, { move, who }) {
+function checkBooth(before, { booth, view, now }, { move, who }) {
   const { seats, state } = booth;
-  check(seats.length <= SEAT_COUNT, "at most four seats");
+  check(view.seats.length <= SEAT_COUNT, "at most four seats");
   check(
-    seats.every(
+    view.seats.every(
       ({ index }, n) =>
-        index < SEAT_COUNT && index > (seats[n - 1]?.index ?? -1),
+        index < SEAT_COUNT && index > (view.seats[n - 1]?.index ?? -1),
     ),
     "seats in order",
   );
   check(
-    (state === "shooting") === (seats.length === SEAT_COUNT) ||
+    (state === "shooting") === (view.seats.length === SEAT_COUNT) ||
       !["waiting", "shooting"].includes(state),
     "shooting is full",
+  );
+  check(
+    state !== "shooting" || view.seats.some((seat) => !seat.cut),
+    "four locked cuts open Strip Lab",
   );
   check(booth === before || booth.revision > before.revision, "revisions rise");
   check(

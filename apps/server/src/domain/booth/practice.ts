@@ -11,6 +11,7 @@ import {
   type Person,
   type Seat,
 } from "@booth/protocol";
+import { enterLab } from "./lab";
 import type { BoothRecord, PracticeGuest } from "./record";
 import { fill, freeIndexes } from "./seating";
 import { requireHost } from "./seats";
@@ -58,6 +59,12 @@ export const practiceShotAt = (booth: BoothRecord): number =>
   booth.state === "shooting" && booth.practiceGuests.some((g) => !g.hasShot)
     ? (booth.shutterAt ?? Infinity)
     : Infinity;
+
+export function shootPractice(booth: BoothRecord): void {
+  for (const guest of booth.practiceGuests) guest.hasShot = true;
+  // They have filled in for someone who left after the others had locked.
+  if (booth.seats.every((seat) => seat.cut)) enterLab(booth);
+}
 
 /** Each round has another. */
 export const poseOf = (round: number, { index }: PracticeGuest): number =>
