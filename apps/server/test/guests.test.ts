@@ -11,7 +11,15 @@ import {
 } from "@booth/protocol";
 import { expect, test, vi } from "vitest";
 import { ROOT } from "../../../scripts/paths";
-import { boothOf, getReady, lockCut, seat, SEAT_COLOURS } from "./factories";
+import {
+  boothOf,
+  getReady,
+  lockCut,
+  seat,
+  SEAT_COLOURS,
+  shootingBooth,
+} from "./factories";
+import { drawFrame, goLive } from "./liveSeat";
 import {
   cellColours,
   colourIn,
@@ -103,6 +111,15 @@ test("they take a new pose in each round, and never keep the people from Strip L
   expect(cutsOf(ada).filter((path) => first.includes(path))).toEqual([]);
 });
 
+test("they move in their cells until they have shot", async () => {
+  const [host] = await boothWith("Ada");
+  const ada = goLive(host, await drawFrame("red"));
+  const userId = guestsOf(host)[0].person.id;
+  const frames = new Set();
+  const count = () => frames.add(ada.sees({ userId })?.join()).size;
+  await expect.poll(count, { timeout: 20_000 }).toBeGreaterThan(3);
+});
+
 test("they are never host, blocked, reported or offered a seat, and keep their cells when a person goes", async () => {
   const [ada, ben] = await boothWith("Ada", "Ben");
   const guests = guestsOf(ada);
@@ -169,6 +186,15 @@ test("one that is removed makes room for a friend, and the booth closes when its
     state: "closed",
     endReason: "emptied",
   });
+});
+
+test("one fills in for a friend who left after the others had locked", async () => {
+  const { phones } = await shootingBooth(the.server);
+  for (const phone of phones.slice(0, 3)) await lockCut(phone);
+  await phones[3].booths.leave();
+  await phones[0].booths.addPracticeGuests();
+  await passShutter();
+  await expect.poll(() => boothOf(phones[1]).state).toBe("lab");
 });
 
 test("the button is refused in a Lobby booth, and a code fills only the seats there are", async () => {

@@ -13,6 +13,7 @@ import { WebSocketServer } from "ws";
 import { toRefusal } from "../../services/runtime/refusals";
 import type { RequestContext } from "../../services/runtime/requestContext";
 import type { SocketPublisher } from "../publisher";
+import { swayPracticeGuests } from "./practiceFrames";
 import { LiveRoom, type Device } from "./room";
 
 const BEAT_MS = 1000;
@@ -34,6 +35,7 @@ export class LiveRelay {
     handleProtocols: () => LIVE_PROTOCOL,
   });
   private readonly timer = setInterval(() => this.beat(), BEAT_MS);
+  private readonly stopSwaying: () => void;
   private beats = 0;
   private pauseMs = PAUSE_MS.least;
   private loopUse = performance.eventLoopUtilization();
@@ -43,6 +45,10 @@ export class LiveRelay {
     publisher: SocketPublisher,
     private readonly context: RequestContext,
   ) {
+    this.stopSwaying = swayPracticeGuests(
+      this.rooms,
+      context.services.practice,
+    );
     server.on("upgrade", (request, socket, head) => {
       if (!request.url?.startsWith(`${LIVE_PATH}?`)) return;
       socket.on("error", () => socket.destroy());
@@ -61,6 +67,7 @@ export class LiveRelay {
 
   stop(): void {
     clearInterval(this.timer);
+    this.stopSwaying();
   }
 
   private async admit(request: IncomingMessage, socket: Duplex, head: Buffer) {

@@ -1,8 +1,10 @@
 import {
   decodeLive,
+  hasLiveFrames,
   isLiveDevice,
   MAX_FRAME_SIDE,
   type Booth,
+  type Seat,
 } from "@booth/protocol";
 import type { WebSocket } from "ws";
 import { jpegSide } from "./jpegSide";
@@ -46,6 +48,11 @@ export class LiveRoom {
 
   get devices(): Device[] {
     return [...this.members.values()];
+  }
+
+  /** Of a booth that has frames. */
+  get seats(): Seat[] {
+    return this.booth && hasLiveFrames(this.booth) ? this.booth.seats : [];
   }
 
   admits({ userId, deviceId }: Device): boolean {
