@@ -39,7 +39,8 @@ jest.useFakeTimers();
 beforeEach(async () => {
   jest.spyOn(client.http, "call").mockRejectedValue(new Refusal("offline"));
   jest.spyOn(client.realtime, "connect").mockImplementation(() => undefined);
-  useSessionStore.setState(useSessionStore.getInitialState());
+  system.keychain.clear();
+  await relaunch();
   await beginSession({ token: "the-token", account: ANN });
   jest.clearAllMocks();
 });
@@ -84,7 +85,7 @@ test("signing out offline empties the device, and revokes the token at the next 
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(client.http.call.mock.calls).toEqual([
-    [accountApi.signOut, { body: { token: "the-token" } }],
+    [accountApi.signOut, { body: { token: "the-token" } }, expect.anything()],
   ]);
   expect(await SecureStore.getItemAsync("tokensToRevoke")).toBeNull();
 });

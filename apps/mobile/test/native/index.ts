@@ -19,6 +19,16 @@ Object.assign(globalThis.expo.modules, {
   ...systemModules,
 });
 
+// What React Native sets up at launch. They reach nothing without `connectNetwork`.
+Object.assign(globalThis, {
+  navigator: { product: "ReactNative" },
+  XMLHttpRequest: jest.requireActual(
+    "react-native/Libraries/Network/XMLHttpRequest",
+  ).default,
+  WebSocket: jest.requireActual("react-native/Libraries/WebSocket/WebSocket")
+    .default,
+});
+
 jest.mock("../../global.css", () => ({}));
 jest.mock("../../../../node_modules/expo-crypto/build/ExpoCrypto", () => {
   const crypto = jest.requireActual("node:crypto");

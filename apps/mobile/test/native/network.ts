@@ -148,14 +148,6 @@ export function connectNetwork(): void {
   Object.assign(NativeModules.WebSocketModule, WebSocketModule);
   // Only for blobs, which the app never asks for.
   NativeModules.BlobModule.removeWebSocketHandler = () => undefined;
-  Object.assign(globalThis, {
-    navigator: { product: "ReactNative" },
-    XMLHttpRequest: jest.requireActual(
-      "react-native/Libraries/Network/XMLHttpRequest",
-    ).default,
-    WebSocket: jest.requireActual("react-native/Libraries/WebSocket/WebSocket")
-      .default,
-  });
 
   // Metro follows Engine.IO's `browser` field, and jest does not.
   const engine = "../../../../node_modules/engine.io-client/build/cjs";

@@ -62,6 +62,7 @@ beforeAll(() => {
   deviceClock.at = (moment, run) =>
     deviceClock.after(moment - performance.now(), run);
   client.credentials.set({ token: "token", userId: "Ada" });
+  jest.spyOn(client.connectivity, "isOnline", "get").mockReturnValue(true);
   shootSession.setInForeground(true);
 });
 
@@ -70,6 +71,8 @@ test("a refused camera at the fill offers the library and a link to Settings", a
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   render(viewOf("shooting"));
   await settle();
+  // New controls ignore presses for a moment.
+  await act(() => jest.advanceTimersByTimeAsync(500));
 
   expect(permissions.camera.prompts).toBe(1);
   expect(
