@@ -1,7 +1,7 @@
 import { BLANK_CELL, COVER, PAGE_SIZE } from "@booth/protocol";
 import { readFile } from "node:fs/promises";
 import { expect, test } from "vitest";
-import { SEAT_COLOURS } from "../apps/server/test/factories";
+import { labBooth, SEAT_COLOURS } from "../apps/server/test/factories";
 import {
   archivedStrip,
   cellColours,
@@ -138,4 +138,20 @@ test("a picture that fails is tried again, and then Retry is offered", async () 
   await ada.button("Retry").click();
   await ada.page.locator("img").first().waitFor();
   expect(await ada.button("Retry").count()).toBe(0);
+});
+
+test("in Strip Lab a cut that fails once comes by itself, and one that keeps failing offers Retry", async () => {
+  const { phones, booth } = await labBooth(stage.server);
+  const [, once, always] = booth.seats.map(({ cut }) => `**${cut.preview}`);
+  const ada = await stage.openPhone({ user: phones[0], path: null });
+  await ada.page.route(once, (route) => route.abort(), { times: 1 });
+  await ada.page.route(always, (route) => route.abort());
+  await ada.page.goto("/");
+  const cuts = ada.page.getByRole("img", { name: "Cover" }).locator("img");
+  await ada.sees("didn't load");
+  await expect.poll(() => cuts.count()).toBe(3);
+
+  await ada.page.unrouteAll();
+  await ada.button("Retry").click();
+  await expect.poll(() => cuts.count()).toBe(4);
 });

@@ -56,6 +56,11 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
     x: nativeEvent.pageX,
     y: nativeEvent.pageY,
   });
+  function handleGrab(event: GestureResponderEvent) {
+    setDrag({ from: pointOf(event), focus });
+    // Keeps Android's scroll view from taking the drag.
+    return true;
+  }
   function handleDrag(event: GestureResponderEvent) {
     if (!drag) return;
     const { x, y } = pointOf(event);
@@ -102,7 +107,7 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
       onBlur={() => setIsNudging(false)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => setDrag({ from: pointOf(event), focus })}
+      onResponderGrant={handleGrab}
       onResponderMove={handleDrag}
       onResponderRelease={handleDrop}
       onResponderTerminate={handleDrop}
