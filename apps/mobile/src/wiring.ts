@@ -3,16 +3,36 @@ import { client, media } from "./services/appClient";
 import { liveFrames, shootSession } from "./services/appShoot";
 import { onForegroundChange } from "./services/device/system/foreground";
 import { watchNetwork } from "./services/device/system/network";
+import { onUncaughtError, platform } from "./services/device/system/runtime";
 import { whenInForeground } from "./services/device/system/whenInForeground";
+import { ErrorReporter } from "./services/errorReporter";
 import { wireBlocks } from "./stores/blocks";
 import { wireBooth } from "./stores/boothWiring";
 import { wireInvites } from "./stores/invite";
 import { wirePush } from "./stores/pushWiring";
-import { endSession, refreshAccount, sessionEnded } from "./stores/session";
+import {
+  endSession,
+  refreshAccount,
+  sessionEnded,
+  useSessionStore,
+} from "./stores/session";
 import { wireStrips } from "./stores/strips";
 import { resumeSession } from "./stores/socialSignIn";
 import { wireWallet } from "./stores/wallet";
+import { sendErrorsTo } from "./utils/reportError";
 import { showError } from "./utils/toast";
+
+const errors = new ErrorReporter(client.http, platform, () => [
+  useSessionStore.getState().account?.displayName,
+  ...(client.tracker.booth?.seats ?? []).map(
+    ({ person }) => person.displayName,
+  ),
+]);
+onUncaughtError((error) => errors.report(error));
+const toConsole = sendErrorsTo((error) => {
+  errors.report(error);
+  if (__DEV__) toConsole(error);
+});
 
 watchNetwork((hasNetwork) => client.connectivity.setHasNetwork(hasNetwork));
 onForegroundChange((active) => {

@@ -10,14 +10,17 @@ import { LEGAL_PAGES } from "../../config/legalPages";
 import { useAccountDeletion } from "../../hooks/account/useAccountDeletion";
 import { useEmulsion } from "../../hooks/account/useEmulsion";
 import { useSession } from "../../hooks/account/useSession";
+import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
 import type { TabScreenProps } from "../../navigation/types";
 import KeepRollsNotice from "../KeepRollsNotice";
+import SignOutDialog from "./SignOutDialog";
 
 export default function AtelierScreen({
   navigation,
 }: TabScreenProps<"Atelier">) {
   const { wallet, pending } = useEmulsion();
   const { account, signOut } = useSession();
+  const isSeated = useBoothRoom() !== null;
   const deletion = useAccountDeletion();
   const [question, setQuestion] = useState<"signOut" | "delete" | null>(null);
 
@@ -57,7 +60,9 @@ export default function AtelierScreen({
             icon: "log-out-outline",
             label: "Sign out",
             onPress: () =>
-              account?.isNameOnly ? setQuestion("signOut") : void signOut(),
+              account?.isNameOnly || isSeated
+                ? setQuestion("signOut")
+                : void signOut(),
           },
           {
             icon: "trash-outline",
@@ -67,24 +72,15 @@ export default function AtelierScreen({
           },
         ]}
       />
-      <ConfirmDialog
-        visible={question === "signOut"}
-        title="Sign out and lose your rolls?"
-        message="With only a name, there is no way to sign back in. Your cuts would stay in your friends' strips, and you couldn't remove them."
-        confirmLabel="Sign out"
-        destructive
-        onConfirm={() => void signOut()}
-        onCancel={() => setQuestion(null)}
-      >
-        <Button
-          label="Keep your rolls"
-          variant="dark"
-          onPress={() => {
+      {question === "signOut" && (
+        <SignOutDialog
+          onKeepRolls={() => {
             setQuestion(null);
             navigation.navigate("KeepRolls");
           }}
+          onClose={() => setQuestion(null)}
         />
-      </ConfirmDialog>
+      )}
       <ConfirmDialog
         visible={question === "delete"}
         title="Delete your account?"

@@ -1,3 +1,7 @@
+import { Platform } from "react-native";
+
+export const platform = Platform.OS === "ios" ? "ios" : "android";
+
 /** An installed app is updated from its store. */
 export const reloadApp: (() => void) | null = null;
 

@@ -1,3 +1,5 @@
+export const platform = "web";
+
 /** The server that serves the page also serves its newest version. */
 export const reloadApp = (): void => location.reload();
 

@@ -1,20 +1,15 @@
-import Notice from "../../components/Notice";
-import { useRoomNews } from "../../hooks/booth/useRoomNews";
-import type { BoothRoom } from "../../types/booth";
-import { roomNewsWordsOf } from "../../utils/words/boothWords";
+import Notice from "../../../components/Notice";
+import { useRoomNews } from "../../../hooks/booth/useRoomNews";
+import type { BoothRoom } from "../../../types/booth";
+import { roomNewsWordsOf } from "../../../utils/words/boothWords";
 
 interface RoomNoticeProps {
   room: BoothRoom;
   hasPicture: boolean;
-  className?: string;
 }
 
 /** Says why the shoot stopped, and offers a host who has removed someone a new code. */
-export default function RoomNotice({
-  room,
-  hasPicture,
-  className,
-}: RoomNoticeProps) {
+export default function RoomNotice({ room, hasPicture }: RoomNoticeProps) {
   const news = useRoomNews();
   if (!news) return null;
   const { hasRemoved, renewal, dismiss } = news;
@@ -31,7 +26,7 @@ export default function RoomNotice({
           : null
       }
       onDismiss={dismiss}
-      className={className}
+      className="mx-4 mt-2"
     />
   );
 }
