@@ -55,7 +55,9 @@ test("opening the app again returns to the booth as it is now, or says why it en
   await ada.booths.leave();
   await ben.page.goto("/booth");
   await ben.sees("The host closed the booth.");
-  await ben.button("Open booth").waitFor();
+  await ben.page.reload();
+  await ben.sees("The host closed the booth.");
+  await ben.button("Dismiss").click();
 
   await ben.page.goto("/booth");
   await ben.sees("You're not in a booth");
@@ -110,7 +112,7 @@ test("a guest whom the host removes is told and stays out, and closing tells the
   await expect.poll(() => cleo.tracker.booth).toBeNull();
 });
 
-test("the time left is the server's, and the end is told once however often the link drops", async () => {
+test("the time left is the server's, and a dismissed end stays so however often the link drops", async () => {
   const ada = await stage.openPhone({ path: null });
   await ada.page.addInitScript(`{
     const now = Date.now;
@@ -122,14 +124,10 @@ test("the time left is the server's, and the end is told once however often the 
   await stage.server.pass(WAITING_LIMIT_MS - 4 * 60_000);
   await ada.sees(/^[23]:\d\d left$/);
 
-  await setHidden(ada, true);
   await stage.server.pass(4 * 60_000);
-  await ada.button("Open booth").waitFor();
-  const toast = ada.page.getByText(EXPIRED);
-  expect(await toast.count()).toBe(0);
-  await setHidden(ada, false);
-  await toast.waitFor();
-  await toast.waitFor({ state: "detached" });
+  const notice = ada.page.getByText(EXPIRED);
+  await notice.waitFor();
+  await ada.button("Dismiss").click();
 
   for (const name of ["Ben", "Cleo", "Dev"]) {
     await ada.setOffline(true);
@@ -137,6 +135,6 @@ test("the time left is the server's, and the end is told once however often the 
     await seat([await stage.server.phone(name)], "lobby");
     await ada.setOffline(false);
     await ada.sees(name);
-    expect(await toast.count()).toBe(0);
+    expect(await notice.count()).toBe(0);
   }
 });

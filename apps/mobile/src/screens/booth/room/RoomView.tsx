@@ -16,6 +16,7 @@ import type { BoothRoom } from "../../../types/booth";
 import ReconnectingBanner from "../ReconnectingBanner";
 import CameraDock from "./CameraDock";
 import RoomCover from "./RoomCover";
+import RoomNotice from "./RoomNotice";
 import ShootActions from "./ShootActions";
 import ShootControls from "./ShootControls";
 import ShootHeader from "./ShootHeader";
@@ -67,6 +68,10 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
         <WaitingHeader room={room} onBack={onBack} />
       )}
       <ReconnectingBanner className="mx-4 my-2" />
+      <RoomNotice
+        room={room}
+        hasPicture={Boolean(room.mySeat.cut ?? shoot.picture)}
+      />
       <PictureRetry>
         <ScrollView
           ref={page}
