@@ -1,32 +1,38 @@
-// The one place where services report upwards to stores. It runs before the first render.
-import { client, media } from "./services/appClient";
+// The one place where services and stores are subscribed to each other. It runs before the first render.
+import { client, media, push } from "./services/appClient";
+import {
+  askForNotifications,
+  callBackTo,
+  notifyOf,
+} from "./services/appNotifications";
 import { liveFrames, shootSession } from "./services/appShoot";
-import { onForegroundChange } from "./services/device/system/foreground";
+import {
+  isInForeground,
+  onForegroundChange,
+} from "./services/device/system/foreground";
+import { haptics } from "./services/device/system/haptics";
 import { watchNetwork } from "./services/device/system/network";
 import { onUncaughtError, platform } from "./services/device/system/runtime";
-import { whenInForeground } from "./services/device/system/whenInForeground";
 import { ErrorReporter } from "./services/errorReporter";
-import { wireBlocks } from "./stores/blocks";
-import { wireBooth } from "./stores/boothWiring";
-import { wireInvites } from "./stores/invite";
-import { wirePush } from "./stores/pushWiring";
-import {
-  endSession,
-  refreshAccount,
-  sessionEnded,
-  useSessionStore,
-} from "./stores/session";
-import { wireStrips } from "./stores/strips";
+import { refreshBlocks, useBlockStore } from "./stores/blocks";
+import * as booth from "./stores/booth";
+import { refreshOrigin, restoreInvite, useInviteStore } from "./stores/invite";
+import * as session from "./stores/session";
 import { resumeSession } from "./stores/socialSignIn";
-import { wireWallet } from "./stores/wallet";
+import * as strips from "./stores/strips";
+import { refreshWallet, resetWallet, restoreWallet } from "./stores/wallet";
 import { sendErrorsTo } from "./utils/reportError";
+import { isCalledBack } from "./utils/shootSeats";
 import { showError } from "./utils/toast";
 
+const { booths, realtime, tracker } = client;
+const { useBoothStore } = booth;
+const { useSessionStore } = session;
+
+// Errors
 const errors = new ErrorReporter(client.http, platform, () => [
   useSessionStore.getState().account?.displayName,
-  ...(client.tracker.booth?.seats ?? []).map(
-    ({ person }) => person.displayName,
-  ),
+  ...(tracker.booth?.seats ?? []).map(({ person }) => person.displayName),
 ]);
 onUncaughtError((error) => errors.report(error));
 const toConsole = sendErrorsTo((error) => {
@@ -34,31 +40,80 @@ const toConsole = sendErrorsTo((error) => {
   if (__DEV__) toConsole(error);
 });
 
+shootSession.failed.on(showError);
+
+// The device
 watchNetwork((hasNetwork) => client.connectivity.setHasNetwork(hasNetwork));
 onForegroundChange((active) => {
-  if (active) void client.realtime.wake();
+  if (!active) return;
+  void realtime.wake();
+  void booths.takeCamera();
+  void session.refreshAccount();
 });
-
 // A tab can load without ever being on show.
 for (const part of [shootSession, liveFrames]) {
-  whenInForeground(() => part.setInForeground(true));
+  if (isInForeground()) part.setInForeground(true);
   onForegroundChange((active) => part.setInForeground(active));
 }
-shootSession.failed.on(showError);
-sessionEnded.on(() => client.cuts.discard());
+
+// The session
+client.credentials.rejected.on(() => void session.endSession());
+session.sessionBegan.on(() => {
+  void restoreWallet();
+  strips.library.restore();
+});
+session.sessionEnded.on(() => {
+  client.cuts.discard();
+  client.lobby.reset();
+  booth.resetBooth();
+  resetWallet();
+  strips.library.reset();
+  strips.useStripStore.setState({ unfinished: [] });
+  useBlockStore.setState(useBlockStore.getInitialState());
+});
+
+// The server
+realtime.connection.on((isConnected) => {
+  if (!isConnected) return;
+  void refreshOrigin();
+  void refreshWallet();
+  void refreshBlocks();
+});
+realtime.on("wallet:changed", () => void refreshWallet());
+realtime.on("strips:changed", () => void refreshBlocks());
+realtime.on("booth:closed", ({ booth: { id, endReason } }) => {
+  if (endReason === "archived") strips.finishRoll(id);
+});
+
+// The booth
+tracker.changed.on(booth.showRoom);
+tracker.changed.on((now, before) => {
+  if (!now || now.id !== before?.id || now.seats.length <= before.seats.length)
+    return;
+  if (now.state === "waiting") haptics.tap();
+  else haptics.success();
+});
+tracker.ended.on(booth.leaveRoom);
+booths.synced.on(() => useBoothStore.setState({ isKnown: true }));
+booths.offered.on((offer) => useBoothStore.setState({ offer }));
+booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
 client.cuts.locking.on((path, bytes) => media.prime(path, bytes));
 
-client.booths.pictureArrived.on((path, bytes) => media.prime(path, bytes));
-wireBooth();
-wireInvites();
-wirePush();
-
-wireWallet();
-wireStrips();
-wireBlocks();
-
-client.credentials.rejected.on(() => void endSession());
-onForegroundChange((active) => {
-  if (active) void refreshAccount();
+// Notifications. The app asks when it opens, but on an invite's page that waits for "Sit down".
+for (const store of [useInviteStore, useSessionStore]) {
+  store.subscribe(() => {
+    const { shown, isLaunchLinkRead } = useInviteStore.getState();
+    const { account } = useSessionStore.getState();
+    if (account || (isLaunchLinkRead && !shown)) askForNotifications();
+  });
+}
+push.onMessage(notifyOf);
+useBoothStore.subscribe(({ room }, before) => {
+  if (room && isCalledBack(room) && !isCalledBack(before.room))
+    callBackTo(room.booth.id);
 });
+
+void booth.restoreLastBooth();
+void restoreInvite();
+void strips.restoreArchiveView();
 void resumeSession();

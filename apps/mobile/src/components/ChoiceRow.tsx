@@ -1,7 +1,6 @@
-import { View } from "react-native";
-import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
 import Radio, { type RadioProps } from "./Radio";
+import RowText from "./RowText";
 import Spinner from "./Spinner";
 
 interface ChoiceRowProps extends RadioProps {
@@ -31,16 +30,13 @@ export default function ChoiceRow({
         size={22}
         tone={selected ? tone : "fieldLine"}
       />
-      <View className="flex-1">
-        <AppText tone={tone} weight={selected ? "semibold" : "medium"}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="small" tone="muted">
-            {pending ? "Saving…" : description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText
+        tone={tone}
+        weight={selected ? "semibold" : "medium"}
+        description={description && pending ? "Saving…" : description}
+      >
+        {label}
+      </RowText>
       {pending ? (
         <Spinner />
       ) : (

@@ -15,7 +15,7 @@ export default function MenuList({ items }: { items: readonly MenuItem[] }) {
     <Card padded={false}>
       {items.map(({ icon, label, onPress, danger }, index) => (
         <Touchable
-          key={label}
+          key={index}
           onPress={() => onPress()}
           className={`flex-row items-center gap-4 px-5 py-4 ${index > 0 ? "border-t border-line" : ""}`}
         >

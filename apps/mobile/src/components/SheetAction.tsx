@@ -1,6 +1,6 @@
 import { View } from "react-native";
-import AppText from "./AppText";
 import Icon, { type IconName } from "./Icon";
+import RowText from "./RowText";
 import Touchable from "./Touchable";
 
 interface SheetActionProps {
@@ -29,16 +29,9 @@ export default function SheetAction({
       >
         <Icon name={icon} tone={tone} />
       </View>
-      <View className="flex-1">
-        <AppText weight="semibold" tone={tone}>
-          {label}
-        </AppText>
-        {description ? (
-          <AppText variant="small" tone="muted">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText weight="semibold" tone={tone} description={description}>
+        {label}
+      </RowText>
     </Touchable>
   );
 }

@@ -1,7 +1,7 @@
 import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { useDestination } from "../hooks/booth/useDestination";
-import { useInviteFollowing } from "../hooks/booth/useInvite";
+import { useInviteFollowing } from "../hooks/booth/usePendingInvite";
 import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";

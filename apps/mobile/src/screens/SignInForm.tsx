@@ -1,6 +1,6 @@
 import Banner from "../components/Banner";
 import Button from "../components/Button";
-import EmailField from "../components/Session/EmailField";
+import FormField from "../components/FormField";
 import PasswordField from "../components/Session/PasswordField";
 import ProviderButtons from "../components/Session/ProviderButtons";
 import TextLink from "../components/Session/TextLink";
@@ -21,9 +21,14 @@ export default function SignInForm({
   const forgotten = useForgottenPassword(site, signIn.askForEmail);
   return (
     <>
-      <EmailField
+      <FormField
         control={control}
         name="email"
+        label="Email"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={signIn.focusPassword}

@@ -6,7 +6,7 @@ import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { useSession } from "../hooks/account/useSession";
 import { useSignIn } from "../hooks/account/useSignIn";
-import { usePendingInvite } from "../hooks/booth/useInvite";
+import { usePendingInvite } from "../hooks/booth/usePendingInvite";
 import type { RootScreenProps } from "../navigation/types";
 import CodeCard from "./booth/CodeCard";
 import InviteNotice from "./booth/InviteNotice";

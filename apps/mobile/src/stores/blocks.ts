@@ -1,7 +1,7 @@
 import type { Person } from "@booth/protocol";
 import { create } from "zustand";
 import { client } from "../services/appClient";
-import { sessionEnded } from "./session";
+import { noteRemoval } from "./booth";
 
 interface BlockState {
   /** Those whom I have blocked. Null until the server has said. */
@@ -28,16 +28,11 @@ export async function setBlocked(
   personId: string,
   isBlocked: boolean,
 ): Promise<void> {
-  const { safety } = client;
-  await adopt(isBlocked ? safety.block(personId) : safety.unblock(personId));
-}
-
-export function wireBlocks(): void {
-  client.realtime.connection.on((isConnected) => {
-    if (isConnected) void refreshBlocks();
-  });
-  client.realtime.on("strips:changed", () => void refreshBlocks());
-  sessionEnded.on(() =>
-    useBlockStore.setState(useBlockStore.getInitialState()),
+  const { safety, tracker } = client;
+  const isSeated = tracker.booth?.seats.some(
+    ({ person }) => person.id === personId,
   );
+  await adopt(isBlocked ? safety.block(personId) : safety.unblock(personId));
+  // A host's block removes the guest.
+  if (isBlocked && isSeated) noteRemoval();
 }

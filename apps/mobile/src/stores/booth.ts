@@ -1,6 +1,7 @@
-import type { Booth, Ending, Offer } from "@booth/protocol";
+import { Id, type Booth, type Ending, type Offer } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
+import { client } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
 import type {
   BoothRoom,
@@ -11,7 +12,7 @@ import type {
 } from "../types/booth";
 
 /** Kept until I have dismissed its ending, so that the server can say again what that was. */
-export const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
+const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
 
 interface BoothStore {
   room: BoothRoom | null;
@@ -45,7 +46,11 @@ export function goTo(destination: Destination): void {
 }
 
 /** A new seat, a countdown and Strip Lab each call me to the room, wherever I am in the app. */
-export function showRoom(room: BoothRoom | null): void {
+export function showRoom(booth: Booth | null): void {
+  const { mySeat } = client.tracker;
+  const { holdsCamera } = client.booths;
+  const isHost = booth?.hostId === mySeat?.person.id;
+  const room = booth && mySeat ? { booth, mySeat, isHost, holdsCamera } : null;
   const { room: shown, offer, conflict } = useBoothStore.getState();
   const before = shown?.booth;
   useBoothStore.setState({ room, news: newsAfter(before, room?.booth) });
@@ -114,6 +119,15 @@ export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {
     };
     useBoothStore.setState({ conflict: { request, choose } });
   });
+}
+
+/** With it, the server can say how a booth ended while the app was not running. */
+export async function restoreLastBooth(): Promise<void> {
+  const boothId = await keyValue.read(LAST_BOOTH_KEY, Id);
+  if (!boothId) return;
+  client.tracker.lastBoothId ??= boothId;
+  // Storage is nearly always quicker than the socket. If it was not, this asks again.
+  await client.booths.takeCamera();
 }
 
 export function resetBooth(): void {

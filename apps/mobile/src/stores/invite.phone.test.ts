@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { launchWithLink, openLink } from "../../test/native/app";
 import { presentToastsWith } from "../utils/toast";
-import { settleInvite, useInviteStore, wireInvites } from "./invite";
+import { restoreInvite, settleInvite, useInviteStore } from "./invite";
 
 const pending = () => useInviteStore.getState().pending;
 
@@ -9,7 +9,7 @@ const pending = () => useInviteStore.getState().pending;
 async function launch(url = null) {
   useInviteStore.setState({ pending: null });
   launchWithLink(url);
-  wireInvites();
+  await restoreInvite();
   await new Promise((resolve) => setTimeout(resolve));
 }
 

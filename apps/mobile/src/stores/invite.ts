@@ -33,28 +33,20 @@ export const useInviteStore = create<InviteStore>(() => ({
   refused: null,
 }));
 
-/** An invite then lasts until the page is reloaded. */
-const withoutStorage = () => undefined;
-
-export function wireInvites(): void {
-  void keyValue.read(KEY, KeptInvite).then((kept) => {
-    if (!kept || Date.now() - kept.openedAt > KEEP_MS) return;
-    useInviteStore.setState(({ pending }) => ({
-      pending: pending ?? kept.code,
-    }));
-  });
+/** Takes up the link that launched the app, or else one that was kept, and each that comes later. */
+export async function restoreInvite(): Promise<void> {
   void watchOpenedLinks(keepInvite).then(() =>
     useInviteStore.setState({ isLaunchLinkRead: true }),
   );
+  const kept = await keyValue.read(KEY, KeptInvite);
+  if (!kept || Date.now() - kept.openedAt > KEEP_MS) return;
+  useInviteStore.setState(({ pending }) => ({ pending: pending ?? kept.code }));
+}
 
-  // At each connect, since the server may have come back as a party, or on another network.
-  client.realtime.connection.on((isConnected) => {
-    if (!isConnected) return;
-    client.invites.origin().then(
-      (origin) => useInviteStore.setState({ origin }),
-      () => undefined,
-    );
-  });
+/** The server may have come back as a party, or on another network. */
+export async function refreshOrigin(): Promise<void> {
+  const origin = await client.invites.origin().catch(() => null);
+  if (origin) useInviteStore.setState({ origin });
 }
 
 function keepInvite(url: string): void {
@@ -69,7 +61,7 @@ function keepInvite(url: string): void {
 
 export function openInvite(code: string): void {
   useInviteStore.setState({ pending: code, shown: code });
-  keyValue.write(KEY, { code, openedAt: Date.now() }).catch(withoutStorage);
+  void keyValue.write(KEY, { code, openedAt: Date.now() });
 }
 
 /** Makes way for Sign in. The seat is taken after that. */
@@ -81,5 +73,5 @@ export function hideInvite(): void {
 export function settleInvite(code: string): void {
   if (useInviteStore.getState().pending !== code) return;
   useInviteStore.setState({ pending: null, shown: null });
-  keyValue.remove(KEY).catch(withoutStorage);
+  void keyValue.remove(KEY);
 }

@@ -131,7 +131,7 @@ export function showAccount(account: Account): void {
   const wasIn = useSessionStore.getState().stage === "signedIn";
   const stage = account.displayName === null ? "needsProfile" : "signedIn";
   useSessionStore.setState({ stage, account, hasExpired: false });
-  void Promise.allSettled([keyValue.write(ACCOUNT_KEY, account)]);
+  void keyValue.write(ACCOUNT_KEY, account);
   if (stage === "signedIn" && !wasIn) {
     sessionBegan.emit(account);
     client.realtime.connect();

@@ -5,7 +5,6 @@ import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
 import { StripLibrary } from "../services/strips/stripLibrary";
-import { sessionBegan, sessionEnded } from "./session";
 
 const ARCHIVE_VIEW_KEY = "archiveView";
 const ArchiveView = z.enum(["grid", "list"]);
@@ -46,24 +45,16 @@ export function refreshUnfinished(): Promise<void> {
 
 export function chooseArchiveView(archiveView: ArchiveView): void {
   useStripStore.setState({ archiveView });
-  void Promise.allSettled([keyValue.write(ARCHIVE_VIEW_KEY, archiveView)]);
+  void keyValue.write(ARCHIVE_VIEW_KEY, archiveView);
 }
 
-/** Feeds the lists and the store from the client and the session. */
-export function wireStrips(): void {
-  client.realtime.on("booth:closed", ({ booth }) => {
-    if (booth.endReason !== "archived") return;
-    void library.rolls.refresh();
-    const { unfinished } = useStripStore.getState();
-    setUnfinished(unfinished.filter(({ id }) => id !== booth.id));
-  });
+export async function restoreArchiveView(): Promise<void> {
+  const archiveView = await keyValue.read(ARCHIVE_VIEW_KEY, ArchiveView);
+  if (archiveView) useStripStore.setState({ archiveView });
+}
 
-  sessionBegan.on(() => library.restore());
-  sessionEnded.on(() => {
-    useStripStore.setState({ unfinished: [] });
-    library.reset();
-  });
-  void keyValue.read(ARCHIVE_VIEW_KEY, ArchiveView).then((archiveView) => {
-    if (archiveView) useStripStore.setState({ archiveView });
-  });
+export function finishRoll(boothId: string): void {
+  void library.rolls.refresh();
+  const { unfinished } = useStripStore.getState();
+  setUnfinished(unfinished.filter(({ id }) => id !== boothId));
 }

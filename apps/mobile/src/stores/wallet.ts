@@ -6,7 +6,6 @@ import { keyValue } from "../services/device/storage/keyValue";
 import { uncreditedReceipts } from "../services/device/storage/uncreditedReceipts";
 import { billing } from "../services/device/system/billing";
 import { showError, showSuccess } from "../utils/toast";
-import { sessionBegan, sessionEnded } from "./session";
 
 const WALLET_KEY = `${PRIVATE}wallet`;
 const FIRST_RETRY_MS = 2000;
@@ -35,7 +34,7 @@ function inTurn(call: () => Promise<Wallet>): Promise<void> {
   const turn = client.credentials.guard(lastTurn).then(async () => {
     const wallet = await call();
     useWalletStore.setState({ wallet, error: null });
-    await Promise.allSettled([keyValue.write(WALLET_KEY, wallet)]);
+    await keyValue.write(WALLET_KEY, wallet);
   });
   lastTurn = Promise.allSettled([turn]);
   return turn;
@@ -128,23 +127,13 @@ async function redeem(userId: string, receipt: Receipt): Promise<Wallet> {
   return wallet;
 }
 
-export function wireWallet(): void {
-  client.realtime.on("wallet:changed", () => void refreshWallet());
-  client.realtime.connection.on((isConnected) => {
-    if (isConnected) void refreshWallet();
-  });
-  // What the device remembers serves a launch with no network.
-  sessionBegan.on(() => {
-    void keyValue
-      .read(WALLET_KEY, Wallet)
-      .then((remembered) =>
-        useWalletStore.setState(({ wallet }) => ({
-          wallet: wallet ?? remembered,
-        })),
-      );
-  });
-  sessionEnded.on(() => {
-    setPending([]);
-    useWalletStore.setState(useWalletStore.getInitialState());
-  });
+/** What the device remembers serves a launch with no network. */
+export async function restoreWallet(): Promise<void> {
+  const remembered = await keyValue.read(WALLET_KEY, Wallet);
+  useWalletStore.setState(({ wallet }) => ({ wallet: wallet ?? remembered }));
+}
+
+export function resetWallet(): void {
+  setPending([]);
+  useWalletStore.setState(useWalletStore.getInitialState());
 }

@@ -4,12 +4,20 @@ import { OperatorError } from "../config/operatorError";
 import { readSettings, type Settings } from "../config/settings";
 import { OutboxPublisher } from "../services/runtime/outbox";
 import { hasDatabase, openStorage } from "../storage";
+import { accountCommands } from "./accountCommands";
+import { backupCommands } from "./backupCommands";
 import type { OperatorCommand } from "./command";
-import { operatorCommands } from "./commands";
+import { safetyCommands } from "./safetyCommands";
 import { serve } from "./serve";
 import { terminalSafe } from "./terminal";
 
 const PROGRAM = "shared-photo-booth";
+/** In the order that the help lists them. */
+const operatorCommands = [
+  ...safetyCommands,
+  ...accountCommands,
+  ...backupCommands,
+];
 
 const writeLine = (line: string) => void process.stdout.write(`${line}\n`);
 

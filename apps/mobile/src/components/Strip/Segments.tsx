@@ -12,7 +12,7 @@ interface SegmentsProps<Value> {
 }
 
 /** A pill that switches between views of one thing. */
-export default function Segments<Value>({
+export default function Segments<Value extends string>({
   label,
   options,
   chosen,
@@ -28,7 +28,7 @@ export default function Segments<Value>({
         const tone = selected ? "white" : "inkSoft";
         return (
           <Radio
-            key={option.label}
+            key={option.value}
             label={option.label}
             selected={selected}
             onSelect={() => onChoose(option.value)}

@@ -80,7 +80,7 @@ export default function StickerPicker({
           >
             {[NONE, ...owned].map(({ id, name }) => (
               <Radio
-                key={name}
+                key={id}
                 label={name}
                 selected={stickers[place] === id}
                 onSelect={closeThen(() =>

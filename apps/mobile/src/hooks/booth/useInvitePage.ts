@@ -3,7 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hideInvite, settleInvite, useInviteStore } from "../../stores/invite";
-import { askForNotifications } from "../../stores/pushWiring";
+import { askForNotifications } from "../../services/appNotifications";
 import { checkInvite, isUnanswered, sitDown } from "../../stores/sitDown";
 import { wordsOf } from "../../utils/words/wordsOf";
 

@@ -3,17 +3,14 @@ import { client } from "../../services/appClient";
 import { noteRemoval } from "../../stores/booth";
 import { useTask } from "../useTask";
 
-export const useLeaving = () => useTask(() => client.booths.leave());
+const { booths } = client;
 
-export const useGuestRemoval = () =>
-  useTask(async ({ id, isPractice }: Person) => {
-    await client.booths.removeGuest(id);
-    // No event tells of a guest who had left a moment before.
+export const useSeatActions = () => ({
+  leaving: useTask(() => booths.leave()),
+  adding: useTask(() => booths.addPracticeGuests()),
+  freeing: useTask((userId: string) => booths.freeSeat(userId)),
+  removal: useTask(async ({ id, isPractice }: Person) => {
+    await booths.removeGuest(id);
     if (!isPractice) noteRemoval();
-  });
-
-export const usePracticeGuests = () =>
-  useTask(() => client.booths.addPracticeGuests());
-
-export const useSeatFreeing = () =>
-  useTask((userId: string) => client.booths.freeSeat(userId));
+  }),
+});

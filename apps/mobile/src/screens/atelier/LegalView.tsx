@@ -33,13 +33,13 @@ export default function LegalView({ page, onBack }: LegalViewProps) {
       header={<PushedHeader title={title} onBack={onBack} />}
     >
       <View tabIndex={0} role="article" className="gap-6 p-1">
-        {[operator, ...sections].map(({ heading, paragraphs }) => (
-          <View key={heading} className="gap-2">
+        {[operator, ...sections].map(({ heading, paragraphs }, at) => (
+          <View key={at} className="gap-2">
             <AppText role="heading" aria-level={2} variant="section">
               {heading}
             </AppText>
-            {paragraphs.map((paragraph) => (
-              <AppText key={paragraph} selectable tone="inkSoft">
+            {paragraphs.map((paragraph, at) => (
+              <AppText key={at} selectable tone="inkSoft">
                 {paragraph}
               </AppText>
             ))}

@@ -2,14 +2,14 @@ import { useState } from "react";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import { useBlockedIds } from "../../hooks/account/useBlockedPeople";
 import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
-import { useLeaving } from "../../hooks/booth/useSeatActions";
+import { useSeatActions } from "../../hooks/booth/useSeatActions";
 import { costOfLeaving } from "../../utils/words/boothWords";
 
 /** Offers a guest the way out of a booth that holds someone they have blocked. A host's block removes them. */
 export default function BlockedMemberDialog() {
   const room = useBoothRoom();
   const blockedIds = useBlockedIds();
-  const leaving = useLeaving();
+  const { leaving } = useSeatActions();
   const [answered, setAnswered] = useState<string[]>([]);
   if (!room || room.isHost || room.booth.state === "lab") return null;
 

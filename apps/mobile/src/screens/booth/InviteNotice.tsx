@@ -1,5 +1,5 @@
 import Banner from "../../components/Banner";
-import { usePendingInvite } from "../../hooks/booth/useInvite";
+import { usePendingInvite } from "../../hooks/booth/usePendingInvite";
 import { useSession } from "../../hooks/account/useSession";
 
 /** An opened invite link that has yet to become a seat. It knows nothing of the booth but its code. */

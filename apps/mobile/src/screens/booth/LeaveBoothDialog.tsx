@@ -1,5 +1,5 @@
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useLeaving } from "../../hooks/booth/useSeatActions";
+import { useSeatActions } from "../../hooks/booth/useSeatActions";
 import type { BoothRoom } from "../../types/booth";
 import { costOfLeaving, leaveLabelOf } from "../../utils/words/boothWords";
 
@@ -14,7 +14,7 @@ export default function LeaveBoothDialog({
   visible,
   onClose,
 }: LeaveBoothDialogProps) {
-  const leaving = useLeaving();
+  const { leaving } = useSeatActions();
   const label = leaveLabelOf(room);
   return (
     <ConfirmDialog

@@ -1,6 +1,6 @@
 import type { Person } from "@booth/protocol";
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useGuestRemoval } from "../../hooks/booth/useSeatActions";
+import { useSeatActions } from "../../hooks/booth/useSeatActions";
 
 interface RemoveGuestDialogProps {
   guest: Person | null;
@@ -11,7 +11,7 @@ export default function RemoveGuestDialog({
   guest,
   onClose,
 }: RemoveGuestDialogProps) {
-  const removal = useGuestRemoval();
+  const { removal } = useSeatActions();
   if (!guest) return null;
   return (
     <ConfirmDialog

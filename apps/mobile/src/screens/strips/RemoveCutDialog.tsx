@@ -1,5 +1,5 @@
 import ConfirmDialog from "../../components/ConfirmDialog";
-import { useCutRemoval } from "../../hooks/account/useSafetyActions";
+import { useSafetyActions } from "../../hooks/account/useSafetyActions";
 import { showSuccess } from "../../utils/toast";
 
 interface RemoveCutDialogProps {
@@ -13,7 +13,7 @@ export default function RemoveCutDialog({
   onRemoved,
   onClose,
 }: RemoveCutDialogProps) {
-  const removal = useCutRemoval();
+  const { removal } = useSafetyActions();
   async function handleConfirm() {
     if (!(await removal.run(stripId))) return;
     showSuccess("Your cut was removed.");

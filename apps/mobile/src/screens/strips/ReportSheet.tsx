@@ -10,7 +10,7 @@ import ChoiceRow from "../../components/ChoiceRow";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import Sheet from "../../components/Sheet";
 import TextField from "../../components/TextField";
-import { useReporting } from "../../hooks/account/useSafetyActions";
+import { useSafetyActions } from "../../hooks/account/useSafetyActions";
 import { showSuccess } from "../../utils/toast";
 
 const REASONS: Record<ReportReason, string> = {
@@ -35,7 +35,7 @@ export default function ReportSheet({
   const [reason, setReason] = useState<ReportReason | null>(null);
   const [note, setNote] = useState("");
   const [isDiscarding, setDiscarding] = useState(false);
-  const reporting = useReporting();
+  const { reporting } = useSafetyActions();
 
   async function handleSend() {
     if (!reason || !(await reporting.run({ subject, reason, note }))) return;

@@ -7,17 +7,21 @@ import Pill from "../../components/Pill";
 import Screen from "../../components/Screen";
 import RollCard, { ROLL_PICTURE_SIZE } from "../../components/Strip/RollCard";
 import StripCanvas from "../../components/Strip/StripCanvas";
-import VisibilityPill from "../../components/Strip/VisibilityPill";
 import TabHeader from "../../components/TabHeader";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
-import { useRolls } from "../../hooks/strips/useStripLists";
+import { useStripList } from "../../hooks/strips/useStripList";
 import type { TabScreenProps } from "../../navigation/types";
 import { namesOf } from "../../utils/words/stripWords";
 import KeepRollsNotice from "../KeepRollsNotice";
 
+const PILLS = {
+  shown: { label: "Shown", icon: "earth-outline", tone: "success" },
+  private: { label: "Private", icon: "lock-closed-outline" },
+} as const;
+
 export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
-  const { list, unfinished } = useRolls();
+  const { list, unfinished } = useStripList("rolls");
   const { takeSeat } = useSeatTaking();
   const online = useOnline();
 
@@ -76,7 +80,7 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
             picture={<Picture path={strip.thumbnail} className="flex-1" />}
             shotOn={strip.shotOn}
             names={namesOf(strip.members)}
-            pill={<VisibilityPill visibility={strip.visibility} />}
+            pill={<Pill {...PILLS[strip.visibility]} />}
             onPress={() =>
               navigation.navigate("StripDetail", { stripId: strip.id })
             }

@@ -2,7 +2,7 @@ import { useState } from "react";
 import Sheet from "../../../components/Sheet";
 import SheetAction from "../../../components/SheetAction";
 import Tool from "../../../components/Shoot/Tool";
-import { useSeatFreeing } from "../../../hooks/booth/useSeatActions";
+import { useSeatActions } from "../../../hooks/booth/useSeatActions";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { useOnline } from "../../../hooks/useOnline";
 import type { BoothRoom } from "../../../types/booth";
@@ -12,7 +12,7 @@ import { SEAT_STATES, seatStateOf } from "../../../utils/words/shootWords";
 /** For a seat that has locked, once another has taken too long. */
 export default function FreeSeatTool({ room }: { room: BoothRoom }) {
   const [isFreeing, setIsFreeing] = useState(false);
-  const freeing = useSeatFreeing();
+  const { freeing } = useSeatActions();
   const isOffline = !useOnline();
   const stalled = stalledSeats(room, useServerTime(1000));
   const handleClose = () => setIsFreeing(false);

@@ -1,11 +1,11 @@
 import Button from "../../../components/Button";
-import { usePracticeGuests } from "../../../hooks/booth/useSeatActions";
+import { useSeatActions } from "../../../hooks/booth/useSeatActions";
 import { useOnline } from "../../../hooks/useOnline";
 import type { BoothRoom } from "../../../types/booth";
 
 /** For the host of a Private booth who is alone, or one short. */
 export default function PracticeGuestsButton({ booth, isHost }: BoothRoom) {
-  const adding = usePracticeGuests();
+  const { adding } = useSeatActions();
   const isOffline = !useOnline();
   if (!isHost || booth.kind !== "private") return null;
   return (

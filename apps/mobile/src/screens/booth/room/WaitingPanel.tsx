@@ -1,9 +1,9 @@
-import { SEAT_COUNT } from "@booth/protocol";
+import { isLoopback, SEAT_COUNT } from "@booth/protocol";
 import { useState } from "react";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
+import Banner from "../../../components/Banner";
 import InviteCard from "../../../components/Booth/InviteCard";
-import LocalInviteNote from "../../../components/Booth/LocalInviteNote";
 import Card from "../../../components/Card";
 import IconButton from "../../../components/IconButton";
 import PoseCard from "../../../components/Shoot/PoseCard";
@@ -72,7 +72,12 @@ export default function WaitingPanel({ room }: ShootParts) {
           onShare={() => void shareInvite()}
           onCopy={() => void copyCode()}
         />
-        <LocalInviteNote link={link} />
+        {isLoopback(new URL(link).hostname) && (
+          <Banner
+            tone="info"
+            message="This invite works only on this computer. For phones on your Wi-Fi, start the server with “npm run party” or “shared-photo-booth party”."
+          />
+        )}
         <PoseRow {...room} />
         <AppText variant="small" tone="muted" center>
           {missing === 1

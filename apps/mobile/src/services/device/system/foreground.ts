@@ -1,5 +1,7 @@
 import { AppState } from "react-native";
 
+export const isInForeground = () => AppState.currentState !== "background";
+
 /** Reports the app coming to the front and leaving it. Returns a function that stops. */
 export function onForegroundChange(
   listener: (active: boolean) => void,

@@ -1,6 +1,5 @@
 import { isRefusal } from "@booth/protocol";
 import { useCallback, useSyncExternalStore } from "react";
-import type { StripFeed } from "../../services/strips/stripFeed";
 import {
   chooseArchiveView,
   library,
@@ -11,8 +10,11 @@ import { useFreshOnFocus } from "../useFreshOnFocus";
 import { useOnline } from "../useOnline";
 import { useTask } from "../useTask";
 
-/** A feed as the props of a `PagedList`. */
-function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
+/** Rolls or the Archive. `list` is the props of a `PagedList`. */
+export function useStripList(name: "rolls" | "archive") {
+  const feed = library[name];
+  const refreshMore = name === "rolls" ? refreshUnfinished : undefined;
+  const { unfinished, archiveView: view } = useStripStore();
   const { items, nextCursor, loading, checking, error } = useSyncExternalStore(
     useCallback((notify: () => void) => feed.changed.on(notify), [feed]),
     () => feed.state,
@@ -28,7 +30,7 @@ function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
   // The offline banner has said it already.
   const isExplained =
     !online && items.length > 0 && isRefusal(error, "offline");
-  return {
+  const list = {
     items,
     loading,
     veiled: online && checking,
@@ -39,15 +41,5 @@ function useFeed(feed: StripFeed, refreshMore?: () => Promise<void>) {
     hasMore: online && nextCursor !== null,
     onEndReached: () => void feed.loadMore(),
   };
-}
-
-export function useRolls() {
-  const list = useFeed(library.rolls, refreshUnfinished);
-  return { list, unfinished: useStripStore((state) => state.unfinished) };
-}
-
-export function useArchive() {
-  const list = useFeed(library.archive);
-  const view = useStripStore((state) => state.archiveView);
-  return { list, view, chooseView: chooseArchiveView };
+  return { list, unfinished, view, chooseView: chooseArchiveView };
 }
