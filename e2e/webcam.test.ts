@@ -110,6 +110,8 @@ test("on plain HTTP a phone takes its cut with its own camera app", async () => 
     },
   });
   await ada.sees("Your phone's own camera app can take your cut.");
+  // The controls shift until the others have shot.
+  await ada.button("Again together").click({ trial: true });
   for (const colour of ["#f00", "#00f"]) {
     await ada.screenshot(`camera-app-${colour.slice(1)}`);
     const opened = ada.page.waitForEvent("filechooser");

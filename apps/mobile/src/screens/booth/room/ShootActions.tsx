@@ -107,11 +107,12 @@ export default function ShootActions({ room, shoot }: ShootParts) {
         isOff,
       },
     library: lacksPicture &&
-      isCameraProblem(camera) && {
+      isCameraProblem(camera) &&
+      !usesCameraApp && {
         label: "Choose from library",
         icon: "images-outline",
         act: chooseFromLibrary,
-        isMain: !usesCameraApp,
+        isMain: true,
         isOff,
       },
     alone: stage === "empty" &&

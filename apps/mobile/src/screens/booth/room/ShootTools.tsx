@@ -59,10 +59,11 @@ export default function ShootTools(parts: ShootParts) {
   const isOff = !useOnline() || isRecording || isCounting;
   const hasProblem = isCameraProblem(camera);
   const mayAsk = hasProblem || (stage === "review" && camera === "unasked");
-  // With no camera and no picture, they are the main actions.
-  const showsPickers =
-    (isInRound || isChoosing) &&
-    !(hasProblem && (stage === "empty" || stage === "gathering"));
+  const usesCameraApp = needsCameraApp(camera, help);
+  const mayPick = isInRound || isChoosing;
+  // With no camera and no picture, the camera app or else the library is the main action.
+  const hasMainPicker =
+    hasProblem && (stage === "empty" || stage === "gathering");
 
   return (
     <PressArea place={isInRound || stage}>
@@ -91,7 +92,7 @@ export default function ShootTools(parts: ShootParts) {
             onPress={session.startOwnCountdown}
           />
         )}
-        {showsPickers && needsCameraApp(camera, help) && (
+        {mayPick && usesCameraApp && !hasMainPicker && (
           <Tool
             label="Take a photo"
             icon="camera-outline"
@@ -99,7 +100,7 @@ export default function ShootTools(parts: ShootParts) {
             onPress={takeWithCameraApp}
           />
         )}
-        {showsPickers && (
+        {mayPick && (usesCameraApp || !hasMainPicker) && (
           <Tool
             label="Choose from library"
             icon="images-outline"

@@ -2,9 +2,11 @@ import { FRAME_JPEG_QUALITY, Refusal, type Size } from "@booth/protocol";
 import type { FrameSource } from "../../../types/live";
 import { viewfinderOf } from "../../../utils/cutSize";
 import { cameraDriver } from "./camera.web";
-import { whiteCanvas } from "./photoCanvas";
+import { isMarked, whiteCanvas } from "./photoCanvas";
 
 let pen: CanvasRenderingContext2D | undefined;
+/** From then on, a draw that leaves nothing only repeats the frame before. */
+let hasPicture = false;
 
 function frameOf(
   picture: CanvasImageSource,
@@ -15,10 +17,14 @@ function frameOf(
   if (pen?.canvas.width !== side) {
     pen = whiteCanvas({ width: side, height: side });
     pen.imageSmoothingQuality = "medium";
+    pen.clearRect(0, 0, side, side);
+    hasPicture = false;
   }
   const { x, y, width, height } = viewfinderOf(size);
   pen.setTransform(isMirrored ? -1 : 1, 0, 0, 1, isMirrored ? side : 0, 0);
   pen.drawImage(picture, x, y, width, height, 0, 0, side, side);
+  hasPicture ||= isMarked(pen);
+  if (!hasPicture) throw new Refusal("camera_failed");
   // `toBlob` waits for the browser to be idle, which a page with four pictures moving seldom is.
   const url = pen.canvas.toDataURL("image/jpeg", FRAME_JPEG_QUALITY);
   const text = atob(url.slice(url.indexOf(",") + 1));

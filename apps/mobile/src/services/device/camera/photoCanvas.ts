@@ -29,17 +29,16 @@ export function canReadCanvas(): boolean {
   return data.every((value) => value > 240);
 }
 
-/**
- * Whether a cleared canvas has got a picture, drawing again for a while if not. Even a black frame
- * leaves a mark. WebKit with no GPU leaves none for some frames, or for all.
- */
+/** Whether a cleared canvas has a picture. Even a black frame leaves a mark; WebKit with no GPU may leave none. */
+export const isMarked = (context: CanvasRenderingContext2D): boolean =>
+  context.getImageData(0, 0, 1, 1).data.some((value) => value > 127);
+
+/** Draws again for a while, until there is a mark. Says whether there is. */
 export async function redrawIfBlank(
   context: CanvasRenderingContext2D,
   draw: () => void,
 ): Promise<boolean> {
-  const isMarked = () =>
-    context.getImageData(0, 0, 1, 1).data.some((value) => value > 127);
-  for (let left = REDRAWS; !isMarked(); left -= 1) {
+  for (let left = REDRAWS; !isMarked(context); left -= 1) {
     if (left === 0) return false;
     await new Promise((resolve) => setTimeout(resolve, FRAME_MS));
     draw();
