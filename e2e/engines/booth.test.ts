@@ -1,18 +1,27 @@
 import { setTimeout } from "node:timers/promises";
-import { COVER, PRINT, stripApi } from "@booth/protocol";
+import { COVER, invitePath, PRINT, stripApi } from "@booth/protocol";
 import sharp from "sharp";
 import { expect, test, vi } from "vitest";
 import {
   boothOf,
   getReady,
   lockCut,
+  seat,
   SEAT_COLOURS,
 } from "../../apps/server/test/factories";
-import { cellColours } from "../../apps/server/test/stripFactories";
+import { drawFrame, goLive } from "../../apps/server/test/liveSeat";
+import {
+  cellColours,
+  confirmStrip,
+} from "../../apps/server/test/stripFactories";
 import { firefox, webKit } from "./engines";
-import { listenTo } from "./inPage";
+import { colourOn, listenTo } from "./inPage";
 import { visitWith, type Visit } from "./visit";
 
+const ENGINES = [
+  ["WebKit", webKit],
+  ["Firefox", firefox],
+] as const;
 const FRIENDS = ["Ben", "Cleo", "Dev"];
 
 /** Ada signs up in the browser and opens a booth. Gives its code. */
@@ -33,6 +42,23 @@ async function openBooth(ada: Visit): Promise<string> {
   );
 }
 
+/** A blank is all black or all white, and neither engine's made-up camera films that. */
+async function isFilmed(picture: Uint8Array): Promise<boolean> {
+  const { channels } = await sharp(picture).stats();
+  return (
+    channels.some(({ max }) => max > 100) &&
+    channels.some(({ min }) => min < 200)
+  );
+}
+
+async function expectPrintOnShow(ada: Visit) {
+  await ada.find("button", "Save to library");
+  const shown = await ada.find("img", "Print strip");
+  await expect
+    .poll(() => ada.run("arguments[0].naturalWidth", shown))
+    .toBe(PRINT.width);
+}
+
 async function joinFromNode({ server }: Visit, code: string, names: string[]) {
   const phones = await Promise.all(names.map((name) => server.phone(name)));
   for (const phone of phones) await phone.booths.join({ code });
@@ -40,10 +66,7 @@ async function joinFromNode({ server }: Visit, code: string, names: string[]) {
   return phones;
 }
 
-test.each([
-  ["WebKit", webKit],
-  ["Firefox", firefox],
-])(
+test.each(ENGINES)(
   "%s makes a strip with a voice tag, and reads it back",
   async (_, engine) => {
     const ada = await visitWith(engine());
@@ -58,19 +81,11 @@ test.each([
     await ada.find("button", "Play voice tag");
     await ada.press("Lock cut");
     const cut = await vi.waitUntil(() => boothOf(ben).seats[0]?.cut, 60_000);
-    const photo = await ben.http.download(cut.picture);
-    // A blank would be all black or all white, and neither engine's made-up camera films that.
-    const { channels } = await sharp(photo).stats();
-    expect(channels.some(({ max }) => max > 100)).toBe(true);
-    expect(channels.some(({ min }) => min < 200)).toBe(true);
+    expect(await isFilmed(await ben.http.download(cut.picture))).toBe(true);
 
     for (const friend of friends) await lockCut(friend);
     await ada.press("Confirm");
-    await ada.find("button", "Save to library");
-    const shown = await ada.find("img", "Print strip");
-    await expect
-      .poll(() => ada.run("arguments[0].naturalWidth", shown))
-      .toBe(PRINT.width);
+    await expectPrintOnShow(ada);
 
     const [strip] = (await ben.http.call(stripApi.rolls, { query: {} })).items;
     for (const [path, layout] of [
@@ -97,6 +112,49 @@ test.each([
     expect(heard.peak).toBeGreaterThan(0.01);
   },
 );
+
+test.each(ENGINES)(
+  "%s shows a friend's live tile, and sends its own",
+  async (_, engine) => {
+    const ada = await visitWith(engine());
+    const code = await openBooth(ada);
+    const ben = goLive(await ada.server.phone("Ben"), await drawFrame("#00f"));
+    const { seats } = await ben.booths.join({ code });
+    ben.live.show();
+
+    const tile = await ada.find("img", "Ben, live");
+    await expect.poll(() => ada.run(colourOn, tile)).toEqual([0, 0, 1]);
+    const seen = () => ben.sees({ userId: seats[0].person.id });
+    expect(seen()).toBeNull();
+    await ada.press("Show me live");
+    await expect.poll(async () => seen() && isFilmed(seen())).toBe(true);
+  },
+);
+
+test("in WebKit a name and one button lead from a link to a seat, and on to the strip", async () => {
+  const ada = await visitWith(webKit());
+  const friends = await Promise.all(
+    FRIENDS.map((name) => ada.server.phone(name)),
+  );
+  const [host] = friends;
+  const { code } = await seat(friends);
+
+  await ada.open(invitePath(code));
+  await ada.type("Display name", "Ada");
+  await ada.press("Sit down");
+  await expect
+    .poll(() => boothOf(host).seats[3]?.person.displayName)
+    .toBe("Ada");
+  await Promise.all(friends.map(getReady));
+
+  await ada.press("Lock cut");
+  const cut = await vi.waitUntil(() => boothOf(host).seats[3]?.cut, 60_000);
+  expect(await isFilmed(await host.http.download(cut.picture))).toBe(true);
+  for (const friend of friends) await lockCut(friend);
+  await expect.poll(() => boothOf(host).state).toBe("lab");
+  await confirmStrip(host);
+  await expectPrintOnShow(ada);
+});
 
 test("Firefox with resistFingerprinting names the cause, and offers the library", async () => {
   const ada = await visitWith(

@@ -3,6 +3,7 @@ import { readdirSync, existsSync } from "node:fs";
 /** How to start a browser's WebDriver server, and what to ask of it. */
 export interface Engine {
   program: string;
+  env?: Record<string, string>;
   capabilities: object;
 }
 
@@ -13,6 +14,11 @@ const miniBrowser = () =>
 
 export const webKit = (): Engine => ({
   program: "WebKitWebDriver",
+  // With no GPU, whether a canvas gets anything from a video is otherwise a matter of timing.
+  env: {
+    WEBKIT_GST_DMABUF_SINK_DISABLED: "1",
+    WEBKIT_GST_DISABLE_GL_SINK: "1",
+  },
   capabilities: {
     "webkitgtk:browserOptions": {
       binary: miniBrowser(),

@@ -41,3 +41,11 @@ export async function listenTo(base64: string) {
   const peak = sound.getChannelData(0).reduce((a, b) => Math.max(a, b));
   return { ms: sound.duration * 1000, peak };
 }
+
+/** Red, green and blue in a canvas, each as 0 or 1. */
+export function colourOn(canvas: HTMLCanvasElement) {
+  const pen = document.createElement("canvas").getContext("2d");
+  pen.drawImage(canvas, 0, 0);
+  const [red, green, blue] = pen.getImageData(8, 8, 1, 1).data;
+  return [red, green, blue].map((value) => Math.round(value / 255));
+}

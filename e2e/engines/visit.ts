@@ -29,12 +29,15 @@ function watchedBuild(folder: string): string {
 }
 
 /** Starts the engine, and gives a way to send it WebDriver commands. */
-async function startSession({ program, capabilities }: Engine, home: string) {
+async function startSession(
+  { program, env, capabilities }: Engine,
+  home: string,
+) {
   const [port] = await freePorts(1);
   const driver = new Daemon(
     program,
     [`--port=${port}`],
-    { env: { ...process.env, HOME: home } },
+    { env: { ...process.env, ...env, HOME: home } },
     "SIGTERM",
   );
   onTestFinished(() => driver.stop());
