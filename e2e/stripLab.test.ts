@@ -63,7 +63,6 @@ test("on a slow link the last choices win and show as pending, and Confirm downl
     });
   await ada.button("Confirm").click();
   await ada.button("Save to library").waitFor();
-  await ada.screenshot("strip-stamped");
   expect(asked.filter((url) => /booths\/.*\/pictures\//.test(url))).toEqual([]);
 
   const strip = await phones[1].strips.find(booth.id);
@@ -85,6 +84,7 @@ test("a host whose device cannot render is told so, and the next member confirms
     "This device couldn't draw the strip, so a friend confirms it.",
   );
   await ada.screenshot("strip-lab-cannot-render");
+  expect(stage.offences.splice(0).join()).toContain("Out of memory");
 
   await ben.button("Confirm").click();
   for (const phone of [ada, ben])

@@ -9,7 +9,8 @@ export default function SampleStrip() {
     <View className="mb-2 -rotate-3 bg-surface shadow-card">
       <Image
         source={sample}
-        alt="A photo strip of four drawn animals"
+        accessible
+        aria-label="A photo strip of four drawn animals"
         style={SIZE}
       />
     </View>

@@ -84,7 +84,6 @@ export default function WaitingPanel({ room }: ShootParts) {
             ? "One more friend and the countdown starts."
             : `${missing} more friends and the countdown starts.`}
         </AppText>
-        <PracticeGuestsButton {...room} />
       </View>
     </>
   );
