@@ -75,6 +75,8 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
       <PictureRetry>
         <ScrollView
           ref={page}
+          // A page that bounces would take the drag that frames my cut.
+          alwaysBounceVertical={false}
           contentContainerStyle={{
             flexGrow: 1,
             gap: 4,
