@@ -72,6 +72,7 @@ export default function WaitingPanel({ room }: ShootParts) {
           onShare={() => void shareInvite()}
           onCopy={() => void copyCode()}
         />
+        <PracticeGuestsButton {...room} />
         {isLoopback(new URL(link).hostname) && (
           <Banner
             tone="info"
