@@ -50,10 +50,11 @@ test("a double tap on Lock cut does not confirm the strip", async () => {
 });
 
 test("a sheet survives a double tap, holds the focus, and gives it back", async () => {
-  const ada = await stage.openPhone({ viewport: "small" });
+  const ada = await stage.openPhone();
   const { page } = ada;
   const sheet = page.getByRole("dialog", { name: "Open booth" });
-  await ada.button("Open booth").dblclick();
+  // Near its top, where the second tap meets the scrim and not the sheet.
+  await ada.button("Open booth").dblclick({ position: { x: 40, y: 8 } });
   await expect.poll(() => focused(ada)).toContain("Lobby");
   expect(await ada.button("Join by code").count()).toBe(0);
   await ada.expectAccessible();

@@ -52,7 +52,7 @@ function BoothGuide() {
   );
 }
 
-/** Surrounds the root stack, because iOS shows no dialog from a screen that is covered. */
+/** Surrounds the root stack, so that its questions show over whichever screen is open. */
 export default function BoothLayout({
   state,
   children,

@@ -91,7 +91,7 @@ export function noteRemoval(): void {
   const { room, news } = useBoothStore.getState();
   if (!room?.isHost || room.booth.state !== "waiting") return;
   useBoothStore.setState({
-    news: { gone: [], hasNewHost: false, ...news, hasRemoved: true },
+    news: { gone: news?.gone ?? [], hasNewHost: false, hasRemoved: true },
   });
 }
 
