@@ -5,7 +5,14 @@ import { camera } from "../test/native/camera";
 import { setReachable } from "../test/native/network";
 import { notifications } from "../test/native/notifications";
 import { permissions } from "../test/native/permissions";
-import { fill, launchApp, press, seatOf, sees, withFriends } from "../test/wholeApp";
+import {
+  fill,
+  launchApp,
+  press,
+  seatOf,
+  sees,
+  withFriends,
+} from "../test/wholeApp";
 
 const friends = withFriends();
 
@@ -31,6 +38,8 @@ test("a link starts the app and seats Ada by her name, and the booth waits while
   await seatOf(friends, "Ada", { awaySince: expect.any(Number) });
   expect(await friends.call("booth")).toMatchObject({ shutterAt: null });
 
+  // Long enough for the socket to try each of its transports.
+  await new Promise((resolve) => setTimeout(resolve, 1500));
   setReachable(true);
   turnApp("active");
   await press("Lock cut");

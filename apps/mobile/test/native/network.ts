@@ -15,7 +15,9 @@ let isReachable = true;
 /** The system suspends the app's connections, or gives them back. */
 export function setReachable(reachable: boolean): void {
   isReachable = reachable;
-  if (!reachable) for (const socket of sockets.values()) socket.terminate();
+  if (reachable) return;
+  for (const socket of sockets.values()) socket.terminate();
+  if (events) for (const open of requests) open.destroy();
 }
 
 function send(url, method, headers, body?: Uint8Array, signal?: AbortSignal) {
@@ -66,8 +68,11 @@ class NativeRequest extends SharedObject {
   }
 }
 
-async function upload(id, { url, method, headers, data }) {
-  const body = Buffer.from(data.base64, "base64");
+async function answerXhr(id, { url, method, headers, data }) {
+  // Socket.IO's long-polling comes this way too, with text or nothing.
+  const body = data.base64
+    ? Buffer.from(data.base64, "base64")
+    : Buffer.from(data.string ?? "");
   try {
     const answer = await send(url, method, headers, body);
     emit("didSendNetworkData", [id, body.length, body.length]);
@@ -79,15 +84,15 @@ async function upload(id, { url, method, headers, data }) {
   }
 }
 
-let uploads = 0;
+let xhrs = 0;
 const Networking = {
   sendRequest: Platform.select({
     ios(query, onId) {
-      onId(++uploads);
-      void upload(uploads, query);
+      onId(++xhrs);
+      void answerXhr(xhrs, query);
     },
     android(method, url, id, headers, data) {
-      void upload(id, {
+      void answerXhr(id, {
         url,
         method,
         headers: Object.fromEntries(headers),
