@@ -4,7 +4,7 @@ const PRIVACY = [
   {
     heading: "What is kept about you",
     paragraphs: [
-      "Your email, a scrambled form of your password, your display name and your portrait. With social sign-in: your id at that provider, and your email if the provider has verified it.",
+      "Your email, a scrambled form of your password, your display name and your portrait. With social sign-in: your id at that provider, and your email if the provider has verified it. If you sat down with only a name, there is no email or password, and you are deleted after a day unless you have a strip or a seat.",
       "The booths that you sit in, with your locked cuts, your voice tags and the strips made from them. Each photo is uploaded as soon as you take or choose it, so that locking is quick; those that you don't lock are deleted. Location and other camera data are removed from every picture.",
       "Your Emulsion, additions and purchases, the people that you block and the reports that you send. Card details never reach this service.",
     ],

@@ -20,3 +20,9 @@ test.each([
 ])("from %j to %j a screen reader hears %j", (before, after, news) => {
   expect(seatNews(seated(...before), seated(...after))).toBe(news);
 });
+
+test("a newcomer's first connection is no return", () => {
+  const { seats } = seated("(Ada)");
+  const arriving = { seats: seats.map((seat) => ({ ...seat, joinedAt: 1 })) };
+  expect(seatNews(arriving, seated("Ada"))).toBe("");
+});

@@ -8,6 +8,8 @@ const seatIn = ({ seats }: Seating, { person }: Seat) =>
 function changeOf(before: Seat | undefined, seat: Seat): string | null {
   if (!before) return "sat down";
   if ((before.awaySince === null) === (seat.awaySince === null)) return null;
+  // A seat that was taken with only a name gets its first connection a moment later.
+  if (before.awaySince === before.joinedAt) return null;
   return seat.awaySince === null ? "is back" : "is away";
 }
 
