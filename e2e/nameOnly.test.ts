@@ -68,6 +68,7 @@ test("a friend gets from the link to the strip with a name and one button, and k
   await dev.sees("Waiting for host");
   await confirmStrip(friends[0]);
   await dev.button("Save to library").waitFor();
+  await page.getByRole("img", { name: "Print strip" }).waitFor();
   await dev.screenshot("strip-name-only-small");
 
   await dev.button("Keep your rolls").click();

@@ -1,8 +1,9 @@
 import { CODE_LENGTH } from "@booth/protocol";
-import { useState } from "react";
+import { useId, useState } from "react";
 import { Platform, StyleSheet, TextInput, View } from "react-native";
 import { COLORS } from "../../config/tokens";
 import AppText from "../AppText";
+import Banner from "../Banner";
 import Button from "../Button";
 
 const LABEL = "Invite code";
@@ -21,8 +22,7 @@ interface CodeFieldProps {
   /** Offered as buttons, when a pasted message could hold several codes. */
   choices?: string[];
   autoFocus?: boolean;
-  /** The id of the element that says what is wrong. */
-  errorId?: string;
+  failure: string | null;
   /** The field's whole text, which may be a pasted message. */
   onChangeText: (text: string) => void;
   onSubmit: () => void;
@@ -33,18 +33,19 @@ export default function CodeField({
   code,
   choices,
   autoFocus = true,
-  errorId,
+  failure,
   onChangeText,
   onSubmit,
 }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   // A keyboard whose unfinished word is changed under it types the whole word again.
   const [composing, setComposing] = useState<string | null>(null);
+  const failureId = useId();
   const characters = [...code];
   const caret = isFocused ? characters.length : -1;
 
   function lookOf(index: number) {
-    if (errorId) return "border border-danger bg-dangerTint";
+    if (failure) return "border border-danger bg-dangerTint";
     if (index === Math.min(caret, CODE_LENGTH - 1)) {
       return "border-2 border-ink bg-surface";
     }
@@ -77,8 +78,8 @@ export default function CodeField({
         </View>
         <TextInput
           aria-label={LABEL}
-          aria-invalid={Boolean(errorId)}
-          aria-describedby={errorId}
+          aria-invalid={Boolean(failure)}
+          aria-describedby={failure ? failureId : undefined}
           value={composing ?? code}
           autoFocus={autoFocus}
           autoCapitalize="characters"
@@ -104,6 +105,11 @@ export default function CodeField({
           style={[StyleSheet.absoluteFill, UNSEEN]}
         />
       </View>
+      {failure && (
+        <View id={failureId}>
+          <Banner tone="danger" message={failure} />
+        </View>
+      )}
       {choices && (
         <View aria-live="polite" className="gap-2">
           <AppText variant="small" tone="muted" center>

@@ -1,6 +1,4 @@
-import { useId } from "react";
 import { View } from "react-native";
-import Banner from "../../components/Banner";
 import CodeField from "../../components/Booth/CodeField";
 import Button from "../../components/Button";
 import OfflineBanner from "../../components/OfflineBanner";
@@ -15,7 +13,6 @@ export default function JoinByCodeScreen({
 }: RootScreenProps<"JoinByCode">) {
   const { code, choices, failure, isOnline, canJoin, busy, enter, join } =
     useJoinByCode();
-  const errorId = useId();
   return (
     <Screen
       background="surface"
@@ -33,15 +30,10 @@ export default function JoinByCodeScreen({
       <CodeField
         code={code}
         choices={choices}
-        errorId={failure ? errorId : undefined}
+        failure={failure}
         onChangeText={enter}
         onSubmit={join}
       />
-      {failure && (
-        <View id={errorId}>
-          <Banner tone="danger" message={failure} />
-        </View>
-      )}
       <Button label="Join" busy={busy} disabled={!canJoin} onPress={join} />
     </Screen>
   );
