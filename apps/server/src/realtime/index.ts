@@ -30,7 +30,8 @@ export function serveRealtime(
   io.engine.use(
     (request: IncomingMessage, _: unknown, next: (error?: Error) => void) => {
       // Each poll of a connection that is already open passes here too.
-      const isOpen = /[?&]sid=/.test(request.url ?? "");
+      const { searchParams } = new URL(request.url ?? "", "http://localhost");
+      const isOpen = Boolean(searchParams.getAll("sid").at(-1));
       const hasRoom =
         isOpen ||
         (!pending.isStopping &&
