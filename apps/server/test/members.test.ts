@@ -1,6 +1,13 @@
 import { accountApi } from "@booth/protocol";
 import { expect, test } from "vitest";
-import { boothOf, drawPicture, fourPhones, labBooth, seat } from "./factories";
+import {
+  boothOf,
+  drawPicture,
+  fourPhones,
+  labBooth,
+  seat,
+  uploadPicture,
+} from "./factories";
 import { expectRefusal, useServer } from "./useServer";
 
 const t = useServer();
@@ -52,4 +59,12 @@ test("a new name or portrait reaches the booth", async () => {
   });
   await expect.poll(() => boothOf(ada).seats[1].person.portrait).toBe(portrait);
   expect(portrait).not.toBeNull();
+});
+
+test("a guest who uploads before the booth has ever filled can leave, and their take goes too", async () => {
+  const [ada, ben] = await fourPhones(t.server);
+  await seat([ada, ben]);
+  await uploadPicture(ben, await drawPicture("red"));
+  await ben.booths.leave();
+  expect(await t.server.mediaKeys()).toEqual([]);
 });

@@ -130,12 +130,7 @@ export class BoothRepository {
   private async complete(row: BoothRow): Promise<BoothRecord> {
     const which = { id: row.id };
     const seats = await queries.selectSeats(this.db, which);
-    // Nothing can be uploaded before the first fill, which spares each join a query.
-    const hasNeverFilled =
-      row.state === "waiting" && row.waitingSince === row.createdAt;
-    const takes = hasNeverFilled
-      ? []
-      : await queries.selectTakes(this.db, which);
+    const takes = await queries.selectTakes(this.db, which);
     return toBoothRecord(row, seats, takes);
   }
 }
