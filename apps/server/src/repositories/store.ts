@@ -1,4 +1,4 @@
-import { retryWhileLocked } from "../db/postgres/locks";
+import { transactionsOn } from "../db/postgres/locks";
 import type { Db } from "../db/tables";
 import { BlockRepository } from "./blockRepository";
 import { BoothRepository } from "./boothRepository";
@@ -49,10 +49,10 @@ export interface Store extends Repositories {
   transaction<T>(work: (repositories: Repositories) => Promise<T>): Promise<T>;
 }
 
-export const createStore = (db: Db): Store => ({
-  ...repositoriesOn(db),
-  transaction: (work) =>
-    retryWhileLocked(() =>
-      db.transaction().execute((trx) => work(repositoriesOn(trx))),
-    ),
-});
+export function createStore(db: Db): Store {
+  const transact = transactionsOn(db);
+  return {
+    ...repositoriesOn(db),
+    transaction: (work) => transact((trx) => work(repositoriesOn(trx))),
+  };
+}

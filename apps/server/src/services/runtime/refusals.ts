@@ -9,7 +9,7 @@ const OUTAGE_CODE = new RegExp(
     "ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN",
     "SQLITE_(FULL|IOERR|BUSY|READONLY|CANTOPEN)",
     // PostgreSQL: connection, resources, shutdown or timeout, I/O, deadlock, and a read-only standby.
-    "(08|53|57|58|40)\\w{3}$|25006|25P03",
+    "(08|53|57|58|40)\\w{3}$|25006|25P03|55P03",
     "MEDIA_STORE",
   ].join("|")})`,
 );
