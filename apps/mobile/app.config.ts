@@ -1,6 +1,6 @@
 import type { ConfigContext } from "expo/config";
 
-/** Adds what lets an installed app open its server's invite links. docs/invites.md has the settings. */
+/** Adds what lets an installed app open its server's invite links. docs/settings.md has the settings. */
 export default function withInviteLinks({ config }: ConfigContext) {
   const iosAppId = process.env.IOS_APP_ID;
   const androidAppId = process.env.ANDROID_APP_ID;

@@ -57,7 +57,7 @@ function readProvider(variables: Variables, name: string): ProviderSettings {
   };
 }
 
-/** The operator's name, mail and social sign-in. docs/accounts.md explains them. */
+/** The operator's name, mail and social sign-in. docs/settings.md explains them. */
 export function readAccountSettings(
   variables: Variables,
   publicUrl: string | undefined,
