@@ -124,7 +124,10 @@ const within = (side: number, fit: "inside" | "outside") =>
   ({ width: side, height: side, fit, withoutEnlargement: true }) as const;
 
 const encodePreview = (cut: Sharp) =>
-  toJpeg(cut.resize(within(PREVIEW.side, "outside")), PREVIEW.quality);
+  toJpeg(
+    cut.resize({ ...within(PREVIEW.side, "outside"), kernel: "linear" }),
+    PREVIEW.quality,
+  );
 
 export const cleanPicture = (upload: Uint8Array, resize: ResizeOptions) =>
   clean(upload, resize, async (bitmap) => ({

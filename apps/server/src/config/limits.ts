@@ -20,6 +20,6 @@ export const DEFAULT_LIMITS = {
   connectionsForAccount: 16,
   uploadsForAccount: 8,
   /** Of all the uploads under way. */
-  uploadBytes: 96 * 1024 * 1024,
+  uploadBytes: 64 * 1024 * 1024,
 };
 export type Limits = typeof DEFAULT_LIMITS;

@@ -1,5 +1,5 @@
 import { compiledOnce } from "../db/compiledOnce";
-import type { BoothRow, SeatRow } from "../db/tables/booths";
+import type { BoothRow, SeatRow, TakeRow } from "../db/tables/booths";
 import { PERSON_COLUMNS } from "./personRow";
 
 // What every change to a booth runs.
@@ -79,4 +79,12 @@ export const updateSeat = compiledOnce(
       .set(rest)
       .where("boothId", "=", boothId)
       .where("index", "=", index),
+);
+
+export const selectBooth = compiledOnce((db, { id }: Which) =>
+  db.selectFrom("booths").selectAll().where("id", "=", id),
+);
+
+export const insertTake = compiledOnce((db, row: TakeRow) =>
+  db.insertInto("takes").values(row),
 );

@@ -13,11 +13,7 @@ export class BoothRepository {
   constructor(private readonly db: Db) {}
 
   async find(id: string): Promise<BoothRecord | undefined> {
-    const row = await this.db
-      .selectFrom("booths")
-      .selectAll()
-      .where("id", "=", id)
-      .executeTakeFirst();
+    const [row] = await queries.selectBooth(this.db, { id });
     return row && this.complete(row);
   }
 
@@ -123,7 +119,7 @@ export class BoothRepository {
       }
     }
     for (const take of without(takes, oldTakes, "id")) {
-      await db.insertInto("takes").values(take).execute();
+      await queries.insertTake(db, take);
     }
   }
 
