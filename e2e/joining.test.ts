@@ -44,7 +44,7 @@ test("acceptance: Lobby booth appears", async () => {
   await ben.setOffline(false);
 
   await ben.button(/Ada.*2\/4/).click();
-  await ben.sees("Third on the strip, bottom left on the cover.");
+  await seatNamed(ben, "Seat 3: Ben, you, here").waitFor();
   await ada.sees("Waiting 3/4");
   await ada.page.getByRole("status").getByText("Ben sat down.").waitFor();
   await ada.expectAccessible();

@@ -21,13 +21,14 @@ export default function FormField<Values extends FieldValues>({
   ...props
 }: FormFieldProps<Values>) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
       {...props}
-      ref={field.ref}
-      value={field.value}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
       error={fieldState.error?.message}
     />
   );

@@ -33,7 +33,7 @@ export default function PullToRefresh({
   }
 
   function handleEnd() {
-    if (pulled === GAP && !refreshing) onRefresh?.();
+    if (pulled === GAP && !refreshing) void onRefresh?.();
     setPulled(0);
   }
 

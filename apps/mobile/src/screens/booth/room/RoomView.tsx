@@ -98,13 +98,13 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
           >
             <RoomCover {...parts} side={Math.floor(coverRoom)} />
           </View>
-          {isShooting ? (
-            <ShootControls {...parts} />
-          ) : (
-            <Later>
+          <Later>
+            {isShooting ? (
+              <ShootControls {...parts} />
+            ) : (
               <WaitingPanel {...parts} />
-            </Later>
-          )}
+            )}
+          </Later>
         </ScrollView>
       </PictureRetry>
       <View

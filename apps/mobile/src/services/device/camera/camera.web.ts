@@ -6,6 +6,7 @@ import type {
   PermissionHelp,
 } from "../../../types/camera";
 import { cutSizeOf, viewfinderOf } from "../../../utils/cutSize";
+import { isInAppBrowser } from "../sharing/handoverLink";
 import { permissionOf } from "../system/browserPermission";
 import { FrameTimes } from "./frameTimes";
 import {
@@ -28,8 +29,9 @@ const PROBLEMS: Record<string, CameraProblem> = {
 };
 
 export const cameraHelp: PermissionHelp = {
-  words:
-    "To shoot with the others, press the icon beside this page's address, allow the camera and try again.",
+  words: isInAppBrowser
+    ? "To shoot with the others, continue in your own browser."
+    : "To shoot with the others, press the icon beside this page's address, allow the camera and try again.",
   hasCameraApp: matchMedia("(pointer: coarse)").matches,
 };
 
