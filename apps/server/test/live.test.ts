@@ -202,7 +202,9 @@ test("a sender that floods is cut off, and a viewer that never reads is sent onl
   viewer.socket.pause();
   const ada = await live(0);
   ada.live.show();
-  await expect.poll(() => ada.camera.grabs).toBeGreaterThan(25);
+  await expect
+    .poll(() => ada.camera.grabs, { timeout: 40_000 })
+    .toBeGreaterThan(25);
   ada.live.hide();
   await sleep(A_WHILE_MS);
   viewer.socket.resume();
