@@ -81,11 +81,16 @@ test("a session that the server has ended leads back to Sign in, at a request or
   const ben = await stage.openPhone({ name: "Ben", path: "/atelier" });
   await ada.page.getByLabel("Display name").fill("Ada L.");
   await ben.button("Edit profile").waitFor();
-  await stage.server.app.db.deleteFrom("sessions").execute();
+  // Any other request would find the session ended first: so Ben's app is closed, and Ada's is saving.
+  await ben.page.goto("/health");
+  await ada.page.route("**/api/me/profile", async (route) => {
+    await stage.server.app.db.deleteFrom("sessions").execute();
+    await route.continue();
+  });
 
   await ada.button("Save").click();
   await ada.sees("You were signed out, because your session expired");
-  await ben.page.reload();
+  await ben.page.goto("/atelier");
   await ben.sees("You were signed out, because your session expired");
   expect(await ben.page.evaluate("JSON.stringify(localStorage)")).not.toMatch(
     /private:|sessionToken/,
