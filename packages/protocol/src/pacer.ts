@@ -2,6 +2,7 @@ const SAMPLES = 8;
 const TIME_EVERY_MS = 400;
 /** A ping this much later than the quickest means that the link has stalled. */
 const STALL_MS = 500;
+const SILENCE_LIMIT_MS = 10_000;
 
 /**
  * Says when the next live frame may leave, on either leg. What a frame costs the link is the
@@ -36,9 +37,9 @@ export class Pacer {
     return Math.max(0, this.sentAt + this.costMs / this.share - now);
   }
 
-  /** How long the oldest ping has gone unanswered. */
-  silenceMs(now: number): number {
-    return now - (this.unanswered[0]?.sentAt ?? now);
+  /** The other end has stopped answering, so the connection should be given up. */
+  isSilent(now: number): boolean {
+    return this.silenceMs(now) > SILENCE_LIMIT_MS;
   }
 
   /** Returns whether a ping must follow this frame. */
@@ -68,5 +69,10 @@ export class Pacer {
   /** Takes a round trip that was measured elsewhere on the same link. */
   noteRoundTrip(ms: number): void {
     this.roundTripMs = Math.min(this.roundTripMs, ms);
+  }
+
+  /** How long the oldest ping has gone unanswered. */
+  private silenceMs(now: number): number {
+    return now - (this.unanswered[0]?.sentAt ?? now);
   }
 }

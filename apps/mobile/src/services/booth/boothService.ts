@@ -37,9 +37,12 @@ export interface SeatingOptions {
   leaveCurrent?: boolean;
 }
 
+export const deviceTimeZone = (): string =>
+  Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 const seating = (options: SeatingOptions) => ({
   ...options,
-  timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  timeZone: deviceTimeZone(),
 });
 
 /** Everything that I can do to a booth. The results, and everyone else's, go to the tracker. */

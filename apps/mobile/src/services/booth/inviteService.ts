@@ -1,5 +1,6 @@
 import { inviteApi, type InviteStatus } from "@booth/protocol";
 import type { Http } from "../transport/http";
+import { deviceTimeZone } from "./boothService";
 
 export class InviteService {
   constructor(private readonly http: Http) {}
@@ -7,7 +8,7 @@ export class InviteService {
   status(code: string): Promise<InviteStatus> {
     const status = this.http.call(inviteApi.status, { params: { code } });
     // The first look-up takes tens of milliseconds, which pass unnoticed during this request.
-    this.timeZone();
+    deviceTimeZone();
     return status;
   }
 
@@ -15,7 +16,7 @@ export class InviteService {
   sitDown(code: string, displayName: string, secret: string) {
     return this.http.call(inviteApi.sitDown, {
       params: { code },
-      body: { displayName, secret, timeZone: this.timeZone() },
+      body: { displayName, secret, timeZone: deviceTimeZone() },
     });
   }
 
@@ -23,9 +24,5 @@ export class InviteService {
   async origin(): Promise<string> {
     const { origin } = await this.http.call(inviteApi.origin, {});
     return origin ?? this.http.baseUrl;
-  }
-
-  private timeZone(): string {
-    return Intl.DateTimeFormat().resolvedOptions().timeZone;
   }
 }

@@ -11,7 +11,6 @@ import { Signal } from "../../utils/signal";
 
 const LINK_SHARE = 0.4;
 const PING_MS = 1000;
-const SILENCE_LIMIT_MS = 10_000;
 
 export interface LiveAddress {
   baseUrl: string;
@@ -91,7 +90,7 @@ export class LiveSocket {
 
   private ping(): void {
     const now = performance.now();
-    if (this.pacer.silenceMs(now) > SILENCE_LIMIT_MS) return this.fail();
+    if (this.pacer.isSilent(now)) return this.fail();
     this.pacer.notePing(now);
     this.writePing();
   }

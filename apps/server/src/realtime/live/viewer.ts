@@ -3,7 +3,6 @@ import type { WebSocket } from "ws";
 
 /** Less than on the way up, where a frame can be timed to miss the probes. */
 const LINK_SHARE = 0.3;
-const SILENCE_LIMIT_MS = 10_000;
 
 /** The leg from the server to one device. It holds the newest frame of each other seat, and no more. */
 export class Viewer {
@@ -42,7 +41,7 @@ export class Viewer {
   /** Call it every second. It also ends a device that has stopped reading. */
   ping(): void {
     const now = performance.now();
-    if (this.pacer.silenceMs(now) > SILENCE_LIMIT_MS) this.socket.terminate();
+    if (this.pacer.isSilent(now)) this.socket.terminate();
     this.pacer.notePing(now);
     this.socket.ping();
   }
