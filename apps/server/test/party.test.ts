@@ -6,6 +6,7 @@ import { connect } from "node:net";
 import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { inviteApi, TEST_STORE } from "@booth/protocol";
+import { renderUnicodeCompact } from "uqr";
 import { expect, onTestFinished, test } from "vitest";
 import { keptCertificate } from "../src/party/certificate";
 import { createFolderPlace } from "./place";
@@ -22,9 +23,12 @@ test("a party serves HTTPS with no HSTS and no test purchases, and its address g
   );
   await expect
     .poll(() => party.stdout, { timeout: 50_000 })
-    .toContain("Accept the Risk");
+    .toContain("firewall");
+  expect(party.stdout).toContain("Accept the Risk");
   expect(party.url).toMatch(/^https:\/\/127\.0\.0\.1:\d+$/);
-  expect(party.stdout).toContain("█▀█");
+  expect(party.stdout).toContain(
+    renderUnicodeCompact(party.url, { border: 2 }),
+  );
 
   const ca = readFileSync(join(env.DATA_DIR, "party.pem"));
   const [response] = await once(
