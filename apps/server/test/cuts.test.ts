@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { boothApi, pathOf } from "@booth/protocol";
+import sharp from "sharp";
 import { expect, test } from "vitest";
 import {
   boothOf,
@@ -45,9 +46,10 @@ test("nobody can fetch a take until it is locked, and then only members", async 
   await expect
     .poll(() => pushed)
     .toEqual([[preview, await ada.http.download(preview)]]);
-  expect(pushed[0][1].length).toBeLessThan(
-    (await ada.http.download(path)).length,
-  );
+  expect(await sharp(pushed[0][1]).metadata()).toMatchObject({ height: 400 });
+  expect(await sharp(await ada.http.download(path)).metadata()).toMatchObject({
+    height: 480,
+  });
   await expectRefusal(eve.http.download(preview), "not_found");
   await expectRefusal(eve.http.download(path), "not_found");
 

@@ -49,18 +49,52 @@ function sendVoice(body, takeId = randomUUID()) {
 }
 
 describe("pictures", () => {
-  test("a sideways photo is stored upright, resized and without its metadata", async () => {
-    const sideways = await sharp(await drawPicture("blue", 2400, 1200))
-      .composite([
-        { input: await drawPicture("red", 600, 1200), left: 0, top: 0 },
-      ])
-      .withMetadata({ orientation: 6 })
-      .withExifMerge({ IFD0: { Model: "A phone" } })
-      .jpeg()
+  test.each([1200, 3000])(
+    "a sideways photo %i px high is stored upright, resized and without its metadata",
+    async (height) => {
+      const sideways = await sharp(
+        await drawPicture("blue", 2 * height, height),
+      )
+        .composite([
+          { input: await drawPicture("red", 600, height), left: 0, top: 0 },
+        ])
+        .withMetadata({ orientation: 6 })
+        .withExifMerge({ IFD0: { Model: "A phone" } })
+        .jpeg()
+        .toBuffer();
+      const { size, at } = await storedCut(sideways);
+      expect(size).toEqual([540, 1080]);
+      expect(distance(at(270, 50), [255, 0, 0])).toBeLessThan(5);
+    },
+  );
+
+  test("a cut as the app makes it keeps every pixel, and loses all else that its file held", async () => {
+    const noise = { type: "gaussian", mean: 128, sigma: 30 };
+    const size = { width: 810, height: 1080, channels: 3 };
+    const cut = await sharp({ create: { ...size, background: "grey", noise } })
+      .blur(1)
+      .withIccProfile("srgb")
+      .withExif({ IFD0: { Model: "A secret phone" } })
+      .withXmp('<x:xmpmeta xmlns:x="adobe:ns:meta/">secret</x:xmpmeta>')
+      .jpeg({ quality: 70 })
       .toBuffer();
-    const { size, at } = await storedCut(sideways);
-    expect(size).toEqual([540, 1080]);
-    expect(distance(at(270, 50), [255, 0, 0])).toBeLessThan(5);
+    const pixelsOf = (jpeg) =>
+      sharp(jpeg, { ignoreIcc: true }).raw().toBuffer();
+    const comment = Buffer.from("\xff\xfe\x00\x08secret", "latin1");
+    const [start, end] = [cut.subarray(0, 2), cut.subarray(-2)];
+
+    const withTrailer = Buffer.concat([cut, Buffer.from("secret film"), end]);
+    const { bytes } = await storedCut(withTrailer);
+    expect((await pixelsOf(bytes)).equals(await pixelsOf(cut))).toBe(true);
+
+    for (const upload of [
+      withTrailer,
+      Buffer.concat([start, comment, cut.subarray(2)]),
+      Buffer.concat([cut.subarray(0, -2), comment, end]),
+    ]) {
+      const stored = await storedCut(upload);
+      expect(Buffer.from(stored.bytes).includes("secret")).toBe(false);
+    }
   });
 
   test("transparency turns white, and a small picture is not enlarged", async () => {
@@ -90,12 +124,14 @@ describe("pictures", () => {
   ])(
     "a %s picture keeps its colour in sRGB",
     async (_, encode, tolerance = 6) => {
-      const upload = await encode(
-        sharp(await drawPicture("#b05040")),
-      ).toBuffer();
-      expect(
-        distance((await storedCut(upload)).at(9, 9), [0xb0, 0x50, 0x40]),
-      ).toBeLessThan(tolerance);
+      for (const side of [480, 2100]) {
+        const upload = await encode(
+          sharp(await drawPicture("#b05040", side, side)),
+        ).toBuffer();
+        expect(
+          distance((await storedCut(upload)).at(9, 9), [0xb0, 0x50, 0x40]),
+        ).toBeLessThan(tolerance);
+      }
     },
   );
 
@@ -117,6 +153,10 @@ describe("pictures", () => {
     const uploads = [
       [jpeg.subarray(0, jpeg.length / 2), "picture_damaged"],
       [jpeg.subarray(0, 40), "picture_damaged"],
+      [
+        (await drawPicture("red", 4000, 3000)).subarray(0, 9000),
+        "picture_damaged",
+      ],
       [
         (await photo.clone().png().toBuffer()).subarray(0, 50_000),
         "picture_damaged",

@@ -8,6 +8,7 @@ export * from "./errors";
 export * from "./events";
 export * from "./invite";
 export * from "./inviteCode";
+export * from "./jpeg";
 export * from "./limits";
 export * from "./live";
 export * from "./loopback";

@@ -1,20 +1,27 @@
 import {
   CUT_JPEG_QUALITY,
   CUT_LONG_SIDE,
+  jpegPictureParts,
   MAX_PICTURE_PIXELS,
   Refusal,
   type Size,
 } from "@booth/protocol";
+import { parse as parseProfile } from "icc";
 import pLimit from "p-limit";
 import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
+import { shrinkApart } from "./largePictures";
 
 const FORMATS = ["jpeg", "png", "webp"];
 const PREVIEW = { side: 400, quality: 75 };
-/** The app's own uploads are all well below this. */
-const LARGE_PIXELS = 4_000_000;
+/** The app's own uploads are all well below both. */
+const LARGE = { pixels: 4_000_000, decodedBytes: 8_000_000 };
 const MAX_DECODED_BYTES = 50_000_000;
 /** Of a picture that can be decoded from top to bottom, about this many rows are held. */
 const ROWS_HELD = 1024;
+/** Twice what a grainy cut takes. */
+const MAX_BYTES_A_PIXEL = 0.5;
+/** As Chromium names it, and as Apple and Android do. The longest has 3,144 bytes. */
+const SRGB = { names: ["sRGB", "sRGB IEC61966-2.1"], maxBytes: 4096 };
 
 // Each upload is seen once, so libvips' cache would only hold memory.
 sharp.cache(false);
@@ -29,7 +36,7 @@ function queue(atOnce: number, maxWaiting: number) {
 
 /** Three of libuv's four threads. Work in here must not wait for the store or the database. */
 export const queuePictureWork = queue(3, 1000);
-/** One at a time bounds the memory, and leaves two threads to everyone else's cuts. */
+/** One at a time bounds the memory. */
 const queueLargeUpload = queue(1, 16);
 
 /** A decoded picture: three bytes a pixel, sRGB. */
@@ -40,25 +47,40 @@ export interface Bitmap extends Size {
 export const open = ({ pixels, width, height }: Bitmap) =>
   sharp(pixels, { raw: { width, height, channels: 3 } });
 
+const onWhite = (picture: Sharp) =>
+  picture.flatten({ background: "white" }).toColourspace("srgb");
+const asDamaged = () => Promise.reject(new Refusal("picture_damaged"));
+
 export async function toBitmap(picture: Sharp): Promise<Bitmap> {
-  const { data, info } = await picture
-    .flatten({ background: "white" })
-    .toColourspace("srgb")
-    .raw()
-    .toUint8Array()
-    .catch(() => Promise.reject(new Refusal("picture_damaged")));
+  const raw = onWhite(picture).raw();
+  const { data, info } = await raw.toUint8Array().catch(asDamaged);
   return { pixels: data, width: info.width, height: info.height };
 }
 
+const closedPort = new MessageChannel().port1;
+closedPort.close();
+
 /**
- * Gives a bitmap's memory to an object that nothing holds. Left to itself, V8 would get it back by
- * collecting the whole heap about once a booth, which costs as much as the pictures do.
+ * Frees a bitmap at once: what is transferred to a closed port is dropped. Left to itself, V8 would
+ * collect the whole heap about once a booth, which costs as much as the pictures do.
  */
 export function release({ pixels: { buffer } }: Bitmap): void {
-  structuredClone(buffer, { transfer: [buffer as ArrayBuffer] });
+  closedPort.postMessage(null, [buffer as ArrayBuffer]);
 }
 
-export const decoding = (file: Uint8Array) => sharp(file, { failOn: "error" });
+function isSrgb({ icc }: Metadata): boolean {
+  if (!icc) return true;
+  if (icc.length > SRGB.maxBytes) return false;
+  try {
+    return SRGB.names.includes(parseProfile(icc).description ?? "");
+  } catch {
+    return false;
+  }
+}
+
+/** Browsers and phones tag their pictures as sRGB, and converting that to itself doubles the work. */
+export const decoding = (file: Uint8Array, header?: Metadata) =>
+  sharp(file, { failOn: "error", ignoreIcc: !!header && isSrgb(header) });
 
 /** Fitted Huffman tables would save a few percent of a photo's bytes, for the same pixels at three times the CPU. */
 export const toJpeg = (
@@ -80,7 +102,7 @@ function decodedBytesOf(header: Metadata): number {
   return width * rows * channels * (isWide ? 2 : 1);
 }
 
-export async function checkHeader(upload: Uint8Array): Promise<Size> {
+export async function checkHeader(upload: Uint8Array): Promise<Metadata> {
   if (upload.length === 0) throw new Refusal("picture_damaged");
   const header = await sharp(upload, { limitInputPixels: false })
     .metadata()
@@ -101,46 +123,51 @@ export async function checkHeader(upload: Uint8Array): Promise<Size> {
   return header;
 }
 
-/** Decodes an upload to an upright sRGB picture on white, so that none of its metadata is kept. */
-async function clean<T>(
+/** Encodes an upload anew as an upright sRGB picture on white, so that none of its metadata is kept. */
+async function encodeAnew(
   upload: Uint8Array,
+  header: Metadata,
   resize: ResizeOptions,
-  encode: (bitmap: Bitmap) => Promise<T>,
-): Promise<T> {
-  const { width, height } = await checkHeader(upload);
-  const work = () =>
-    queuePictureWork(async () => {
-      const picture = decoding(upload).autoOrient().resize(resize);
-      const bitmap = await toBitmap(picture);
-      return encode(bitmap).finally(() => release(bitmap));
-    });
-  return width * height > LARGE_PIXELS ? queueLargeUpload(work) : work();
+): Promise<Uint8Array> {
+  const isLarge =
+    header.width * header.height > LARGE.pixels ||
+    decodedBytesOf(header) > LARGE.decodedBytes;
+  const picture = isLarge
+    ? decoding(await queueLargeUpload(() => shrinkApart(upload, resize)))
+    : decoding(upload, header).autoOrient().resize(resize);
+  return queuePictureWork(() =>
+    toJpeg(onWhite(picture), CUT_JPEG_QUALITY * 100).catch(asDamaged),
+  );
 }
-
-const encodeWhole = (bitmap: Bitmap) =>
-  toJpeg(open(bitmap), CUT_JPEG_QUALITY * 100);
 
 const within = (side: number, fit: "inside" | "outside") =>
   ({ width: side, height: side, fit, withoutEnlargement: true }) as const;
 
-const encodePreview = (cut: Sharp) =>
-  toJpeg(
-    cut.resize({ ...within(PREVIEW.side, "outside"), kernel: "linear" }),
-    PREVIEW.quality,
-  );
+export const cleanPicture = async (upload: Uint8Array, resize: ResizeOptions) =>
+  encodeAnew(upload, await checkHeader(upload), resize);
 
-export const cleanPicture = (upload: Uint8Array, resize: ResizeOptions) =>
-  clean(upload, resize, async (bitmap) => ({
-    bytes: await encodeWhole(bitmap),
-  }));
+/** As the app makes a cut. To encode that again would only cost time and detail. */
+const isFinished = (header: Metadata, bytes: number) =>
+  Math.max(header.width, header.height) <= CUT_LONG_SIDE &&
+  bytes <= header.width * header.height * MAX_BYTES_A_PIXEL &&
+  header.channels === 3 &&
+  (header.orientation ?? 1) === 1 &&
+  isSrgb(header);
 
-export const cleanCut = (upload: Uint8Array) =>
-  clean(upload, within(CUT_LONG_SIDE, "inside"), async (bitmap) => ({
-    width: bitmap.width,
-    height: bitmap.height,
-    bytes: await encodeWhole(bitmap),
-    preview: await encodePreview(open(bitmap)),
-  }));
+export async function cleanCut(upload: Uint8Array) {
+  const header = await checkHeader(upload);
+  const parts = isFinished(header, upload.length) && jpegPictureParts(upload);
+  const bytes = parts
+    ? Buffer.concat(parts)
+    : await encodeAnew(upload, header, within(CUT_LONG_SIDE, "inside"));
+  const { width, height } = parts ? header : await checkHeader(bytes);
+  return { width, height, bytes, preview: await previewOf(bytes) };
+}
 
+/** It reads every row, so it also proves that the cut is whole. */
 export const previewOf = (cut: Uint8Array): Promise<Uint8Array> =>
-  queuePictureWork(() => encodePreview(decoding(cut)));
+  queuePictureWork(() => {
+    const size = within(PREVIEW.side, "outside");
+    const small = decoding(cut).resize({ ...size, kernel: "linear" });
+    return toJpeg(small, PREVIEW.quality).catch(asDamaged);
+  });

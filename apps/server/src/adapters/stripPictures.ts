@@ -39,10 +39,10 @@ export interface StripParts {
 
 /** A host's render. Any other size is refused before it is decoded. */
 export async function decodeRender(upload: Uint8Array, size: Size) {
-  const { width, height } = await checkHeader(upload);
-  if (width !== size.width || height !== size.height)
+  const header = await checkHeader(upload);
+  if (header.width !== size.width || header.height !== size.height)
     throw new Refusal("strip_size");
-  return toBitmap(decoding(upload));
+  return toBitmap(decoding(upload, header));
 }
 
 const decodeStored = async (file: Uint8Array | null) =>
@@ -114,7 +114,7 @@ function blank(sheet: Bitmap, { x, y, width, height }: Rect): void {
   paste(sheet, filled(size, BLANK_CELL), { x: x - BLEED, y: y - BLEED });
 }
 
-/** Copying rows takes a fiftieth of the time of sharp's `composite` on a whole sheet. */
+/** Uses the tile up. Copying rows takes a fiftieth of the time of sharp's `composite` on a whole sheet. */
 function paste(sheet: Bitmap, tile: Bitmap, at: Pick<Rect, "x" | "y">): void {
   const rowBytes = tile.width * 3;
   for (let row = 0; row < tile.height; row += 1) {
@@ -123,15 +123,16 @@ function paste(sheet: Bitmap, tile: Bitmap, at: Pick<Rect, "x" | "y">): void {
       ((at.y + row) * sheet.width + at.x) * 3,
     );
   }
+  release(tile);
 }
 
 async function overlay(sheet: Bitmap, svg: string, place: Rect) {
   const { x: left, y: top, width, height } = place;
-  const pixels = await open(sheet)
+  const { data: pixels } = await open(sheet)
     .extract({ left, top, width, height })
     .composite([{ input: Buffer.from(svg) }])
     .removeAlpha()
     .raw()
-    .toBuffer();
+    .toUint8Array();
   paste(sheet, { pixels, width, height }, place);
 }

@@ -1,4 +1,5 @@
 import type { Page, StripQuery } from "@booth/protocol";
+import { compiledOnce } from "../db/compiledOnce";
 import type { Db } from "../db/tables";
 import type { StripRow } from "../db/tables/strips";
 import type { StripRecord } from "../domain/strip/record";
@@ -13,16 +14,25 @@ const toRow = ({ keys, members: _, ...strip }: StripRecord): StripRow => ({
   thumbnailKey: keys.thumbnail,
 });
 
+const selectStrip = compiledOnce((db, { id }: { id: string }) =>
+  db.selectFrom("strips").selectAll().where("id", "=", id),
+);
+
+const selectMembers = compiledOnce((db, { ids }: { ids: string[] }) =>
+  db
+    .selectFrom("stripMembers")
+    .innerJoin("users", "users.id", "stripMembers.userId")
+    .select(["stripId", "seatIndex", "voiceId", "voiceMs", ...PERSON_COLUMNS])
+    .where("stripId", "in", ids)
+    .orderBy("stripId")
+    .orderBy("seatIndex"),
+);
+
 export class StripRepository {
   constructor(private readonly db: Db) {}
 
   async find(id: string): Promise<StripRecord | undefined> {
-    const rows = await this.db
-      .selectFrom("strips")
-      .selectAll()
-      .where("id", "=", id)
-      .execute();
-    return (await this.complete(rows))[0];
+    return (await this.complete(await selectStrip(this.db, { id })))[0];
   }
 
   /** Writing the row first makes every other change to this strip wait. */
@@ -189,18 +199,8 @@ export class StripRepository {
 
   private async complete(rows: StripRow[]): Promise<StripRecord[]> {
     if (rows.length === 0) return [];
-    const members = await this.db
-      .selectFrom("stripMembers")
-      .innerJoin("users", "users.id", "stripMembers.userId")
-      .select(["stripId", "seatIndex", "voiceId", "voiceMs", ...PERSON_COLUMNS])
-      .where(
-        "stripId",
-        "in",
-        rows.map((row) => row.id),
-      )
-      .orderBy("stripId")
-      .orderBy("seatIndex")
-      .execute();
+    const ids = rows.map((row) => row.id);
+    const members = await selectMembers(this.db, { ids });
     return rows.map(({ coverKey, printKey, thumbnailKey, ...strip }) => ({
       ...strip,
       practiceSeats: JSON.parse(strip.practiceSeats) as number[],

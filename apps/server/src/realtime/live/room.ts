@@ -2,12 +2,12 @@ import {
   decodeLive,
   hasLiveFrames,
   isLiveDevice,
+  jpegSide,
   MAX_FRAME_SIDE,
   type Booth,
   type Seat,
 } from "@booth/protocol";
 import type { WebSocket } from "ws";
-import { jpegSide } from "./jpegSide";
 import { Viewer } from "./viewer";
 
 // Three times what the app sends, so that a stalled link's backlog passes.

@@ -77,7 +77,7 @@ export class ProfileService {
 
   private async savePicture(upload: Uint8Array): Promise<string> {
     const square = { width: PORTRAIT_SIDE, height: PORTRAIT_SIDE };
-    const { bytes } = await cleanPicture(upload, { ...square, fit: "cover" });
+    const bytes = await cleanPicture(upload, { ...square, fit: "cover" });
     return this.files.save(bytes, "jpg");
   }
 }

@@ -1,0 +1,56 @@
+const START = 0xffd8;
+const END = 0xffd9;
+const SCAN = 0xffda;
+const BASELINE = 0xffc0;
+/** Baseline, extended and progressive: the three that browsers and phones write. */
+const SIZE_MARKERS = [BASELINE, 0xffc1, 0xffc2];
+/** With the Huffman tables, the quantisation tables and the restart interval. */
+const PICTURE_MARKERS = [BASELINE, SCAN, 0xffc4, 0xffdb, 0xffdd];
+/** APP0 to APP13: JFIF, Exif, XMP, ICC, IPTC and makers' notes. APP14 changes what the colours mean. */
+const isMetadata = (marker: number) => marker >= 0xffe0 && marker <= 0xffed;
+/** A camera's file has about a dozen. */
+const MAX_SEGMENTS = 64;
+
+const wordAt = (jpeg: Uint8Array, at: number) =>
+  (jpeg[at] ?? 0) * 256 + (jpeg[at + 1] ?? 0);
+
+/** What comes before the compressed pixels, down to the first scan's header. */
+function segmentsOf(jpeg: Uint8Array) {
+  const segments: { marker: number; start: number; end: number }[] = [];
+  let start = wordAt(jpeg, 0) === START ? 2 : jpeg.length;
+  while (jpeg[start] === 0xff && segments.length < MAX_SEGMENTS) {
+    const marker = wordAt(jpeg, start);
+    const end = start + 2 + wordAt(jpeg, start + 2);
+    segments.push({ marker, start, end });
+    if (marker === SCAN) break;
+    start = end;
+  }
+  return segments;
+}
+
+/** The longer side that a JPEG declares, without decoding it. Infinity if it is no JPEG. */
+export function jpegSide(jpeg: Uint8Array): number {
+  const size = segmentsOf(jpeg).find((it) => SIZE_MARKERS.includes(it.marker));
+  if (!size) return Infinity;
+  return Math.max(wordAt(jpeg, size.start + 5), wordAt(jpeg, size.start + 7));
+}
+
+/** The parts of a plain baseline JPEG that make its picture, and nothing else. Null for any other file. */
+export function jpegPictureParts(jpeg: Uint8Array): Uint8Array[] | null {
+  const kept = segmentsOf(jpeg).filter(({ marker }) => !isMetadata(marker));
+  const scan = kept.at(-1);
+  if (scan?.marker !== SCAN) return null;
+  if (!kept.every(({ marker }) => PICTURE_MARKERS.includes(marker)))
+    return null;
+
+  // Among the pixels, 0xFF is followed by a zero or by one of eight restart markers.
+  let at = jpeg.indexOf(0xff, scan.end);
+  while (at >= 0 && (jpeg[at + 1] === 0 || wordAt(jpeg, at) >> 3 === 0x1ffa))
+    at = jpeg.indexOf(0xff, at + 2);
+  if (wordAt(jpeg, at) !== END) return null;
+  return [
+    jpeg.subarray(0, 2),
+    ...kept.map(({ start, end }) => jpeg.subarray(start, end)),
+    jpeg.subarray(scan.end, at + 2),
+  ];
+}
