@@ -6,6 +6,7 @@ import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
 import type { Destination } from "../types/booth";
+import { isShallowEqual } from "../utils/isShallowEqual";
 import { navigationRef } from "./navigationRef";
 
 /** Screens that only lead to a seat, so Back from the room skips them. */
@@ -34,6 +35,12 @@ function go(destination: Destination): void {
   const state = navigationRef.getRootState();
   if (!state) return;
   const routes = routesTo(destination, state);
+  // Even a reset that changes nothing would draw every screen again.
+  if (
+    routes.length === state.routes.length &&
+    isShallowEqual(routes, state.routes)
+  )
+    return;
   navigationRef.dispatch(
     CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
   );

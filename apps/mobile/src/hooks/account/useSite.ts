@@ -1,28 +1,33 @@
 import { Site } from "@booth/protocol";
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
+import { create } from "zustand";
 import { client } from "../../services/appClient";
 import { keyValue } from "../../services/device/storage/keyValue";
 import { useOnline } from "../useOnline";
 
 const SITE_KEY = "site";
 
-/** Who runs the server and how to sign in to it: as last known, then afresh. Null until either. */
-export function useSite(): Site | null {
-  const [site, setSite] = useState<Site | null>(null);
-  const isOnline = useOnline();
+const useKnownSite = create<{ site: Site | null }>(() => ({ site: null }));
 
-  useEffect(() => {
-    async function load() {
-      const remembered = await keyValue.read(SITE_KEY, Site);
-      setSite((known) => known ?? remembered);
-      if (!isOnline) return;
-      const fresh = await client.accounts.site();
-      setSite(fresh);
-      await keyValue.write(SITE_KEY, fresh);
-    }
-    // Every screen that asks also works without it.
-    load().catch(() => undefined);
-  }, [isOnline]);
-
-  return site;
+async function load(isOnline: boolean): Promise<void> {
+  const remembered = await keyValue.read(SITE_KEY, Site);
+  useKnownSite.setState(({ site }) => ({ site: site ?? remembered }));
+  if (!isOnline) return;
+  const site = await client.accounts.site();
+  useKnownSite.setState({ site });
+  await keyValue.write(SITE_KEY, site);
 }
+
+function useSitePart<Part>(partOf: (site: Site | null) => Part): Part {
+  const isOnline = useOnline();
+  // Every screen that asks also works without it.
+  useEffect(() => void load(isOnline).catch(() => undefined), [isOnline]);
+  return useKnownSite(({ site }) => partOf(site));
+}
+
+/** Who runs the server and how to sign in to it: as last known, then afresh. Null until either. */
+export const useSite = () => useSitePart((site) => site);
+
+/** True unless the operator is known to have switched them off. */
+export const useAllowsLiveFrames = () =>
+  useSitePart((site) => site?.hasLiveFrames !== false);

@@ -5,11 +5,12 @@ import { cameraHelp } from "../../services/device/camera/camera";
 import { pickPhoto } from "../../services/device/camera/photos";
 import type { Shoot } from "../../types/shoot";
 
+const notYet = () => undefined;
 const subscribe = (listener: () => void) => shootSession.changed.on(listener);
 
 /** The shoot as it stands. The camera runs for as long as the caller's screen is on show. */
-export function useShoot(): Shoot {
-  useFocusEffect(shootSession.show);
+export function useShoot(mayStart: boolean): Shoot {
+  useFocusEffect(mayStart ? shootSession.show : notYet);
   return useSyncExternalStore(subscribe, () => shootSession.snapshot);
 }
 

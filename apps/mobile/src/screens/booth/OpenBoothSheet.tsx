@@ -8,7 +8,7 @@ import ChoiceRow from "../../components/ChoiceRow";
 import OfflineBanner from "../../components/OfflineBanner";
 import Sheet from "../../components/Sheet";
 import { useOwnedAdditions } from "../../hooks/account/useEmulsion";
-import { useSite } from "../../hooks/account/useSite";
+import { useAllowsLiveFrames } from "../../hooks/account/useSite";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { wordsOf } from "../../utils/words/wordsOf";
@@ -19,7 +19,7 @@ export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
   const [frameStyleId, setFrameStyleId] = useState<string>(DEFAULT_FRAME_ID);
   const [failure, setFailure] = useState<string | null>(null);
   const frames = useOwnedAdditions("frame");
-  const site = useSite();
+  const allowsLiveFrames = useAllowsLiveFrames();
   const isOnline = useOnline();
   const { takeSeat, busy } = useSeatTaking((error) =>
     setFailure(wordsOf(error)),
@@ -63,9 +63,9 @@ export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
         <ChoiceRow
           label="Private"
           description={
-            site?.hasLiveFrames === false
-              ? "Only friends with the code."
-              : "Only friends with the code. Only here can you see each other live."
+            allowsLiveFrames
+              ? "Only friends with the code. Only here can you see each other live."
+              : "Only friends with the code."
           }
           icon="lock-closed-outline"
           selected={kind === "private"}

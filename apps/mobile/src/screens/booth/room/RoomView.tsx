@@ -10,6 +10,7 @@ import Later from "../../../components/Later";
 import PictureRetry from "../../../components/PictureRetry";
 import Flash from "../../../components/Shoot/Flash";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
+import { useIsArriving } from "../../../hooks/shoot/useIsArriving";
 import { useLive } from "../../../hooks/shoot/useLive";
 import { useShoot } from "../../../hooks/shoot/useShoot";
 import type { BoothRoom } from "../../../types/booth";
@@ -39,7 +40,8 @@ interface RoomViewProps {
  * and never classes, which can make NativeWind remount them.
  */
 export default function RoomView({ room, onBack }: RoomViewProps) {
-  const shoot = useShoot();
+  const isArriving = useIsArriving(room.booth);
+  const shoot = useShoot(!isArriving);
   const live = useLive(room.booth);
   const parts = { room, shoot, live };
   const isShooting = room.booth.state === "shooting";
@@ -63,7 +65,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
       }}
     >
       {isShooting ? (
-        <ShootHeader {...parts} />
+        <ShootHeader {...parts} isBlank={isArriving} />
       ) : (
         <WaitingHeader room={room} onBack={onBack} />
       )}
@@ -100,7 +102,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
           </View>
           <Later>
             {isShooting ? (
-              <ShootControls {...parts} />
+              !isArriving && <ShootControls {...parts} />
             ) : (
               <WaitingPanel {...parts} />
             )}
@@ -111,7 +113,14 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
         className={`px-4 ${isShooting ? "pt-2" : "border-t border-line bg-surface pt-3"}`}
         style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       >
-        {isShooting ? <ShootActions {...parts} /> : <CameraDock {...parts} />}
+        {isShooting ? (
+          // Through a round it keeps its height, so the cover stays put.
+          <View className="min-h-[52px]">
+            {!isArriving && <ShootActions {...parts} />}
+          </View>
+        ) : (
+          <CameraDock {...parts} />
+        )}
       </View>
       {isShooting && <Flash isTaking={shoot.stage === "taking"} />}
     </View>

@@ -49,7 +49,7 @@ function ActionButton({
   );
 }
 
-/** Pinned to the bottom: what I can decide just now. Through a round it keeps its height, so the cover stays put. */
+/** Pinned to the bottom: what I can decide just now. */
 export default function ShootActions({ room, shoot }: ShootParts) {
   const { stage, camera, countdown } = shoot;
   const session = useShootSession();
@@ -145,7 +145,7 @@ export default function ShootActions({ room, shoot }: ShootParts) {
     },
   });
   return (
-    <View className="min-h-[52px] gap-2">
+    <View className="gap-2">
       {aboutRound.length > 0 && (
         <PressArea place={aboutRound.map(({ key }) => key).join()}>
           <View className="flex-row flex-wrap gap-2">
