@@ -1,12 +1,11 @@
-import { useSyncExternalStore } from "react";
 import { client } from "../services/appClient";
 import { LatestChoices } from "../utils/LatestChoices";
 import { showError } from "../utils/toast";
+import { useSignal } from "./useSignal";
 
 // Outside any screen, so that leaving one and coming back cannot start a race.
 const choices = new LatestChoices(showError);
 client.credentials.replaced.on(() => choices.clear());
-const subscribe = (listener: () => void) => choices.changed.on(listener);
 
 /**
  * A setting that the server keeps. `value` is my last choice while that is pending, and then
@@ -17,7 +16,7 @@ export function useLatestChoice<Value>(
   saved: Value,
   send: (value: Value) => Promise<unknown>,
 ) {
-  const pending = useSyncExternalStore(subscribe, () => choices.pending(key));
+  const pending = useSignal(choices.changed, () => choices.pending(key));
   return {
     value: pending ? (pending.value as Value) : saved,
     isPending: pending !== undefined,

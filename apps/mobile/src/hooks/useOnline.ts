@@ -1,9 +1,8 @@
-import { useSyncExternalStore } from "react";
 import { client } from "../services/appClient";
+import { useSignal } from "./useSignal";
 
 const { connectivity } = client;
-const subscribe = (listener: () => void) => connectivity.changed.on(listener);
 
 export function useOnline(): boolean {
-  return useSyncExternalStore(subscribe, () => connectivity.isOnline);
+  return useSignal(connectivity.changed, () => connectivity.isOnline);
 }

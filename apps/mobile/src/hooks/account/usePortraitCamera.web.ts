@@ -1,4 +1,4 @@
-import { useEffect, useState, useSyncExternalStore } from "react";
+import { useEffect, useState } from "react";
 import {
   BrowserCamera,
   cameraHelp,
@@ -9,11 +9,11 @@ import type { Webcam } from "../../types/camera";
 import type { Photo } from "../../types/takes";
 import { showError } from "../../utils/toast";
 import { useCameraSwitch } from "../shoot/useCameraSwitch";
+import { useSignal } from "../useSignal";
 
 // Not the booth's driver, so that no booth can get its frames.
 const camera = new CameraService(new BrowserCamera());
 camera.failed.on(showError);
-const subscribe = (listener: () => void) => camera.changed.on(listener);
 const open = () => void camera.open({ mayAsk: true });
 
 /** A computer's file input opens no camera app, so there a portrait is taken in a sheet. */
@@ -21,7 +21,7 @@ export function usePortraitCamera() {
   const [request, setRequest] = useState<{
     answer(photo: Photo | null): void;
   }>();
-  const state = useSyncExternalStore(subscribe, () => camera.state);
+  const state = useSignal(camera.changed, () => camera.state);
   const onSwitch = useCameraSwitch(camera, state);
 
   useEffect(() => {

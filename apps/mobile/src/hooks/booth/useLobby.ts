@@ -1,11 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useSyncExternalStore } from "react";
+import { useCallback } from "react";
 import { client } from "../../services/appClient";
 import { onForegroundChange } from "../../services/device/system/foreground";
 import { useBlockedIds } from "../account/useBlockedPeople";
+import { useSignal } from "../useSignal";
 
 const { lobby } = client;
-const subscribe = (listener: () => void) => lobby.changed.on(listener);
 
 function watchWhileInFront(): () => void {
   lobby.watch();
@@ -24,8 +24,8 @@ export function useLobby(isWanted: boolean) {
     useCallback(() => (isWanted ? watchWhileInFront() : undefined), [isWanted]),
   );
   const blockedIds = useBlockedIds();
-  const { booths, hasMore, error } = useSyncExternalStore(
-    subscribe,
+  const { booths, hasMore, error } = useSignal(
+    lobby.changed,
     () => lobby.lobby,
   );
   return {

@@ -1,17 +1,16 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useSyncExternalStore } from "react";
 import { shootSession } from "../../services/appShoot";
 import { cameraHelp } from "../../services/device/camera/camera";
 import { pickPhoto } from "../../services/device/camera/photos";
 import type { Shoot } from "../../types/shoot";
+import { useSignal } from "../useSignal";
 
 const notYet = () => undefined;
-const subscribe = (listener: () => void) => shootSession.changed.on(listener);
 
 /** The shoot as it stands. The camera runs for as long as the caller's screen is on show. */
 export function useShoot(mayStart: boolean): Shoot {
   useFocusEffect(mayStart ? shootSession.show : notYet);
-  return useSyncExternalStore(subscribe, () => shootSession.snapshot);
+  return useSignal(shootSession.changed, () => shootSession.snapshot);
 }
 
 /** For its actions. */

@@ -1,15 +1,14 @@
-import { useSyncExternalStore } from "react";
 import { shootSession } from "../../services/appShoot";
 import type { Shoot } from "../../types/shoot";
 import { useVoicePlayer } from "../strips/useVoicePlayer";
+import { useSignal } from "../useSignal";
 
 const { recorder } = shootSession;
-const subscribe = (listener: () => void) => recorder.changed.on(listener);
 
 /** Recording, hearing, redoing and removing my voice tag. */
 export function useVoiceTag(voice: Shoot["voice"]) {
   // Apart from the shoot's snapshot, since the level meter changes many times a second.
-  const state = useSyncExternalStore(subscribe, () => recorder.state);
+  const state = useSignal(recorder.changed, () => recorder.state);
   const player = useVoicePlayer((uri) => uri);
 
   return {

@@ -1,15 +1,14 @@
 import { isRefusal, type Strip, type Visibility } from "@booth/protocol";
-import { useCallback, useState, useSyncExternalStore } from "react";
+import { useCallback, useState } from "react";
 import { client } from "../../services/appClient";
 import { library } from "../../stores/strips";
 import { useFreshOnFocus } from "../useFreshOnFocus";
 import { useLatestChoice } from "../useLatestChoice";
-
-const subscribe = (notify: () => void) => library.changed.on(notify);
+import { useSignal } from "../useSignal";
 
 /** One strip: at once from the lists if it is in them, then from the server, and live for its members. */
 export function useStrip(stripId: string) {
-  const strip = useSyncExternalStore(subscribe, () => library.find(stripId));
+  const strip = useSignal(library.changed, () => library.find(stripId));
   const [error, setError] = useState<unknown>(null);
   const refresh = useCallback(() => {
     client.strips.find(stripId).then(() => setError(null), setError);

@@ -1,5 +1,5 @@
 import { isRefusal } from "@booth/protocol";
-import { useCallback, useSyncExternalStore } from "react";
+import { useCallback } from "react";
 import {
   chooseArchiveView,
   library,
@@ -9,14 +9,15 @@ import {
 import { useFreshOnFocus } from "../useFreshOnFocus";
 import { useOnline } from "../useOnline";
 import { useTask } from "../useTask";
+import { useSignal } from "../useSignal";
 
 /** Rolls or the Archive. `list` is the props of a `PagedList`. */
 export function useStripList(name: "rolls" | "archive") {
   const feed = library[name];
   const refreshMore = name === "rolls" ? refreshUnfinished : undefined;
   const { unfinished, archiveView: view } = useStripStore();
-  const { items, nextCursor, loading, checking, error } = useSyncExternalStore(
-    useCallback((notify: () => void) => feed.changed.on(notify), [feed]),
+  const { items, nextCursor, loading, checking, error } = useSignal(
+    feed.changed,
     () => feed.state,
   );
   const online = useOnline();

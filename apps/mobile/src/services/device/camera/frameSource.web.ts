@@ -5,8 +5,8 @@ import { cameraDriver } from "./camera.web";
 import { isMarked, whiteCanvas } from "./photoCanvas";
 
 let pen: CanvasRenderingContext2D | undefined;
-/** From then on, a draw that leaves nothing only repeats the frame before. */
-let hasPicture = false;
+/** What the canvas shows. A draw of the same that leaves nothing only repeats the frame before. */
+let shown: CanvasImageSource | null = null;
 
 function frameOf(
   picture: CanvasImageSource,
@@ -14,17 +14,17 @@ function frameOf(
   side: number,
   isMirrored: boolean,
 ): Uint8Array {
-  if (pen?.canvas.width !== side) {
+  if (pen?.canvas.width !== side || shown !== picture) {
     pen = whiteCanvas({ width: side, height: side });
     pen.imageSmoothingQuality = "medium";
     pen.clearRect(0, 0, side, side);
-    hasPicture = false;
+    shown = null;
   }
   const { x, y, width, height } = viewfinderOf(size);
   pen.setTransform(isMirrored ? -1 : 1, 0, 0, 1, isMirrored ? side : 0, 0);
   pen.drawImage(picture, x, y, width, height, 0, 0, side, side);
-  hasPicture ||= isMarked(pen);
-  if (!hasPicture) throw new Refusal("camera_failed");
+  if (!shown && !isMarked(pen)) throw new Refusal("camera_failed");
+  shown = picture;
   // `toBlob` waits for the browser to be idle, which a page with four pictures moving seldom is.
   const url = pen.canvas.toDataURL("image/jpeg", FRAME_JPEG_QUALITY);
   const text = atob(url.slice(url.indexOf(",") + 1));
