@@ -36,3 +36,9 @@ test("a queue that holds up every ping is not taken for a longer link", () => {
   }
   expect(pacer.costMs).toBe(200);
 });
+
+test("regular pings pause while frames flow, and find a silent link once they stop", () => {
+  const pacer = pacerAfter(0);
+  expect([pacer.notePing(500), pacer.isSilent(20_000)]).toEqual([false, false]);
+  expect([pacer.notePing(1500), pacer.isSilent(20_000)]).toEqual([true, true]);
+});

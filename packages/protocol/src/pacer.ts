@@ -52,8 +52,11 @@ export class Pacer {
     return true;
   }
 
-  notePing(now: number): void {
+  /** Returns whether a regular ping must be sent. While frames flow, theirs are enough. */
+  notePing(now: number): boolean {
+    if (now < this.timedAt + 2 * TIME_EVERY_MS) return false;
     this.unanswered.push({ sentAt: now, isTimed: false });
+    return true;
   }
 
   /** Answers come in the order of their pings. */

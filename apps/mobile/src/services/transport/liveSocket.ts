@@ -91,8 +91,7 @@ export class LiveSocket {
   private ping(): void {
     const now = performance.now();
     if (this.pacer.isSilent(now)) return this.fail();
-    this.pacer.notePing(now);
-    this.writePing();
+    if (this.pacer.notePing(now)) this.writePing();
   }
 
   private receive(data: unknown): void {

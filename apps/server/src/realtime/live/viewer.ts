@@ -42,8 +42,7 @@ export class Viewer {
   ping(): void {
     const now = performance.now();
     if (this.pacer.isSilent(now)) this.socket.terminate();
-    this.pacer.notePing(now);
-    this.socket.ping();
+    if (this.pacer.notePing(now)) this.socket.ping();
   }
 
   private flush(): void {
