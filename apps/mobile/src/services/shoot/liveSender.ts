@@ -57,7 +57,8 @@ export class LiveSender {
   private tickIn(ms: number): void {
     clearTimeout(this.timer);
     this.timer = setTimeout(() => {
-      this.tickIn(FRAME_MS);
+      // On a fixed beat, a pause just over one would halve the rate.
+      this.tickIn(Math.max(FRAME_MS, this.socket.pauseMs ?? 0));
       this.tick();
     }, ms);
   }

@@ -23,11 +23,11 @@ export interface LiveAddress {
 export class LiveSocket {
   readonly received = new Signal<[LiveMessage]>();
   readonly closed = new Signal();
+  /** What the server asks for between frames. Null until it has answered a ping. */
+  pauseMs: number | null = null;
   private readonly socket: WebSocket;
   private readonly pacer = new Pacer(LINK_SHARE, 1);
   private pinging: ReturnType<typeof setInterval> | undefined;
-  /** Null until the server has answered a ping. */
-  private pauseMs: number | null = null;
   private sentAt = -Infinity;
 
   constructor(

@@ -20,7 +20,7 @@ const BEAT_MS = 1000;
 /** Events end frames at once. This is for an event that another instance failed to pass on. */
 const BEATS_BETWEEN_CHECKS = 10;
 /** Once the event loop is busier than this, senders are asked to slow down. */
-const BUSY_SHARE = 0.4;
+const BUSY_SHARE = 0.45;
 const PAUSE_MS = { least: 80, most: 1000 };
 
 const LiveHandshake = Handshake.extend({ boothId: Id });
