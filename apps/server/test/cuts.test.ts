@@ -36,7 +36,10 @@ test("nobody can fetch a take until it is locked, and then only members", async 
     pushed.push([path, new Uint8Array(bytes)]),
   );
 
-  const takeId = await uploadPicture(ben, await drawPicture("red"));
+  const noise = { type: "gaussian", mean: 128, sigma: 20 };
+  const size = { width: 640, height: 480, channels: 3 };
+  const photo = sharp({ create: { ...size, background: "grey", noise } });
+  const takeId = await uploadPicture(ben, await photo.jpeg().toBuffer());
   const path = pathOf(boothApi.cutPicture, { boothId: booth.id, takeId });
   const preview = pathOf(boothApi.cutPreview, { boothId: booth.id, takeId });
   await expectRefusal(ada.http.download(path), "not_found");
@@ -46,6 +49,9 @@ test("nobody can fetch a take until it is locked, and then only members", async 
   await expect
     .poll(() => pushed)
     .toEqual([[preview, await ada.http.download(preview)]]);
+  expect(pushed[0][1].length).toBeLessThan(
+    (await ada.http.download(path)).length,
+  );
   expect(await sharp(pushed[0][1]).metadata()).toMatchObject({ height: 400 });
   expect(await sharp(await ada.http.download(path)).metadata()).toMatchObject({
     height: 480,

@@ -8,6 +8,9 @@ const SIZE_MARKERS = [BASELINE, 0xffc1, 0xffc2];
 const PICTURE_MARKERS = [BASELINE, SCAN, 0xffc4, 0xffdb, 0xffdd];
 /** APP0 to APP13: JFIF, Exif, XMP, ICC, IPTC and makers' notes. APP14 changes what the colours mean. */
 const isMetadata = (marker: number) => marker >= 0xffe0 && marker <= 0xffed;
+/** Among the pixels, 0xFF is followed by a zero or by one of eight restart markers. */
+const isInScan = (word: number) =>
+  word === 0xff00 || (word >= 0xffd0 && word <= 0xffd7);
 /** A camera's file has about a dozen. */
 const MAX_SEGMENTS = 64;
 
@@ -43,10 +46,8 @@ export function jpegPictureParts(jpeg: Uint8Array): Uint8Array[] | null {
   if (!kept.every(({ marker }) => PICTURE_MARKERS.includes(marker)))
     return null;
 
-  // Among the pixels, 0xFF is followed by a zero or by one of eight restart markers.
   let at = jpeg.indexOf(0xff, scan.end);
-  while (at >= 0 && (jpeg[at + 1] === 0 || wordAt(jpeg, at) >> 3 === 0x1ffa))
-    at = jpeg.indexOf(0xff, at + 2);
+  while (at >= 0 && isInScan(wordAt(jpeg, at))) at = jpeg.indexOf(0xff, at + 2);
   if (wordAt(jpeg, at) !== END) return null;
   return [
     jpeg.subarray(0, 2),

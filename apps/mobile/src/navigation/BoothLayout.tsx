@@ -36,11 +36,7 @@ function go(destination: Destination): void {
   if (!state) return;
   const routes = routesTo(destination, state);
   // Even a reset that changes nothing would draw every screen again.
-  if (
-    routes.length === state.routes.length &&
-    isShallowEqual(routes, state.routes)
-  )
-    return;
+  if (isShallowEqual(routes, state.routes)) return;
   navigationRef.dispatch(
     CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
   );

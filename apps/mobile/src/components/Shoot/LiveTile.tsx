@@ -2,13 +2,11 @@ import { Image } from "expo-image";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { LiveTileProps } from "../../types/live";
-
-const uriOf = (jpeg: Uint8Array) =>
-  `data:image/jpeg;base64,${btoa(String.fromCharCode(...jpeg))}`;
+import { dataUriOf } from "../../utils/dataUriOf";
 
 /** One mounted picture. A new source would cancel the one that is loading, so it waits its turn. */
 export default function LiveTile({ name, tile }: LiveTileProps) {
-  const newest = useMemo(() => uriOf(tile.jpeg), [tile.jpeg]);
+  const newest = useMemo(() => dataUriOf(tile.jpeg), [tile.jpeg]);
   const [shown, setShown] = useState({ uri: newest, isLoading: true });
   if (!shown.isLoading && shown.uri !== newest)
     setShown({ uri: newest, isLoading: true });
