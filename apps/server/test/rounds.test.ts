@@ -99,7 +99,7 @@ test("a pose card and a hold outlast a restart", async () => {
   await server.restart();
   expect(await server.app.deps.store.booths.find(booth.id)).toMatchObject({
     poseId: "heart",
-    calledAt: booth.filledAt,
+    phase: { kind: "gathering", calledAt: booth.filledAt },
     seats: [
       { holds: 0, heldUntil: null, sitsOut: false },
       { holds: 1, heldUntil: expect.any(Number) },
@@ -107,6 +107,30 @@ test("a pose card and a hold outlast a restart", async () => {
       {},
     ],
   });
+});
+
+test("a booth that was stored in any phase of a round opens in that phase", async () => {
+  const { db, deps } = context.server.app;
+  const { booth } = await shootingBooth(context.server);
+  const { filledAt } = booth;
+  const [calledAt, shutterAt] = [filledAt + 1, filledAt + 7000];
+  const gathering = { kind: "gathering", calledAt };
+  const starting = { kind: "starting" };
+  for (const [columns, phase] of [
+    [{ calledAt }, gathering],
+    [{}, starting],
+    [
+      { calledAt, shutterAt },
+      { kind: "timed", shutterAt, previous: gathering },
+    ],
+    [{ shutterAt }, { kind: "timed", shutterAt, previous: starting }],
+    // Earlier releases left the call behind when a seat was freed.
+    [{ calledAt, filledAt: null }, { kind: "idle" }],
+  ]) {
+    const row = { filledAt, calledAt: null, shutterAt: null, ...columns };
+    await db.updateTable("booths").set(row).execute();
+    expect((await deps.store.booths.find(booth.id)).phase).toEqual(phase);
+  }
 });
 
 test("the first release's status still starts the countdown", async () => {

@@ -1,5 +1,6 @@
 export * from "./account";
 export * from "./booth";
+export * from "./boothRules";
 export * from "./catalogue";
 export * from "./clockEstimate";
 export * from "./displayName";

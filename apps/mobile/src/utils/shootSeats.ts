@@ -1,17 +1,18 @@
 import {
   AWAY_LIMIT_MS,
-  STALL_LIMIT_MS,
+  awayLimitAt,
+  isShooter,
+  stallLimitAt,
   type Booth,
   type Seat,
 } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
 
-/** A round has been called, and has no moment yet. */
-export const isGathering = (booth: Booth): boolean =>
-  booth.state === "shooting" && booth.shutterAt === null;
-
-/** The seat is in the shared round. */
-export const isShooter = (seat: Seat): boolean => !seat.cut && !seat.sitsOut;
+/** This device can take a picture for its seat, in a round or alone. */
+export const mayShoot = (
+  seat: Seat | undefined,
+  holdsCamera: boolean,
+): boolean => seat?.cut === null && holdsCamera;
 
 /** The countdown does not wait for this seat. */
 export const isReady = (seat: Seat): boolean =>
@@ -31,13 +32,13 @@ export const othersShooting = ({ booth, mySeat }: BoothRoom): Seat[] =>
 
 /** The seats that I may free for taking too long. */
 export function stalledSeats(room: BoothRoom, now: number): Seat[] {
-  const isDue = now >= (room.booth.filledAt ?? now) + STALL_LIMIT_MS;
+  const isDue = now >= stallLimitAt(room.booth);
   return room.mySeat.cut && isDue ? othersShooting(room) : [];
 }
 
 /** Until the booth goes on without a seat that is away. Time away before the fill does not count. */
 export function secondsUntilFreed(booth: Booth, seat: Seat, now: number) {
-  const since = Math.max(seat.awaySince ?? now, booth.filledAt ?? 0);
-  const msLeft = Math.min(AWAY_LIMIT_MS, since + AWAY_LIMIT_MS - now);
+  const freedAt = awayLimitAt(booth, seat.awaySince);
+  const msLeft = Math.min(AWAY_LIMIT_MS, freedAt - now);
   return Math.max(0, Math.ceil(msLeft / 1000));
 }

@@ -1,21 +1,53 @@
 import type { BoothRow, SeatRow, TakeRow } from "../db/tables/booths";
 import { nextDeadline } from "../domain/booth/deadlines";
-import type { BoothRecord, SeatRecord, Take } from "../domain/booth/record";
+import type {
+  BoothRecord,
+  Gathering,
+  RoundPhase,
+  SeatRecord,
+  Starting,
+  Take,
+} from "../domain/booth/record";
 import { seatsFilled } from "../domain/booth/seating";
 import { toPerson, type PersonRow } from "./personRow";
 
 // The JSON columns are written only here, so reading them back needs no validation.
 
-export function toBoothRow({ seats, ...booth }: BoothRecord): BoothRow {
+export function toBoothRow({ seats, phase, ...booth }: BoothRecord): BoothRow {
+  const whole = { ...booth, seats, phase };
   return {
     ...booth,
+    ...toPhaseColumns(phase),
     stickers: JSON.stringify(booth.stickers),
     departures: JSON.stringify(booth.departures),
     practiceGuests: JSON.stringify(booth.practiceGuests),
     listed: booth.listed ? 1 : 0,
-    seatsFilled: seatsFilled({ ...booth, seats }),
-    deadlineAt: nextDeadline({ ...booth, seats }),
+    seatsFilled: seatsFilled(whole),
+    deadlineAt: nextDeadline(whole),
   };
+}
+
+function toPhaseColumns(
+  phase: RoundPhase,
+): Pick<BoothRow, "calledAt" | "shutterAt"> {
+  switch (phase.kind) {
+    case "idle":
+    case "starting":
+      return { calledAt: null, shutterAt: null };
+    case "gathering":
+      return { calledAt: phase.calledAt, shutterAt: null };
+    case "timed":
+      return { ...toPhaseColumns(phase.previous), shutterAt: phase.shutterAt };
+  }
+}
+
+function toPhase({ filledAt, calledAt, shutterAt }: BoothRow): RoundPhase {
+  if (filledAt === null) return { kind: "idle" };
+  const call: Gathering | Starting =
+    calledAt === null ? { kind: "starting" } : { kind: "gathering", calledAt };
+  return shutterAt === null
+    ? call
+    : { kind: "timed", shutterAt, previous: call };
 }
 
 export function toSeatRow(booth: BoothRecord, seat: SeatRecord): SeatRow {
@@ -78,9 +110,8 @@ export function toBoothRecord(
     waitingSince: row.waitingSince,
     filledAt: row.filledAt,
     poseId: row.poseId,
-    calledAt: row.calledAt,
     round: row.round,
-    shutterAt: row.shutterAt,
+    phase: toPhase(row),
     shotOn: row.shotOn,
     closedAt: row.closedAt,
     endReason: row.endReason,

@@ -1,6 +1,5 @@
-import { hasLiveFrames, type Booth } from "@booth/protocol";
+import { hasLiveFrames, isGathering, type Booth } from "@booth/protocol";
 import { useEffect, useState } from "react";
-import { isGathering } from "../../utils/shootSeats";
 
 /** On a home link, the friends' first frames take about this long to arrive and be drawn. */
 const ARRIVAL_MS = 150;

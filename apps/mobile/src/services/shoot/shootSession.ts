@@ -1,16 +1,17 @@
-import type {
-  Attention,
-  Focus,
-  PoseId,
-  Reaction,
-  SeatProgress,
+import {
+  isGathering,
+  type Attention,
+  type Focus,
+  type PoseId,
+  type Reaction,
+  type SeatProgress,
 } from "@booth/protocol";
 import type { DeviceAudio } from "../../types/audio";
 import type { CameraDriver } from "../../types/camera";
 import type { Shoot, ShownDraft } from "../../types/shoot";
 import type { DraftStorage, Photo } from "../../types/takes";
 import { isShallowEqual } from "../../utils/isShallowEqual";
-import { isGathering } from "../../utils/shootSeats";
+import { mayShoot } from "../../utils/shootSeats";
 import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
 import type { Client } from "../client";
@@ -238,8 +239,8 @@ export class ShootSession<Preview = unknown> {
   private runCamera(): void {
     const { booths, tracker } = this.client;
     const { camera } = this;
-    const isShooter = tracker.mySeat?.cut === null && booths.holdsCamera;
-    if (!this.isOnShow || !isShooter) return camera.close();
+    const isNeeded = mayShoot(tracker.mySeat, booths.holdsCamera);
+    if (!this.isOnShow || !isNeeded) return camera.close();
     // The system may take the camera meanwhile and never say so.
     if (!this.isInForeground) return camera.pause();
 

@@ -1,6 +1,5 @@
-import type { Booth, Seat } from "@booth/protocol";
+import { isGathering, isShooter, type Booth, type Seat } from "@booth/protocol";
 import type { RoundChoices, Shoot, Stage } from "../../types/shoot";
-import { isGathering, isShooter } from "../../utils/shootSeats";
 import { isCameraProblem } from "../../utils/words/cameraWords";
 
 export interface ShootFacts extends Pick<

@@ -1,4 +1,5 @@
-import { COUNTDOWN_MS } from "@booth/protocol";
+import { COUNTDOWN_MS, isShooter } from "@booth/protocol";
+import { mayShoot } from "../../utils/shootSeats";
 import { Signal } from "../../utils/signal";
 import type { BoothService } from "../booth/boothService";
 import type { BoothTracker } from "../booth/boothTracker";
@@ -60,7 +61,7 @@ export class Shutter {
 
   /** A private 3-2-1, unless a countdown is running. */
   startOwn(): void {
-    if (this.running || !this.isShooter(null)) return;
+    if (this.running || !this.firesIn(null)) return;
     this.start(null).aim(this.parts.device.now() + COUNTDOWN_MS);
   }
 
@@ -68,10 +69,11 @@ export class Shutter {
     if (this.running?.round === null) this.stop();
   }
 
-  private isShooter(round: Round | null): boolean {
+  private firesIn(round: Round | null): boolean {
     const { tracker, booths } = this.parts;
-    if (round && tracker.mySeat?.sitsOut) return false;
-    return tracker.mySeat?.cut === null && booths.holdsCamera;
+    const seat = tracker.mySeat;
+    if (round && seat && !isShooter(seat)) return false;
+    return mayShoot(seat, booths.holdsCamera);
   }
 
   private follow(): void {
@@ -94,7 +96,7 @@ export class Shutter {
       this.lastRound.shutterAt = shutterAt;
       this.aim();
     }
-    if (!this.running?.round && !this.isShooter(null)) this.stop();
+    if (!this.running?.round && !this.firesIn(null)) this.stop();
     this.showCounting();
   }
 
@@ -122,7 +124,7 @@ export class Shutter {
   ): void {
     const { clock, device, realtime } = this.parts;
     this.running = null;
-    if (!this.isShooter(round)) return this.stop();
+    if (!this.firesIn(round)) return this.stop();
     if (!isFair || !this.isInView || (round && !clock.isTrusted()))
       return this.stop("missed");
 
@@ -141,7 +143,7 @@ export class Shutter {
     const { running, state } = this;
     if (!running) return;
     const { digit } = running.countdown;
-    const sharedKind = this.isShooter(running.round) ? "shared" : "watching";
+    const sharedKind = this.firesIn(running.round) ? "shared" : "watching";
     const kind = running.round ? sharedKind : "own";
     const isShown =
       state.phase === "counting" &&

@@ -1,8 +1,8 @@
-import type { Booth, Seat } from "@booth/protocol";
+import { isGathering, isShooter, type Booth, type Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
 import type { Shoot, ShootParts } from "../../types/shoot";
 import { isCameraProblem } from "./cameraWords";
-import { isGathering, isReady, isShooter, othersShooting } from "../shootSeats";
+import { isReady, othersShooting } from "../shootSeats";
 
 export const SEAT_STATES = {
   here: "Here",

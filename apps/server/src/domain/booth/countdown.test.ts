@@ -13,7 +13,7 @@ const LEAD_MS = POSE_MS + COUNTDOWN_MS;
 const posing = () => BoothScript.full().ready(...FOUR);
 const withoutDev = () =>
   BoothScript.full().lookAway("dev").ready("ada", "ben", "cleo");
-const leadOf = ({ booth, now }) => booth.shutterAt && booth.shutterAt - now;
+const leadOf = ({ view, now }) => view.shutterAt && view.shutterAt - now;
 
 describe("whoever is not looking", () => {
   test("is waited for 90 s, and the others are told why", () => {

@@ -1,17 +1,18 @@
 import {
-  ATTENTION_WAIT_MS,
   AWAY_LIMIT_MS,
   CAMERA_WAIT_MS,
   COUNTDOWN_MS,
   HOLD_LIMIT_MS,
   HOLDS_A_ROUND,
+  isShooter,
   POSE_MS,
   Refusal,
   type Attention,
   type PoseId,
   type SeatProgress,
 } from "@booth/protocol";
-import type { BoothRecord, SeatRecord } from "./record";
+import { waitsUntil } from "./phase";
+import type { BoothRecord, SeatRecord, Timed } from "./record";
 import {
   attentionOf,
   cameraOf,
@@ -40,8 +41,7 @@ export interface RoundRequest {
 
 /** At the fill, and at each "Again together". The countdown follows once its shooters are ready. */
 export function callRound(booth: BoothRecord, now: number): void {
-  booth.shutterAt = null;
-  booth.calledAt = now;
+  booth.phase = { kind: "gathering", calledAt: now };
   for (const guest of booth.practiceGuests) guest.hasShot = false;
   for (const seat of booth.seats) {
     seat.sitsOut = false;
@@ -66,32 +66,34 @@ export function reportStatus(
   seat.progress = progress;
   if (attention === "booth") {
     if (!wasLooking) seat.hereSince = now;
-  } else if (isShooter(seat) && isPoseTime(booth, now)) {
-    if (now < waitsUntil(booth)) booth.shutterAt = null;
+  } else if (isShooter(seat)) {
+    waitForShooter(booth, now);
   }
 }
 
-/** The round has been called, and has no moment yet. */
-export const isGathering = (booth: BoothRecord): boolean =>
-  booth.state === "shooting" && booth.shutterAt === null;
-
-/** Until when this round waits for whoever is not looking. */
-export const waitsUntil = (booth: BoothRecord): number =>
-  (booth.calledAt ?? -Infinity) + ATTENTION_WAIT_MS;
+/** A shooter who looks away stops the time to pose, while the round still waits for anyone. */
+function waitForShooter(booth: BoothRecord, now: number): void {
+  const { phase } = booth;
+  if (phase.kind !== "timed" || !isPoseTime(phase, now)) return;
+  const { previous } = phase;
+  if (previous.kind === "gathering" && now < waitsUntil(previous))
+    booth.phase = previous;
+}
 
 /** When the countdown may start as things stand: Infinity while it is held or a shooter is away. */
 export function countdownDueAt(booth: BoothRecord): number {
-  const { calledAt, filledAt, seats } = booth;
-  if (!isGathering(booth) || filledAt === null) return Infinity;
+  const { state, phase, filledAt, seats } = booth;
+  if (state !== "shooting" || filledAt === null) return Infinity;
   if (seats.some((seat) => seat.heldUntil !== null)) return Infinity;
-  if (calledAt === null) return filledAt;
+  if (phase.kind === "starting") return filledAt;
+  if (phase.kind !== "gathering") return Infinity;
 
   const readyAt = (seat: SeatRecord) => {
     if (!cameraOf(seat)) return Infinity;
-    if (attentionOf(seat) !== "booth") return waitsUntil(booth);
+    if (attentionOf(seat) !== "booth") return waitsUntil(phase);
     if (isReady(seat)) return filledAt;
     // Capped, so that a link that keeps dropping cannot restart the wait for ever.
-    const since = Math.min(seat.hereSince, calledAt + AWAY_LIMIT_MS);
+    const since = Math.min(seat.hereSince, phase.calledAt + AWAY_LIMIT_MS);
     return Math.max(since, filledAt) + CAMERA_WAIT_MS;
   };
   return Math.max(filledAt, ...seats.filter(isShooter).map(readyAt));
@@ -99,8 +101,11 @@ export function countdownDueAt(booth: BoothRecord): number {
 
 /** The time to pose also lets a slow link hear of the moment before the 3. */
 export function startCountdown(booth: BoothRecord, now: number): void {
+  const previous = booth.phase;
+  if (previous.kind === "idle" || previous.kind === "timed") return;
+  const shutterAt = Math.ceil(now + POSE_MS + COUNTDOWN_MS);
   booth.round += 1;
-  booth.shutterAt = Math.ceil(now + POSE_MS + COUNTDOWN_MS);
+  booth.phase = { kind: "timed", shutterAt, previous };
   for (const seat of booth.seats) seat.firedAt = null;
 }
 
@@ -110,7 +115,7 @@ export function shootAgain(
   now: number,
 ): void {
   shootingSeat(booth, userId);
-  const isOver = booth.shutterAt !== null && booth.shutterAt <= now;
+  const isOver = booth.phase.kind === "timed" && booth.phase.shutterAt <= now;
   if (round === booth.round && isOver) callRound(booth, now);
 }
 
@@ -119,11 +124,11 @@ export function startNow(
   { userId, round }: RoundRequest,
 ): void {
   const seat = shootingSeat(booth, userId);
-  if (round !== booth.round || !isGathering(booth)) return;
+  if (round !== booth.round || booth.phase.kind !== "gathering") return;
   if (isShooter(seat) && !isReady(seat)) {
     throw new Refusal("too_soon", "Get your own camera ready first.");
   }
-  booth.calledAt = null;
+  booth.phase = { kind: "starting" };
 }
 
 export function hold(
@@ -133,7 +138,8 @@ export function hold(
 ): void {
   const seat = shootingSeat(booth, userId);
   if (round !== booth.round || seat.heldUntil !== null) return;
-  if (!isGathering(booth) && !isPoseTime(booth, now)) {
+  const { phase } = booth;
+  if (phase.kind === "timed" && !isPoseTime(phase, now)) {
     throw new Refusal("booth_moved_on", "The 3-2-1 has already started.");
   }
   if (seat.holds >= HOLDS_A_ROUND) {
@@ -141,7 +147,7 @@ export function hold(
   }
   seat.holds += 1;
   seat.heldUntil = now + HOLD_LIMIT_MS;
-  booth.shutterAt = null;
+  if (phase.kind === "timed") booth.phase = phase.previous;
 }
 
 export function release(booth: BoothRecord, userId: string): void {
@@ -185,10 +191,8 @@ export function spreadOf({ seats }: BoothRecord): number | null {
     : Math.max(...moments) - Math.min(...moments);
 }
 
-const isShooter = (seat: SeatRecord) => !seat.cut && !seat.sitsOut;
-
-const isPoseTime = ({ shutterAt }: BoothRecord, now: number) =>
-  shutterAt !== null && now < shutterAt - COUNTDOWN_MS + POSE_GRACE_MS;
+const isPoseTime = ({ shutterAt }: Timed, now: number) =>
+  now < shutterAt - COUNTDOWN_MS + POSE_GRACE_MS;
 
 function shootingSeat(booth: BoothRecord, userId: string): SeatRecord {
   const seat = requireSeat(booth, userId);

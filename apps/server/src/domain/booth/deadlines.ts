@@ -1,4 +1,4 @@
-import { AWAY_LIMIT_MS, WAITING_LIMIT_MS } from "@booth/protocol";
+import { AWAY_LIMIT_MS, awayLimitAt, WAITING_LIMIT_MS } from "@booth/protocol";
 import { countdownDueAt } from "./countdown";
 import { handOver, handOverDueAt } from "./lab";
 import { practiceShotAt, shootPractice } from "./practice";
@@ -10,11 +10,8 @@ import { seatOf } from "./seats";
 export const closesAt = (booth: BoothRecord): number =>
   booth.state === "waiting" ? booth.waitingSince + WAITING_LIMIT_MS : Infinity;
 
-function freedAt(booth: BoothRecord, seat: SeatRecord): number {
-  if (booth.state !== "shooting") return Infinity;
-  const since = Math.max(awaySince(seat) ?? Infinity, booth.filledAt ?? 0);
-  return since + AWAY_LIMIT_MS;
-}
+const freedAt = (booth: BoothRecord, seat: SeatRecord): number =>
+  awayLimitAt(booth, awaySince(seat));
 
 const releasedAt = (seat: SeatRecord): number => seat.heldUntil ?? Infinity;
 

@@ -5,6 +5,7 @@ import {
   COUNTDOWN_MS,
   HOLD_LIMIT_MS,
   HOLDS_A_ROUND,
+  isGathering,
   POSE_MS,
   Refusal,
   SEAT_COUNT,
@@ -14,8 +15,8 @@ import {
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { BoothScript, FOUR } from "../../../test/boothScript";
-import { isGathering } from "./countdown";
 import { nextDeadline } from "./deadlines";
+import { timesOf } from "./phase";
 import { reduce } from "./reduce";
 import { isSeated, pictureOf, seatOf } from "./seats";
 
@@ -184,7 +185,7 @@ const copyOf = (script) => Object.assign(new BoothScript("ada"), script);
 /** Lets time pass until the round has its moment or the shoot stops, while `meddle` does its worst. */
 function waitOut(s, meddle = () => {}) {
   const since = s.now;
-  for (meddle(); isGathering(s.booth); meddle()) {
+  for (meddle(); isGathering(timesOf(s.booth)); meddle()) {
     const deadline = nextDeadline(s.booth);
     check(deadline !== null, "every wait has an end");
     s.pass(Math.max(0, deadline - s.now));
@@ -244,7 +245,7 @@ function checkLabCanFinish(script) {
 }
 
 function* waitsOf({ booth, view }) {
-  if (!isGathering(booth)) return;
+  if (!isGathering(view)) return;
   if (booth.round > 0) yield "again";
   if (view.seats.some((seat) => seat.heldUntil !== null)) yield "held";
   if (view.seats.some((seat) => seat.attention !== "booth")) yield "looking";

@@ -4,6 +4,7 @@ import {
   type Stickers,
   type Visibility,
 } from "@booth/protocol";
+import { timesOf } from "./phase";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord } from "./record";
 import { close } from "./seating";
@@ -21,7 +22,7 @@ export function enterLab(booth: BoothRecord): void {
   booth.state = "lab";
   booth.shotOn = dayIn(
     seatOf(booth, booth.hostId)?.timeZone,
-    booth.shutterAt ?? booth.filledAt ?? booth.createdAt,
+    timesOf(booth).shutterAt ?? booth.filledAt ?? booth.createdAt,
   );
 }
 

@@ -12,6 +12,7 @@ import {
   type Seat,
 } from "@booth/protocol";
 import { enterLab } from "./lab";
+import { timesOf } from "./phase";
 import type { BoothRecord, PracticeGuest } from "./record";
 import { fill, freeIndexes } from "./seating";
 import { requireHost } from "./seats";
@@ -57,7 +58,7 @@ export function practise(booth: BoothRecord, userId: string, now: number) {
 /** They lock their cuts at the shutter. */
 export const practiceShotAt = (booth: BoothRecord): number =>
   booth.state === "shooting" && booth.practiceGuests.some((g) => !g.hasShot)
-    ? (booth.shutterAt ?? Infinity)
+    ? (timesOf(booth).shutterAt ?? Infinity)
     : Infinity;
 
 export function shootPractice(booth: BoothRecord): void {

@@ -70,11 +70,13 @@ export function followClock(
   const excuse = excusing(since, now);
   if (booth.state === "waiting")
     booth.waitingSince = excuse(booth.waitingSince);
-  booth.calledAt &&= excuse(booth.calledAt);
+  const { phase } = booth;
+  const call = phase.kind === "timed" ? phase.previous : phase;
+  if (call.kind === "gathering") call.calledAt = excuse(call.calledAt);
   if (since < now) return;
 
   const notAhead = (moment: number) => Math.min(moment, Math.floor(now));
-  booth.shutterAt &&= notAhead(booth.shutterAt);
+  if (phase.kind === "timed") phase.shutterAt = notAhead(phase.shutterAt);
   for (const seat of booth.seats) {
     seat.joinedAt = notAhead(seat.joinedAt);
     seat.hereSince = notAhead(seat.hereSince);

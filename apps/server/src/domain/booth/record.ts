@@ -82,6 +82,29 @@ export interface PracticeGuest {
   hasShot: boolean;
 }
 
+/** The booth is not full, so no round is called. */
+interface Idle {
+  kind: "idle";
+}
+/** The round waits for its shooters. */
+export interface Gathering {
+  kind: "gathering";
+  calledAt: number;
+}
+/** After "Start now", only a "Wait" holds the round. */
+export interface Starting {
+  kind: "starting";
+}
+/** The round has its moment, which may have passed. */
+export interface Timed {
+  kind: "timed";
+  shutterAt: number;
+  /** What it goes back to if the time to pose is interrupted. */
+  previous: Gathering | Starting;
+}
+/** Where the latest round stands. It stays as it was once the shoot is over. */
+export type RoundPhase = Idle | Gathering | Starting | Timed;
+
 export interface BoothRecord {
   id: string;
   revision: number;
@@ -104,10 +127,9 @@ export interface BoothRecord {
   waitingSince: number;
   filledAt: number | null;
   poseId: PoseId | null;
-  /** When this round was called. Null after "Start now", which waits for nobody. */
-  calledAt: number | null;
+  /** Counts shared countdowns, so that each fires once. */
   round: number;
-  shutterAt: number | null;
+  phase: RoundPhase;
   shotOn: string | null;
   closedAt: number | null;
   endReason: EndReason | null;

@@ -111,7 +111,7 @@ describe("presence", () => {
 describe("the countdown", () => {
   test("starts once all four are ready, with time to pose", () => {
     const s = BoothScript.full().ready("ada", "ben", "cleo");
-    expect(s.booth.shutterAt).toBeNull();
+    expect(s.view.shutterAt).toBeNull();
     s.ready("dev");
     expect(s.view.shutterAt).toBe(s.now + POSE_MS + COUNTDOWN_MS);
     expect(
@@ -123,7 +123,7 @@ describe("the countdown", () => {
     const s = BoothScript.full()
       .ready("ada", "ben", "cleo")
       .pass(CAMERA_WAIT_MS - 1);
-    expect(s.booth.shutterAt).toBeNull();
+    expect(s.view.shutterAt).toBeNull();
     expect(s.pass(1).booth.round).toBe(1);
   });
 
@@ -132,7 +132,7 @@ describe("the countdown", () => {
     s.join("ben", "cleo", "dev")
       .ready("ben", "cleo", "dev")
       .pass(AWAY_LIMIT_MS - 1);
-    expect(s.booth).toMatchObject({ state: "shooting", shutterAt: null });
+    expect(s.view).toMatchObject({ state: "shooting", shutterAt: null });
     expect(s.pass(1).booth).toMatchObject({ state: "waiting", hostId: "ben" });
     expect(endingFor(s.booth, "ada").reason).toBe("away");
   });
@@ -145,9 +145,9 @@ describe("the countdown", () => {
 
   test("survives a lost connection, but not a lost seat", () => {
     const s = BoothScript.full().ready(...FOUR);
-    const { shutterAt } = s.booth;
-    expect(s.drop("ben").booth.shutterAt).toBe(shutterAt);
-    expect(s.leave("cleo").booth.shutterAt).toBeNull();
+    const { shutterAt } = s.view;
+    expect(s.drop("ben").view.shutterAt).toBe(shutterAt);
+    expect(s.leave("cleo").view.shutterAt).toBeNull();
   });
 
   test("runs again for anyone, once however often asked", () => {

@@ -1,11 +1,13 @@
 import {
+  isBeforeLab,
   Refusal,
   SEAT_COUNT,
-  STALL_LIMIT_MS,
+  stallLimitAt,
   type EndReason,
   type Person,
 } from "@booth/protocol";
 import { callRound } from "./countdown";
+import { timesOf } from "./phase";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord, SeatRecord } from "./record";
 import {
@@ -115,8 +117,7 @@ export function block(
   removal: { userId: string; targetId: string },
   now: number,
 ): void {
-  const isBeforeLab = booth.state === "waiting" || booth.state === "shooting";
-  if (isBeforeLab && booth.hostId === removal.userId) {
+  if (isBeforeLab(booth) && booth.hostId === removal.userId) {
     remove(booth, removal, now);
   }
 }
@@ -182,7 +183,7 @@ export function freeStalled(
   requireState(booth, "shooting");
   if (!seat.cut) throw new Refusal("lock_first");
   if (target.cut) throw new Refusal("cut_locked");
-  if (now < (booth.filledAt ?? now) + STALL_LIMIT_MS) {
+  if (now < stallLimitAt(timesOf(booth))) {
     throw new Refusal("too_soon");
   }
   vacate(booth, [target], "stalled", now);
@@ -219,7 +220,7 @@ export function vacate(
     booth.state = "waiting";
     booth.waitingSince = now;
     booth.filledAt = null;
-    booth.shutterAt = null;
+    booth.phase = { kind: "idle" };
   }
 }
 

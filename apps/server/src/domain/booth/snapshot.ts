@@ -7,8 +7,8 @@ import {
   type Ending,
   type Seat,
 } from "@booth/protocol";
-import { isGathering, waitsUntil } from "./countdown";
 import { closesAt } from "./deadlines";
+import { timesOf } from "./phase";
 import { practiceSeatOf } from "./practice";
 import { awaySince } from "./presence";
 import type { BoothRecord, SeatRecord } from "./record";
@@ -28,7 +28,7 @@ export function snapshotOf(booth: BoothRecord): Booth {
     revision: booth.revision,
     code: booth.code,
     kind: booth.kind,
-    state: booth.state,
+    ...timesOf(booth),
     hostId: booth.hostId,
     frameStyleId: booth.frameStyleId,
     visibilityDraft: booth.visibilityDraft,
@@ -39,12 +39,8 @@ export function snapshotOf(booth: BoothRecord): Booth {
       ...booth.practiceGuests.map((guest) => practiceSeatOf(booth, guest)),
     ].sort((a, b) => a.index - b.index),
     closesAt: booth.state === "waiting" ? closesAt(booth) : null,
-    filledAt: booth.filledAt,
     poseId: booth.poseId,
-    waitsUntil:
-      isGathering(booth) && booth.calledAt !== null ? waitsUntil(booth) : null,
     round: booth.round,
-    shutterAt: booth.shutterAt,
     shotOn: booth.shotOn,
     endReason: booth.endReason,
   };

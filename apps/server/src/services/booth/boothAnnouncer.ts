@@ -56,8 +56,8 @@ export class BoothAnnouncer {
     }
     if (!before) return;
 
-    if (after.shutterAt !== null && after.round !== before.round) {
-      tell("shoot:start", { booth, shutterAt: after.shutterAt });
+    if (booth.shutterAt !== null && after.round !== before.round) {
+      tell("shoot:start", { booth, shutterAt: booth.shutterAt });
     }
     for (const { index: seatIndex, person, cut } of booth.seats) {
       if (!cut || formerSeat(person.id)?.cut !== null) continue;

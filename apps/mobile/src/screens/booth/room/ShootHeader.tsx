@@ -1,3 +1,4 @@
+import { isGathering } from "@booth/protocol";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -11,7 +12,7 @@ import { POSES } from "../../../components/Shoot/poses";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { usePose } from "../../../hooks/shoot/usePose";
 import type { ShootParts } from "../../../types/shoot";
-import { isGathering, isReady } from "../../../utils/shootSeats";
+import { isReady } from "../../../utils/shootSeats";
 import { headlineOf } from "../../../utils/words/shootWords";
 import LeaveBoothDialog from "../LeaveBoothDialog";
 import GuestsSheet from "./GuestsSheet";
