@@ -8,6 +8,8 @@
     />
     <meta name="theme-color" content="#F7F7F7" />
     <meta name="color-scheme" content="only light" />
+    <!-- Dark Reader would recolour the QR code, and the frame that the host captures for everyone. -->
+    <meta name="darkreader-lock" />
     <title>Shared Photo Booth</title>
     <link rel="icon" href="/icon.png" />
     <link rel="apple-touch-icon" href="/icon.png" />
@@ -31,6 +33,19 @@
       #root:empty {
         background: url("/icon.png") center / 80px no-repeat;
         clip-path: inset(calc(50% - 40px) round 20px);
+      }
+      /* The system then replaces every colour, and with them whatever a colour alone said. */
+      @media (forced-colors: active) {
+        [role="img"] {
+          forced-color-adjust: none;
+        }
+        [role="radio"][aria-checked="true"]::after {
+          content: "";
+          position: absolute;
+          inset: 0;
+          border: 3px solid Highlight;
+          border-radius: inherit;
+        }
       }
     </style>
   </head>

@@ -1,20 +1,19 @@
 import { STRIP_LAYOUTS, type StripFormat } from "@booth/protocol";
 import type { Ref } from "react";
-import { StyleSheet, Text, View, type ViewInstance } from "react-native";
-import { TYPEFACES } from "../../config/typefaces";
+import { StyleSheet, View, type ViewInstance } from "react-native";
 import type { StripContent } from "../../types/strip";
-import { shootDay } from "../../utils/words/shootDay";
 import CutCell from "./CutCell";
 import FrameArt from "./FrameArt";
 import { frameOf } from "./frames";
+import Lettering from "./Lettering";
 import { placeAt } from "./placeAt";
 import StickerArt from "./StickerArt";
-
-const DATE_SIZE = 44;
 
 interface StripCanvasProps {
   format: StripFormat;
   content: StripContent;
+  /** One line above the date, on the print. */
+  title?: string | null;
   width: number;
   ref?: Ref<ViewInstance>;
 }
@@ -23,6 +22,7 @@ interface StripCanvasProps {
 export default function StripCanvas({
   format,
   content: { frameStyleId, seats, stickers, shotOn },
+  title,
   width,
   ref,
 }: StripCanvasProps) {
@@ -47,19 +47,13 @@ export default function StripCanvas({
         );
       })}
       {layout.date && shotOn && (
-        <View
-          style={[placeAt(layout.date, scale), { justifyContent: "center" }]}
-        >
-          <Text
-            allowFontScaling={false}
-            style={[
-              TYPEFACES.semibold,
-              { color: ink, fontSize: DATE_SIZE * scale, textAlign: "center" },
-            ]}
-          >
-            {shootDay(shotOn)}
-          </Text>
-        </View>
+        <Lettering
+          title={title}
+          shotOn={shotOn}
+          ink={ink}
+          place={layout.date}
+          scale={scale}
+        />
       )}
       {layout.stickers.map((place, index) => {
         const id = stickers[index];

@@ -31,7 +31,7 @@ test("a render has no cut to wait for, and its date ignores the system's text si
     height: 600,
   });
   expect(
-    screen.getByText("6 January 2027", { includeHiddenElements: true }),
+    screen.getByText("2027.01.06", { includeHiddenElements: true }),
   ).toHaveProp("allowFontScaling", false);
 });
 

@@ -13,7 +13,7 @@ export default function StripRenderer({
 }) {
   return (
     <View
-      className="absolute bottom-0 items-start"
+      className="absolute bottom-0 items-start web:forced-color-adjust-none"
       style={{ left: -2 * COVER.width }}
     >
       {(["cover", "print"] as const).map((format) => (

@@ -8,7 +8,7 @@ import { Circle, G, Path, Rect } from "react-native-svg";
 
 interface Frame {
   paper: string;
-  /** The date's colour. */
+  /** The lettering's colour. */
   ink: string;
   /** The edge around each cell. */
   mount: { colour: string; width: number };
@@ -19,16 +19,42 @@ interface Frame {
 const times = <T,>(count: number, make: (index: number) => T): T[] =>
   Array.from({ length: count }, (_, index) => make(index));
 
-const rule = ({ width, height }: StripLayout) => (
-  <Rect
-    x={16}
-    y={16}
-    width={width - 32}
-    height={height - 32}
-    fill="none"
-    stroke="#D9CFBC"
-    strokeWidth={3}
-  />
+const PAPER_INK = "#141414";
+/** 1 to 4, as strokes 10 wide and 16 high: a captured SVG cannot use the app's fonts. */
+const NUMERALS = [
+  "M2 3L6 0V16",
+  "M0 4C0 -1.5 10 -1.5 10 4.5C10 8 3 12 0 16H10",
+  "M0.5 0H9.5L4 6.5C12 6 12 16 5 16Q1.5 16 0 13.5",
+  "M8 16V0L0 11.5H11",
+];
+
+/** A booth's edge print: each cut's number on one side, and the feed arrow on the other. */
+const edgePrint = ({ width, cells }: StripLayout) => (
+  <G>
+    {cells.map(({ x, y, width: cellWidth, height }, index) => {
+      const margin = cells[0].x;
+      const [left, right] = [margin / 2, width - margin / 2];
+      const numberAt = x === margin ? left : right;
+      const arrowAt = x + cellWidth === width - margin ? right : left;
+      return (
+        <G key={index}>
+          <Path
+            d={NUMERALS[index]}
+            transform={`translate(${numberAt - 5} ${y + 6})`}
+            fill="none"
+            stroke={PAPER_INK}
+            strokeWidth={2.6}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          <Path
+            d={`M${arrowAt - 7} ${y + height - 20}h14l-7 16z`}
+            fill={PAPER_INK}
+          />
+        </G>
+      );
+    })}
+  </G>
 );
 
 /** A safelight's glow, from below. */
@@ -119,10 +145,10 @@ function confetti({ width, height, cells, date }: StripLayout) {
 
 const FRAMES: Record<FrameId, Frame> = {
   paper: {
-    paper: "#FCF9F2",
-    ink: "#2B2620",
-    mount: { colour: "#FCF9F2", width: 0 },
-    pattern: rule,
+    paper: "#FFFFFF",
+    ink: PAPER_INK,
+    mount: { colour: PAPER_INK, width: 3 },
+    pattern: edgePrint,
   },
   darkroom: {
     paper: "#141112",
