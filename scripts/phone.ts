@@ -1,7 +1,7 @@
 // Serves on the local network and starts Expo's development server, which prints the QR code.
 import { isIPv4 } from "node:net";
 import app from "../apps/mobile/package.json";
-import { networkAddresses } from "../apps/server/src/party/networkAddress";
+import { networkAddresses } from "../apps/server/src/localHttps/networkAddress";
 import { loadSettingsFile } from "./settingsFile";
 import { startTool, succeeds } from "./tools";
 import { buildWeb } from "./web/build";

@@ -3,7 +3,7 @@
 import { chmodSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { createCertificate } from "../apps/server/src/party/certificate";
+import { createCertificate } from "../apps/server/src/localHttps/certificate";
 import type { Daemon } from "./cluster/daemon";
 import { startPostgres } from "./cluster/postgres";
 import { startSeaweed } from "./cluster/seaweed";

@@ -2,7 +2,7 @@ import { once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
-import { createCertificate } from "../src/party/certificate";
+import { createCertificate } from "../src/localHttps/certificate";
 
 const fromQuotedPrintable = (source: string) =>
   source.replaceAll("=\r\n", "").replaceAll("=3D", "=");

@@ -1,10 +1,13 @@
 import { isLoopback } from "@booth/protocol";
 import { renderUnicodeCompact } from "uqr";
 import { blameSetting } from "../config/operatorError";
-import { readPartySettings } from "../config/settings";
-import { keptCertificate } from "../party/certificate";
-import { originOf, PartyListener } from "../party/listener";
-import { isEveryInterface, networkAddresses } from "../party/networkAddress";
+import { readLocalHttpsSettings } from "../config/settings";
+import { keptCertificate } from "../localHttps/certificate";
+import { originOf, LocalHttpsListener } from "../localHttps/listener";
+import {
+  isEveryInterface,
+  networkAddresses,
+} from "../localHttps/networkAddress";
 import { serve } from "./serve";
 
 const WARNING = [
@@ -17,13 +20,13 @@ const WARNING = [
 
 /** Serves HTTPS on the local network, since browsers give the camera to no plain address there. */
 export async function party(write: (line: string) => void): Promise<void> {
-  const settings = readPartySettings();
+  const settings = readLocalHttpsSettings();
   const { host, dataDir } = settings;
   const [address, ...others] = isEveryInterface(host)
     ? networkAddresses()
     : [host];
 
-  const listener = new PartyListener();
+  const listener = new LocalHttpsListener();
   const port = await blameSetting("HOST or PORT", () =>
     listener.listen(host, settings.port),
   );

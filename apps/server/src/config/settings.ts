@@ -131,8 +131,8 @@ export function readSettings(environment: Variables = process.env) {
 }
 export type Settings = ReturnType<typeof readSettings>;
 
-/** For a party, which has no proxy, and learns its own address only once it listens. */
-export const readPartySettings = (
+/** For local HTTPS, which has no proxy, and learns its own address only once it listens. */
+export const readLocalHttpsSettings = (
   environment: Variables = process.env,
 ): Settings => ({
   ...readSettings({

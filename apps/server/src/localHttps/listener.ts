@@ -12,7 +12,7 @@ const GREETING_WITHIN_MS = 20_000;
  * this computer, where browsers give the camera without a warning, and redirected from any other,
  * since people type an address without its "https://".
  */
-export class PartyListener {
+export class LocalHttpsListener {
   private readonly early: Socket[] = [];
   // Small writes are clock probes, which must not wait for company.
   private readonly server = createServer({ noDelay: true }, (socket) => {

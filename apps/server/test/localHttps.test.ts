@@ -8,7 +8,7 @@ import { json } from "node:stream/consumers";
 import { inviteApi, TEST_STORE } from "@booth/protocol";
 import { renderUnicodeCompact } from "uqr";
 import { expect, onTestFinished, test } from "vitest";
-import { keptCertificate } from "../src/party/certificate";
+import { keptCertificate } from "../src/localHttps/certificate";
 import { createFolderPlace } from "./place";
 import { signUp, useProgram } from "./serverProcess";
 import { placeForTest } from "./useServer";
