@@ -12,6 +12,7 @@ export * from "./inviteCode";
 export * from "./jpeg";
 export * from "./limits";
 export * from "./live";
+export * from "./look";
 export * from "./loopback";
 export * from "./pacer";
 export * from "./person";
