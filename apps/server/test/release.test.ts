@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { join } from "node:path";
 import { PRINT, BLANK_CELL } from "@booth/protocol";
+import sharp from "sharp";
 import { beforeEach, describe, expect, test } from "vitest";
 import { boothOf, lockCut, lockTake, seat, SEAT_COLOURS } from "./factories";
 import { createFolderPlace } from "./place";

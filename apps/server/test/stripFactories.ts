@@ -141,6 +141,8 @@ export async function storeStrips(
       shownAt: at,
       members: [{ seatIndex: 0, person, voice: null }],
       practiceSeats: [],
+      lostSeats: [],
+      poseId: null,
     });
     stored.push({ id, at });
   }

@@ -30,5 +30,8 @@ export type StickerId = Extract<Listed, { kind: "sticker" }>["id"];
 
 export const DEFAULT_FRAME_ID = "paper";
 
+/** The frame style of a strip whose frame no member's device could draw. */
+export const PLAIN_FRAME_ID = "plain";
+
 export const findAddition = (id: string): Addition | undefined =>
   ADDITIONS.find((addition) => addition.id === id);

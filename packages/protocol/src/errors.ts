@@ -90,6 +90,10 @@ const FROM_SERVER = {
   // Strips
   no_such_strip: [404, "This strip is private, or no longer here."],
   members_only: [403, "Only the people in a strip can change it."],
+  cut_lost: [
+    409,
+    "The server has lost a cut. Confirm again to leave its cell blank.",
+  ],
   strip_size: [422, "A cover is 1080×1080 and a print strip is 600×1800."],
 
   // Emulsion
@@ -114,7 +118,7 @@ const REFUSALS = {
   camera_failed: [409, "The camera didn't take the picture. Have another go."],
   render_failed: [
     409,
-    "This device couldn't draw the strip. Try again, or leave the booth and finish it from Rolls on another.",
+    "No device here could draw the frame. Confirm again to make the strip on plain paper.",
   ],
   microphone_denied: [403, "Allow the microphone to add a voice tag."],
   microphone_busy: [409, "No microphone is free. Another app may be using it."],

@@ -1,5 +1,6 @@
 const START = 0xffd8;
 const END = 0xffd9;
+const JFIF = 0xffe0;
 const SCAN = 0xffda;
 const BASELINE = 0xffc0;
 /** Baseline, extended and progressive: the three that browsers and phones write. */
@@ -36,6 +37,22 @@ export function jpegSide(jpeg: Uint8Array): number {
   const size = segmentsOf(jpeg).find((it) => SIZE_MARKERS.includes(it.marker));
   if (!size) return Infinity;
   return Math.max(wordAt(jpeg, size.start + 5), wordAt(jpeg, size.start + 7));
+}
+
+/** The same picture, with a JFIF header that states its dots an inch. Nothing is encoded again. */
+export function jpegWithDpi(
+  jpeg: Uint8Array,
+  dpi: number,
+): Uint8Array<ArrayBuffer> {
+  const [first] = segmentsOf(jpeg);
+  const rest = jpeg.subarray(first?.marker === JFIF ? first.end : 2);
+  // After the length: "JFIF", a zero, version 1.01, inches, both densities and no thumbnail.
+  const words = [START, JFIF, 16, 0x4a46, 0x4946, 0x0001, 0x0101, dpi, dpi, 0];
+  const head = words.flatMap((word) => [word >> 8, word & 0xff]);
+  const file = new Uint8Array(head.length + rest.length);
+  file.set(head);
+  file.set(rest, head.length);
+  return file;
 }
 
 /** The parts of a plain baseline JPEG that make its picture, and nothing else. Null for any other file. */

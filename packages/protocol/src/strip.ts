@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { SeatIndex, Stickers, Visibility, VoiceTag } from "./booth";
+import { PoseId, SeatIndex, Stickers, Visibility, VoiceTag } from "./booth";
 import { AdditionId } from "./catalogue";
 import {
   Bytes,
@@ -9,6 +9,7 @@ import {
   Moment,
   PageQuery,
   pageOf,
+  pathOf,
   type Endpoint,
 } from "./endpoint";
 import { MAX_PAGE_SIZE, PAGE_SIZE } from "./limits";
@@ -21,6 +22,8 @@ export const StripMember = z.object({
   voice: VoiceTag.nullable(),
   /** The cell shows a practice guest, so `person` is null. */
   isPractice: z.boolean().optional(),
+  /** The server had lost this cut when the strip was made, so the cell is blank. */
+  isLost: z.boolean().optional(),
 });
 export type StripMember = z.infer<typeof StripMember>;
 
@@ -32,6 +35,7 @@ export const Strip = z.object({
   thumbnail: MediaPath,
   visibility: Visibility.catch("shown"),
   frameStyleId: AdditionId,
+  poseId: PoseId.nullable().catch(null),
   shotOn: z.iso.date(),
   archivedAt: Moment,
   /** One for each seat, in seat order. */
@@ -47,16 +51,29 @@ export const StripQuery = PageQuery.extend({
 });
 export type StripQuery = z.infer<typeof StripQuery>;
 
-export const StripPicture = z.enum(["cover", "print", "thumbnail"]);
+export const StripPicture = z.enum([
+  "cover",
+  "print",
+  "thumbnail",
+  "sheet",
+  "story",
+]);
 export type StripPicture = z.infer<typeof StripPicture>;
 
-/** The host's two renders, with the choices that were on their screen. */
-export const StripProof = z.object({
-  cover: z.base64(),
-  print: z.base64(),
-  visibility: Visibility,
-  stickers: Stickers,
-});
+/** The host's two renders, or neither for plain paper, with the choices that were on their screen. */
+export const StripProof = z
+  .object({
+    cover: z.base64().optional(),
+    print: z.base64().optional(),
+    visibility: Visibility,
+    stickers: Stickers,
+    /** The host has been refused with `cut_lost`, and goes ahead. */
+    acceptsLostCuts: z.boolean().optional(),
+  })
+  .refine(
+    ({ cover, print }) => (cover === undefined) === (print === undefined),
+    "Send both renders, or neither.",
+  );
 export type StripProof = z.infer<typeof StripProof>;
 
 const MAX_PROOF_BYTES = 8 * 1024 * 1024;
@@ -135,3 +152,9 @@ export const stripApi = {
     reply: Done,
   },
 } as const satisfies Record<string, Endpoint>;
+
+/** All the pictures of one edition lie side by side. */
+export const pathOfPicture = (
+  { print }: Pick<Strip, "print">,
+  picture: StripPicture,
+): string => print.replace(/print$/, picture);

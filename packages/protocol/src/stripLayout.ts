@@ -27,6 +27,7 @@ export interface StripLayout extends Size {
   cells: readonly [Rect, Rect, Rect, Rect];
   /** A sticker stays inside its place, which covers only corners of cells. */
   stickers: readonly [Rect, Rect, Rect];
+  /** The title and the date. */
   date?: Rect;
 }
 
@@ -66,6 +67,18 @@ export const PRINT: StripLayout = {
 
 export const STRIP_LAYOUTS = { cover: COVER, print: PRINT };
 export type StripFormat = keyof typeof STRIP_LAYOUTS;
+
+/** What the server makes from a finished print, when it is asked for. */
+export type PrintCopy = "sheet" | "story";
+/** The pictures that can be saved and shared. */
+export type ExportFormat = StripFormat | PrintCopy;
+
+export const PICTURE_SIZES: Record<ExportFormat, Size & { dpi?: number }> = {
+  print: { width: PRINT.width, height: PRINT.height, dpi: 300 },
+  cover: { width: COVER.width, height: COVER.height },
+  sheet: { width: 2 * PRINT.width, height: PRINT.height, dpi: 300 },
+  story: { width: 1080, height: 1920 },
+};
 
 /** The largest part of a picture that has the cell's shape, in the picture's pixels. */
 export function cropFor(picture: Size, cell: Size, focus: Focus): Rect {

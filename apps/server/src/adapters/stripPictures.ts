@@ -11,8 +11,8 @@ import {
   type Stickers,
   type StripFormat,
   type StripLayout,
-  type StripPicture,
 } from "@booth/protocol";
+import { dateStamp } from "./dateStamp";
 import {
   checkHeader,
   decoding,
@@ -31,7 +31,7 @@ const BLEED = 2;
 
 export interface StripParts {
   /** Gives the frame to stamp on. Its cells may hold anything. */
-  frameOf(format: StripFormat, size: Size): Promise<Bitmap>;
+  frameOf(format: StripFormat, layout: StripLayout): Promise<Bitmap>;
   /** A seat that is not here is blanked. One whose cut has been lost keeps its cell as it is. */
   seats: { index: number; cut: Uint8Array | null; focus: Focus }[];
   stickers: Stickers;
@@ -52,9 +52,18 @@ const decodeStored = async (file: Uint8Array | null) =>
 export const decodeFrame = async (file: Uint8Array | null, size: Size) =>
   (await decodeStored(file)) ?? filled(size, "#FFFFFF");
 
+/** The frame of a strip that no device could draw: white, with blank cells and the date. */
+export async function plainFrame(layout: StripLayout, shotOn: string | null) {
+  const sheet = filled(layout, "#FFFFFF");
+  for (const cell of layout.cells) paste(sheet, filled(cell, BLANK_CELL), cell);
+  if (layout.date && shotOn)
+    await overlay(sheet, dateStamp(shotOn, layout.date), layout.date);
+  return sheet;
+}
+
 /** Pastes each cut into its cell, and draws the stickers over them. */
 export const stampStrip = (parts: StripParts) =>
-  queuePictureWork(async (): Promise<Record<StripPicture, Uint8Array>> => {
+  queuePictureWork(async () => {
     const cover = await parts.frameOf("cover", COVER);
     const print = await parts.frameOf("print", PRINT);
     const sheets = new Map([
@@ -62,6 +71,7 @@ export const stampStrip = (parts: StripParts) =>
       [PRINT, print],
     ] satisfies [StripLayout, Bitmap][]);
 
+    const lostSeats: number[] = [];
     for (const index of COVER.cells.keys()) {
       const seat = parts.seats.find((each) => each.index === index);
       const cut = await decodeStored(seat?.cut ?? null);
@@ -71,6 +81,7 @@ export const stampStrip = (parts: StripParts) =>
         else if (cut) paste(sheet, await fit(cut, cell, seat.focus), cell);
       }
       if (cut) release(cut);
+      else if (seat) lostSeats.push(index);
     }
     for (const [{ stickers: places }, sheet] of sheets) {
       for (const [index, place] of places.entries()) {
@@ -85,7 +96,7 @@ export const stampStrip = (parts: StripParts) =>
       thumbnail: await encodeThumbnail(cover),
     };
     sheets.forEach(release);
-    return pictures;
+    return { ...pictures, lostSeats };
   });
 
 export const encodeThumbnail = (cover: Bitmap) =>

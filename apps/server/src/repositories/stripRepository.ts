@@ -9,6 +9,7 @@ import { PERSON_COLUMNS, toPerson } from "./personRow";
 const toRow = ({ keys, members: _, ...strip }: StripRecord): StripRow => ({
   ...strip,
   practiceSeats: JSON.stringify(strip.practiceSeats),
+  lostSeats: JSON.stringify(strip.lostSeats),
   coverKey: keys.cover,
   printKey: keys.print,
   thumbnailKey: keys.thumbnail,
@@ -204,6 +205,7 @@ export class StripRepository {
     return rows.map(({ coverKey, printKey, thumbnailKey, ...strip }) => ({
       ...strip,
       practiceSeats: JSON.parse(strip.practiceSeats) as number[],
+      lostSeats: JSON.parse(strip.lostSeats) as number[],
       keys: { cover: coverKey, print: printKey, thumbnail: thumbnailKey },
       members: members
         .filter((member) => member.stripId === strip.id)

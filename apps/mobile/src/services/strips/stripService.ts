@@ -13,7 +13,7 @@ import type { BoothTracker } from "../booth/boothTracker";
 import type { Http } from "../transport/http";
 import type { Realtime } from "../transport/realtime";
 
-/** A cover and a print, as base64. */
+/** A cover and a print, as base64. With neither, the strip is on plain paper. */
 export type Renders = Pick<StripProof, "cover" | "print">;
 
 export class StripService {
@@ -33,10 +33,14 @@ export class StripService {
   }
 
   /** Archives the booth as the host saw it. */
-  async confirm(booth: Booth, render: () => Promise<Renders>): Promise<Strip> {
+  async confirm(
+    booth: Booth,
+    render: () => Promise<Renders>,
+    { acceptsLostCuts = false } = {},
+  ): Promise<Strip> {
     const params = { stripId: booth.id };
     const { visibilityDraft: visibility, stickers } = booth;
-    const body = { ...(await render()), visibility, stickers };
+    const body = { ...(await render()), visibility, stickers, acceptsLostCuts };
     const strip = this.report(
       await this.http.call(stripApi.confirm, { params, body }),
     );

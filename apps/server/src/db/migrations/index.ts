@@ -4,6 +4,7 @@ import * as booths from "./booths";
 import * as practiceGuests from "./practiceGuests";
 import * as rounds from "./rounds";
 import * as safety from "./safety";
+import * as stripPoses from "./stripPoses";
 import * as strips from "./strips";
 import * as upkeep from "./upkeep";
 import * as userKinds from "./userKinds";
@@ -20,4 +21,5 @@ export const migrations: Record<string, Migration> = {
   "0007-user-kinds": userKinds,
   "0008-rounds": rounds,
   "0009-practice-guests": practiceGuests,
+  "0010-strip-poses": stripPoses,
 };

@@ -1,3 +1,5 @@
+import type { PoseId } from "@booth/protocol";
+
 export interface StripRow {
   id: string;
   revision: number;
@@ -6,10 +8,12 @@ export interface StripRow {
   printKey: string;
   thumbnailKey: string;
   frameStyleId: string;
+  poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;
   shownAt: number | null;
   practiceSeats: string;
+  lostSeats: string;
 }
 
 export interface StripTables {

@@ -3,13 +3,15 @@ import {
   SEAT_COUNT,
   stripApi,
   type Person,
+  type PoseId,
+  type PrintCopy,
   type Strip,
   type StripPicture,
 } from "@booth/protocol";
 import type { BoothRecord } from "../booth/record";
 import { voiceOf } from "../booth/seats";
 
-export type PictureKeys = Record<StripPicture, string>;
+export type PictureKeys = Record<Exclude<StripPicture, PrintCopy>, string>;
 
 export interface MemberRecord {
   seatIndex: number;
@@ -25,6 +27,7 @@ export interface StripRecord {
   edition: number;
   keys: PictureKeys;
   frameStyleId: string;
+  poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;
   /** Its place in the Archive. Null while it is private. */
@@ -33,6 +36,8 @@ export interface StripRecord {
   members: MemberRecord[];
   /** The cells that show practice guests. */
   practiceSeats: number[];
+  /** The cells that are blank because their cut was lost before Confirm. */
+  lostSeats: number[];
 }
 
 export const memberOf = (strip: StripRecord, userId: string) =>
@@ -64,6 +69,7 @@ export function viewOf(strip: StripRecord): Strip {
     thumbnail: addressOf("thumbnail"),
     visibility: strip.shownAt === null ? "private" : "shown",
     frameStyleId: strip.frameStyleId,
+    poseId: strip.poseId,
     shotOn: strip.shotOn,
     archivedAt: strip.archivedAt,
     members: Array.from({ length: SEAT_COUNT }, (_, seatIndex) => {
@@ -73,6 +79,7 @@ export function viewOf(strip: StripRecord): Strip {
         seatIndex,
         person,
         ...(strip.practiceSeats.includes(seatIndex) && { isPractice: true }),
+        ...(strip.lostSeats.includes(seatIndex) && { isLost: true }),
         voice: voice && {
           path: pathOf(stripApi.voice, { stripId, voiceId: voice.id }),
           ms: voice.ms,

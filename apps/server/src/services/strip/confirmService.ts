@@ -1,7 +1,7 @@
 import { Refusal, type Strip, type StripProof } from "@booth/protocol";
 import type { BoothRecord } from "../../domain/booth/record";
 import { reduce, type BoothAction } from "../../domain/booth/reduce";
-import { membersFrom, type PictureKeys } from "../../domain/strip/record";
+import { membersFrom, type StripRecord } from "../../domain/strip/record";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { Caller } from "../account/sessionService";
@@ -38,8 +38,15 @@ export class ConfirmService {
       reduce(booth, action, this.deps.clock.now());
       if (booth.state === "closed") return this.strips.find(caller, boothId);
 
-      const keys = await this.pictures.fromProof(booth, proof);
-      await this.pictures.keepIf(keys, () => this.archive(booth, action, keys));
+      const made = await this.pictures.fromProof(booth, proof);
+      await this.pictures.keepIf(made.keys, () =>
+        this.archive(booth, action, made),
+      );
+      if (made.lostSeats.length > 0)
+        this.deps.log.warn(
+          { boothId },
+          "A strip was confirmed without a cut whose file is lost",
+        );
     }
   }
 
@@ -47,21 +54,21 @@ export class ConfirmService {
   private archive(
     drawn: BoothRecord,
     action: BoothAction,
-    keys: PictureKeys,
+    made: Pick<StripRecord, "keys" | "frameStyleId" | "lostSeats">,
   ): Promise<boolean> {
     return this.changes.transact(async (tx) => {
       const locked = await tx.booths.lock(drawn.id);
       if (!locked || !isAsDrawn(locked, drawn)) return false;
       const booth = await tx.apply(locked, action);
-      const { id, frameStyleId, shotOn, closedAt, visibilityDraft } = booth;
+      const { id, poseId, shotOn, closedAt, visibilityDraft } = booth;
       if (shotOn === null || closedAt === null)
         throw new Error("An archived booth has its dates.");
       await tx.strips.insert({
         id,
         revision: 1,
         edition: 1,
-        keys,
-        frameStyleId,
+        ...made,
+        poseId,
         shotOn,
         archivedAt: closedAt,
         shownAt:

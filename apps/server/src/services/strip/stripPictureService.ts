@@ -1,7 +1,13 @@
-import { CENTRED, Refusal, type StripProof } from "@booth/protocol";
+import {
+  CENTRED,
+  PLAIN_FRAME_ID,
+  Refusal,
+  type StripProof,
+} from "@booth/protocol";
 import {
   decodeFrame,
   decodeRender,
+  plainFrame,
   stampStrip,
   type StripParts,
 } from "../../adapters/stripPictures";
@@ -29,11 +35,30 @@ export const NO_ROLL: Roll = {
 export class StripPictureService {
   constructor(private readonly files: MediaService) {}
 
-  /** Stamps the host's renders. */
-  fromProof(roll: Roll, proof: StripProof): Promise<PictureKeys> {
-    return this.stamp(roll, (format, size) =>
-      decodeRender(Buffer.from(proof[format], "base64"), size),
-    );
+  /** Stamps the host's renders, or plain paper. A lost cut is refused until the host accepts it. */
+  async fromProof(booth: BoothRecord, proof: StripProof) {
+    const made = await this.stamp(booth, (format, layout) => {
+      const render = proof[format];
+      return render === undefined
+        ? plainFrame(layout, booth.shotOn)
+        : decodeRender(Buffer.from(render, "base64"), layout);
+    });
+    const { lostSeats } = made;
+    if (lostSeats.length > 0 && !proof.acceptsLostCuts) {
+      const names = booth.seats
+        .filter(({ index }) => lostSeats.includes(index))
+        .map(({ person }) => `${person.displayName}'s`);
+      throw new Refusal(
+        "cut_lost",
+        `The server has lost ${names.join(" and ")} cut. Confirm again to leave a blank in its place.`,
+      );
+    }
+    return {
+      keys: await this.save(made),
+      frameStyleId:
+        proof.print === undefined ? PLAIN_FRAME_ID : booth.frameStyleId,
+      lostSeats,
+    };
   }
 
   /** Stamps a strip's own pictures again. */
@@ -42,9 +67,10 @@ export class StripPictureService {
       this.files.find(keys.cover),
       this.files.find(keys.print),
     ]);
-    return this.stamp(roll, (format, size) =>
+    const made = await this.stamp(roll, (format, size) =>
       decodeFrame({ cover, print }[format], size),
     );
+    return this.save(made);
   }
 
   /** Discards the pictures unless `commit` says that a row now names them. */
@@ -64,10 +90,7 @@ export class StripPictureService {
     return this.files.discard(Object.values(keys));
   }
 
-  private async stamp(
-    roll: Roll,
-    frameOf: StripParts["frameOf"],
-  ): Promise<PictureKeys> {
+  private async stamp(roll: Roll, frameOf: StripParts["frameOf"]) {
     const { files } = this;
     const people = roll.seats.map(async (seat) => {
       const take = pictureOf(seat);
@@ -79,7 +102,13 @@ export class StripPictureService {
       return { index: guest.index, cut, focus: CENTRED };
     });
     const seats = await Promise.all([...people, ...animals]);
-    const made = await stampStrip({ frameOf, seats, stickers: roll.stickers });
+    return stampStrip({ frameOf, seats, stickers: roll.stickers });
+  }
+
+  private async save(
+    made: Record<keyof PictureKeys, Uint8Array>,
+  ): Promise<PictureKeys> {
+    const { files } = this;
     const [cover, print, thumbnail] = await Promise.all([
       files.save(made.cover, "jpg"),
       files.save(made.print, "jpg"),

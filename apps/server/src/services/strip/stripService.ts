@@ -1,12 +1,17 @@
 import {
+  jpegWithDpi,
+  PICTURE_SIZES,
   Refusal,
   type Page,
+  type PrintCopy,
   type Strip,
   type StripPage,
   type StripPicture,
   type StripQuery,
   type Visibility,
 } from "@booth/protocol";
+import { LRUCache } from "lru-cache";
+import { copyPrint } from "../../adapters/printCopies";
 import { voiceOf } from "../../domain/booth/seats";
 import {
   memberIdsOf,
@@ -18,6 +23,8 @@ import type { Dependencies } from "../dependencies";
 import type { MediaFile, MediaService } from "../media/mediaService";
 import { requireAccount, type Caller } from "../account/sessionService";
 
+const COPY_CACHE_BYTES = 8 * 1024 * 1024;
+
 const viewOfPage = ({ items, nextCursor }: Page<StripRecord>): StripPage => ({
   items: items.map(viewOf),
   nextCursor,
@@ -25,6 +32,19 @@ const viewOfPage = ({ items, nextCursor }: Page<StripRecord>): StripPage => ({
 
 /** Finished strips: who may see them, and where they are listed. */
 export class StripService {
+  /** Sheets and stories are never stored. Four friends who ask for one share its making. */
+  private readonly copies = new LRUCache<
+    string,
+    Uint8Array,
+    { printKey: string; copy: PrintCopy }
+  >({
+    maxSize: COPY_CACHE_BYTES,
+    sizeCalculation: (bytes) => bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: { printKey, copy } }) =>
+      copyPrint((await this.files.read(printKey)).bytes, copy),
+  });
+
   constructor(
     private readonly deps: Dependencies,
     private readonly files: MediaService,
@@ -48,7 +68,21 @@ export class StripService {
   ): Promise<MediaFile> {
     const strip = await this.requireVisible(caller, address.stripId);
     if (address.edition !== strip.edition) throw new Refusal("not_found");
-    return this.files.read(strip.keys[address.picture]);
+    const { picture } = address;
+    if (picture === "thumbnail") return this.files.read(strip.keys.thumbnail);
+    const printKey = strip.keys.print;
+    const bytes =
+      picture === "sheet" || picture === "story"
+        ? await this.copies.forceFetch(`${picture} of ${printKey}`, {
+            context: { printKey, copy: picture },
+          })
+        : (await this.files.read(strip.keys[picture])).bytes;
+    // Stated on the way out, so that it holds for a print stored by any version.
+    const { dpi } = PICTURE_SIZES[picture];
+    return {
+      bytes: dpi ? jpegWithDpi(bytes, dpi) : bytes,
+      contentType: "image/jpeg",
+    };
   }
 
   async voice(
