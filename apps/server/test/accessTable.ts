@@ -13,6 +13,9 @@ const ALL = (outcome) => Array(5).fill(outcome);
 const SIGNED_IN = ["unauthorized", OK, OK, OK, OK];
 const registered = (outcomes) => outcomes.with(2, "account_needed");
 const members = (refusal) => ["unauthorized", refusal, OK, OK, OK];
+const NEEDS_PASSWORD = registered(
+  ALL("wrong_password").with(0, "unauthorized"),
+);
 const HOST_ONLY = [
   "unauthorized",
   "no_such_booth",
@@ -90,6 +93,8 @@ export const ROUTES = {
     outcomes: ALL(OK),
     send: () => ({ body: { token: "unknown" } }),
   },
+  "PUT /api/sessions/cookie": { outcomes: SIGNED_IN },
+  "POST /api/sessions/cookie": { outcomes: ALL("unauthorized") },
   "POST /api/password/reset-links": {
     outcomes: ALL("no_mail"),
     send: ({ emails }) => ({ body: { email: emails[0] } }),
@@ -119,6 +124,16 @@ export const ROUTES = {
   },
   "GET /api/me": { outcomes: SIGNED_IN },
   "DELETE /api/me": { at: "archived", outcomes: SIGNED_IN },
+  "PUT /api/me/password": {
+    outcomes: NEEDS_PASSWORD,
+    send: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
+  },
+  "PUT /api/me/email": {
+    outcomes: NEEDS_PASSWORD,
+    send: () => ({
+      body: { currentPassword: PASSWORD, email: "new@example.test" },
+    }),
+  },
   "PUT /api/me/profile": {
     outcomes: SIGNED_IN,
     send: () => ({ body: { displayName: "Renamed" } }),

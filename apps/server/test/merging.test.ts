@@ -32,6 +32,7 @@ test("adding an email keeps the person, their seat, portrait and rolls, and ends
     displayName: "Dev",
     portrait,
     isNameOnly: false,
+    hasPassword: true,
   });
   expect(await merge(dev, session)).toEqual(account);
   expect((await signIn(t.server, DEV.email)).account).toEqual(account);

@@ -40,6 +40,16 @@ export const SignUpForm = SignInForm.extend({ password: NewPassword });
 export const ResetForm = z.object({ password: NewPassword });
 export type ResetForm = z.infer<typeof ResetForm>;
 
+const CurrentPassword = z.object({
+  currentPassword: SignInForm.shape.password,
+});
+
+export const PasswordChange = CurrentPassword.extend({ password: NewPassword });
+export type PasswordChange = z.infer<typeof PasswordChange>;
+
+export const EmailChange = CurrentPassword.extend({ email: Email });
+export type EmailChange = z.infer<typeof EmailChange>;
+
 export const ProfileForm = z.object({ displayName: DisplayName });
 export type ProfileForm = z.infer<typeof ProfileForm>;
 
@@ -54,6 +64,7 @@ export const Account = z.object({
   portrait: MediaPath.nullable(),
   /** Came by an invite, and has neither an email nor a provider yet. */
   isNameOnly: z.boolean().default(false),
+  hasPassword: z.boolean().default(false),
 });
 export type Account = z.infer<typeof Account>;
 
@@ -63,6 +74,13 @@ export type Session = z.infer<typeof Session>;
 export const Merge = z.object({ nameOnlyToken: Secret, accountToken: Secret });
 export type Merge = z.infer<typeof Merge>;
 
+const NAME_ONLY_COOKIE_PATH = "/api/sessions/cookie";
+/**
+ * The session's own cookie is hidden from scripts, so it counts only together with this one, which
+ * a page can delete even offline.
+ */
+export const RESTORABLE_COOKIE = "restorable";
+
 export const accountApi = {
   signUp: {
     method: "POST",
@@ -70,6 +88,7 @@ export const accountApi = {
     summary: "Create an account and sign in to it",
     access: "anyone",
     body: SignUpForm,
+    takesRequestKey: true,
     reply: Session,
   },
   signIn: {
@@ -87,6 +106,20 @@ export const accountApi = {
     access: "anyone",
     body: z.object({ token: Secret }),
     reply: Done,
+  },
+  saveCookie: {
+    method: "PUT",
+    path: NAME_ONLY_COOKIE_PATH,
+    summary: "Keep my session in a cookie, if I have only a name",
+    access: "account",
+    reply: Done,
+  },
+  restoreFromCookie: {
+    method: "POST",
+    path: NAME_ONLY_COOKIE_PATH,
+    summary: "Get back the name-only session that this browser's cookie holds",
+    access: "anyone",
+    reply: Session,
   },
   merge: {
     method: "POST",
@@ -111,6 +144,7 @@ export const accountApi = {
     summary: "Whose password a reset link would replace, without using it",
     access: "anyone",
     body: z.object({ token: Secret }),
+    takesRequestKey: true,
     reply: Account.pick({ email: true }),
   },
   resetPassword: {
@@ -119,13 +153,32 @@ export const accountApi = {
     summary: "Choose a new password with a reset link's token, and sign in",
     access: "anyone",
     body: ResetForm.extend({ token: Secret }),
+    takesRequestKey: true,
     reply: Session,
+  },
+  changePassword: {
+    method: "PUT",
+    path: "/api/me/password",
+    summary: "Change my password, and sign my other devices out",
+    access: "registered",
+    body: PasswordChange,
+    takesRequestKey: true,
+    reply: Done,
+  },
+  changeEmail: {
+    method: "PUT",
+    path: "/api/me/email",
+    summary: "Change my email, which voids my reset links",
+    access: "registered",
+    body: EmailChange,
+    reply: Account,
   },
   deleteAccount: {
     method: "DELETE",
     path: "/api/me",
     summary: "Delete my account, and blank my cut in every strip",
     access: "account",
+    takesRequestKey: true,
     /** False if a cut could not be removed yet. The server keeps trying. */
     reply: z.object({ isComplete: z.boolean() }),
   },
@@ -203,6 +256,7 @@ export const handoverApi = {
     summary: "Swap a one-time code for a session",
     access: "anyone",
     body: Handover,
+    takesRequestKey: true,
     reply: Session,
   },
 } as const satisfies Record<string, Endpoint>;

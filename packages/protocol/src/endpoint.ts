@@ -14,6 +14,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The largest body, where that is more than a small JSON object. */
   maxBytes?: number;
+  /** A second try would be refused, unless it carries the first one's `REQUEST_KEY_HEADER`. */
+  takesRequestKey?: true;
   /** JSON, or `Bytes` for a file. */
   reply: z.ZodType;
 }
@@ -43,6 +45,9 @@ export const MediaPath = z.string().startsWith("/api/");
 
 /** A request may carry a `Moment` here, after which it is refused as `too_late`. */
 export const NOT_AFTER_HEADER = "x-not-after";
+
+/** A random UUID that the caller keeps secret. A repeat with the same one gets the first result. */
+export const REQUEST_KEY_HEADER = "idempotency-key";
 
 export const PageQuery = z.object({ cursor: z.string().max(100).optional() });
 

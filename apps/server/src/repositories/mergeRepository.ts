@@ -10,7 +10,7 @@ export class MergeRepository {
   constructor(private readonly db: Db) {}
 
   async moveSignIns(fromId: string, toId: string): Promise<void> {
-    for (const table of ["sessions", "identities"] as const) {
+    for (const table of ["sessions", "identities", "tickets"] as const) {
       await this.db
         .updateTable(table)
         .set({ userId: toId })

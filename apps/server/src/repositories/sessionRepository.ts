@@ -33,8 +33,12 @@ export class SessionRepository {
     return row?.userId;
   }
 
-  async removeAllOf(userId: string): Promise<void> {
-    await this.db.deleteFrom("sessions").where("userId", "=", userId).execute();
+  async removeAllOf(userId: string, exceptHash = ""): Promise<void> {
+    await this.db
+      .deleteFrom("sessions")
+      .where("userId", "=", userId)
+      .where("tokenHash", "!=", exceptHash)
+      .execute();
   }
 
   async removeExpired(now: number): Promise<void> {

@@ -11,6 +11,7 @@ export const toAccount = (user: User): Account => ({
   displayName: user.displayName,
   email: user.email,
   isNameOnly: user.kind === "nameOnly",
+  hasPassword: user.passwordHash !== null,
 });
 
 const holdUser = compiledOnce((db, { id }: { id: string }) =>

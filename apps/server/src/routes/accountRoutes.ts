@@ -43,19 +43,36 @@ export function accountRoutes(
 
   route(handoverApi.begin, ({ caller }) => handovers.begin(caller));
   route(handoverApi.owner, ({ body }) => handovers.owner(body.code));
-  route(handoverApi.finish, ({ body }) => handovers.finish(body.code));
+  route(handoverApi.finish, ({ body, requestKey }) =>
+    handovers.finish(body.code, requestKey),
+  );
 
   route(accountApi.askForReset, async ({ body, address }) => {
     await resets.mailLink(body.email, address);
     return {};
   });
-  route(accountApi.checkResetLink, ({ body }) => resets.check(body.token));
-  route(accountApi.resetPassword, ({ body, gone }) =>
-    resets.reset(body.token, body.password, gone),
+  route(accountApi.checkResetLink, ({ body, requestKey }) =>
+    resets.check(body.token, requestKey),
   );
-  route(accountApi.deleteAccount, async ({ caller }) => ({
-    isComplete: await accountStatus.delete(caller.userId),
-  }));
+  route(accountApi.resetPassword, (call) =>
+    resets.reset(call.body.token, call.body.password, call),
+  );
+  route(accountApi.changePassword, async (call) => {
+    await passwords.changePassword(call.body, call);
+    return {};
+  });
+  route(accountApi.changeEmail, (call) =>
+    passwords.changeEmail(call.body, call),
+  );
+  route(
+    accountApi.deleteAccount,
+    async (call) => ({
+      isComplete: await accountStatus.delete(call.caller.userId, call),
+    }),
+    async (refusal, secrets) => ({
+      isComplete: await accountStatus.recoverDeletion(refusal, secrets),
+    }),
+  );
 
   route(accountApi.me, ({ caller }) => profiles.me(caller));
   route(accountApi.saveProfile, ({ caller, body }) =>

@@ -9,6 +9,7 @@ import type { ZodType } from "zod";
 import type { RequestContext } from "../services/runtime/requestContext";
 import { accountRoutes } from "./accountRoutes";
 import { boothRoutes } from "./boothRoutes";
+import { cookieRoutes } from "./cookieRoutes";
 import { sendFailure } from "./failures";
 import { addSecurityHeaders } from "./headers";
 import { addRequestHooks } from "./hooks";
@@ -61,6 +62,7 @@ export async function registerRoutes(
 
   const route = createRouter(app, context);
   accountRoutes(route, services);
+  await cookieRoutes(app, route, context);
   socialRoutes(app, context);
   boothRoutes(route, services);
   inviteRoutes(app, route, settings);

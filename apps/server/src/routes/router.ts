@@ -1,12 +1,15 @@
 import {
   Bytes,
+  Id,
   Refusal,
   RefusalBody,
+  REQUEST_KEY_HEADER,
   type Endpoint,
   type EndpointReply,
   type EndpointRequest,
 } from "@booth/protocol";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
 import { isLocalRequest } from "../config/loopback";
 import type { RequestContext } from "../services/runtime/requestContext";
 import type { MediaFile } from "../services/media/mediaService";
@@ -14,21 +17,39 @@ import type { Caller } from "../services/account/sessionService";
 import { sendFailure } from "./failures";
 import { UploadReservation } from "./uploadReservation";
 
-type Call<E extends Endpoint> = EndpointRequest<E> & {
-  caller: E["access"] extends "anyone" ? null : Caller;
-  address: string;
-  isLocal: boolean;
-  /** Fires if the caller hangs up before the answer. */
-  gone: AbortSignal;
-};
+const KeyHeaders = z.looseObject({ [REQUEST_KEY_HEADER]: Id.optional() });
+
+const secretsOf = ({ headers }: FastifyRequest) => ({
+  token: headers.authorization?.replace(/^Bearer /i, "") ?? "",
+  requestKey: headers[REQUEST_KEY_HEADER]?.toString(),
+});
+type Secrets = ReturnType<typeof secretsOf>;
+
+type Call<E extends Endpoint> = EndpointRequest<E> &
+  Secrets & {
+    /** For cookies. */
+    reply: FastifyReply;
+    caller: E["access"] extends "anyone" ? null : Caller;
+    address: string;
+    isLocal: boolean;
+    /** Fires if the caller hangs up before the answer. */
+    gone: AbortSignal;
+  };
 type Result<E extends Endpoint> = E["reply"] extends typeof Bytes
   ? MediaFile
   : EndpointReply<E>;
+
+/** For a request that ends its own session: answers its repeat, or throws `refusal` again. */
+type Recover<E extends Endpoint> = (
+  refusal: unknown,
+  secrets: Secrets,
+) => Promise<Result<E>>;
 
 /** Serves one endpoint of the protocol: checks access, parses the request, shapes the reply. */
 export type Route = <E extends Endpoint>(
   endpoint: E,
   handle: (call: Call<E>) => Promise<Result<E>> | Result<E>,
+  recover?: Recover<E>,
 ) => void;
 
 export function createRouter(
@@ -42,6 +63,7 @@ export function createRouter(
   return <E extends Endpoint>(
     endpoint: E,
     handle: (call: Call<E>) => Promise<Result<E>> | Result<E>,
+    recover?: Recover<E>,
   ) => {
     const { access, maxBytes } = endpoint;
     app.route({
@@ -52,8 +74,14 @@ export function createRouter(
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request, reply) {
         if (access === "anyone") return;
-        const token = request.headers.authorization?.replace(/^Bearer /i, "");
-        const caller = await sessions.authenticate(token ?? "", access);
+        const secrets = secretsOf(request);
+        let caller: Caller;
+        try {
+          caller = await sessions.authenticate(secrets.token, access);
+        } catch (refusal) {
+          if (!recover) throw refusal;
+          return reply.send(await recover(refusal, secrets));
+        }
         if (!limits.admitAccount(caller.userId)) throw new Refusal("busy");
         callers.set(request, caller);
         if (maxBytes)
@@ -79,6 +107,8 @@ export function createRouter(
           caller,
           address,
           isLocal,
+          reply,
+          ...secretsOf(request),
           get gone() {
             return hangUpOf(reply);
           },
@@ -105,10 +135,19 @@ function hangUpOf({ raw }: FastifyReply): AbortSignal {
   return controller.signal;
 }
 
-function schemaOf({ summary, access, params, query, body, reply }: Endpoint) {
+function schemaOf({
+  summary,
+  access,
+  params,
+  query,
+  body,
+  reply,
+  takesRequestKey,
+}: Endpoint) {
   return {
     summary,
     security: access === "anyone" ? [] : [{ sessionToken: [] }],
+    ...(takesRequestKey && { headers: KeyHeaders }),
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),

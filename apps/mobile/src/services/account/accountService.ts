@@ -5,7 +5,9 @@ import {
   siteApi,
   socialApi,
   type Account,
+  type EmailChange,
   type HandoverOwner,
+  type PasswordChange,
   type ProfileForm,
   type Session,
   type SignInForm,
@@ -18,7 +20,7 @@ const CROWD_PAUSE_MS = 2000;
 const CROWD_LIMIT_MS = 3 * 60 * 1000;
 
 /** The server hashes a few passwords a second, and answers `busy` when more arrive together. */
-async function waitOutCrowd(send: () => Promise<Session>): Promise<Session> {
+async function waitOutCrowd<T>(send: () => Promise<T>): Promise<T> {
   const giveUpAt = Date.now() + CROWD_LIMIT_MS;
   for (;;) {
     try {
@@ -38,8 +40,10 @@ export class AccountService {
     return this.http.call(siteApi.site, {});
   }
 
-  signUp(body: SignInForm): Promise<Session> {
-    return waitOutCrowd(() => this.http.call(accountApi.signUp, { body }));
+  signUp(body: SignInForm, requestKey?: string): Promise<Session> {
+    return waitOutCrowd(() =>
+      this.http.call(accountApi.signUp, { body }, { requestKey }),
+    );
   }
 
   signIn(body: SignInForm): Promise<Session> {
@@ -63,30 +67,70 @@ export class AccountService {
     return this.http.call(handoverApi.owner, { body: { code } });
   }
 
-  finishHandover(code: string): Promise<Session> {
-    return this.http.call(handoverApi.finish, { body: { code } });
+  finishHandover(code: string, requestKey?: string): Promise<Session> {
+    return this.http.call(
+      handoverApi.finish,
+      { body: { code } },
+      { requestKey },
+    );
   }
 
   async askForReset(email: string): Promise<void> {
     await this.http.call(accountApi.askForReset, { body: { email } });
   }
 
-  checkResetLink(token: string): Promise<Pick<Account, "email">> {
-    return this.http.call(accountApi.checkResetLink, { body: { token } });
-  }
-
-  resetPassword(token: string, password: string): Promise<Session> {
-    const body = { token, password };
-    return waitOutCrowd(() =>
-      this.http.call(accountApi.resetPassword, { body }),
+  checkResetLink(
+    token: string,
+    requestKey?: string,
+  ): Promise<Pick<Account, "email">> {
+    return this.http.call(
+      accountApi.checkResetLink,
+      { body: { token } },
+      { requestKey },
     );
   }
 
-  deleteAccount() {
+  resetPassword(
+    token: string,
+    password: string,
+    requestKey?: string,
+  ): Promise<Session> {
+    const body = { token, password };
+    return waitOutCrowd(() =>
+      this.http.call(accountApi.resetPassword, { body }, { requestKey }),
+    );
+  }
+
+  async changePassword(
+    body: PasswordChange,
+    requestKey?: string,
+  ): Promise<void> {
+    await waitOutCrowd(() =>
+      this.http.call(accountApi.changePassword, { body }, { requestKey }),
+    );
+  }
+
+  changeEmail(body: EmailChange): Promise<Account> {
+    return waitOutCrowd(() => this.http.call(accountApi.changeEmail, { body }));
+  }
+
+  async saveCookie(): Promise<void> {
+    await this.http.call(accountApi.saveCookie, {}, { inBackground: true });
+  }
+
+  restoreFromCookie(): Promise<Session> {
+    return this.http.call(
+      accountApi.restoreFromCookie,
+      {},
+      { inBackground: true },
+    );
+  }
+
+  deleteAccount(requestKey?: string) {
     return this.http.call(
       accountApi.deleteAccount,
       {},
-      { outlivesSession: true },
+      { outlivesSession: true, requestKey },
     );
   }
 

@@ -3,6 +3,7 @@ import {
   pathOf,
   readRefusal,
   Refusal,
+  REQUEST_KEY_HEADER,
   type Endpoint,
   type EndpointInput,
   type EndpointReply,
@@ -37,6 +38,8 @@ export interface CallOptions {
   /** Nobody is waiting to hear whether this change was made. */
   inBackground?: boolean;
   timeoutMs?: number;
+  /** The same for each try, at an endpoint that takes one. */
+  requestKey?: string;
 }
 
 interface Limits {
@@ -79,7 +82,7 @@ export class Http {
     options: CallOptions = {},
   ): Promise<EndpointReply<E>> {
     const { method, access, maxBytes } = endpoint;
-    const { onProgress } = options;
+    const { onProgress, requestKey } = options;
     const { timeoutMs = maxBytes ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS } = options;
     const { params, query = {}, body } = input as Parts;
     const search = Object.entries(query)
@@ -100,6 +103,7 @@ export class Http {
         headers: {
           ...bearer(token),
           ...(body !== undefined && { "content-type": contentType }),
+          ...(requestKey && { [REQUEST_KEY_HEADER]: requestKey }),
           ...(notAfter && { [NOT_AFTER_HEADER]: String(notAfter) }),
         },
         body: isFile ? body : JSON.stringify(body),

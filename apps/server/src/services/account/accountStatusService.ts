@@ -4,7 +4,14 @@ import type { BoothService } from "../booth/boothService";
 import type { CutRemovalService } from "../strip/cutRemovalService";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
+import { RepeatableRequest } from "./repeatableRequest";
 import type { SessionService } from "./sessionService";
+
+/** The request by which people delete their own account. */
+interface OwnRequest {
+  token: string;
+  requestKey?: string;
+}
 
 /** Suspends and deletes accounts. */
 export class AccountStatusService {
@@ -48,7 +55,7 @@ export class AccountStatusService {
    * The account is closed in one transaction, and its pictures are redone after that. If this is
    * cut short, `finishDeletions` takes it up again. Says whether everything is gone already.
    */
-  async delete(userId: string): Promise<boolean> {
+  async delete(userId: string, own?: OwnRequest): Promise<boolean> {
     const { store, publisher } = this.deps;
     await store.transaction(async (tx) => {
       await tx.users.update(userId, {
@@ -59,15 +66,26 @@ export class AccountStatusService {
       });
       await tx.identities.removeAllOf(userId);
       await this.sessions.revokeAll(tx, userId);
+      if (own) await this.deletionOf(own).markDeleted(tx, userId);
     });
     publisher.disconnect(userId);
     return this.erase(userId);
+  }
+
+  /** Answers as `delete` does if this very request ended its session, and else throws `refusal`. */
+  async recoverDeletion(refusal: unknown, own: OwnRequest): Promise<boolean> {
+    const remaining = await this.deletionOf(own).recover(refusal);
+    return remaining ? this.erase(remaining.id) : true;
   }
 
   async finishDeletions(): Promise<void> {
     for (const userId of await this.deps.store.users.idsBeingDeleted()) {
       await this.erase(userId);
     }
+  }
+
+  private deletionOf({ token, requestKey }: OwnRequest): RepeatableRequest {
+    return new RepeatableRequest(this.deps, requestKey, `delete ${token}`);
   }
 
   private async erase(userId: string): Promise<boolean> {

@@ -7,6 +7,7 @@ import {
 import type { Dependencies } from "../dependencies";
 import type { TryLimiter } from "../runtime/tryLimiter";
 import { OneTimeSecrets } from "./oneTimeSecrets";
+import { RepeatableRequest } from "./repeatableRequest";
 import type { Caller, SessionService } from "./sessionService";
 
 const LIFE_MS = HANDOVER_MINUTES * 60 * 1000;
@@ -43,11 +44,28 @@ export class HandoverService {
     return { id: user.id, displayName: user.displayName };
   }
 
-  async finish(code: string): Promise<Session> {
+  finish(code: string, requestKey?: string): Promise<Session> {
+    const request = new RepeatableRequest(
+      this.deps,
+      requestKey,
+      `handover ${code}`,
+    );
+    return this.redeem(code, request).catch(async (error: unknown) => {
+      const user = await request.recover(error);
+      if (!user) throw error;
+      return this.sessions.openUnchanged(user);
+    });
+  }
+
+  private async redeem(
+    code: string,
+    request: RepeatableRequest,
+  ): Promise<Session> {
     const { id } = await this.owner(code);
     return this.deps.store.transaction(async (tx) => {
       const user = await tx.users.hold(id);
       if (!user || !(await this.codes.take(code, tx))) throw expired();
+      await request.markDone(tx, id);
       return this.sessions.open(tx, user);
     });
   }

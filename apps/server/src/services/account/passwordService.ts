@@ -1,14 +1,28 @@
 import { randomUUID } from "node:crypto";
-import { Refusal, type Session, type SignInForm } from "@booth/protocol";
+import {
+  Refusal,
+  type Account,
+  type EmailChange,
+  type PasswordChange,
+  type Session,
+  type SignInForm,
+} from "@booth/protocol";
 import { checkPassword, hashPassword } from "../../adapters/passwords";
+import { toAccount, type User } from "../../repositories/userRepository";
 import type { Dependencies } from "../dependencies";
 import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
-import type { SessionService } from "./sessionService";
+import { RepeatableRequest } from "./repeatableRequest";
+import {
+  holdUnchanged,
+  type Caller,
+  type SessionService,
+} from "./sessionService";
 
 const WINDOW_MS = 15 * 60 * 1000;
 const FAMILIAR_FOR_MS = 90 * 24 * 60 * 60 * 1000;
 const NO_PASSWORD =
   "This account has no password. Continue with the provider that you signed up with, or choose “Forgot password?” to add one.";
+const NOT_CURRENT = "That is not your current password.";
 
 const limit = (key: string, max: number): TryLimit => ({
   key,
@@ -28,12 +42,17 @@ const familiarity = (passwordHash: string, address: string): TryLimit => ({
   windowMs: FAMILIAR_FOR_MS,
 });
 
-interface Requester {
+export interface Requester {
   address: string;
   gone: AbortSignal;
+  requestKey?: string;
+}
+interface SignedInRequester extends Requester {
+  caller: Caller;
+  token: string;
 }
 
-/** Signing up and in with an email and a password. */
+/** Signing up and in with an email and a password, and changing either. */
 export class PasswordService {
   constructor(
     private readonly deps: Dependencies,
@@ -41,9 +60,98 @@ export class PasswordService {
     private readonly tries: TryLimiter,
   ) {}
 
-  async signUp(
+  signUp(form: SignInForm, requester: Requester): Promise<Session> {
+    const request = new RepeatableRequest(
+      this.deps,
+      requester.requestKey,
+      `sign up ${form.email}`,
+    );
+    return this.createAccount(form, requester, request).catch(
+      async (error: unknown) => {
+        const user = await request.recover(error);
+        if (
+          !user ||
+          !(await checkPassword(
+            form.password,
+            user.passwordHash,
+            requester.gone,
+          ))
+        )
+          throw error;
+        return this.sessions.openUnchanged(user);
+      },
+    );
+  }
+
+  async signIn(form: SignInForm, requester: Requester): Promise<Session> {
+    const user = await this.deps.store.users.findByEmail(form.email);
+    const hash = user?.passwordHash ?? null;
+    const isRight = await this.tryPassword(
+      form.password,
+      hash,
+      form.email,
+      requester,
+    );
+    if (user && isRight) return this.sessions.openUnchanged(user);
+    throw new Refusal(
+      "wrong_password",
+      user && !hash ? NO_PASSWORD : undefined,
+    );
+  }
+
+  /** Signs every other device out. */
+  async changePassword(
+    { currentPassword, password }: PasswordChange,
+    requester: SignedInRequester,
+  ): Promise<void> {
+    const { store, publisher } = this.deps;
+    const { caller, token, gone, requestKey } = requester;
+    const request = new RepeatableRequest(
+      this.deps,
+      requestKey,
+      `change password ${token}`,
+    );
+    try {
+      const user = await this.confirmCaller(currentPassword, requester);
+      const passwordHash = await hashPassword(password, gone);
+      await store.transaction(async (tx) => {
+        await holdUnchanged(tx, user);
+        await tx.users.update(user.id, { passwordHash });
+        await this.sessions.revokeAll(tx, user.id, token);
+        await request.markDone(tx, user.id);
+      });
+      publisher.disconnect(caller.userId);
+    } catch (error) {
+      const user = await request.recover(error);
+      if (!user || !(await checkPassword(password, user.passwordHash, gone)))
+        throw error;
+    }
+  }
+
+  /** Nobody has shown that the new email is theirs, and links mailed to the old one must not work. */
+  async changeEmail(
+    { currentPassword, email }: EmailChange,
+    requester: SignedInRequester,
+  ): Promise<Account> {
+    const confirmed = await this.confirmCaller(currentPassword, requester);
+    // Like a sign-up, this tells whether an email has an account.
+    await this.tries.spend([signUpsFrom(requester.address)]);
+    return this.deps.store.transaction(async (tx) => {
+      const user = await holdUnchanged(tx, confirmed);
+      if (user.email === email) return toAccount(user);
+      if (await tx.users.findByEmail(email)) {
+        throw new Refusal("email_taken", "Another account has this email.");
+      }
+      await tx.users.update(user.id, { email, emailVerified: 0 });
+      await tx.oneTimeSecrets.removeAllOf(user.id);
+      return toAccount({ ...user, email });
+    });
+  }
+
+  private async createAccount(
     form: SignInForm,
     { address, gone }: Requester,
+    request: RepeatableRequest,
   ): Promise<Session> {
     const { store, clock } = this.deps;
     const passwordHash = await this.tries.spendOn([signUpsFrom(address)], () =>
@@ -60,40 +168,44 @@ export class PasswordService {
         createdAt: clock.now(),
       });
       if (!user) throw new Refusal("email_taken");
+      await request.markDone(tx, user.id);
       return this.sessions.open(tx, user);
     });
   }
 
-  async signIn(
-    form: SignInForm,
-    { address, gone }: Requester,
-  ): Promise<Session> {
-    const { store } = this.deps;
-    const found = await store.users.findByEmail(form.email);
-    const hash = found?.passwordHash ?? null;
+  private async confirmCaller(
+    password: string,
+    requester: SignedInRequester,
+  ): Promise<User> {
+    const user = await this.deps.store.users.find(requester.caller.userId);
+    if (
+      user &&
+      (await this.tryPassword(password, user.passwordHash, user.id, requester))
+    )
+      return user;
+    throw new Refusal("wrong_password", NOT_CURRENT);
+  }
 
+  /** Counts a wrong one as a guess: at `hash`, or at `name` where there is no password to guess. */
+  private async tryPassword(
+    password: string,
+    hash: string | null,
+    name: string,
+    { address, gone }: Requester,
+  ): Promise<boolean> {
     await this.tries.check([missesFrom(address)]);
     // Keyed by the password's hash, so a new password starts afresh.
-    const limits = await this.guessLimits(hash ?? form.email, address);
+    const limits = await this.guessLimits(hash ?? name, address);
     const isRight = await this.tries.spendOn(limits, () =>
-      checkPassword(form.password, hash, gone),
+      checkPassword(password, hash, gone),
     );
-    if (!found || !hash || !isRight) {
+    if (!hash || !isRight) {
       await this.tries.spend([missesFrom(address)]);
-      throw new Refusal(
-        "wrong_password",
-        found && !hash ? NO_PASSWORD : undefined,
-      );
+      return false;
     }
     await this.tries.refund(limits);
     await this.tries.restart(familiarity(hash, address));
-
-    return store.transaction(async (tx) => {
-      const user = await tx.users.hold(found.id);
-      // A reset may have replaced the password while we were checking it.
-      if (user?.passwordHash !== hash) throw new Refusal("wrong_password");
-      return this.sessions.open(tx, user);
-    });
+    return true;
   }
 
   /**

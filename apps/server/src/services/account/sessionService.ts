@@ -19,6 +19,17 @@ export function requireAccount<Who extends Caller>(caller: Who): Who {
   return caller;
 }
 
+/** A reset may have replaced the password while we were checking it. */
+export async function holdUnchanged(
+  tx: Repositories,
+  checked: User,
+): Promise<User> {
+  const user = await tx.users.hold(checked.id);
+  if (user?.passwordHash !== checked.passwordHash)
+    throw new Refusal("wrong_password");
+  return user;
+}
+
 export class SessionService {
   constructor(private readonly deps: Dependencies) {}
 
@@ -47,6 +58,21 @@ export class SessionService {
     };
   }
 
+  /** The same, in a transaction of its own. */
+  openUnchanged(checked: User): Promise<Session> {
+    return this.deps.store.transaction(async (tx) =>
+      this.open(tx, await holdUnchanged(tx, checked)),
+    );
+  }
+
+  /** For a browser that has kept the token only in its cookie. An account signs in instead. */
+  async restoreNameOnly(token: string): Promise<Session> {
+    const session = await this.find(token);
+    const user = session && (await this.deps.store.users.find(session.userId));
+    if (user?.kind !== "nameOnly") throw new Refusal("unauthorized");
+    return { token, account: toAccount(user) };
+  }
+
   async authenticate(
     token: string,
     access: Exclude<Endpoint["access"], "anyone">,
@@ -69,8 +95,12 @@ export class SessionService {
   }
 
   /** Voids reset links too. After the commit, the caller disconnects the user's sockets. */
-  async revokeAll(tx: Repositories, userId: string): Promise<void> {
-    await tx.sessions.removeAllOf(userId);
+  async revokeAll(
+    tx: Repositories,
+    userId: string,
+    exceptToken?: string,
+  ): Promise<void> {
+    await tx.sessions.removeAllOf(userId, exceptToken && hashOf(exceptToken));
     await tx.oneTimeSecrets.removeAllOf(userId);
   }
 
