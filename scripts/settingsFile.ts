@@ -1,5 +1,6 @@
+import { existsSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { config } from "dotenv";
+import { parse, populate } from "dotenv";
 import { ROOT } from "./paths";
 
 /**
@@ -7,6 +8,12 @@ import { ROOT } from "./paths";
  * parser drops the setting after a byte-order mark or a line of spaces.
  */
 export function loadSettingsFile(path = join(ROOT, ".env")): void {
-  const { error } = config({ path, quiet: true });
-  if (error && String(error.code) !== "ENOENT") throw error;
+  if (!existsSync(path)) return;
+  const bytes = readFileSync(path);
+  // Windows PowerShell's `>` writes UTF-16, which has a zero byte beside each letter.
+  if (bytes.includes(0)) {
+    console.error(`${path} is saved as UTF-16. Save it as UTF-8.`);
+    process.exit(1);
+  }
+  populate(process.env, parse(bytes));
 }
