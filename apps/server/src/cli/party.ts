@@ -1,5 +1,6 @@
 import { isLoopback } from "@booth/protocol";
 import { renderUnicodeCompact } from "uqr";
+import type { App } from "../app";
 import { blameSetting } from "../config/operatorError";
 import { readLocalHttpsSettings } from "../config/settings";
 import { keptCertificate } from "../localHttps/certificate";
@@ -7,8 +8,12 @@ import { originOf, LocalHttpsListener } from "../localHttps/listener";
 import {
   isEveryInterface,
   networkAddresses,
+  nextAddress,
 } from "../localHttps/networkAddress";
+import { RepeatingJob } from "../services/runtime/repeatingJob";
 import { serve } from "./serve";
+
+const ADDRESS_CHECK_MS = 2000;
 
 const WARNING = [
   "Each browser warns once, because this computer made its own certificate. To go on:",
@@ -42,8 +47,25 @@ export async function party(write: (line: string) => void): Promise<void> {
   });
   listener.serve(app.http.server, pem, origin);
 
-  write(`Shared Photo Booth is at ${origin}`);
-  write(`\n${qrCodeOf(origin)}\n`);
+  if (isEveryInterface(host)) {
+    followAddress(app, address, async (next) => {
+      const moved = originOf(next, port);
+      listener.serve(
+        app.http.server,
+        await keptCertificate(dataDir, next),
+        moved,
+      );
+      app.deps.settings.publicUrl = moved;
+      // A page on this computer asks for its invites' address whenever it connects.
+      app.deps.publisher.disconnectLocal();
+      write(
+        "\nThis computer's address has changed. Everyone must scan the new code.",
+      );
+      write(announcementOf(moved));
+    });
+  }
+
+  write(announcementOf(origin));
   write(
     isLoopback(address)
       ? "Only this computer can reach it, because of HOST. Unset HOST to let phones in."
@@ -57,6 +79,26 @@ export async function party(write: (line: string) => void): Promise<void> {
       `If the phones are on another of its networks, set HOST to one of: ${others.join(", ")}`,
     );
 }
+
+/** Calls `move` with each new address, until the server stops. */
+function followAddress(
+  { http, deps }: App,
+  first: string,
+  move: (address: string) => Promise<void>,
+): void {
+  let current = first;
+  async function check(): Promise<void> {
+    const next = nextAddress(current);
+    if (next !== current) await move(next);
+    current = next;
+  }
+  const job = new RepeatingJob("address", ADDRESS_CHECK_MS, check, deps.log);
+  job.start();
+  http.server.once("close", () => void job.stop());
+}
+
+const announcementOf = (origin: string) =>
+  `Shared Photo Booth is at ${origin}\n\n${qrCodeOf(origin)}\n`;
 
 /** Its blocks stand for the light modules, so a terminal is told to draw white on black. */
 function qrCodeOf(text: string): string {

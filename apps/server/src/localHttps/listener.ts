@@ -28,6 +28,7 @@ export class LocalHttpsListener {
     return (this.server.address() as AddressInfo).port;
   }
 
+  /** Call it again to give new connections another certificate and origin. */
   serve(app: Server, pem: string, origin: string): void {
     const secure = createTlsServer(
       { key: pem, cert: pem, handshakeTimeout: GREETING_WITHIN_MS },

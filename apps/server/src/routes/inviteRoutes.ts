@@ -17,13 +17,16 @@ const DESCRIPTION =
 export function inviteRoutes(
   app: FastifyInstance,
   route: Route,
-  { publicUrl, webRoot, iosAppId, androidApp }: Settings,
+  settings: Settings,
 ): void {
-  route(inviteApi.origin, () => ({ origin: publicUrl }));
+  const { webRoot, iosAppId, androidApp } = settings;
+  // On local HTTPS, `publicUrl` follows the computer's address.
+  route(inviteApi.origin, () => ({ origin: settings.publicUrl }));
 
   // The code is never read here, so a chat's preview takes no seat and learns nothing.
   app.get(EVERY_INVITE, HIDDEN, (request, reply) => {
-    const origin = publicUrl ?? `${request.protocol}://${request.host}`;
+    const origin =
+      settings.publicUrl ?? `${request.protocol}://${request.host}`;
     return sendPage(reply, webRoot, previewTags(origin));
   });
 
