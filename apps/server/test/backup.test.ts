@@ -18,9 +18,17 @@ import {
   shootingBooth,
   uploadPicture,
 } from "./factories";
+import type { TestUser } from "./harness";
 import { createFolderPlace } from "./place";
+import { signIn, signUp } from "./signUp";
+import { stripWithNameOnly } from "./sitDown";
 import { archivedStrip, confirmStrip } from "./stripFactories";
-import { placeForTest, startServer, useServer } from "./useServer";
+import {
+  expectRefusal,
+  placeForTest,
+  startServer,
+  useServer,
+} from "./useServer";
 
 const HOUR = 60 * 60 * 1000;
 const context = useServer();
@@ -51,7 +59,12 @@ test("a backup made beside the server restores people, strips, wallets and a boo
   const env = await placeForTest();
   await restore(folder, env);
   const restored = await startServer({ env });
-  const again = await restored.phone(ada);
+  const signInAgain = async ({ userId }: TestUser) =>
+    restored.phone({
+      userId,
+      token: await restored.app.services.sessions.issue(userId),
+    });
+  const again = await signInAgain(ada);
   expect((await again.strips.archive()).items).toEqual([strip]);
   expect(await again.http.download(strip.print)).toEqual(
     await ada.http.download(strip.print),
@@ -62,11 +75,33 @@ test("a backup made beside the server restores people, strips, wallets and a boo
     await restored.app.db.selectFrom("users").select("id").execute(),
   ).toHaveLength(528);
 
-  const back = await Promise.all(
-    shooting.phones.map((phone) => restored.phone(phone)),
-  );
+  const back = await Promise.all(shooting.phones.map(signInAgain));
   for (const phone of back.slice(1)) await lockCut(phone);
   expect((await confirmStrip(back[0])).id).toBe(shooting.booth.id);
+});
+
+test("a restore revives no account's session or reset link, and keeps a name-only guest's session", async () => {
+  const { server } = context;
+  const { dev, strip } = await stripWithNameOnly(server);
+  const ann = await signUp(server, "ann@example.test");
+  await server.operate("reset-password", "ann@example.test");
+  const folder = await newFolder();
+  await server.operate("backup", folder);
+
+  const env = await placeForTest();
+  await restore(folder, env);
+  const restored = await startServer({ env });
+  const { db, services } = restored.app;
+  await expectRefusal(
+    services.sessions.authenticate(ann.token, "account"),
+    "unauthorized",
+  );
+  expect(await db.selectFrom("tickets").selectAll().execute()).toEqual([]);
+  expect((await signIn(restored, "ann@example.test")).account.id).toBe(
+    ann.userId,
+  );
+  const { items } = await (await restored.phone(dev)).strips.rolls();
+  expect(items).toMatchObject([{ id: strip.id }]);
 });
 
 test("a file that is deleted during a backup leaves no row pointing at it, and no spare file", async () => {

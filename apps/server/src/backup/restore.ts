@@ -6,6 +6,7 @@ import { DiskMediaStore } from "../adapters/diskMediaStore";
 import { OperatorError } from "../config/operatorError";
 import { sqliteFileIn } from "../db/sqlite/open";
 import { copyRows, tablesOf } from "../db/copyRows";
+import type { Db } from "../db/tables";
 import { createStore } from "../repositories/store";
 import { DEAD_AFTER_MS } from "../services/runtime/instanceService";
 import { mediaFolderIn, openFolder, type Storage } from "../storage";
@@ -38,6 +39,7 @@ export async function restore(
           new DiskMediaStore(mediaFolderIn(folder)),
           target.media,
         );
+        await signAccountsOut(db);
         await requireUnused(target);
         await copyRows(db, target.db, await tablesOf(db));
         return count;
@@ -46,6 +48,19 @@ export async function restore(
       }
     },
   );
+}
+
+/**
+ * A session or a link may have been ended since the backup. People with an account can sign in
+ * again, but someone with only a name has no other way back to their strips.
+ */
+async function signAccountsOut(db: Db): Promise<void> {
+  const accounts = db
+    .selectFrom("users")
+    .select("id")
+    .where("kind", "=", "account");
+  await db.deleteFrom("sessions").where("userId", "in", accounts).execute();
+  await db.deleteFrom("tickets").execute();
 }
 
 async function requireUnused({ db, clock }: Storage): Promise<void> {

@@ -31,6 +31,7 @@ export const backupCommands: OperatorCommand[] = [
     async run({ storage, print }, path) {
       const count = await restore(resolve(path), storage);
       print(`Restored the database and ${count.files} files.`);
+      print("Everyone with an account must sign in again.");
       requireWhole(count);
     },
   },
