@@ -21,7 +21,7 @@ console.log(`
 Phones will use ${serverUrl}. If that is the wrong network, set HOST.
 They need Expo Go for SDK ${sdk}. On an iPhone, sign in to it, and run \`npx expo login\` here as the same person.
 If the store's Expo Go is newer: on Android, install SDK ${sdk}'s from https://expo.dev/go.
-On an iPhone, build the app as docs/phones.md says, or use the browser with \`npm run party\`.
+On an iPhone, get it from https://sign.expo.dev with a free Apple ID. docs/phones.md has more.
 `);
 const expo = startTool("expo", ["start", "--go"], {
   stdio: "inherit",
