@@ -29,7 +29,12 @@ async function expectAsRecorded({ token }, { answers, files }) {
   for (const [path, answer] of Object.entries(answers))
     expect(await (await get(path)).json(), path).toMatchObject(answer);
   for (const [path, hash] of Object.entries(files)) {
-    const bytes = Buffer.from(await (await get(path)).arrayBuffer());
+    let bytes = Buffer.from(await (await get(path)).arrayBuffer());
+    if (path.endsWith("/print")) {
+      // It gains a header of 18 bytes that states its density, and is otherwise the same file.
+      expect(await sharp(bytes).metadata()).toMatchObject({ density: 300 });
+      bytes = Buffer.concat([bytes.subarray(0, 2), bytes.subarray(20)]);
+    }
     expect(createHash("sha256").update(bytes).digest("hex"), path).toContain(
       hash,
     );

@@ -7,7 +7,7 @@ import Rise from "./Rise";
 
 export interface OverlayProps extends PropsWithChildren {
   label: string;
-  placement: "bottom" | "center";
+  placement: "bottom" | "center" | "full";
   /** Its act is under way and can no longer be called off, so nothing closes it. */
   busy: boolean;
   /** Called for a tap on the scrim, Android's Back, Escape and VoiceOver's escape. */
@@ -38,14 +38,18 @@ export default function OverlayLayer({
         onStartShouldSetResponder={() => !isSettling}
         onResponderRelease={handleClose}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        pointerEvents="box-none"
-        className={`w-full max-w-column flex-1 self-center overflow-hidden ${placement === "bottom" ? "justify-end" : "justify-center"}`}
-        style={{ paddingTop: top + 24 }}
-      >
-        <Rise>{children}</Rise>
-      </KeyboardAvoidingView>
+      {placement === "full" ? (
+        children
+      ) : (
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          className={`w-full max-w-column flex-1 self-center overflow-hidden ${placement === "bottom" ? "justify-end" : "justify-center"}`}
+          style={{ paddingTop: top + 24 }}
+        >
+          <Rise>{children}</Rise>
+        </KeyboardAvoidingView>
+      )}
     </View>
   );
 }

@@ -29,6 +29,8 @@ interface BoothStore {
   } | null;
   /** Kept until the navigator has gone there. */
   destination: Destination | null;
+  /** The strip that my booth has just made, until its screen has opened. */
+  unrevealedId: string | null;
 }
 
 export const useBoothStore = create<BoothStore>(() => ({
@@ -39,6 +41,7 @@ export const useBoothStore = create<BoothStore>(() => ({
   news: null,
   conflict: null,
   destination: null,
+  unrevealedId: null,
 }));
 
 export function goTo(destination: Destination): void {
@@ -100,6 +103,7 @@ export function leaveRoom(ending: Ending): void {
   // Leaving needs no words, and an archived strip speaks for itself.
   if (reason === "left" || reason === "archived") dismissEnding();
   else useBoothStore.setState({ ending });
+  if (reason === "archived") useBoothStore.setState({ unrevealedId: stripId });
   goTo(reason === "archived" ? { to: "strip", stripId } : { to: "outside" });
   // With no seat left to choose, the request goes ahead.
   useBoothStore.getState().conflict?.choose("leave");

@@ -25,13 +25,26 @@ export interface ViewCapture {
 export interface OutgoingPicture {
   uri: string;
   fileName: string;
+  /** For the file to state. A print that was cached long ago does not. */
+  dpi?: number;
 }
 
 export interface PictureExport {
-  /** With no share sheet, a browser is asked to download it instead. */
-  share(picture: OutgoingPicture): Promise<"offered" | "requested">;
+  /**
+   * With no share sheet, a browser is asked to download it instead.
+   * It answers `needsTap` once the last tap is too old to open the sheet.
+   */
+  share(
+    picture: OutgoingPicture,
+  ): Promise<"offered" | "requested" | "needsTap">;
   /** A browser never says what came of a download that was requested. */
-  save(picture: OutgoingPicture): Promise<"saved" | "requested" | "denied">;
+  save(
+    picture: OutgoingPicture,
+  ): Promise<
+    "saved" | "requested" | "denied" | "offered" | "needsTap" | "needsHold"
+  >;
+  /** What to do in the share sheet, where saving goes through it. */
+  saveHint?: string;
   /** Browsers only: an address that a long press can save from, even where `blob:` ones fail. */
   holdableUri?(picture: OutgoingPicture): Promise<string>;
   /** Where a denial is undone. A browser never denies. */

@@ -29,7 +29,13 @@ export default function InviteCard({
       padded={false}
       className="flex-row flex-wrap items-center justify-center gap-3 p-3"
     >
-      <View accessible role="img" aria-label="QR code of the invite link">
+      {/* Its own white margin, for when forced colours turn the card black. */}
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of the invite link"
+        className="-m-3 rounded-card bg-white p-3"
+      >
         <QRCode
           value={link}
           size={isTall ? 132 : 104}

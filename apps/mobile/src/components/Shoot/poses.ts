@@ -19,6 +19,8 @@ export interface PosePart {
 
 export interface Pose {
   name: string;
+  /** Its parts reach for each other across the 2×2, so the strip opens on its cover. */
+  joinsCells: boolean;
   /** In seat order. */
   parts: [PosePart, PosePart, PosePart, PosePart];
 }
@@ -42,6 +44,7 @@ const JUMP: PosePart = {
 export const POSES: Record<PoseId, Pose> = {
   heart: {
     name: "One big heart",
+    joinsCells: true,
     parts: mirrored(
       {
         hint: "Arch your arm over your head",
@@ -63,6 +66,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   look: {
     name: "All eyes",
+    joinsCells: true,
     parts: mirrored(
       {
         hint: "Look down at the others",
@@ -80,9 +84,10 @@ export const POSES: Record<PoseId, Pose> = {
       },
     ),
   },
-  jump: { name: "Jump", parts: [JUMP, JUMP, JUMP, JUMP] },
+  jump: { name: "Jump", joinsCells: false, parts: [JUMP, JUMP, JUMP, JUMP] },
   "high-five": {
     name: "High five",
+    joinsCells: true,
     parts: mirrored(
       {
         hint: "Reach down to the middle",
@@ -106,6 +111,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   peek: {
     name: "Peekaboo",
+    joinsCells: false,
     parts: mirrored(
       {
         hint: "Lean in from the edge",
@@ -126,6 +132,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   "no-evil": {
     name: "See no evil",
+    joinsCells: false,
     parts: [
       {
         hint: "Cover your eyes",
@@ -153,6 +160,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   lift: {
     name: "Hold them up",
+    joinsCells: true,
     parts: mirrored(
       {
         hint: "Rest your chin on your arms",
@@ -172,6 +180,7 @@ export const POSES: Record<PoseId, Pose> = {
   },
   point: {
     name: "Who did it?",
+    joinsCells: true,
     parts: [
       {
         hint: "Point at your neighbour",

@@ -9,6 +9,8 @@ interface SegmentsProps<Value> {
   options: { value: Value; label: string; icon?: IconName }[];
   chosen: Value;
   onChoose: (value: Value) => void;
+  /** As wide as its parent, with the room shared out. */
+  wide?: boolean;
 }
 
 /** A pill that switches between views of one thing. */
@@ -17,11 +19,12 @@ export default function Segments<Value extends string>({
   options,
   chosen,
   onChoose,
+  wide = false,
 }: SegmentsProps<Value>) {
   return (
     <ChoiceGroup
       label={label}
-      className="flex-row self-center rounded-full bg-line"
+      className={`flex-row rounded-full bg-line ${wide ? "" : "self-center"}`}
     >
       {options.map((option) => {
         const selected = option.value === chosen;
@@ -32,12 +35,12 @@ export default function Segments<Value extends string>({
             label={option.label}
             selected={selected}
             onSelect={() => onChoose(option.value)}
-            className={`min-h-touch items-center justify-center rounded-full px-4 ${selected ? "bg-ink" : ""}`}
+            className={`min-h-touch items-center justify-center rounded-full ${wide ? "shrink grow px-2" : "px-4"} ${selected ? "bg-ink" : ""}`}
           >
             {option.icon ? (
               <Icon name={option.icon} size={20} tone={tone} />
             ) : (
-              <AppText variant="small" weight="semibold" tone={tone}>
+              <AppText variant="small" weight="semibold" tone={tone} center>
                 {option.label}
               </AppText>
             )}

@@ -1,58 +1,74 @@
-import { STRIP_LAYOUTS, type Strip, type StripFormat } from "@booth/protocol";
+import { pathOfPicture, type ExportFormat, type Strip } from "@booth/protocol";
+import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { COLUMN_WIDTH } from "../../config/tokens";
+import { fitPicture } from "../../utils/fitPicture";
 import { FORMAT_LABELS } from "../../utils/words/stripWords";
 import AppText from "../AppText";
 import { useMediaUri } from "../MediaContext";
+import Icon from "../Icon";
 import Picture from "../Picture";
+import Touchable from "../Touchable";
 import Segments from "./Segments";
+import StripViewer from "./StripViewer";
 
-const FORMATS = (["print", "cover"] as const).map((value) => ({
-  value,
-  label: FORMAT_LABELS[value],
-}));
-const GUTTERS = 32;
-const SHARE_OF_HEIGHT = 0.5;
+const FORMATS = (["print", "cover", "sheet", "story"] as const).map(
+  (value) => ({
+    value,
+    label: FORMAT_LABELS[value],
+  }),
+);
+const MARGIN = 12;
 
 interface StripStageProps {
   strip: Strip;
-  format: StripFormat;
-  onChooseFormat: (format: StripFormat) => void;
+  format: ExportFormat;
+  /** Of the black ground. */
+  height: number;
+  onChooseFormat: (format: ExportFormat) => void;
 }
 
-/** The whole print or cover, uncropped. */
+/** The whole picture on black, from edge to edge, and the choice of what Share and Save send. */
 export default function StripStage({
   strip,
   format,
+  height,
   onChooseFormat,
 }: StripStageProps) {
-  const window = useWindowDimensions();
-  const height = Math.max(300, window.height * SHARE_OF_HEIGHT);
-  const layout = STRIP_LAYOUTS[format];
-  const scale = Math.min(
-    height / layout.height,
-    (Math.min(window.width, COLUMN_WIDTH) - GUTTERS) / layout.width,
-  );
+  const [isEnlarged, setEnlarged] = useState(false);
+  const size = fitPicture(format, {
+    width: Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * MARGIN,
+    height: height - 2 * MARGIN,
+  });
+  const path = pathOfPicture(strip, format);
   // Offline, a strip that was never opened has only its thumbnail on the device.
-  const { failed } = useMediaUri(strip[format]);
+  const { failed } = useMediaUri(path);
   return (
-    <View className="gap-4">
-      <View className="items-center justify-center" style={{ height }}>
-        <View className="bg-surface shadow-float">
-          <Picture
-            path={failed ? strip.thumbnail : strip[format]}
-            label={FORMAT_LABELS[failed ? "cover" : format]}
-            style={
-              failed
-                ? { width: 240, height: 240 }
-                : { width: layout.width * scale, height: layout.height * scale }
-            }
-          />
-        </View>
-        {failed && (
-          <AppText variant="small" tone="muted" center className="mt-3">
-            The full picture didn&apos;t load. This is a preview.
-          </AppText>
+    <View className="gap-3">
+      <View className="-mx-4 bg-black" style={{ height }}>
+        {failed ? (
+          <View className="flex-1 items-center justify-center gap-3 p-3">
+            <Picture
+              path={strip.thumbnail}
+              label={FORMAT_LABELS.cover}
+              fit="contain"
+              className="size-60 shrink"
+            />
+            <AppText variant="small" tone="white" center>
+              The full picture didn&apos;t load. This is a preview.
+            </AppText>
+          </View>
+        ) : (
+          <Touchable
+            aria-label="Enlarge"
+            onPress={() => setEnlarged(true)}
+            className="flex-1 items-center justify-center"
+          >
+            <Picture path={path} label={FORMAT_LABELS[format]} style={size} />
+            <View className="absolute bottom-2 right-2 size-8 items-center justify-center rounded-full bg-black/70">
+              <Icon name="expand-outline" size={20} tone="white" />
+            </View>
+          </Touchable>
         )}
       </View>
       <Segments
@@ -60,7 +76,15 @@ export default function StripStage({
         options={FORMATS}
         chosen={format}
         onChoose={onChooseFormat}
+        wide
       />
+      {isEnlarged && (
+        <StripViewer
+          path={path}
+          format={format}
+          onClose={() => setEnlarged(false)}
+        />
+      )}
     </View>
   );
 }

@@ -1,26 +1,41 @@
-import type { Strip, StripFormat } from "@booth/protocol";
-import { useState } from "react";
+import {
+  pathOfPicture,
+  PICTURE_SIZES,
+  type ExportFormat,
+  type Strip,
+} from "@booth/protocol";
+import { useEffect, useState } from "react";
 import { client, media } from "../../services/appClient";
 import { isInAppBrowser } from "../../services/device/sharing/handoverLink";
 import { pictureExport } from "../../services/device/sharing/pictureExport";
-import { showSuccess } from "../../utils/toast";
+import type { OutgoingPicture } from "../../types/strip";
+import { showNotice, showSuccess } from "../../utils/toast";
 import { useOnline } from "../useOnline";
 import { useTask } from "../useTask";
 
-type Outcome = Awaited<ReturnType<(typeof pictureExport)["save" | "share"]>>;
+type Way = "save" | "share";
+type Found = OutgoingPicture & { path: string };
+type Outcome = Awaited<ReturnType<(typeof pictureExport)[Way]>>;
 
-/** Share and Save, for a strip's cover or print. */
-export function useStripExport(strip: Strip, format: StripFormat) {
+/** After this long, the server is asked again whether the picture still stands. */
+const PREPARED_MS = 30_000;
+
+/** Share and Save, for one of a strip's pictures. */
+export function useStripExport(strip: Strip, format: ExportFormat) {
   const [outcome, setOutcome] = useState<Outcome>();
+  const [prepared, setPrepared] = useState<{ way: Way; picture: Found }>();
+  const shownPath = pathOfPicture(strip, format);
   const [holdable, setHoldable] = useState<{ path: string; uri?: string }>();
   const online = useOnline();
 
   /** Someone may have withdrawn it since it was opened, and the screen follows the answer. */
   async function findPicture() {
     const current = online ? await client.strips.find(strip.id) : strip;
+    const path = pathOfPicture(current, format);
     return {
-      path: current[format],
-      uri: await media.uriOf(current[format]),
+      path,
+      dpi: PICTURE_SIZES[format].dpi,
+      uri: await media.uriOf(path),
       fileName: `strip-${strip.shotOn}-${strip.id.slice(0, 4)}-${format}.jpg`,
     };
   }
@@ -31,11 +46,26 @@ export function useStripExport(strip: Strip, format: StripFormat) {
     setHoldable({ path: picture.path, uri });
   });
 
-  async function send(way: "share" | "save") {
+  useEffect(() => {
+    if (!prepared) return;
+    const timer = setTimeout(() => setPrepared(undefined), PREPARED_MS);
+    return () => clearTimeout(timer);
+  }, [prepared]);
+  const ready = prepared?.picture.path === shownPath ? prepared : undefined;
+
+  async function send(way: Way) {
     setOutcome(undefined);
-    const result = await pictureExport[way](await findPicture());
+    setPrepared(undefined);
+    // The server's answer outlasted the first tap's permission, so the second waits for nothing.
+    const picture = ready?.picture ?? (await findPicture());
+    if (way === "save" && pictureExport.saveHint)
+      showNotice(pictureExport.saveHint);
+    const result = await pictureExport[way](picture);
+    if (result === "needsTap" && !ready) return setPrepared({ way, picture });
     // Most apps' own browsers drop the download.
-    if (result === "requested" && isInAppBrowser) return showing.run();
+    const isDropped = result === "requested" && isInAppBrowser;
+    if (isDropped || result === "needsTap" || result === "needsHold")
+      return showing.run();
     setOutcome(result);
     if (result === "saved") showSuccess("Saved to your library.");
   }
@@ -44,9 +74,11 @@ export function useStripExport(strip: Strip, format: StripFormat) {
     sharing: useTask(() => send("share")),
     saving: useTask(() => send("save")),
     outcome,
+    /** The way that needs one more tap to open the share sheet. */
+    readyWay: ready?.way,
     openSettings: pictureExport.openSettings,
     /** The picture to press and hold, for as long as it is still the strip's. */
-    holdableUri: holdable?.path === strip[format] ? holdable.uri : undefined,
+    holdableUri: holdable?.path === shownPath ? holdable.uri : undefined,
     showHoldable: () => void showing.run(),
     hideHoldable: () => setHoldable(undefined),
   };

@@ -1,4 +1,5 @@
 import {
+  isRefusal,
   Refusal,
   STRIP_LAYOUTS,
   type Booth,
@@ -7,6 +8,7 @@ import {
 import { createRef, useState } from "react";
 import { client } from "../../services/appClient";
 import { viewCapture } from "../../services/device/camera/viewCapture";
+import type { Renders } from "../../services/strips/stripService";
 import type { RenderViews } from "../../types/strip";
 import { reportError } from "../../utils/reportError";
 import { useLatestChoice } from "../useLatestChoice";
@@ -30,24 +32,30 @@ export function useStripLab(booth: Booth) {
     widthOf: viewCapture.widthOf,
   }));
 
-  async function render(format: StripFormat): Promise<string> {
+  const capture = (format: StripFormat) =>
+    viewCapture.capture(views[format], STRIP_LAYOUTS[format]);
+  const [hasPassedHosting, setPassedHosting] = useState(false);
+
+  /** A device that cannot draw passes Confirm on. With nobody left to try, the strip is on plain paper. */
+  async function render(): Promise<Renders> {
     try {
-      return await viewCapture.capture(views[format], STRIP_LAYOUTS[format]);
+      return { cover: await capture("cover"), print: await capture("print") };
     } catch (error) {
       if (error instanceof Refusal) throw error;
       reportError(error);
-      await client.booths.passHosting();
-      throw new Refusal("render_failed");
     }
+    if (hasPassedHosting) return {};
+    const { hostId } = await client.booths.passHosting();
+    if (hostId === booth.hostId) return {};
+    setPassedHosting(true);
+    throw new Refusal("render_failed");
   }
 
   const [failure, setFailure] = useState<unknown>(null);
   const confirming = useTask(() => {
+    const acceptsLostCuts = isRefusal(failure, "cut_lost");
     setFailure(null);
-    return client.strips.confirm(booth, async () => ({
-      cover: await render("cover"),
-      print: await render("print"),
-    }));
+    return client.strips.confirm(booth, render, { acceptsLostCuts });
   }, setFailure);
 
   return { visibility, stickers, views, confirming, failure };

@@ -56,7 +56,11 @@ export default function StripLabFooter({
     <>
       {failure !== null && (
         <Banner
-          tone={isRefusal(failure, "choice_changed") ? "warning" : "danger"}
+          tone={
+            cannotRender || isRefusal(failure, "choice_changed")
+              ? "warning"
+              : "danger"
+          }
           message={wordsOf(failure)}
         />
       )}

@@ -90,6 +90,7 @@ export default function StripLabView({
       {dialog === "remove" && (
         <RemoveCutDialog
           stripId={booth.id}
+          members={booth.seats}
           onRemoved={closeDialog}
           onClose={closeDialog}
         />

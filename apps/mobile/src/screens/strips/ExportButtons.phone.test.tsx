@@ -1,3 +1,4 @@
+import { jpegWithDpi } from "@booth/protocol";
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import { readFile } from "../../../test/native/disk";
@@ -42,6 +43,6 @@ test("Save asks only to add photos, and after a denial leads to Settings until i
 
   permissions.photos.reset("granted");
   await press("Save to library");
-  expect(library.saved).toEqual([PRINT]);
+  expect(library.saved).toEqual([jpegWithDpi(PRINT, 300)]);
   expect(screen.queryByText("Allow Photos to save")).toBeNull();
 });

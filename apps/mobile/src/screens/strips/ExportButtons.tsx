@@ -1,13 +1,16 @@
-import type { Strip, StripFormat } from "@booth/protocol";
-import { View } from "react-native";
+import type { ExportFormat, Strip } from "@booth/protocol";
+import { useWindowDimensions, View } from "react-native";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import { useStripExport } from "../../hooks/strips/useStripExport";
 import HoldToSaveSheet from "./HoldToSaveSheet";
 
+/** Below this width, the two fit on one line only when compact. */
+const NARROW = 350;
+
 interface ExportButtonsProps {
   strip: Strip;
-  format: StripFormat;
+  format: ExportFormat;
 }
 
 export default function ExportButtons({ strip, format }: ExportButtonsProps) {
@@ -15,13 +18,26 @@ export default function ExportButtons({ strip, format }: ExportButtonsProps) {
     sharing,
     saving,
     outcome,
+    readyWay,
     openSettings,
     holdableUri,
     showHoldable,
     hideHoldable,
   } = useStripExport(strip, format);
+  const compact = useWindowDimensions().width < NARROW;
   return (
     <>
+      {readyWay && (
+        <Banner
+          tone="info"
+          message="Your picture is ready."
+          action={
+            readyWay === "share"
+              ? { label: "Share now", onPress: () => void sharing.run() }
+              : { label: "Save now", onPress: () => void saving.run() }
+          }
+        />
+      )}
       {outcome === "denied" && (
         <Banner
           message="Allow Photos to save"
@@ -45,6 +61,7 @@ export default function ExportButtons({ strip, format }: ExportButtonsProps) {
           label="Share"
           icon="share-outline"
           className="grow"
+          compact={compact}
           busy={sharing.busy}
           onPress={() => void sharing.run()}
         />
@@ -53,6 +70,7 @@ export default function ExportButtons({ strip, format }: ExportButtonsProps) {
           icon="download-outline"
           variant="outline"
           className="grow"
+          compact={compact}
           busy={saving.busy}
           onPress={() => void saving.run()}
         />

@@ -3,6 +3,8 @@ import ErrorState from "../../components/ErrorState";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import Skeleton from "../../components/Skeleton";
+import StripReveal from "../../components/Strip/StripReveal";
+import { useReveal } from "../../hooks/strips/useReveal";
 import { useStrip } from "../../hooks/strips/useStrip";
 import type { RootScreenProps } from "../../navigation/types";
 import StripView from "./StripView";
@@ -13,10 +15,7 @@ export default function StripDetailScreen({
 }: RootScreenProps<"StripDetail">) {
   const { strip, error, isGone, refresh } = useStrip(route.params.stripId);
   const handleBack = () => navigation.popTo("Tabs");
-
-  if (strip) {
-    return <StripView key={strip.id} strip={strip} onBack={handleBack} />;
-  }
+  const reveal = useReveal(route.params.stripId);
 
   function placeholder() {
     if (isGone) {
@@ -36,8 +35,15 @@ export default function StripDetailScreen({
     );
   }
   return (
-    <Screen header={<PushedHeader title="Strip" onBack={handleBack} />}>
-      {placeholder()}
-    </Screen>
+    <>
+      {strip ? (
+        <StripView key={strip.id} strip={strip} onBack={handleBack} />
+      ) : (
+        <Screen header={<PushedHeader title="Strip" onBack={handleBack} />}>
+          {placeholder()}
+        </Screen>
+      )}
+      {reveal.isOn && <StripReveal strip={strip} onEnd={reveal.end} />}
+    </>
   );
 }

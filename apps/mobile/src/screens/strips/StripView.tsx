@@ -1,19 +1,23 @@
 import {
   SEAT_COUNT,
+  type ExportFormat,
   type Person,
   type Strip,
-  type StripFormat,
 } from "@booth/protocol";
 import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
-import MenuList from "../../components/MenuList";
+import IconButton from "../../components/IconButton";
 import OfflineBanner from "../../components/OfflineBanner";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import MemberRow from "../../components/Strip/MemberRow";
+import { openingFormat } from "../../components/Strip/openingFormat";
 import StripStage from "../../components/Strip/StripStage";
-import VisibilityChoice from "../../components/Strip/VisibilityChoice";
+import VisibilityToggle from "../../components/Strip/VisibilityToggle";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
@@ -21,14 +25,17 @@ import { useSession } from "../../hooks/account/useSession";
 import { useStripVisibility } from "../../hooks/strips/useStrip";
 import { useVoicePlayer } from "../../hooks/strips/useVoicePlayer";
 import { shootDay } from "../../utils/words/shootDay";
+import { flawsOf } from "../../utils/words/stripWords";
 import KeepRollsNotice from "../KeepRollsNotice";
 import ExportButtons from "./ExportButtons";
 import PersonSheet from "./PersonSheet";
-import RemoveCutDialog from "./RemoveCutDialog";
-import ReportSheet from "./ReportSheet";
+import StripMenu from "./StripMenu";
 
 /** For this long after a strip is made, its four are likely to be around still. */
 const FRESH_MS = 30 * 60_000;
+/** What shares the first screenful with the picture: the header, footer and formats, a button, a banner. */
+const HEIGHTS = { bars: 214, button: 60, banner: 84 };
+const MIN_STAGE_HEIGHT = 200;
 
 interface StripViewProps {
   strip: Strip;
@@ -36,8 +43,8 @@ interface StripViewProps {
 }
 
 export default function StripView({ strip, onBack }: StripViewProps) {
-  const [format, setFormat] = useState<StripFormat>("print");
-  const [panel, setPanel] = useState<"report" | "remove" | Person | null>(null);
+  const [format, setFormat] = useState<ExportFormat>(openingFormat(strip));
+  const [panel, setPanel] = useState<"menu" | Person | null>(null);
   const closePanel = () => setPanel(null);
   const online = useOnline();
   const visibility = useStripVisibility(strip);
@@ -48,16 +55,49 @@ export default function StripView({ strip, onBack }: StripViewProps) {
   const people = strip.members.flatMap(({ person }) => person ?? []);
   const isMember = people.some(({ id }) => id === myId);
   const isFresh = useServerTime(60_000) - strip.archivedAt < FRESH_MS;
+  const offersAgain = isMember && isFresh && people.length === SEAT_COUNT;
+  const flaws = isMember ? flawsOf(strip) : [];
+
+  const { top, bottom } = useSafeAreaInsets();
+  const banners = flaws.length + Number(!online);
+  // With no button, the same room shows the top of the next row, so that the page is seen to scroll.
+  const taken =
+    top + bottom + HEIGHTS.bars + HEIGHTS.button + banners * HEIGHTS.banner;
+  const stageHeight = Math.max(
+    MIN_STAGE_HEIGHT,
+    useWindowDimensions().height - taken,
+  );
 
   return (
     <Screen
-      header={<PushedHeader title={shootDay(strip.shotOn)} onBack={onBack} />}
+      header={
+        <PushedHeader
+          title={shootDay(strip.shotOn)}
+          onBack={onBack}
+          action={
+            <IconButton
+              icon="ellipsis-horizontal"
+              label="More"
+              onPress={() => setPanel("menu")}
+            />
+          }
+        />
+      }
       footer={<ExportButtons strip={strip} format={format} />}
     >
       {!online && <OfflineBanner />}
-      <KeepRollsNotice />
-      <StripStage strip={strip} format={format} onChooseFormat={setFormat} />
-      {isMember && isFresh && people.length === SEAT_COUNT && (
+      {flaws.map((message) => (
+        <Banner key={message} message={message} />
+      ))}
+      <View className={banners > 0 ? "" : "-mt-4"}>
+        <StripStage
+          strip={strip}
+          format={format}
+          height={stageHeight}
+          onChooseFormat={setFormat}
+        />
+      </View>
+      {offersAgain && (
         <Button
           label="Same four again"
           icon="repeat"
@@ -65,6 +105,15 @@ export default function StripView({ strip, onBack }: StripViewProps) {
           busy={busy}
           disabled={!online}
           onPress={() => void takeSeat({ type: "again", stripId: strip.id })}
+        />
+      )}
+      <KeepRollsNotice />
+      {isMember && (
+        <VisibilityToggle
+          visibility={visibility.value}
+          pending={visibility.isPending}
+          onChoose={visibility.choose}
+          disabled={!online}
         />
       )}
       <Card padded={false} className="py-2">
@@ -79,44 +128,11 @@ export default function StripView({ strip, onBack }: StripViewProps) {
           />
         ))}
       </Card>
-      {isMember && (
-        <VisibilityChoice
-          visibility={visibility.value}
-          pending={visibility.isPending}
-          onChoose={visibility.choose}
-          disabled={!online}
-        />
-      )}
-      <MenuList
-        items={[
-          {
-            icon: "flag-outline",
-            label: "Report this strip",
-            onPress: () => setPanel("report"),
-          },
-          ...(isMember
-            ? [
-                {
-                  icon: "trash-outline",
-                  label: "Remove my cut",
-                  danger: true,
-                  onPress: () => setPanel("remove"),
-                } as const,
-              ]
-            : []),
-        ]}
-      />
 
-      {panel === "report" && (
-        <ReportSheet
-          title="Report this strip"
-          subject={{ kind: "strip", id: strip.id }}
-          onClose={closePanel}
-        />
-      )}
-      {panel === "remove" && (
-        <RemoveCutDialog
-          stripId={strip.id}
+      {panel === "menu" && (
+        <StripMenu
+          strip={strip}
+          isMember={isMember}
           onRemoved={onBack}
           onClose={closePanel}
         />

@@ -1,3 +1,4 @@
+import { jpegWithDpi } from "@booth/protocol";
 import { File } from "expo-file-system";
 import {
   requestPermissionsAsync,
@@ -8,11 +9,12 @@ import { Linking } from "react-native";
 import type { OutgoingPicture, PictureExport } from "../../../types/strip";
 
 /** The copy stays, since another app may read it later. Beside the original, it goes at sign-out. */
-function namedCopy({ uri, fileName }: OutgoingPicture): string {
+function namedCopy({ uri, fileName, dpi }: OutgoingPicture): string {
   const original = new File(uri);
   const copy = new File(original.parentDirectory, fileName);
-  if (copy.exists) copy.delete();
-  original.copySync(copy);
+  const bytes = original.bytesSync();
+  copy.create({ overwrite: true });
+  copy.writeSync(dpi ? jpegWithDpi(bytes, dpi) : bytes);
   return copy.uri;
 }
 
