@@ -83,8 +83,12 @@ test("the tabs, and the screens that they lead to, are accessible", async () => 
 
   await button(/Cleo/).click();
   await inspect(ada, "Strip detail", "Save to library");
+  await visit("Enlarge", "Enlarged", "Save to library", "Close");
+  await visit("More", "Strip menu", "Report this strip", "Cancel");
+  await button("More").click();
   await visit("Report this strip", "Report", "Send report", "Cancel");
   await visit("Report or block Ben", "Person", /^Block$/, "Cancel");
+  await button("More").click();
   await visit("Remove my cut", "Remove my cut", "Remove your cut?", "Cancel");
   await button("Back").click();
 

@@ -87,6 +87,7 @@ test("an act under way cannot be cancelled, and its late answer moves nobody", a
 
   await ada.tab("Rolls").click();
   await button(/Cleo/).click();
+  await button("More").click();
   await button("Remove my cut").click();
   await dialogButton(ada, "Remove cut").click();
   await expect.poll(() => dialogButton(ada, "Cancel").isDisabled()).toBe(true);

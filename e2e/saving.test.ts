@@ -50,3 +50,28 @@ test("an in-app browser goes straight to the picture to press and hold", async (
   }
   expect(await eve.page.getByText(/saved|download/i).count()).toBe(0);
 });
+
+test("Safari saves through the share sheet, and a tap that has lapsed is asked for again", async () => {
+  const { eve, print } = await openStrip(
+    "Mozilla/5.0 (iPhone) Version/18.0 Safari/604.1",
+  );
+  // As on a slow link: the tap's permission is gone once the server has answered.
+  await eve.page.route(/\/api\/strips\/[^/]+$/, async (route) => {
+    await eve.page.evaluate("window.mayShare = false");
+    await route.continue();
+  });
+  await eve.page.evaluate(`{
+    addEventListener("click", () => (window.mayShare = true), true);
+    navigator.canShare = () => true;
+    navigator.share = async ({ files }) => {
+      if (!window.mayShare) throw new DOMException("", "NotAllowedError");
+      window.shared = files[0].size;
+    };
+  } 0`);
+  await eve.button("Save to library").click();
+  await eve.button("Save now").click();
+  await expect
+    .poll(() => eve.page.evaluate("window.shared"))
+    .toBe(print.length);
+  expect(await eve.page.getByText(/saved|download|is ready/i).count()).toBe(0);
+});

@@ -111,9 +111,12 @@ test("a friend's removal stops their voice tag, and the last choice of visibilit
   await expect.poll(() => ada.page.evaluate("window.tag.paused")).toBe(true);
 
   const release = await hold(ada, "**/visibility");
-  await radio(ada, "Show in Archive").click();
-  await radio(ada, "Keep Private").click();
-  await radio(ada, "Keep Private", true).getByText("Saving…").waitFor();
+  const toggle = ada.page.getByRole("switch", { name: "Show in Archive" });
+  await toggle.click();
+  expect(await toggle.isChecked()).toBe(true);
+  await toggle.press("Space");
+  expect(await toggle.isChecked()).toBe(false);
+  await toggle.getByText("Saving…").waitFor();
   await ada.screenshot("strip-visibility-pending");
   release();
   await ada.sees("Only those in it can see it.");
