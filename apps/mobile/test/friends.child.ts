@@ -11,7 +11,6 @@ import { createUser } from "../../server/test/createUser";
 import { silence } from "../../server/test/silence";
 import { createClient } from "../src/services/client";
 import { headlessShoot } from "../src/services/shoot/headlessShoot";
-import { LiveFrames } from "../src/services/shoot/liveFrames";
 
 let app: App;
 let friends: Awaited<ReturnType<typeof befriend>>[];
@@ -26,13 +25,13 @@ async function befriend(name: string) {
   const client = createClient({ baseUrl: app.url, newId: randomUUID });
   client.credentials.set(await createUser(app, name));
   client.realtime.connect();
-  const session = headlessShoot(client, takePhoto);
-  session.camera.taken.on(() => void session.lock());
   const grab = async () => (await takePhoto()).bytes;
   const frames = { quietMs: 150, grab, shrink: grab };
-  const live = new LiveFrames(client, session, { WebSocket, frames });
-  live.setInForeground(true);
-  return { ...client, live };
+  const session = headlessShoot(client, takePhoto, {
+    live: { WebSocket, frames },
+  });
+  session.camera.taken.on(() => void session.lock());
+  return { ...client, live: session.live };
 }
 
 const methods = {

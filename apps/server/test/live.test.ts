@@ -4,6 +4,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { encodeLive, MAX_FRAME_BYTES } from "@booth/protocol";
 import { pino } from "pino";
 import { expect, test } from "vitest";
+import { friendsSee } from "../../mobile/src/utils/friendsSee";
 import { boothOf, lockCut } from "./factories";
 import { dialLive, drawFrame, goLive } from "./liveSeat";
 import { confirmStrip } from "./stripFactories";
@@ -46,16 +47,16 @@ test("no frame is even grabbed before Show me live, and none stays after Hide me
   await expect.poll(() => ada.sees(ben)).toEqual(ben.jpeg);
   await sleep(A_WHILE_MS);
   expect([ada.camera.grabs, ben.sees(ada)]).toEqual([0, null]);
-  expect(ada.live.snapshot).toEqual({ isChosen: false, isSeen: false });
-  expect(ben.live.snapshot).toEqual({ isChosen: true, isSeen: true });
+  expect(friendsSee(ada.shoot.snapshot)).toBe("nothing");
+  expect(friendsSee(ben.shoot.snapshot)).toBe("camera");
 
   for (const [stop, resume] of [
     [ben.live.hide, ben.live.show],
-    [false, true].map((is) => () => ben.live.setInForeground(is)),
+    [false, true].map((is) => () => ben.shoot.setInForeground(is)),
   ]) {
     stop();
     const { grabs } = ben.camera;
-    expect(ben.live.snapshot.isSeen).toBe(false);
+    expect(friendsSee(ben.shoot.snapshot)).toBe("nothing");
     await expect.poll(() => ada.sees(ben), { timeout: 1500 }).toBeNull();
     await sleep(A_WHILE_MS);
     expect(ben.camera.grabs).toBe(grabs);
@@ -73,7 +74,10 @@ test("the choice ends with the seat, so coming back shows nobody", async () => {
 
   await ben.booths.join({ code });
   await expect.poll(() => ben.sees(ada)).toEqual(ada.jpeg);
-  expect([ben.live.snapshot.isChosen, ada.sees(ben)]).toEqual([false, null]);
+  expect([ben.shoot.snapshot.isLiveChosen, ada.sees(ben)]).toEqual([
+    false,
+    null,
+  ]);
 });
 
 test("a Lobby booth, a stranger, a seat's other device and a server with frames off are refused", async () => {
@@ -127,7 +131,7 @@ test("a guest's block ends the frames both ways at once, and only between the tw
     .toEqual([null, null]);
 
   for (const isInForeground of [false, true])
-    cleo.live.setInForeground(isInForeground);
+    cleo.shoot.setInForeground(isInForeground);
   await expect.poll(() => cleo.sees(ada)).toEqual(ada.jpeg);
   await expect.poll(() => ada.sees(cleo)).toEqual(cleo.jpeg);
   await sleep(A_WHILE_MS);
@@ -148,7 +152,7 @@ test("at the shutter a live cell freezes on its shot, a hidden one shows nothing
   expect([boothOf(ada).seats[0].cut, ada.sees(dan)]).toEqual([null, null]);
 
   for (const isInForeground of [false, true])
-    dan.live.setInForeground(isInForeground);
+    dan.shoot.setInForeground(isInForeground);
   await expect.poll(() => dan.sees(ada)).toEqual(await drawFrame("gold"));
 
   await ada.shoot.chooseFrom(async () => ({
@@ -164,7 +168,8 @@ test("a camera that fails shows the portrait, and a link that stalls dims the ti
   const [ada, ben] = seats;
   ben.camera.isBroken = true;
   await expect.poll(() => ada.sees(ben)).toBeNull();
-  expect(ben.live.snapshot).toEqual({ isChosen: true, isSeen: false });
+  // The next grab may work, so his label must not say that he is hidden.
+  expect(friendsSee(ben.shoot.snapshot)).toBe("camera");
 
   const link = await linkTo(server);
   const dan = goLive(await server.phone("Dan", link.url), ben.jpeg);
@@ -232,7 +237,10 @@ test("Same four again keeps the choice, a link does not, and no frame is stored 
   ada.live.keepChoice(again);
   await ben.booths.join({ code: again.code });
   await expect.poll(() => ben.sees(ada)).toEqual(ada.jpeg);
-  expect([ben.live.snapshot.isChosen, ada.sees(ben)]).toEqual([false, null]);
+  expect([ben.shoot.snapshot.isLiveChosen, ada.sees(ben)]).toEqual([
+    false,
+    null,
+  ]);
 
   const { dataDir } = server.app.deps.settings;
   const kept = Buffer.concat([

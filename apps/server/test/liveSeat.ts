@@ -3,7 +3,6 @@ import { decodeLive, LIVE_PATH, LIVE_PROTOCOL } from "@booth/protocol";
 import sharp from "sharp";
 import { onTestFinished } from "vitest";
 import { WebSocket } from "ws";
-import { LiveFrames } from "../../mobile/src/services/shoot/liveFrames";
 import { headlessShoot } from "../../mobile/src/services/shoot/headlessShoot";
 
 export const drawFrame = async (background: string, side = 240) =>
@@ -18,25 +17,23 @@ export const drawFrame = async (background: string, side = 240) =>
 /** The app's live frames on a phone whose camera shows one picture, and shoots another. */
 export function goLive(phone, jpeg: Uint8Array, shot = drawFrame("gold")) {
   const camera = { grabs: 0, isBroken: false };
-  const shoot = headlessShoot(phone, async () => ({
+  const take = async () => ({
     bytes: await shot,
     width: 240,
     height: 240,
-  }));
-  const live = new LiveFrames(phone, shoot, {
-    WebSocket,
-    frames: {
-      quietMs: 150,
-      shrink: async ({ bytes }) => bytes,
-      async grab() {
-        camera.grabs += 1;
-        if (camera.isBroken) throw new Error("No frame");
-        return jpeg;
-      },
-    },
   });
-  live.setInForeground(true);
-  onTestFinished(() => live.setInForeground(false));
+  const frames = {
+    quietMs: 150,
+    shrink: async ({ bytes }) => bytes,
+    async grab() {
+      camera.grabs += 1;
+      if (camera.isBroken) throw new Error("No frame");
+      return jpeg;
+    },
+  };
+  const shoot = headlessShoot(phone, take, { live: { WebSocket, frames } });
+  const { live } = shoot;
+  onTestFinished(() => shoot.setInForeground(false));
 
   return {
     ...phone,

@@ -4,7 +4,6 @@ import { cameraDriver } from "./device/camera/camera";
 import { frameSource } from "./device/camera/frameSource";
 import { draftStorage } from "./device/storage/draftStorage";
 import { haptics } from "./device/system/haptics";
-import { LiveFrames } from "./shoot/liveFrames";
 import { ShootSession } from "./shoot/shootSession";
 
 /** The app's one shoot session, on this device's camera, microphone and storage. */
@@ -13,9 +12,10 @@ export const shootSession = new ShootSession(client, {
   audio,
   haptics,
   drafts: draftStorage,
+  live: { WebSocket, frames: frameSource },
 });
 
-export const liveFrames = new LiveFrames(client, shootSession, {
-  WebSocket,
-  frames: frameSource,
+// Until wiring.ts stops telling live frames of the foreground, which the session now does.
+export const liveFrames = Object.assign(shootSession.live, {
+  setInForeground() {},
 });

@@ -18,12 +18,30 @@ export interface Tile {
   isStale: boolean;
 }
 
-export interface LiveState {
-  /** I have pressed "Show me live" for this booth. */
-  isChosen: boolean;
-  /** The server holds a frame of mine. */
-  isSeen: boolean;
+export interface LiveDevices {
+  WebSocket: typeof WebSocket;
+  frames: FrameSource;
 }
+
+/** What live frames add to the shoot's snapshot. */
+export interface LiveFacts {
+  /** I have pressed "Show me live" for this booth. */
+  isLiveChosen: boolean;
+  /** The picture on show was shot while friends who are still here watched. */
+  isShotShared: boolean;
+  liveLink: "up" | "down";
+}
+
+/** What my cell shows on the others' screens. */
+export type FriendsView =
+  | "nothing"
+  /** Nothing yet, and then the camera with no further press. */
+  | "soon"
+  | "camera"
+  /** The picture that I am reviewing. */
+  | "shot"
+  /** My locked cut, which every seat sees. */
+  | "cut";
 
 export interface LiveTileProps {
   name: string;

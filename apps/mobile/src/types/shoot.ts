@@ -1,7 +1,7 @@
 import type { Focus, Size } from "@booth/protocol";
 import type { BoothRoom } from "./booth";
 import type { CameraState } from "./camera";
-import type { LiveState } from "./live";
+import type { LiveFacts } from "./live";
 import type { Upload } from "./takes";
 
 /** A picture that can be drawn now, with the place of its crop. */
@@ -31,8 +31,10 @@ export interface RoundChoices {
 }
 
 /** The shoot session's snapshot. */
-export interface Shoot extends ShownDraft, RoundChoices {
+export interface Shoot extends ShownDraft, RoundChoices, LiveFacts {
   stage: Stage;
+  /** The app is in front, with the room on show. */
+  isInView: boolean;
   camera: CameraState;
   /** Changes when the camera starts anew, and needs a new preview. */
   cameraOpening: number;
@@ -62,10 +64,32 @@ export type Stage =
   /** There is no picture yet, and no round for me. */
   | "empty";
 
+export type Control =
+  | "sitOut"
+  | "joinIn"
+  | "wait"
+  | "startNow"
+  | "ready"
+  | "shootAgain"
+  | "askForCamera"
+  | "retryCamera"
+  | "shootHere"
+  | "ownCountdown"
+  | "retake"
+  | "cancelCountdown"
+  | "cameraApp"
+  | "library"
+  | "lock"
+  | "unlock"
+  | "showLive"
+  | "hideLive";
+
+/** The controls on my screen. One that is "off" is shown and can't be pressed. */
+export type Controls = Partial<Record<Control, "on" | "off">>;
+
 /** What each part of the room draws from. */
 export interface ShootParts {
   room: BoothRoom;
   shoot: Shoot;
-  /** Null where the booth or the server has no live frames. */
-  live: (LiveState & Record<"show" | "hide", () => void>) | null;
+  controls: Controls;
 }

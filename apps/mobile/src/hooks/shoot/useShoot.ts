@@ -5,11 +5,9 @@ import { pickPhoto } from "../../services/device/camera/photos";
 import type { Shoot } from "../../types/shoot";
 import { useSignal } from "../useSignal";
 
-const notYet = () => undefined;
-
 /** The shoot as it stands. The camera runs for as long as the caller's screen is on show. */
-export function useShoot(mayStart: boolean): Shoot {
-  useFocusEffect(mayStart ? shootSession.show : notYet);
+export function useShoot(): Shoot {
+  useFocusEffect(shootSession.show);
   return useSignal(shootSession.changed, () => shootSession.snapshot);
 }
 

@@ -31,6 +31,7 @@ export function headlessShoot(
       save: () => Promise.resolve(),
       uriOf: ({ id }) => id,
     },
+    live: null,
     ...devices,
   });
   // There is no preview to say so.

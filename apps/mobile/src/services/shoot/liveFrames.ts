@@ -1,52 +1,49 @@
-import { isLiveDevice, type Booth, type LiveMessage } from "@booth/protocol";
-import type { FrameSource, LiveState } from "../../types/live";
+import type { Booth, LiveMessage } from "@booth/protocol";
+import type { LiveDevices, LiveFacts } from "../../types/live";
+import type { Shoot } from "../../types/shoot";
+import type { Photo } from "../../types/takes";
+import { friendsSee } from "../../utils/friendsSee";
 import { Signal } from "../../utils/signal";
 import type { Client } from "../client";
-import { LiveSocket } from "../transport/liveSocket";
-import { LiveSender, type Scene } from "./liveSender";
+import { LiveLink } from "./liveLink";
+import type { Scene } from "./liveSender";
 import { LiveTiles } from "./liveTiles";
-import type { ShootSession } from "./shootSession";
 
-const RETRY_MS = { first: 250, most: 30_000 };
+/** Drawing a tile this close to the shutter could land on the moment. */
+const DRAW_QUIET_MS = 150;
 
-export interface LiveDevices {
-  WebSocket: typeof WebSocket;
-  frames: FrameSource;
-}
-
-/** Seeing my friends in a Private booth, and being seen by them if I choose it. */
-export class LiveFrames<Preview = unknown> {
-  snapshot: LiveState = { isChosen: false, isSeen: false };
+/**
+ * The shoot session's part for seeing my friends and being seen. It adds its facts to the
+ * snapshot, and sends whatever `friendsSee` makes of that.
+ */
+export class LiveFrames {
   readonly changed = new Signal();
   readonly tiles = new LiveTiles();
+  readonly link: LiveLink;
   /** The booth for which I chose to be seen. It outlasts an archived booth, for `keepChoice`. */
   private chosenIn: string | null = null;
   /** Nobody sees any other take before the lock: one from the library, or shot while hidden. */
   private readonly liveShots = new WeakSet<Uint8Array>();
-  private isInForeground = false;
-  private link: {
-    boothId: string;
-    socket: LiveSocket;
-    sender: LiveSender;
-  } | null = null;
-  private retry: ReturnType<typeof setTimeout> | undefined;
-  private retryMs = RETRY_MS.first;
 
   constructor(
     private readonly client: Client,
-    private readonly shoot: ShootSession<Preview>,
-    private readonly devices: LiveDevices,
+    private readonly devices: LiveDevices | null,
+    private readonly shoot: () => Shoot,
   ) {
-    const { clock, realtime, tracker } = client;
-    for (const signal of [tracker.changed, realtime.connection, shoot.changed])
-      signal.on(() => this.update());
-    tracker.ended.on(({ reason }) => {
+    this.link = new LiveLink(client, devices, () => this.scene());
+    this.link.changed.on(() => this.changed.emit());
+    this.link.received.on((message) => this.receive(message));
+    client.tracker.ended.on(({ reason }) => {
       if (reason !== "archived") this.hide();
     });
-    shoot.camera.taken.on(({ bytes }) => {
-      if (this.isChosen) this.liveShots.add(bytes);
-    });
-    clock.asked.on(() => this.link?.sender.followProbe());
+  }
+
+  get facts(): LiveFacts {
+    return {
+      isLiveChosen: this.isChosen,
+      isShotShared: this.sharedShot !== null,
+      liveLink: this.link.state,
+    };
   }
 
   readonly show = (): void => this.choose(this.client.tracker.booth?.id);
@@ -57,118 +54,70 @@ export class LiveFrames<Preview = unknown> {
     if (againOf !== null && againOf === this.chosenIn) this.choose(id);
   }
 
-  setInForeground(isInForeground: boolean): void {
-    this.isInForeground = isInForeground;
-    this.update();
+  /** Call it before the snapshot moves on from the shutter. */
+  noteShot({ bytes }: Photo): void {
+    if (friendsSee(this.shoot()) === "camera") this.liveShots.add(bytes);
+  }
+
+  /** Call it after each new snapshot. */
+  follow(): void {
+    this.tiles.keepOnly(this.link.isOpen ? this.friendIds : []);
+    this.link.updateSender();
   }
 
   private choose(boothId: string | null = null): void {
     this.chosenIn = boothId;
-    this.update();
+    this.changed.emit();
   }
 
   private get isChosen(): boolean {
     return this.chosenIn === this.client.tracker.booth?.id;
   }
 
-  private scene(): Scene {
-    const { stage, camera, upload } = this.shoot.snapshot;
+  private get friendIds(): string[] {
+    const { booth, mySeat } = this.client.tracker;
+    const seats = booth?.seats.filter((seat) => seat !== mySeat) ?? [];
+    return seats.map(({ person }) => person.id);
+  }
+
+  private get sharedShot() {
     const { picture } = this.client.cuts;
-    if (!this.isChosen) return null;
-    if (stage === "review" || stage === "locked")
-      return picture && this.liveShots.has(picture.bytes)
-        ? { still: picture }
-        : null;
-    if (camera !== "live") return null;
-    const isHeld =
-      stage === "taking" || upload?.phase === "sending" || this.isShutterNear;
-    return isHeld ? "held" : "camera";
+    return picture && this.liveShots.has(picture.bytes) ? { picture } : null;
   }
 
-  private get isShutterNear(): boolean {
-    const { countdown } = this.shoot.snapshot;
-    if (countdown?.kind === "own") return countdown.digit === 1;
+  private scene(): Scene {
+    const shoot = this.shoot();
+    switch (friendsSee(shoot)) {
+      case "nothing":
+      case "soon":
+        return null;
+      case "cut":
+        return shoot.isLiveChosen ? "held" : null;
+      case "shot":
+        return this.sharedShot;
+      case "camera":
+        if (this.msToShutter < (this.devices?.frames.quietMs ?? 0))
+          return "held";
+        // My take has the link to itself.
+        return shoot.upload?.phase === "sending" ? "held" : "camera";
+    }
+  }
+
+  /** At least this long. */
+  private get msToShutter(): number {
+    const { stage, countdown } = this.shoot();
+    if (stage === "taking") return 0;
+    if (countdown?.kind === "own") return ((countdown.digit ?? 1) - 1) * 1000;
+    if (countdown?.kind !== "shared") return Infinity;
     const { clock, tracker } = this.client;
-    const leftMs = (tracker.booth?.shutterAt ?? Infinity) - clock.serverNow();
-    return countdown?.kind === "shared" && leftMs < this.devices.frames.quietMs;
-  }
-
-  private update(): void {
-    const { credentials, realtime, tracker } = this.client;
-    const { booth } = tracker;
-    const { token, userId } = credentials;
-    const isWanted =
-      booth &&
-      token &&
-      userId &&
-      this.isInForeground &&
-      realtime.isConnected &&
-      isLiveDevice(booth, userId, realtime.deviceId);
-
-    if (!isWanted || (this.link && this.link.boothId !== booth.id))
-      this.disconnect();
-    if (isWanted && !this.link && !this.retry)
-      this.connect(booth.id, userId, token);
-    this.tiles.keepOnly(this.link ? memberIdsOf(booth) : []);
-    this.link?.sender.update();
-    this.publish();
-  }
-
-  private connect(boothId: string, userId: string, token: string): void {
-    const { clock, http, realtime } = this.client;
-    const { WebSocket, frames } = this.devices;
-    const socket = new LiveSocket(
-      WebSocket,
-      {
-        baseUrl: http.baseUrl,
-        boothId,
-        deviceId: realtime.deviceId,
-        token,
-      },
-      () => clock.quickestRoundTripMs,
-    );
-    const sender = new LiveSender(socket, userId, frames, () => this.scene());
-    this.link = { boothId, socket, sender };
-    sender.changed.on(() => this.publish());
-    socket.received.on((message) => this.receive(message));
-    socket.closed.on(() => {
-      const { retryMs } = this;
-      this.disconnect();
-      this.retryMs = Math.min(RETRY_MS.most, 2 * retryMs);
-      this.retry = setTimeout(() => {
-        this.retry = undefined;
-        this.update();
-      }, retryMs);
-      this.update();
-    });
-  }
-
-  private disconnect(): void {
-    clearTimeout(this.retry);
-    this.retry = undefined;
-    this.retryMs = RETRY_MS.first;
-    this.link?.sender.stop();
-    this.link?.socket.close();
-    this.link = null;
+    return (tracker.booth?.shutterAt ?? Infinity) - clock.serverNow();
   }
 
   private receive(message: LiveMessage): void {
-    if (message.kind === "pong") this.retryMs = RETRY_MS.first;
-    else if (message.kind === "hidden") this.tiles.drop(message.userId);
-    else if (message.kind === "ping") return;
-    // Drawing a tile could land on the moment, as grabbing one could.
-    else if (message.kind === "still" || !this.isShutterNear)
+    const isQuiet =
+      this.shoot().stage === "counting" && this.msToShutter < DRAW_QUIET_MS;
+    if (message.kind === "hidden") this.tiles.drop(message.userId);
+    if (message.kind === "still" || (message.kind === "moving" && !isQuiet))
       this.tiles.accept(message);
   }
-
-  private publish(): void {
-    const { isChosen, snapshot } = this;
-    const isSeen = this.link?.sender.isSeen ?? false;
-    if (isChosen === snapshot.isChosen && isSeen === snapshot.isSeen) return;
-    this.snapshot = { isChosen, isSeen };
-    this.changed.emit();
-  }
 }
-
-const memberIdsOf = (booth: Booth | null) =>
-  booth?.seats.map(({ person }) => person.id) ?? [];

@@ -1,7 +1,5 @@
-import type { LiveFrame } from "@booth/protocol";
 import type { FrameSource } from "../../types/live";
 import type { PictureTake } from "../../types/takes";
-import { Signal } from "../../utils/signal";
 import type { LiveSocket } from "../transport/liveSocket";
 
 /** The pace of clock probes before a shutter, so that one frame can follow each. */
@@ -12,17 +10,21 @@ const SIDE = { most: 240, least: 160, step: 16 };
 const BYTES = [6800, 5800] as const;
 const COST_MS = [40, 25] as const;
 
-/** What the friends should see: the camera, my shot, whatever they saw last, or nothing. */
-export type Scene = "camera" | { still: PictureTake } | "held" | null;
+export interface Shot {
+  picture: PictureTake;
+}
+
+/** What to send: the camera, my shot, nothing new, or word to hide me. */
+export type Scene = "camera" | Shot | "held" | null;
 
 /** Sends my frames over one socket, as often and as large as its link allows. */
 export class LiveSender {
   /** The server holds a frame of mine. */
-  isSeen = false;
-  readonly changed = new Signal();
+  private isShown = false;
   private side = SIDE.least;
-  private isBusy = false;
-  private sentStill: Uint8Array | null = null;
+  private isGrabbing = false;
+  /** The shot that has been sent, or is about to be. */
+  private shotBytes: Uint8Array | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private isStopped = false;
 
@@ -45,8 +47,7 @@ export class LiveSender {
   update(): void {
     const scene = this.scene();
     if (scene === null) this.hide();
-    else if (typeof scene === "object" && scene.still.bytes !== this.sentStill)
-      void this.send("still", scene.still);
+    else if (typeof scene === "object") void this.sendShot(scene);
   }
 
   stop(): void {
@@ -65,37 +66,40 @@ export class LiveSender {
 
   private tick(): void {
     if (this.scene() !== "camera") return this.update();
-    if (this.socket.hasRoomWithin(PROBE_GRACE_MS)) void this.send("moving");
+    if (this.socket.hasRoomWithin(PROBE_GRACE_MS)) void this.sendFrame();
   }
 
-  private async send(
-    kind: LiveFrame["kind"],
-    still?: PictureTake,
-  ): Promise<void> {
-    const { socket, source, userId } = this;
-    if (this.isBusy || !socket.isReady) return;
-    this.isBusy = true;
-    const jpeg = await (
-      still ? source.shrink(still, SIDE.most) : source.grab(this.side)
-    ).catch(() => null);
-    this.isBusy = false;
-    if (this.isStopped) return;
-
+  private async sendFrame(): Promise<void> {
+    if (this.isGrabbing) return;
+    this.isGrabbing = true;
+    const jpeg = await this.source.grab(this.side).catch(() => null);
+    this.isGrabbing = false;
     // The person may have pressed "Hide me" meanwhile.
-    if (!jpeg || this.scene() === null) {
-      this.hide();
-    } else {
-      socket.send({ kind, userId, jpeg });
-      this.setSeen(true);
-      if (!still) this.resize(jpeg.length);
-    }
-    if (this.scene() !== null) this.sentStill = still?.bytes ?? null;
+    if (this.isStopped || this.scene() !== "camera") return;
+    if (!jpeg) return this.hide();
+    this.shotBytes = null;
+    this.send("moving", jpeg);
+    this.resize(jpeg.length);
+  }
+
+  private async sendShot({ picture }: Shot): Promise<void> {
+    if (picture.bytes === this.shotBytes || !this.socket.isReady) return;
+    this.shotBytes = picture.bytes;
+    const jpeg = await this.source.shrink(picture, SIDE.most).catch(() => null);
+    if (this.isStopped || picture.bytes !== this.shotBytes) return;
+    if (!jpeg) return this.socket.hide(this.userId);
+    this.send("still", jpeg);
+  }
+
+  private send(kind: "moving" | "still", jpeg: Uint8Array): void {
+    this.socket.send({ kind, userId: this.userId, jpeg });
+    this.isShown = true;
   }
 
   private hide(): void {
-    this.sentStill = null;
-    if (this.isSeen) this.socket.hide(this.userId);
-    this.setSeen(false);
+    this.shotBytes = null;
+    if (this.isShown) this.socket.hide(this.userId);
+    this.isShown = false;
   }
 
   private resize(bytes: number): void {
@@ -104,11 +108,5 @@ export class LiveSender {
       this.side = Math.max(SIDE.least, this.side - SIDE.step);
     else if (bytes < BYTES[1] && costMs < COST_MS[1])
       this.side = Math.min(SIDE.most, this.side + SIDE.step);
-  }
-
-  private setSeen(isSeen: boolean): void {
-    if (isSeen === this.isSeen) return;
-    this.isSeen = isSeen;
-    this.changed.emit();
   }
 }

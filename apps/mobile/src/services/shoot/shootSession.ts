@@ -8,6 +8,7 @@ import {
 } from "@booth/protocol";
 import type { DeviceAudio } from "../../types/audio";
 import type { CameraDriver } from "../../types/camera";
+import type { LiveDevices } from "../../types/live";
 import type { Shoot, ShownDraft } from "../../types/shoot";
 import type { DraftStorage, Photo } from "../../types/takes";
 import { isShallowEqual } from "../../utils/isShallowEqual";
@@ -16,6 +17,7 @@ import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
 import type { Client } from "../client";
 import { CameraService } from "./cameraService";
+import { LiveFrames } from "./liveFrames";
 import { choicesOf, stageOf } from "./shootStage";
 import { shownDraft } from "./shownDraft";
 import { VoiceRecorder } from "./voiceRecorder";
@@ -25,6 +27,8 @@ export interface ShootDevices<Preview> {
   audio: Omit<DeviceAudio, "play">;
   haptics: Record<"tap" | "shutter" | "success", () => void>;
   drafts: DraftStorage;
+  /** Null for a seat that neither sends nor shows live frames. */
+  live: LiveDevices | null;
 }
 
 /** Private windows and full disks refuse storage. The draft then lasts as long as the app runs. */
@@ -41,6 +45,7 @@ export class ShootSession<Preview = unknown> {
   readonly failed = new Signal<[error: unknown]>();
   readonly camera: CameraService<Preview>;
   readonly recorder: VoiceRecorder;
+  readonly live: LiveFrames;
   private draft: ShownDraft;
   private isOnShow = false;
   /** Not the same as not being on show: a new seat is on its way to the room. */
@@ -57,6 +62,11 @@ export class ShootSession<Preview = unknown> {
     const { audio, drafts, haptics } = devices;
     const camera = (this.camera = new CameraService(devices.camera));
     const recorder = (this.recorder = new VoiceRecorder(audio));
+    const live = (this.live = new LiveFrames(
+      client,
+      devices.live,
+      () => this.snapshot,
+    ));
     this.draft = shownDraft(cuts.draft, drafts);
     this.snapshot = this.read();
 
@@ -71,7 +81,10 @@ export class ShootSession<Preview = unknown> {
       audio.tick();
       haptics.tap();
     });
-    camera.taken.on((photo) => cuts.setPicture(photo, "camera", isShared));
+    camera.taken.on((photo) => {
+      live.noteShot(photo);
+      cuts.setPicture(photo, "camera", isShared);
+    });
     // No camera says when it exposes, and Android's does so late: a buzz any sooner would shake it.
     camera.taken.on(() => {
       audio.tick();
@@ -93,8 +106,16 @@ export class ShootSession<Preview = unknown> {
       if (booth?.state !== previous?.state) shutter.cancelOwn();
     });
     for (const part of [camera, recorder]) part.failed.on(this.fail);
-    for (const part of [tracker, shutter, camera, recorder, cuts, cuts.uploads])
-      part.changed.on(() => this.update());
+    const parts = [
+      tracker,
+      shutter,
+      camera,
+      recorder,
+      live,
+      cuts,
+      cuts.uploads,
+    ];
+    for (const part of parts) part.changed.on(() => this.update());
 
     void drafts
       .load()
@@ -151,6 +172,13 @@ export class ShootSession<Preview = unknown> {
   readonly sitOut = () => this.client.booths.sitOut(true);
   readonly joinIn = () => this.client.booths.sitOut(false);
 
+  readonly showLive = (): void => {
+    const { camera, countdown } = this.snapshot;
+    this.live.show();
+    // A prompt never comes up during a countdown.
+    if (camera === "unasked" && !countdown) this.askForCamera();
+  };
+
   /** Whoever asks is in the round, even if they had locked. */
   readonly shootAgain = async (): Promise<void> => {
     if (this.client.tracker.mySeat?.cut) await this.unlock();
@@ -192,6 +220,8 @@ export class ShootSession<Preview = unknown> {
       hasMissed: shutter.state.phase === "missed",
       isRecording: this.recorder.isBusy,
       upload: cuts.uploadState,
+      isInView: this.isInView,
+      ...this.live.facts,
       ...this.draft,
     };
     const facts = {
@@ -203,6 +233,10 @@ export class ShootSession<Preview = unknown> {
       isLocking: this.isLocking,
     };
     return { ...shown, ...choicesOf(facts), stage: stageOf(facts) };
+  }
+
+  private get isInView(): boolean {
+    return this.isOnShow && this.isInForeground;
   }
 
   private get attention(): Attention {
@@ -219,15 +253,17 @@ export class ShootSession<Preview = unknown> {
     // A render now could make the page miss that frame. The camera calls again once it has it.
     if (this.camera.isAwaitingFrame) return;
     const { shutter, status } = this.client;
-    shutter.setInView(this.isOnShow && this.isInForeground);
+    shutter.setInView(this.isInView);
     this.runCamera();
     this.runRecorder();
+    this.live.link.setWanted(this.isInForeground);
 
     const next = this.read();
     if (!isShallowEqual(next, this.snapshot)) {
       this.snapshot = next;
       this.changed.emit();
     }
+    this.live.follow();
     const { camera } = this.snapshot;
     status.set({
       ready: camera === "live" || isCameraProblem(camera),

@@ -22,6 +22,8 @@ export interface LiveAddress {
 /** One connection for live frames, which knows how many the link can take. */
 export class LiveSocket {
   readonly received = new Signal<[LiveMessage]>();
+  /** The server has answered for the first time, so frames may leave. */
+  readonly ready = new Signal();
   readonly closed = new Signal();
   /** What the server asks for between frames. Null until it has answered a ping. */
   pauseMs: number | null = null;
@@ -98,7 +100,9 @@ export class LiveSocket {
     const message = decodeLive(new Uint8Array(data as ArrayBuffer));
     if (message?.kind === "pong") {
       this.pacer.noteAnswer(performance.now());
+      const wasReady = this.isReady;
       this.pauseMs = message.ms;
+      if (!wasReady) this.ready.emit();
     }
     if (message) this.received.emit(message);
   }

@@ -1,6 +1,8 @@
 import { isGathering, isShooter, type Booth, type Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
+import type { FriendsView } from "../../types/live";
 import type { Shoot, ShootParts } from "../../types/shoot";
+import { friendsSee } from "../friendsSee";
 import { isCameraProblem } from "./cameraWords";
 import { isReady, othersShooting } from "../shootSeats";
 
@@ -21,6 +23,13 @@ export const SEAT_STATES = {
   locked: "Locked",
 };
 export type SeatState = keyof typeof SEAT_STATES;
+
+/** The tag on my own cell. */
+export const LIVE_LABELS: Partial<Record<FriendsView, string>> = {
+  soon: "Going live",
+  camera: "You're live",
+  shot: "You're live",
+};
 
 const DISTRACTIONS = {
   other_app: "is in another app",
@@ -93,7 +102,7 @@ function emptyHeadline(room: BoothRoom, shoot: Shoot): Headline {
 }
 
 function stageHeadline(parts: ShootParts, poseHint?: string): Headline {
-  const { room, shoot, live } = parts;
+  const { room, shoot } = parts;
   switch (shoot.stage) {
     case "locked":
       return [
@@ -110,9 +119,10 @@ function stageHeadline(parts: ShootParts, poseHint?: string): Headline {
     case "taking":
       return ["Hold still", "Taking your cut"];
     case "review": {
-      const seen = live?.isSeen
-        ? "Your friends see it too"
-        : "Only you see it so far";
+      const seen =
+        friendsSee(shoot) === "shot"
+          ? "Your friends see it too"
+          : "Only you see it so far";
       return ["Keep this one?", delayOf(room) ?? `${seen}. Drag to frame it`];
     }
     case "empty":

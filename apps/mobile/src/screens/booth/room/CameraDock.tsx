@@ -4,13 +4,19 @@ import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
 import IconButton from "../../../components/IconButton";
 import { useCameraSwitch } from "../../../hooks/shoot/useCameraSwitch";
+import { useLiveChoice } from "../../../hooks/shoot/useLiveChoice";
 import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
-import { useOnline } from "../../../hooks/useOnline";
 import { useTask } from "../../../hooks/useTask";
+import type { FriendsView } from "../../../types/live";
 import type { ShootParts } from "../../../types/shoot";
+import { friendsSee } from "../../../utils/friendsSee";
 import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
 import ContinueInBrowser from "../ContinueInBrowser";
-import { liveChoiceOf } from "./liveChoice";
+
+const MIRROR_HINTS: Partial<Record<FriendsView, string>> = {
+  soon: "Your friends will see you in a moment.",
+  camera: "Your friends can see you.",
+};
 
 interface Note {
   title: string;
@@ -19,15 +25,13 @@ interface Note {
 }
 
 /** Pinned under the waiting room: how my camera or my cut stands, and who sees it. */
-export default function CameraDock(parts: ShootParts) {
-  const { room, shoot, live } = parts;
+export default function CameraDock({ room, shoot, controls }: ShootParts) {
   const { camera, stage } = shoot;
   const session = useShootSession();
   const { help } = useCamera();
   const switchCamera = useCameraSwitch(session.camera, camera);
   const unlocking = useTask(session.unlock);
-  const isOffline = !useOnline();
-  const liveChoice = liveChoiceOf(parts, session.askForCamera);
+  const liveChoice = useLiveChoice(controls);
   const minor = {
     variant: "outline",
     compact: true,
@@ -44,7 +48,7 @@ export default function CameraDock(parts: ShootParts) {
             {...minor}
             label="Unlock"
             busy={unlocking.busy}
-            disabled={isOffline || !room.mySeat.cut}
+            disabled={controls.unlock === "off"}
             onPress={() => void unlocking.run()}
           />
         ),
@@ -58,7 +62,7 @@ export default function CameraDock(parts: ShootParts) {
           <Button
             {...minor}
             label="Shoot here"
-            disabled={isOffline}
+            disabled={controls.shootHere === "off"}
             onPress={session.takeCamera}
           />
         ),
@@ -73,7 +77,7 @@ export default function CameraDock(parts: ShootParts) {
             {...minor}
             variant="accent"
             label="Lock cut"
-            disabled={isOffline}
+            disabled={controls.lock === "off"}
             onPress={() => void session.lock()}
           />
         ),
@@ -85,7 +89,7 @@ export default function CameraDock(parts: ShootParts) {
       return {
         title,
         hint: message,
-        action: camera !== "insecure" && (
+        action: controls.retryCamera && (
           <Button
             {...minor}
             label={openSettings ? "Open Settings" : "Try again"}
@@ -94,10 +98,7 @@ export default function CameraDock(parts: ShootParts) {
         ),
       };
     }
-    const hint = live?.isSeen
-      ? "Your friends can see you."
-      : "Only you see this mirror.";
-    if (camera === "unasked" || camera === "asking") {
+    if (controls.askForCamera) {
       return {
         title: "Your camera is not on yet",
         hint: "The shoot starts when all four are in.",
@@ -114,6 +115,7 @@ export default function CameraDock(parts: ShootParts) {
     }
     const title =
       camera === "live" ? "Your camera is ready" : "Starting your camera";
+    const hint = MIRROR_HINTS[friendsSee(shoot)] ?? "Only you see this mirror.";
     return { title, hint };
   }
 
@@ -143,7 +145,7 @@ export default function CameraDock(parts: ShootParts) {
             <Button
               {...minor}
               {...liveChoice}
-              variant={live?.isChosen ? "outline" : "dark"}
+              variant={controls.hideLive ? "outline" : "dark"}
             />
           )}
         </View>

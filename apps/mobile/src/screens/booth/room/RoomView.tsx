@@ -10,8 +10,7 @@ import Later from "../../../components/Later";
 import PictureRetry from "../../../components/PictureRetry";
 import Flash from "../../../components/Shoot/Flash";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
-import { useIsArriving } from "../../../hooks/shoot/useIsArriving";
-import { useLive } from "../../../hooks/shoot/useLive";
+import { useControls } from "../../../hooks/shoot/useControls";
 import { useShoot } from "../../../hooks/shoot/useShoot";
 import type { BoothRoom } from "../../../types/booth";
 import ReconnectingBanner from "../ReconnectingBanner";
@@ -40,10 +39,8 @@ interface RoomViewProps {
  * and never classes, which can make NativeWind remount them.
  */
 export default function RoomView({ room, onBack }: RoomViewProps) {
-  const isArriving = useIsArriving(room.booth);
-  const shoot = useShoot(!isArriving);
-  const live = useLive(room.booth);
-  const parts = { room, shoot, live };
+  const shoot = useShoot();
+  const parts = { room, shoot, controls: useControls(room, shoot) };
   const isShooting = room.booth.state === "shooting";
   const insets = useSafeAreaInsets();
   const widest =
@@ -65,7 +62,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
       }}
     >
       {isShooting ? (
-        <ShootHeader {...parts} isBlank={isArriving} />
+        <ShootHeader {...parts} />
       ) : (
         <WaitingHeader room={room} onBack={onBack} />
       )}
@@ -102,7 +99,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
           </View>
           <Later>
             {isShooting ? (
-              !isArriving && <ShootControls {...parts} />
+              <ShootControls {...parts} />
             ) : (
               <WaitingPanel {...parts} />
             )}
@@ -116,7 +113,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
         {isShooting ? (
           // Through a round it keeps its height, so the cover stays put.
           <View className="min-h-[52px]">
-            {!isArriving && <ShootActions {...parts} />}
+            <ShootActions {...parts} />
           </View>
         ) : (
           <CameraDock {...parts} />

@@ -5,8 +5,10 @@ import CellTag from "../../../components/Shoot/CellTag";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { useOnline } from "../../../hooks/useOnline";
 import type { Stage } from "../../../types/shoot";
+import { friendsSee } from "../../../utils/friendsSee";
 import { secondsUntilFreed } from "../../../utils/shootSeats";
 import {
+  LIVE_LABELS,
   SEAT_STATES,
   seatStateOf,
   type SeatState,
@@ -42,12 +44,12 @@ function AwayTag({ booth, seat }: { booth: Booth; seat: Seat }) {
 }
 
 /** Whose cell it is, what they are doing, and whether I am seen. */
-export default function SeatTags({ room, shoot, live, seat }: CellParts) {
+export default function SeatTags({ room, shoot, seat }: CellParts) {
   const { booth } = room;
   const name = seat.person.displayName;
   const isMine = seat.index === room.mySeat.index;
   const isHost = seat.person.id === booth.hostId;
-  const isLive = isMine && live?.isSeen;
+  const liveLabel = isMine && LIVE_LABELS[friendsSee(shoot)];
   const isWaiting = booth.state === "waiting";
   const state = seatStateOf(booth, seat);
   // Offline, what is known of the seats is stale.
@@ -81,8 +83,8 @@ export default function SeatTags({ room, shoot, live, seat }: CellParts) {
         className="min-h-5 flex-row justify-between gap-1"
       >
         <View className="shrink">
-          {isLive ? (
-            <CellTag accent icon="radio" text="You're live" />
+          {liveLabel ? (
+            <CellTag accent icon="radio" text={liveLabel} />
           ) : (
             !hidesName && <CellTag text={isMine ? "You" : name} />
           )}

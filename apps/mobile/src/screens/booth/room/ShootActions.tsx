@@ -3,13 +3,9 @@ import Button from "../../../components/Button";
 import type { IconName } from "../../../components/Icon";
 import PressArea from "../../../components/PressArea";
 import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
-import { useOnline } from "../../../hooks/useOnline";
 import { useTask } from "../../../hooks/useTask";
-import type { ShootParts } from "../../../types/shoot";
-import {
-  isCameraProblem,
-  needsCameraApp,
-} from "../../../utils/words/cameraWords";
+import type { Control, Controls, ShootParts } from "../../../types/shoot";
+import { mainPickerOf } from "../../../utils/shootControls";
 
 interface Action {
   label: string;
@@ -21,10 +17,23 @@ interface Action {
   isOff?: boolean;
 }
 
-const offered = (actions: Record<string, Action | false>) =>
-  Object.entries(actions).flatMap(([key, action]) =>
-    action ? { key, action } : [],
-  );
+const main = (label: string, icon: IconName, act: Action["act"]): Action => ({
+  label,
+  icon,
+  act,
+  isMain: true,
+});
+
+function offered(
+  controls: Controls,
+  actions: Partial<Record<Control, Action | false>>,
+) {
+  return Object.entries(actions).flatMap(([key, action]) => {
+    const state = controls[key as Control];
+    if (!action || !state) return [];
+    return { key, action: { ...action, isOff: state === "off" } };
+  });
+}
 
 function ActionButton({
   action,
@@ -50,99 +59,42 @@ function ActionButton({
 }
 
 /** Pinned to the bottom: what I can decide just now. */
-export default function ShootActions({ room, shoot }: ShootParts) {
-  const { stage, camera, countdown } = shoot;
+export default function ShootActions({ shoot, controls }: ShootParts) {
   const session = useShootSession();
-  const { chooseFromLibrary, takeWithCameraApp, help } = useCamera();
-  const usesCameraApp = needsCameraApp(camera, help);
-  const isOff = !useOnline();
-  const lacksPicture = stage === "empty" || stage === "gathering";
+  const { chooseFromLibrary, takeWithCameraApp } = useCamera();
+  const mainPicker = mainPickerOf(shoot, controls);
 
-  const aboutRound = offered({
-    sitOut: shoot.canSitOut && {
-      label: "Sit this one out",
-      act: session.sitOut,
-      isOff,
-    },
-    joinIn: shoot.canJoinIn && { label: "Join in", act: session.joinIn, isOff },
-    wait: shoot.canWait && {
-      label: "Wait",
-      icon: "pause",
-      act: session.wait,
-      isOff,
-    },
-    startNow: shoot.canStartNow && {
+  const aboutRound = offered(controls, {
+    sitOut: { label: "Sit this one out", act: session.sitOut },
+    joinIn: { label: "Join in", act: session.joinIn },
+    wait: { label: "Wait", icon: "pause", act: session.wait },
+    startNow: {
       label: "Start now",
       act: session.startNow,
-      isMain: stage === "gathering",
-      isOff,
+      isMain: shoot.stage === "gathering",
     },
-    ready: shoot.isHolding && {
-      label: "Ready",
-      icon: "checkmark",
-      act: session.ready,
-      isMain: true,
-      isOff,
-    },
+    ready: main("Ready", "checkmark", session.ready),
   });
-  const aboutMyCut = offered({
-    cancel: countdown?.kind === "own" && {
-      label: "Cancel",
-      act: session.cancelOwnCountdown,
+  const aboutMyCut = offered(controls, {
+    cancelCountdown: { label: "Cancel", act: session.cancelOwnCountdown },
+    askForCamera: {
+      ...main("Get camera ready", "camera-outline", session.askForCamera),
+      isBusy: shoot.camera === "asking",
     },
-    ask: lacksPicture &&
-      (camera === "unasked" || camera === "asking") && {
-        label: "Get camera ready",
-        icon: "camera-outline",
-        act: session.askForCamera,
-        isMain: true,
-        isBusy: camera === "asking",
-      },
-    cameraApp: lacksPicture &&
-      usesCameraApp && {
-        label: "Take a photo",
-        icon: "camera-outline",
-        act: takeWithCameraApp,
-        isMain: true,
-        isOff,
-      },
-    library: lacksPicture &&
-      isCameraProblem(camera) &&
-      !usesCameraApp && {
-        label: "Choose from library",
-        icon: "images-outline",
-        act: chooseFromLibrary,
-        isMain: true,
-        isOff,
-      },
-    alone: stage === "empty" &&
-      (camera === "live" || camera === "starting") && {
-        label: "Start my 3-2-1",
-        icon: "timer-outline",
-        act: session.startOwnCountdown,
-        isMain: true,
-        isOff: isOff || camera !== "live" || countdown !== null,
-      },
-    shootHere: stage === "elsewhere" && {
-      label: "Shoot here",
-      icon: "camera-outline",
-      act: session.takeCamera,
-      isMain: true,
-      isOff,
-    },
-    lock: stage === "review" && {
-      label: "Lock cut",
-      icon: "lock-closed-outline",
-      act: session.lock,
-      isMain: true,
-      isOff: isOff || shoot.isRecording,
-    },
-    unlock: stage === "locked" && {
-      label: "Unlock",
-      icon: "lock-open-outline",
-      act: session.unlock,
-      isOff: isOff || !room.mySeat.cut,
-    },
+    cameraApp:
+      mainPicker === "cameraApp" &&
+      main("Take a photo", "camera-outline", takeWithCameraApp),
+    library:
+      mainPicker === "library" &&
+      main("Choose from library", "images-outline", chooseFromLibrary),
+    ownCountdown: main(
+      "Start my 3-2-1",
+      "timer-outline",
+      session.startOwnCountdown,
+    ),
+    shootHere: main("Shoot here", "camera-outline", session.takeCamera),
+    lock: main("Lock cut", "lock-closed-outline", session.lock),
+    unlock: { label: "Unlock", icon: "lock-open-outline", act: session.unlock },
   });
   return (
     <View className="gap-2">

@@ -55,10 +55,7 @@ function SeatLamps({ room: { booth }, shoot: { stage } }: ShootParts) {
 }
 
 /** Pinned to the top, so that the digit is by the lens and on screen whatever scrolls. */
-export default function ShootHeader({
-  isBlank,
-  ...parts
-}: ShootParts & { isBlank: boolean }) {
+export default function ShootHeader(parts: ShootParts) {
   const { room, shoot } = parts;
   const [opened, setOpened] = useState<"leave" | "guests" | null>(null);
   const handleClose = () => setOpened(null);
@@ -73,7 +70,6 @@ export default function ShootHeader({
   // Nothing may cover a countdown.
   if (digit && opened) setOpened(null);
 
-  if (isBlank) return <View style={{ height: top + height }} />;
   return (
     <View style={{ paddingTop: top }}>
       <StatusBar style="light" />

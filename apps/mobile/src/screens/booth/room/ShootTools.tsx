@@ -3,17 +3,14 @@ import { View } from "react-native";
 import PressArea from "../../../components/PressArea";
 import Tool from "../../../components/Shoot/Tool";
 import { useCameraSwitch } from "../../../hooks/shoot/useCameraSwitch";
+import { useLiveChoice } from "../../../hooks/shoot/useLiveChoice";
 import { usePose } from "../../../hooks/shoot/usePose";
 import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
 import { useOnline } from "../../../hooks/useOnline";
 import { useTask } from "../../../hooks/useTask";
 import type { ShootParts } from "../../../types/shoot";
-import {
-  isCameraProblem,
-  needsCameraApp,
-} from "../../../utils/words/cameraWords";
+import { mainPickerOf } from "../../../utils/shootControls";
 import FreeSeatTool from "./FreeSeatTool";
-import { liveChoiceOf } from "./liveChoice";
 import PoseSheet from "./PoseSheet";
 
 /** The host's, from the call of a round to its shutter. */
@@ -45,75 +42,67 @@ function PoseTools({ room, disabled }: ShootParts & { disabled: boolean }) {
 
 /** The row of round controls. */
 export default function ShootTools(parts: ShootParts) {
-  const { room, shoot } = parts;
-  const { stage, camera, countdown, isRecording } = shoot;
+  const { room, shoot, controls } = parts;
+  const { stage, camera, isRecording } = shoot;
   const session = useShootSession();
   const { chooseFromLibrary, takeWithCameraApp, help } = useCamera();
   const switchCamera = useCameraSwitch(session.camera, camera);
   const again = useTask(session.shootAgain);
-  const liveChoice = liveChoiceOf(parts, session.askForCamera);
+  const liveChoice = useLiveChoice(controls);
 
   const isCounting = stage === "counting" || stage === "taking";
   const isInRound = isCounting || stage === "gathering" || stage === "posing";
-  const isChoosing = stage === "review" || stage === "empty";
   const isOff = !useOnline() || isRecording || isCounting;
-  const hasProblem = isCameraProblem(camera);
-  const mayAsk = hasProblem || (stage === "review" && camera === "unasked");
-  const usesCameraApp = needsCameraApp(camera, help);
-  const mayPick = isInRound || isChoosing;
-  // With no camera and no picture, the camera app or else the library is the main action.
-  const hasMainPicker =
-    hasProblem && (stage === "empty" || stage === "gathering");
+  const mainPicker = mainPickerOf(shoot, controls);
 
   return (
     <PressArea place={isInRound || stage}>
       <View className="min-h-[68px] flex-row flex-wrap items-start justify-center gap-y-2">
-        {isChoosing && camera === "denied" && help.openSettings && (
+        {controls.retryCamera && camera === "denied" && help.openSettings && (
           <Tool
             label="Open Settings"
             icon="settings-outline"
             onPress={help.openSettings}
           />
         )}
-        {isChoosing && mayAsk && camera !== "insecure" && (
+        {controls.retryCamera && (
           <Tool
             label="Try the camera"
             icon="camera-outline"
-            // A prompt never comes up during a countdown.
-            disabled={countdown !== null}
+            disabled={controls.retryCamera === "off"}
             onPress={session.askForCamera}
           />
         )}
-        {stage === "review" && !mayAsk && (
+        {controls.retake && (
           <Tool
             label="Retake"
             icon="refresh"
-            disabled={isOff || countdown !== null || camera !== "live"}
+            disabled={controls.retake === "off"}
             onPress={session.startOwnCountdown}
           />
         )}
-        {mayPick && usesCameraApp && !hasMainPicker && (
+        {controls.cameraApp && mainPicker !== "cameraApp" && (
           <Tool
             label="Take a photo"
             icon="camera-outline"
-            disabled={isOff}
+            disabled={controls.cameraApp === "off"}
             onPress={takeWithCameraApp}
           />
         )}
-        {mayPick && (usesCameraApp || !hasMainPicker) && (
+        {controls.library && mainPicker !== "library" && (
           <Tool
             label="Choose from library"
             icon="images-outline"
-            disabled={isOff}
+            disabled={controls.library === "off"}
             onPress={chooseFromLibrary}
           />
         )}
         {isInRound && room.isHost && <PoseTools {...parts} disabled={isOff} />}
-        {!isInRound && stage !== "elsewhere" && (
+        {controls.shootAgain && (
           <Tool
             label="Again together"
             icon="people"
-            disabled={isOff || !shoot.canShootAgain}
+            disabled={controls.shootAgain === "off"}
             onPress={() => void again.run()}
           />
         )}

@@ -1,0 +1,92 @@
+import type { BoothRoom } from "../types/booth";
+import type { PermissionHelp } from "../types/camera";
+import type { Controls, Shoot } from "../types/shoot";
+import { isCameraProblem, needsCameraApp } from "./words/cameraWords";
+
+export interface Surroundings {
+  isOnline: boolean;
+  /** Both the booth and the server have live frames. */
+  hasLive: boolean;
+  help: PermissionHelp;
+}
+
+const offer = (isOffered: boolean, isOn = true) =>
+  isOffered ? (isOn ? "on" : "off") : undefined;
+
+/** Which controls the room offers for my cut, my camera and the round. */
+export function controlsOf(
+  { booth, mySeat }: Pick<BoothRoom, "booth" | "mySeat">,
+  shoot: Shoot,
+  around: Surroundings,
+): Controls {
+  const { stage, camera, isLiveChosen } = shoot;
+  const { isOnline, hasLive } = around;
+  const hasProblem = isCameraProblem(camera);
+  const mayShow = !hasProblem && stage !== "locked" && stage !== "elsewhere";
+  return {
+    lock: offer(stage === "review", isOnline && !shoot.isRecording),
+    unlock: offer(stage === "locked", isOnline && mySeat.cut !== null),
+    shootHere: offer(stage === "elsewhere", isOnline),
+    showLive: offer(hasLive && !isLiveChosen && mayShow),
+    hideLive: offer(hasLive && isLiveChosen),
+    ...(booth.state === "shooting"
+      ? whileShooting(shoot, around)
+      : whileWaiting(shoot)),
+  };
+}
+
+function whileWaiting({ stage, camera }: Shoot): Controls {
+  if (stage !== "empty") return {};
+  return {
+    askForCamera: offer(camera === "unasked" || camera === "asking"),
+    retryCamera: offer(isCameraProblem(camera) && camera !== "insecure"),
+  };
+}
+
+function whileShooting(
+  shoot: Shoot,
+  { isOnline, help }: Surroundings,
+): Controls {
+  const { stage, camera, countdown } = shoot;
+  const isCounting = stage === "counting" || stage === "taking";
+  const isChoosing = stage === "review" || stage === "empty";
+  const isFree = isOnline && !shoot.isRecording && !isCounting;
+  const mayPick = stage !== "locked" && stage !== "elsewhere";
+  const mayCount = isFree && camera === "live" && !countdown;
+  const needsRetry =
+    isCameraProblem(camera) || (stage === "review" && camera === "unasked");
+  return {
+    sitOut: offer(shoot.canSitOut, isOnline),
+    joinIn: offer(shoot.canJoinIn, isOnline),
+    wait: offer(shoot.canWait, isOnline),
+    startNow: offer(shoot.canStartNow, isOnline),
+    ready: offer(shoot.isHolding, isOnline),
+    shootAgain: offer(
+      isChoosing || stage === "locked",
+      isFree && shoot.canShootAgain,
+    ),
+    askForCamera: offer(
+      (stage === "empty" || stage === "gathering") &&
+        (camera === "unasked" || camera === "asking"),
+    ),
+    // A prompt never comes up during a countdown.
+    retryCamera: offer(
+      isChoosing && needsRetry && camera !== "insecure",
+      !countdown,
+    ),
+    ownCountdown: offer(
+      stage === "empty" && (camera === "live" || camera === "starting"),
+      mayCount,
+    ),
+    retake: offer(stage === "review" && !needsRetry, mayCount),
+    cancelCountdown: offer(countdown?.kind === "own"),
+    cameraApp: offer(mayPick && needsCameraApp(camera, help), isFree),
+    library: offer(mayPick, isFree),
+  };
+}
+
+/** With no camera and no picture, the camera app or else the library is the main action. */
+export function mainPickerOf({ stage, camera }: Shoot, controls: Controls) {
+  if (stage !== "empty" || !isCameraProblem(camera)) return null;
+  return controls.cameraApp ? "cameraApp" : "library";
+}
