@@ -6,7 +6,7 @@ const project = (platform, testMatch) => ({
   setupFiles: ["<rootDir>/test/native/index.ts"],
   setupFilesAfterEnv: ["<rootDir>/test/console.ts"],
   transformIgnorePatterns: [
-    "/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|nativewind|sonner-native)",
+    "/node_modules/(?!@?react-native|@?expo|@react-navigation|@shopify/flash-list|standard-navigation|nativewind|sonner-native)",
     "/node_modules/react-native-reanimated/plugin/",
     "/node_modules/@react-native/babel-preset/",
   ],

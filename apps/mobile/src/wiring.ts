@@ -1,4 +1,4 @@
-// The one place where services and stores are subscribed to each other. It runs before the first render.
+// Where services and stores are subscribed to each other, but for stores/cache.ts. It runs before the first render.
 import { client, media, push } from "./services/appClient";
 import {
   askForNotifications,
@@ -14,12 +14,11 @@ import { haptics } from "./services/device/system/haptics";
 import { watchNetwork } from "./services/device/system/network";
 import { onUncaughtError, platform } from "./services/device/system/runtime";
 import { ErrorReporter } from "./services/errorReporter";
-import { refreshBlocks, useBlockStore } from "./stores/blocks";
+import { restoreArchiveView } from "./stores/archiveView";
 import * as booth from "./stores/booth";
 import { refreshOrigin, restoreInvite, useInviteStore } from "./stores/invite";
 import * as session from "./stores/session";
 import { resumeSession } from "./stores/socialSignIn";
-import * as strips from "./stores/strips";
 import { refreshWallet, resetWallet, restoreWallet } from "./stores/wallet";
 import { sendErrorsTo } from "./utils/reportError";
 import { isCalledBack } from "./utils/shootSeats";
@@ -58,18 +57,11 @@ for (const part of [shootSession, liveFrames]) {
 
 // The session
 client.credentials.rejected.on(() => void session.endSession());
-session.sessionBegan.on(() => {
-  void restoreWallet();
-  strips.library.restore();
-});
+session.sessionBegan.on(() => void restoreWallet());
 session.sessionEnded.on(() => {
   client.cuts.discard();
-  client.lobby.reset();
   booth.resetBooth();
   resetWallet();
-  strips.library.reset();
-  strips.useStripStore.setState({ unfinished: [] });
-  useBlockStore.setState(useBlockStore.getInitialState());
 });
 
 // The server
@@ -77,13 +69,8 @@ realtime.connection.on((isConnected) => {
   if (!isConnected) return;
   void refreshOrigin();
   void refreshWallet();
-  void refreshBlocks();
 });
 realtime.on("wallet:changed", () => void refreshWallet());
-realtime.on("strips:changed", () => void refreshBlocks());
-realtime.on("booth:closed", ({ booth: { id, endReason } }) => {
-  if (endReason === "archived") strips.finishRoll(id);
-});
 
 // The booth
 tracker.changed.on(booth.showRoom);
@@ -115,5 +102,5 @@ useBoothStore.subscribe(({ room }, before) => {
 
 void booth.restoreLastBooth();
 void restoreInvite();
-void strips.restoreArchiveView();
+void restoreArchiveView();
 void resumeSession();

@@ -1,15 +1,30 @@
 import { PAGE_SIZE } from "@booth/protocol";
+import { environmentManager } from "@tanstack/query-core";
 import { expect, test } from "vitest";
+import { unwatchLobby } from "../../mobile/src/services/cache/lobbyQuery";
+import { cachedDevice } from "./cachedDevice";
 import { seat } from "./factories";
-import { reconnect, type Phone } from "./harness";
+import { reconnect } from "./harness";
 import { useServer } from "./useServer";
 
 const context = useServer();
 
-const listed = ({ lobby }: Phone) =>
-  lobby.lobby.booths?.map(
-    ({ host, seatsFilled }) => `${host.displayName} ${seatsFilled}`,
-  );
+// Under Node, queries would otherwise set no timers.
+environmentManager.setIsServer(() => false);
+
+async function watchAs(name: string) {
+  const phone = await context.server.phone(name);
+  const { cache, watch } = cachedDevice(phone);
+  await cache.open();
+  const lobby = watch(cache.queries.lobby());
+  await lobby.refresh();
+  return { ...phone, lobby };
+}
+
+const listed = ({ lobby }) =>
+  lobby
+    .items()
+    .map(({ host, seatsFilled }) => `${host.displayName} ${seatsFilled}`);
 
 async function openAs(name: string) {
   const host = await context.server.phone(name);
@@ -18,10 +33,8 @@ async function openAs(name: string) {
 }
 
 test("the list follows the Lobby only while it is watched, and again after a reconnect", async () => {
-  const watcher = await context.server.phone("Watcher");
-  const other = await context.server.phone("Other");
-  watcher.lobby.watch();
-  other.lobby.watch();
+  const watcher = await watchAs("Watcher");
+  const other = await watchAs("Other");
   await expect.poll(() => listed(watcher)).toEqual([]);
 
   watcher.realtime.disconnect();
@@ -31,7 +44,8 @@ test("the list follows the Lobby only while it is watched, and again after a rec
   await openAs("Ben");
   await expect.poll(() => listed(watcher)).toEqual(["Ben 1", "Ada 1"]);
 
-  watcher.lobby.unwatch();
+  watcher.lobby.stop();
+  unwatchLobby(watcher);
   await watcher.booths.takeCamera();
   let updates = 0;
   watcher.realtime.on("lobby:update", () => updates++);
@@ -47,14 +61,13 @@ test("later pages neither repeat nor skip a booth as others open, and stay fresh
     opened.push(await openAs(`Host${count}`));
   }
   const all = opened.map((_, count) => `Host${count} 1`).reverse();
-  const watcher = await context.server.phone("Watcher");
-  watcher.lobby.watch();
+  const watcher = await watchAs("Watcher");
   await expect.poll(() => listed(watcher)).toEqual(all.slice(0, PAGE_SIZE));
-  expect(watcher.lobby.lobby.hasMore).toBe(true);
+  expect(watcher.lobby.state().hasNextPage).toBe(true);
 
   await watcher.lobby.loadMore();
   expect(listed(watcher)).toEqual(all);
-  expect(watcher.lobby.lobby.hasMore).toBe(false);
+  expect(watcher.lobby.state().hasNextPage).toBe(false);
 
   await openAs("Newest");
   await expect.poll(() => listed(watcher)?.[0]).toBe("Newest 1");
@@ -66,5 +79,5 @@ test("later pages neither repeat nor skip a booth as others open, and stay fresh
   await expect
     .poll(() => listed(watcher))
     .toEqual(["Newest 1", ...all.slice(0, -2), "Host1 2"]);
-  watcher.lobby.unwatch();
+  watcher.lobby.stop();
 });

@@ -1,5 +1,6 @@
-import { useState, type PropsWithChildren, type ReactElement } from "react";
-import { FlatList, View } from "react-native";
+import { FlashList } from "@shopify/flash-list";
+import type { PropsWithChildren, ReactElement } from "react";
+import { View } from "react-native";
 import { wordsOf } from "../utils/words/wordsOf";
 import AppText from "./AppText";
 import Banner from "./Banner";
@@ -7,7 +8,9 @@ import ErrorState from "./ErrorState";
 import PressArea from "./PressArea";
 import PullToRefresh from "./PullToRefresh";
 import Skeleton from "./Skeleton";
+import { sortRows } from "./sortRows";
 import Spinner from "./Spinner";
+import { usePlaceAcrossColumns } from "./usePlaceAcrossColumns";
 
 interface PagedListProps<Item> {
   items: readonly Item[];
@@ -17,13 +20,14 @@ interface PagedListProps<Item> {
   /** The first load. Items that are already there stay up. */
   loading?: boolean;
   /** The items are not to be shown yet. Blanks keep their places, and so the reader's. */
-  veiled?: boolean;
-  /** The last load's failure: in place of an empty list, or else below the items. */
+  checking?: boolean;
+  /** The last load's failure: in place of an empty list, or else pinned above it. */
   error?: unknown;
   onRetry?: () => void;
   refreshing?: boolean;
   onRefresh?: () => void;
   hasMore?: boolean;
+  /** Called again after each render that leaves the end near. */
   onEndReached?: () => void;
   header?: ReactElement | null;
   empty: ReactElement | null;
@@ -38,7 +42,7 @@ export default function PagedList<Item>({
   renderItem,
   columns = 1,
   loading = false,
-  veiled = false,
+  checking = false,
   error,
   onRetry,
   refreshing = false,
@@ -50,83 +54,92 @@ export default function PagedList<Item>({
   endLabel,
   skeletonHeight,
 }: PagedListProps<Item>) {
-  // Drawing the last item, a few screens ahead, asks for more. FlatList's own `onEndReached` is
-  // missed in a browser when a fling gets to the end before the rows do.
-  const trigger = hasMore && !error ? items.at(-1) : undefined;
-
-  function placeholder() {
-    if (error) return <ErrorState error={error} onRetry={onRetry} />;
-    return loading ? <Skeleton height={skeletonHeight} /> : empty;
-  }
+  const { list, onScroll } = usePlaceAcrossColumns<Item | null>(columns);
 
   function footer() {
-    if (items.length === 0) return null;
-    if (error) {
-      const action = onRetry && { label: "Try again", onPress: onRetry };
-      return <Banner tone="danger" message={wordsOf(error)} action={action} />;
+    if (items.length === 0) {
+      if (error) return <ErrorState error={error} onRetry={onRetry} />;
+      return loading ? <Skeleton height={skeletonHeight} /> : empty;
     }
+    if (error) return null;
     if (hasMore) return <Spinner label="Loading more" />;
     return endLabel ? <EndLine label={endLabel} /> : null;
   }
 
   return (
-    <FlatList
-      // A FlatList cannot change its number of columns.
-      key={columns}
-      data={items}
-      aria-busy={veiled}
-      numColumns={columns}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View className={`px-1.5 pb-3 ${columns === 2 ? "w-1/2" : ""}`}>
-          <Row veiled={veiled} guessedHeight={skeletonHeight}>
-            <PressArea place={index}>{renderItem(item)}</PressArea>
-          </Row>
-          {item === trigger && <View onLayout={() => onEndReached?.()} />}
-        </View>
+    <>
+      {Boolean(error) && items.length > 0 && (
+        <Banner
+          tone="danger"
+          message={`This list may be out of date. ${wordsOf(error)}`}
+          action={onRetry && { label: "Try again", onPress: onRetry }}
+          className="mx-4 mt-3"
+        />
       )}
-      windowSize={7}
-      contentContainerClassName="grow px-2.5 py-4"
-      ListHeaderComponent={
-        header ? <View className="px-1.5 pb-4">{header}</View> : undefined
-      }
-      ListEmptyComponent={<View className="grow px-1.5">{placeholder()}</View>}
-      ListFooterComponent={<View className="px-1.5 pt-2">{footer()}</View>}
-      refreshControl={
-        onRefresh && (
-          <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
-        )
-      }
-    />
+      <FlashList
+        ref={list}
+        // The list holds its first visible row in place. At the top that is this gap, so new items come into view.
+        data={[null, ...items]}
+        keyExtractor={(item) => (item === null ? "top" : keyOf(item))}
+        getItemType={(item) => (item === null ? "top" : "item")}
+        numColumns={columns}
+        overrideItemLayout={(layout, item) => {
+          layout.span = item === null ? columns : 1;
+        }}
+        renderItem={({ item, index }) =>
+          item === null ? (
+            <View className="h-4" />
+          ) : (
+            // With the key, a recycled row keeps neither the picture nor the state of its last item.
+            <Row key={keyOf(item)} isBlank={checking}>
+              <PressArea place={index}>{renderItem(item)}</PressArea>
+            </Row>
+          )
+        }
+        aria-busy={checking}
+        drawDistance={1000}
+        onScroll={onScroll}
+        onCommitLayoutEffect={() => sortRows(list.current)}
+        onEndReached={hasMore && !error ? onEndReached : undefined}
+        onEndReachedThreshold={1}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 10 }}
+        ListHeaderComponent={
+          header && <View className="px-1.5 pt-4">{header}</View>
+        }
+        ListFooterComponent={
+          <View className="grow px-1.5 pb-4">{footer()}</View>
+        }
+        ListFooterComponentStyle={{ flexGrow: 1 }}
+        refreshControl={
+          onRefresh && (
+            <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
+          )
+        }
+      />
+    </>
   );
 }
 
-interface RowProps extends PropsWithChildren {
-  veiled: boolean;
-  guessedHeight?: number;
-}
-
-function Row({ veiled, guessedHeight, children }: RowProps) {
-  const [height, setHeight] = useState(guessedHeight);
+function Row({ isBlank, children }: PropsWithChildren<{ isBlank: boolean }>) {
   return (
     <View
-      // A hidden tab lays its rows out at no height.
-      onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setHeight(layout.height)
-      }
+      testID="row"
+      className={`mx-1.5 mb-3 rounded-card ${isBlank ? "bg-line/70" : ""}`}
     >
-      {veiled ? (
-        <View className="rounded-card bg-line/70" style={{ height }} />
-      ) : (
-        children
-      )}
+      <View
+        aria-hidden={isBlank}
+        pointerEvents={isBlank ? "none" : "auto"}
+        className={isBlank ? "opacity-0 web:invisible" : ""}
+      >
+        {children}
+      </View>
     </View>
   );
 }
 
 function EndLine({ label }: { label: string }) {
   return (
-    <View className="flex-row items-center gap-3">
+    <View className="flex-row items-center gap-3 pt-2">
       <View className="h-px flex-1 bg-line" />
       <AppText variant="caption" tone="muted">
         {label}

@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useSession } from "../hooks/account/useSession";
 import { useShownInvite } from "../hooks/booth/useInvitePage";
 import InviteScreen from "../screens/InviteScreen";
-import { BoothRoomScreen, loadTheRest, Navigation } from "./chunks";
+import { BoothRoomScreen, LegalView, loadTheRest, Navigation } from "./chunks";
 
 /** An invite's page stands outside the navigator, so that a browser can show it before that has loaded. */
 export default function Root() {
@@ -14,7 +14,14 @@ export default function Root() {
 
   if (code && stage === "restoring") return null;
   if (code && stage === "signedOut") {
-    return <InviteScreen key={code} code={code} onReady={loadTheRest} />;
+    return (
+      <InviteScreen
+        key={code}
+        code={code}
+        onReady={loadTheRest}
+        LegalView={LegalView}
+      />
+    );
   }
   return <Navigation BoothRoomScreen={BoothRoomScreen} />;
 }

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { Platform } from "react-native";
 import { PrintLabNeedsAccount } from "../screens/AccountNeeded";
 import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
 import { useSession } from "../hooks/account/useSession";
@@ -20,6 +21,9 @@ import type { LateScreens, RootParams } from "./types";
 
 const Stack = createNativeStackNavigator<RootParams>();
 
+// In a browser a covered card has no layout, so its list would lose its place. `Scene` hides it instead.
+const PRESENTATION = Platform.OS === "web" ? "transparentModal" : "card";
+
 /** The session decides which routes exist, so a 401 lands on Sign in by itself. */
 export default function RootStack({ BoothRoomScreen }: LateScreens) {
   const { stage, account } = useSession();
@@ -29,7 +33,7 @@ export default function RootStack({ BoothRoomScreen }: LateScreens) {
       layout={(props) => <BoothLayout {...props} />}
       screenLayout={({ children }) => <Scene>{children}</Scene>}
       UNSTABLE_router={ignoreLateMoves}
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: PRESENTATION }}
     >
       {stage === "signedOut" && (
         <Stack.Screen name="SignIn" component={SignInScreen} />

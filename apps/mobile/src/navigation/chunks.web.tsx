@@ -51,11 +51,13 @@ export const Navigation = chunk(() => import("./Navigation"));
 export const BoothRoomScreen = chunk(
   () => import("../screens/booth/BoothRoomScreen"),
 );
+export const LegalView = chunk(() => import("../screens/atelier/LegalView"));
 
 export function loadTheRest(): void {
   setTimeout(() => {
     Navigation.load();
     BoothRoomScreen.load();
+    LegalView.load();
     void Promise.allSettled([document.fonts.load(`1em ${ICON_FONT}`)]);
   }, PAUSE_MS);
 }

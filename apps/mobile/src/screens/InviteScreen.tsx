@@ -1,5 +1,5 @@
 import { SEAT_COUNT, type InviteStatus } from "@booth/protocol";
-import { useEffect, useState } from "react";
+import { useEffect, useState, type ComponentType } from "react";
 import { View } from "react-native";
 import AppText from "../components/AppText";
 import Banner from "../components/Banner";
@@ -11,7 +11,7 @@ import LegalLinks from "../components/Session/LegalLinks";
 import WelcomePage from "../components/Session/WelcomePage";
 import Spinner from "../components/Spinner";
 import { useInvitePage } from "../hooks/booth/useInvitePage";
-import LegalView from "./atelier/LegalView";
+import type { LegalViewProps } from "./atelier/LegalView";
 
 const SHUT = {
   full: {
@@ -43,10 +43,16 @@ interface InviteScreenProps {
   code: string;
   /** The server has answered, so the page is as usable as it will be. */
   onReady: () => void;
+  /** Handed in, so that its code need not come with this page. */
+  LegalView: ComponentType<LegalViewProps>;
 }
 
 /** What someone signed out sees of an invite: how many are in, and nobody's name or face. */
-export default function InviteScreen({ code, onReady }: InviteScreenProps) {
+export default function InviteScreen({
+  code,
+  onReady,
+  LegalView,
+}: InviteScreenProps) {
   const { status, control, failure, refusal, busy, submit, signIn, dismiss } =
     useInvitePage(code);
   const [legalPage, setLegalPage] = useState<string | null>(null);

@@ -22,21 +22,21 @@ export default function ResetPasswordScreen({
     if (isDone) goBack();
   }, [isDone, goBack]);
 
-  if (!link.value) {
+  if (!link.data) {
     return (
       <WelcomePage
         title="Reset your password"
         subtitle="A link works once, for an hour."
         links={<TextLink label="Back" onPress={goBack} />}
       >
-        <CheckingLink error={link.error} onRetry={link.retry} />
+        <CheckingLink error={link.error} onRetry={() => void link.refetch()} />
       </WelcomePage>
     );
   }
   return (
     <WelcomePage
       title="Reset your password"
-      subtitle={`Other devices will be signed out of ${link.value.email ?? "your account"}.`}
+      subtitle={`Other devices will be signed out of ${link.data.email ?? "your account"}.`}
       links={<TextLink label="Cancel" onPress={goBack} />}
     >
       <PasswordField

@@ -10,7 +10,6 @@ import { deviceClock, type DeviceClock } from "./shoot/deviceClock";
 import { EmulsionService } from "./account/emulsionService";
 import { Http, type Uploader } from "./transport/http";
 import { InviteService } from "./booth/inviteService";
-import { LobbyService } from "./booth/lobbyService";
 import { Realtime } from "./transport/realtime";
 import { SafetyService } from "./account/safetyService";
 import { StripService } from "./strips/stripService";
@@ -58,7 +57,6 @@ export function createClient({
     emulsion: new EmulsionService(http),
     http,
     invites: new InviteService(http),
-    lobby: new LobbyService(realtime, http),
     realtime,
     shutter,
     safety,

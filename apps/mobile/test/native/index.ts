@@ -55,6 +55,7 @@ jest.mock("react-native-reanimated", () => {
 });
 
 // The stand-ins that these libraries ship.
+jest.requireActual("@shopify/flash-list/jestSetup");
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
     "@react-native-async-storage/async-storage/jest/async-storage-mock",

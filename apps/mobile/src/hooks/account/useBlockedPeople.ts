@@ -1,16 +1,31 @@
-import { useMemo } from "react";
-import { refreshBlocks, setBlocked, useBlockStore } from "../../stores/blocks";
-import { useFreshOnFocus } from "../useFreshOnFocus";
+import { useQuery } from "@tanstack/react-query";
+import { client } from "../../services/appClient";
+import { noteRemoval } from "../../stores/booth";
+import { queries, queryClient } from "../../stores/cache";
 import { useTask } from "../useTask";
 
 export function useBlockedPeople() {
-  useFreshOnFocus(refreshBlocks);
-  return { ...useBlockStore(), refresh: refreshBlocks };
+  const { data, error, refetch } = useQuery(
+    { ...queries.blocks(), refetchOnMount: "always" },
+    queryClient,
+  );
+  return { people: data ?? null, error, refresh: refetch };
 }
 
-export function useBlockedIds(): string[] {
-  const people = useBlockStore((state) => state.people);
-  return useMemo(() => people?.map(({ id }) => id) ?? [], [people]);
+export const useBlockedIds = (): string[] =>
+  useQuery(queries.blocks(), queryClient).data?.map(({ id }) => id) ?? [];
+
+async function setBlocked(personId: string, isBlocked: boolean): Promise<void> {
+  const { safety, tracker } = client;
+  const isSeated = tracker.booth?.seats.some(
+    ({ person }) => person.id === personId,
+  );
+  const people = await (isBlocked
+    ? safety.block(personId)
+    : safety.unblock(personId));
+  queryClient.setQueryData(queries.blocks().queryKey, people);
+  // A host's block removes the guest.
+  if (isBlocked && isSeated) noteRemoval();
 }
 
 export const useBlocking = () => useTask(setBlocked);

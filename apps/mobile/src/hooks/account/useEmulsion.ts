@@ -1,12 +1,12 @@
 import { ADDITIONS, type Addition } from "@booth/protocol";
+import { useFocusEffect } from "@react-navigation/native";
 import { refreshWallet, useWalletStore } from "../../stores/wallet";
-import { useFreshOnFocus } from "../useFreshOnFocus";
 
 const refresh = () => void refreshWallet();
 
 /** The wallet, fetched afresh whenever its screen comes to the front. */
 export function useEmulsion() {
-  useFreshOnFocus(refresh);
+  useFocusEffect(refresh);
   return { ...useWalletStore(), refresh };
 }
 

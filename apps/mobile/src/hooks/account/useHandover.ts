@@ -1,5 +1,6 @@
 import { HANDOVER_PATH, Secret } from "@booth/protocol";
-import { useCallback, useState } from "react";
+import { useQuery } from "@tanstack/react-query";
+import { useState } from "react";
 import { create } from "zustand";
 import { SERVER_URL } from "../../config/environment";
 import { client } from "../../services/appClient";
@@ -9,9 +10,9 @@ import {
   watchHandoverLinks,
 } from "../../services/device/sharing/handoverLink";
 import { copyText } from "../../services/device/sharing/inviteSharing";
+import { queries, queryClient } from "../../stores/cache";
 import { beginSession, useSessionStore } from "../../stores/session";
 import { showError, showSuccess } from "../../utils/toast";
-import { useAnswer } from "../useAnswer";
 import { useTask } from "../useTask";
 
 /** In a chat app's browser: makes the link that leads out of it. */
@@ -45,11 +46,13 @@ watchHandoverLinks((code) => useOpenedCode.setState({ code }));
 export function useHandover(onDone: () => void) {
   const { code } = useOpenedCode();
   const current = useSessionStore((session) => session.account);
-  const { value: owner, ...lookUp } = useAnswer(
-    useCallback(
-      () => client.accounts.handoverOwner(Secret.catch("damaged").parse(code)),
-      [code],
-    ),
+  const {
+    data: owner,
+    error,
+    refetch,
+  } = useQuery(
+    queries.handoverOwner(Secret.catch("damaged").parse(code)),
+    queryClient,
   );
   const isOwner = current?.id === owner?.id;
   const { run, busy } = useTask(async () => {
@@ -58,7 +61,8 @@ export function useHandover(onDone: () => void) {
   });
 
   return {
-    ...lookUp,
+    error,
+    retry: () => void refetch(),
     owner,
     /** Whoever would be signed out of this browser. */
     replaced: isOwner ? null : current,

@@ -1,19 +1,17 @@
 import { ResetForm, Secret } from "@booth/protocol";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useCallback } from "react";
+import { useQuery } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
+import { queries, queryClient } from "../../stores/cache";
 import { signIn } from "../../stores/session";
 import { showSuccess } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
-import { useAnswer } from "../useAnswer";
 
 /** The token comes from an address, which a mail program may have cut short. */
 export function usePasswordReset(token: unknown) {
   const secret = Secret.catch("damaged").parse(token);
-  const link = useAnswer(
-    useCallback(() => client.accounts.checkResetLink(secret), [secret]),
-  );
+  const link = useQuery(queries.resetLink(secret), queryClient);
   const form = useForm<ResetForm>({
     resolver: zodResolver(ResetForm),
     defaultValues: { password: "" },

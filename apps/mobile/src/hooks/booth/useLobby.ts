@@ -1,39 +1,33 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useCallback, useSyncExternalStore } from "react";
 import { client } from "../../services/appClient";
-import { onForegroundChange } from "../../services/device/system/foreground";
+import { unwatchLobby } from "../../services/cache/lobbyQuery";
+import {
+  isInForeground,
+  onForegroundChange,
+} from "../../services/device/system/foreground";
+import { queries } from "../../stores/cache";
 import { useBlockedIds } from "../account/useBlockedPeople";
-import { useSignal } from "../useSignal";
-
-const { lobby } = client;
-
-function watchWhileInFront(): () => void {
-  lobby.watch();
-  const stop = onForegroundChange((active) =>
-    active ? lobby.watch() : lobby.unwatch(),
-  );
-  return () => {
-    stop();
-    lobby.unwatch();
-  };
-}
+import { usePagedList } from "../usePagedList";
 
 /** The live Lobby, while the screen that calls this is in view. */
 export function useLobby(isWanted: boolean) {
+  const isWatched =
+    useSyncExternalStore(onForegroundChange, isInForeground) && isWanted;
+  const list = usePagedList(queries.lobby(), isWatched);
   useFocusEffect(
-    useCallback(() => (isWanted ? watchWhileInFront() : undefined), [isWanted]),
+    useCallback(
+      () => (isWatched ? () => unwatchLobby(client) : undefined),
+      [isWatched],
+    ),
   );
   const blockedIds = useBlockedIds();
-  const { booths, hasMore, error } = useSignal(
-    lobby.changed,
-    () => lobby.lobby,
-  );
   return {
-    booths: (booths ?? []).filter(({ host }) => !blockedIds.includes(host.id)),
-    loading: booths === null,
-    hasMore,
-    error,
-    loadMore: () => void lobby.loadMore(),
-    retry: () => lobby.watch(),
+    booths: list.items.filter(({ host }) => !blockedIds.includes(host.id)),
+    loading: list.loading,
+    hasMore: list.hasMore,
+    error: list.error,
+    loadMore: list.onEndReached,
+    retry: list.onRetry,
   };
 }

@@ -1,26 +1,33 @@
 import { isRefusal, type Strip, type Visibility } from "@booth/protocol";
-import { useCallback, useState } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
 import { client } from "../../services/appClient";
-import { library } from "../../stores/strips";
-import { useFreshOnFocus } from "../useFreshOnFocus";
+import { cache, queries, queryClient } from "../../stores/cache";
 import { useLatestChoice } from "../useLatestChoice";
-import { useSignal } from "../useSignal";
 
 /** One strip: at once from the lists if it is in them, then from the server, and live for its members. */
 export function useStrip(stripId: string) {
-  const strip = useSignal(library.changed, () => library.find(stripId));
-  const [error, setError] = useState<unknown>(null);
-  const refresh = useCallback(() => {
-    client.strips.find(stripId).then(() => setError(null), setError);
-  }, [stripId]);
-  useFreshOnFocus(refresh);
-
+  const {
+    data: strip,
+    error,
+    refetch,
+  } = useQuery(
+    {
+      ...queries.strip(stripId),
+      enabled: useIsFocused(),
+      initialData: cache.strips.find(stripId),
+    },
+    queryClient,
+  );
   return {
     strip,
     error,
     // A link with a mangled id is a bad request, and the same to its reader.
-    isGone: strip === null || isRefusal(error, "bad_request"),
-    refresh,
+    isGone:
+      strip === null ||
+      isRefusal(error, "no_such_strip") ||
+      isRefusal(error, "bad_request"),
+    refresh: () => void refetch(),
   };
 }
 

@@ -1,46 +1,37 @@
-import { isRefusal } from "@booth/protocol";
-import { useCallback } from "react";
+import { useEffect, useState } from "react";
+import { OWN_ROLLS_WAIT_MS } from "../../config/patience";
 import {
   chooseArchiveView,
-  library,
-  refreshUnfinished,
-  useStripStore,
-} from "../../stores/strips";
-import { useFreshOnFocus } from "../useFreshOnFocus";
-import { useOnline } from "../useOnline";
-import { useTask } from "../useTask";
-import { useSignal } from "../useSignal";
+  useArchiveViewStore,
+} from "../../stores/archiveView";
+import { queries } from "../../stores/cache";
+import { usePagedList } from "../usePagedList";
 
-/** Rolls or the Archive. `list` is the props of a `PagedList`. */
-export function useStripList(name: "rolls" | "archive") {
-  const feed = library[name];
-  const refreshMore = name === "rolls" ? refreshUnfinished : undefined;
-  const { unfinished, archiveView: view } = useStripStore();
-  const { items, nextCursor, loading, checking, error } = useSignal(
-    feed.changed,
-    () => feed.state,
-  );
-  const online = useOnline();
-  const refresh = useCallback(
-    () => Promise.all([feed.check(), refreshMore?.()]),
-    [feed, refreshMore],
-  );
-  useFreshOnFocus(refresh);
-  const pull = useTask(() => Promise.all([feed.refresh(), refreshMore?.()]));
+export function useArchive() {
+  const list = usePagedList(queries.archive());
+  return { list, ...useArchiveViewStore(), chooseView: chooseArchiveView };
+}
 
-  // The offline banner has said it already.
-  const isExplained =
-    !online && items.length > 0 && isRefusal(error, "offline");
-  const list = {
-    items,
-    loading,
-    veiled: online && checking,
-    error: isExplained ? null : error,
-    onRetry: () => void refresh(),
-    refreshing: pull.busy,
-    onRefresh: () => void pull.run(),
-    hasMore: online && nextCursor !== null,
-    onEndReached: () => void feed.loadMore(),
+export function useRolls() {
+  const list = usePagedList(queries.rolls());
+  const unfinished = usePagedList(queries.unfinishedRolls());
+  const [isOverdue, setOverdue] = useState(false);
+  useEffect(() => {
+    if (!list.checking) return;
+    const timer = setTimeout(() => setOverdue(true), OWN_ROLLS_WAIT_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+    };
+  }, [list.checking]);
+
+  function onRefresh() {
+    list.onRefresh();
+    unfinished.onRefresh();
+  }
+  const checking = list.checking && !isOverdue;
+  return {
+    list: { ...list, checking, onRefresh, onRetry: onRefresh },
+    unfinished,
   };
-  return { list, unfinished, view, chooseView: chooseArchiveView };
 }

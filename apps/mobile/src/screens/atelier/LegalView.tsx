@@ -5,7 +5,7 @@ import Screen from "../../components/Screen";
 import { LEGAL_PAGES } from "../../config/legalPages";
 import { useSite } from "../../hooks/account/useSite";
 
-interface LegalViewProps {
+export interface LegalViewProps {
   page: string;
   onBack: () => void;
 }

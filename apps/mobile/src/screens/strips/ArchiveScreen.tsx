@@ -6,13 +6,13 @@ import ArchiveCard from "../../components/Strip/ArchiveCard";
 import Segments from "../../components/Strip/Segments";
 import TabHeader from "../../components/TabHeader";
 import { useOnline } from "../../hooks/useOnline";
-import { useStripList } from "../../hooks/strips/useStripList";
+import { useArchive } from "../../hooks/strips/useStripList";
 import type { TabScreenProps } from "../../navigation/types";
 
 export default function ArchiveScreen({
   navigation,
 }: TabScreenProps<"Archive">) {
-  const { list, view, chooseView } = useStripList("archive");
+  const { list, view, chooseView } = useArchive();
   const online = useOnline();
 
   const viewChoice = (

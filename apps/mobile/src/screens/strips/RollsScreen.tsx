@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
 import OfflineBanner from "../../components/OfflineBanner";
 import PagedList from "../../components/PagedList";
@@ -10,7 +11,7 @@ import StripCanvas from "../../components/Strip/StripCanvas";
 import TabHeader from "../../components/TabHeader";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
-import { useStripList } from "../../hooks/strips/useStripList";
+import { useRolls } from "../../hooks/strips/useStripList";
 import type { TabScreenProps } from "../../navigation/types";
 import { namesOf } from "../../utils/words/stripWords";
 import KeepRollsNotice from "../KeepRollsNotice";
@@ -21,13 +22,13 @@ const PILLS = {
 } as const;
 
 export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
-  const { list, unfinished } = useStripList("rolls");
+  const { list, unfinished } = useRolls();
   const { takeSeat } = useSeatTaking();
   const online = useOnline();
 
   const unfinishedRolls = (
     <View className="-mb-1 gap-3">
-      {unfinished.map((booth) => (
+      {unfinished.items.map((booth) => (
         <RollCard
           key={booth.id}
           picture={
@@ -50,6 +51,14 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
           onPress={() => void takeSeat({ type: "resume", boothId: booth.id })}
         />
       ))}
+      {unfinished.hasMore && (
+        <Button
+          label="More unfinished rolls"
+          variant="outline"
+          compact
+          onPress={unfinished.onEndReached}
+        />
+      )}
     </View>
   );
   const empty = (
@@ -71,8 +80,8 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
       <PagedList
         {...list}
         keyOf={({ id }) => id}
-        header={unfinished.length > 0 ? unfinishedRolls : null}
-        empty={unfinished.length > 0 ? null : empty}
+        header={unfinished.items.length > 0 ? unfinishedRolls : null}
+        empty={unfinished.items.length > 0 ? null : empty}
         endLabel={online ? "No older rolls" : undefined}
         skeletonHeight={112}
         renderItem={(strip) => (

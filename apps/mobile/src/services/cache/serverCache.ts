@@ -1,0 +1,154 @@
+import { isRefusal, type Booth, type LobbyBooth } from "@booth/protocol";
+import {
+  InfiniteQueryObserver,
+  noop,
+  QueryClient,
+  QueryObserver,
+  type Query,
+  type QueryFilters,
+} from "@tanstack/query-core";
+import type { Client } from "../client";
+import { ownerOf, type MediaService } from "../strips/mediaService";
+import { HeldStrips } from "./heldStrips";
+import { withFirstPage } from "./lobbyQuery";
+import { itemsOf, type PagedQuery, type Pages } from "./pages";
+import { Persistence, watchData, type CacheStorage } from "./persistence";
+import { createQueries, type Queries } from "./queries";
+
+const cutsOf = (rolls?: Pages<Booth>): string[] =>
+  itemsOf(rolls)
+    .flatMap(({ seats }) => seats.flatMap(({ cut }) => cut ?? []))
+    .flatMap(({ picture, preview }) => [picture, preview]);
+
+/** The app's one cache of the server's data, and what keeps it true. */
+export class ServerCache {
+  readonly queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Whether we are online is for `Connectivity` to say, not the device.
+        networkMode: "always",
+        // Only a request that a new token of the same person cut short is sent again unasked.
+        retry: (failures, error) =>
+          failures === 0 && isRefusal(error, "cancelled"),
+        // Nothing keeps an unwatched query true, so it goes as soon as its screen has.
+        gcTime: 1000,
+      },
+    },
+  });
+  readonly queries: Queries;
+  readonly strips: HeldStrips;
+  private readonly persistence: Persistence;
+  private session: AbortController | undefined;
+  private userId: string | null = null;
+
+  constructor(
+    private readonly client: Client,
+    private readonly media: MediaService,
+    storage: CacheStorage,
+  ) {
+    this.queries = createQueries(client, this.queryClient);
+    this.strips = new HeldStrips(this.queryClient, media);
+    this.persistence = new Persistence(this.queryClient, storage, media);
+    void this.persistence.keepSite(this.queries.site().queryKey);
+    this.follow(client);
+  }
+
+  /** For a session's start. What can be seen offline is kept true from here on, whichever screen is open. */
+  async open(): Promise<void> {
+    const { queries, queryClient, persistence } = this;
+    const { signal } = (this.session = new AbortController());
+    this.userId = this.client.credentials.userId;
+    const [rolls, archive, unfinished] = [
+      queries.rolls(),
+      queries.archive(),
+      queries.unfinishedRolls(),
+    ];
+    await Promise.all([
+      persistence.keepList("rolls", rolls, signal),
+      persistence.keepList("archive", archive, signal),
+    ]);
+    if (signal.aborted) return;
+
+    const onceSeen = <Item>(list: PagedQuery<Item>) =>
+      new InfiniteQueryObserver(queryClient, {
+        ...list,
+        enabled: ({ state }) => state.data !== undefined,
+      });
+    const stops = [
+      new QueryObserver(queryClient, queries.blocks()).subscribe(noop),
+      new InfiniteQueryObserver(queryClient, rolls).subscribe(noop),
+      onceSeen(archive).subscribe(noop),
+      onceSeen(unfinished).subscribe(noop),
+      watchData<Pages<Booth>>(
+        queryClient,
+        unfinished.queryKey,
+        (now, before) => {
+          const kept = cutsOf(now);
+          this.media.drop(
+            cutsOf(before).filter((path) => !kept.includes(path)),
+          );
+        },
+      ),
+    ];
+    for (const stop of stops) signal.addEventListener("abort", stop);
+    await queryClient.invalidateQueries(rolls, { cancelRefetch: false });
+  }
+
+  /** For a session's end. */
+  close(): void {
+    this.session?.abort();
+    this.queryClient.removeQueries({ queryKey: [this.userId] });
+  }
+
+  /** Asks again. An answer that is on its way may be from before the change, so it is dropped. */
+  refresh(filters: QueryFilters = { queryKey: [this.userId] }): Promise<void> {
+    const found = this.queryClient.getQueryCache().findAll(filters);
+    const predicate = (query: Query) => found.includes(query);
+    // Invalidating does that by itself only for a query that has data.
+    for (const query of found) {
+      if (query.state.data === undefined) void query.cancel({ revert: true });
+    }
+    return this.queryClient.invalidateQueries({ predicate });
+  }
+
+  private follow({ realtime, strips }: Client): void {
+    const { queries, queryClient } = this;
+    const restart = (kind: "strip" | "strips") =>
+      void this.refresh({
+        queryKey: [this.userId, kind],
+        fetchStatus: "fetching",
+      });
+
+    realtime.connection.on(
+      (isConnected) => void (isConnected && this.refresh()),
+    );
+    realtime.on("strips:changed", () => void this.refresh());
+    realtime.on("booth:closed", ({ booth }) => {
+      void this.refresh(queries.unfinishedRolls());
+      if (booth.endReason === "archived") void this.refresh(queries.rolls());
+    });
+    realtime.on("visibility:changed", (change) => {
+      if (!("strip" in change)) return;
+      restart("strip");
+      restart("strips");
+    });
+    realtime.on("lobby:update", (page) =>
+      queryClient.setQueryData<Pages<LobbyBooth>>(
+        queries.lobby().queryKey,
+        (lobby) => lobby && withFirstPage(lobby, page),
+      ),
+    );
+    strips.seen.on((strip) =>
+      queryClient.setQueryData(queries.strip(strip.id).queryKey, strip),
+    );
+    strips.lost.on((id) => {
+      restart("strips");
+      this.strips.remove(id);
+    });
+    // A file that is refused is the first sign that its strip has changed.
+    this.media.refused.on((path) => {
+      if (this.strips.find(ownerOf(path)))
+        strips.find(ownerOf(path)).catch(noop);
+    });
+  }
+}
