@@ -40,7 +40,14 @@ test("acceptance: Pack purchase", async () => {
     { userId, delta: 120, reason: "purchase" },
   ]);
 
+  // While one purchase is slow, the others say that they must wait.
+  const slow = new Promise(
+    (resolve) => void ada.page.route("**/api/wallet/additions/*", resolve),
+  );
   await ada.button("Buy for 20 Emulsion: Heart").click();
+  const purchase = await slow;
+  expect(await ada.button("Buy for 20 Emulsion: Star").isDisabled()).toBe(true);
+  await purchase.continue();
   await ada.page
     .getByRole("group", { name: "Heart" })
     .getByText("Owned")
@@ -103,7 +110,7 @@ test("where no store is plugged in, Print Lab says that additions cost nothing",
     viewport: "desktop",
   });
   await ada.sees("Frame styles and stickers cost nothing here.");
-  await ada.sees("Packs are unavailable here.");
+  expect(await ada.page.getByText(/packs/i).count()).toBe(0);
   await ada.screenshot("print-lab-desktop");
   expect(await ada.button(/Test purchase|^Buy/).count()).toBe(0);
 });

@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 
+/** What floats over a screen starts this far below the status bar, and so leaves Back in view. */
+export const BELOW_HEADER = 64;
+
 interface PushedHeaderProps {
   title: string;
   subtitle?: ReactNode;

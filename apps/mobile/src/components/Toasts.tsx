@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster, toast } from "sonner-native";
 import { COLORS, RADII, TYPE } from "../config/tokens";
 import { TYPEFACES } from "../config/typefaces";
-import { presentToastsWith } from "../utils/toast";
+import { errorsOutdated, presentToastsWith } from "../utils/toast";
 import Icon from "./Icon";
+import { BELOW_HEADER } from "./PushedHeader";
 import { sentenceOf } from "./sentence";
 
 const ICONS = {
@@ -33,7 +34,7 @@ const OPTIONS = {
 
 const URGENT = { important: true, duration: 6000 };
 
-/** A toast lies over the header. Taps pass through it, so that Back always works. */
+/** Taps pass through a toast to whatever it covers. */
 function Untouchable({ children }: PropsWithChildren) {
   return (
     <View pointerEvents="none" className="w-full">
@@ -54,6 +55,12 @@ export default function Toasts() {
           id: words,
           ...(kind === "error" && URGENT),
         });
+        if (kind === "error") {
+          const stop = errorsOutdated.on(() => {
+            stop();
+            toast.dismiss(words);
+          });
+        }
         AccessibilityInfo.announceForAccessibility(words);
       }),
     [],
@@ -62,7 +69,7 @@ export default function Toasts() {
   return (
     <Toaster
       theme="light"
-      offset={top + 8}
+      offset={top + BELOW_HEADER}
       ToastWrapper={Untouchable}
       gap={6}
       visibleToasts={2}

@@ -1,4 +1,5 @@
 import { Pressable, type PressableProps } from "react-native";
+import { errorsOutdated } from "../utils/toast";
 import { useSettling } from "./PressArea";
 import { useAriaDisabled } from "./useAriaDisabled";
 
@@ -31,6 +32,7 @@ export default function Touchable({
       onPress={(event) => {
         if (isIgnoring) return;
         if (!repeatable) unsettle();
+        errorsOutdated.emit();
         onPress?.(event);
       }}
       className={`active:opacity-70 ${className}`}

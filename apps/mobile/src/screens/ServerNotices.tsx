@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Announcement from "../components/Announcement";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
+import { BELOW_HEADER } from "../components/PushedHeader";
 import Sheet from "../components/Sheet";
 import { useServerNotices } from "../hooks/useServerNotices";
 
@@ -17,7 +18,7 @@ export default function ServerNotices() {
     <View
       pointerEvents="none"
       className="absolute w-full max-w-column self-center px-3"
-      style={{ top: top + 8 }}
+      style={{ top: top + BELOW_HEADER }}
     >
       <Announcement text={isOverdue ? OVERDUE : ""} />
       {isOverdue && (

@@ -1,4 +1,5 @@
 import { isRefusal } from "@booth/protocol";
+import { Signal } from "./signal";
 import { wordsOf } from "./words/wordsOf";
 
 interface Toast {
@@ -10,6 +11,9 @@ interface Toast {
 const waiting: Toast[] = [];
 const keep = (toast: Toast) => void waiting.push(toast);
 let present: (toast: Toast) => void = keep;
+
+/** The person has tried again or moved on, so the errors on show no longer hold. */
+export const errorsOutdated = new Signal();
 
 /** For the one component that draws toasts. Returns a function that stops. */
 export function presentToastsWith(presenter: typeof present): () => void {

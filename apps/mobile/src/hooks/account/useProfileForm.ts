@@ -64,6 +64,7 @@ export function useProfileForm() {
     isSubmitSuccessful: isSaved,
     isDirty,
     errors,
+    defaultValues,
   } = form.formState;
 
   // The name goes last, because saving it ends Profile setup.
@@ -76,7 +77,8 @@ export function useProfileForm() {
         portrait.forget();
         savedSoFar = "Your portrait is saved, but your name is not. ";
       }
-      if (values.displayName !== account?.displayName) {
+      // Not against the account, which another device may have renamed since the form opened.
+      if (values.displayName !== defaultValues?.displayName) {
         showAccount(await client.accounts.saveProfile(values));
       }
     } catch (error) {

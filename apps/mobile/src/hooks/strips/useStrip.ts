@@ -1,9 +1,11 @@
 import { isRefusal, type Strip, type Visibility } from "@booth/protocol";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
-import { client } from "../../services/appClient";
+import { client, media } from "../../services/appClient";
+import { currentStrip } from "../../services/strips/currentStrip";
 import { cache, queries, queryClient } from "../../stores/cache";
 import { useLatestChoice } from "../useLatestChoice";
+import { useVoicePlayer } from "./useVoicePlayer";
 
 /** One strip: at once from the lists if it is in them, then from the server, and live for its members. */
 export function useStrip(stripId: string) {
@@ -30,6 +32,12 @@ export function useStrip(stripId: string) {
     refresh: () => void refetch(),
   };
 }
+
+export const useStripVoices = (strip: Strip) =>
+  useVoicePlayer(async (path) => {
+    await currentStrip(client, strip);
+    return media.uriOf(path);
+  });
 
 export function useStripVisibility({ id, visibility }: Strip) {
   return useLatestChoice(`visibility of ${id}`, visibility, (to: Visibility) =>

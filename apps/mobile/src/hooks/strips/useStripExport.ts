@@ -8,9 +8,9 @@ import { useEffect, useState } from "react";
 import { client, media } from "../../services/appClient";
 import { isInAppBrowser } from "../../services/device/sharing/handoverLink";
 import { pictureExport } from "../../services/device/sharing/pictureExport";
+import { currentStrip } from "../../services/strips/currentStrip";
 import type { OutgoingPicture } from "../../types/strip";
 import { showNotice, showSuccess } from "../../utils/toast";
-import { useOnline } from "../useOnline";
 import { useTask } from "../useTask";
 
 type Way = "save" | "share";
@@ -26,11 +26,9 @@ export function useStripExport(strip: Strip, format: ExportFormat) {
   const [prepared, setPrepared] = useState<{ way: Way; picture: Found }>();
   const shownPath = pathOfPicture(strip, format);
   const [holdable, setHoldable] = useState<{ path: string; uri?: string }>();
-  const online = useOnline();
 
-  /** Someone may have withdrawn it since it was opened, and the screen follows the answer. */
   async function findPicture() {
-    const current = online ? await client.strips.find(strip.id) : strip;
+    const current = await currentStrip(client, strip);
     const path = pathOfPicture(current, format);
     return {
       path,

@@ -8,9 +8,9 @@ import { showError } from "../../utils/toast";
 /** Stops whichever voice tag is playing, on any screen. */
 let stopLast = () => {};
 
-/** Plays one voice tag at a time. A tag is a path on the server, unless `uriOf` says otherwise. */
+/** Plays one voice tag at a time. */
 export function useVoicePlayer(
-  uriOf = (tag: string): string | Promise<string> => media.uriOf(tag),
+  uriOf: (tag: string) => string | Promise<string>,
 ) {
   const [playing, setPlaying] = useState<string | null>(null);
   const current = useRef<{ playback?: Playback } | null>(null);

@@ -51,6 +51,9 @@ export default function PrintLabScreen({
     );
   }
   const isFree = wallet.stores.length === 0;
+  /** One purchase goes at a time. */
+  const isDisabled = (id: string) =>
+    !isOnline || (buyingId !== null && buyingId !== id);
   return (
     <Screen header={header}>
       {!isOnline && <OfflineBanner />}
@@ -62,24 +65,26 @@ export default function PrintLabScreen({
         />
       )}
       <WalletCard emulsion={wallet.emulsion} pending={pending} />
-      <Shelf
-        title="Emulsion packs"
-        note={
-          packs?.length === 0
-            ? "Packs are unavailable here."
-            : "Emulsion buys frame styles and stickers, for good."
-        }
-      >
-        {packs?.map((pack) => (
-          <PackTile
-            key={pack.id}
-            pack={pack}
-            busy={buyingId === pack.id}
-            disabled={!isOnline}
-            onBuy={() => buy(pack)}
-          />
-        )) ?? <Spinner label="Loading packs" />}
-      </Shelf>
+      {!isFree && (
+        <Shelf
+          title="Emulsion packs"
+          note={
+            packs?.length === 0
+              ? "Packs are unavailable here."
+              : "Emulsion buys frame styles and stickers, for good."
+          }
+        >
+          {packs?.map((pack) => (
+            <PackTile
+              key={pack.id}
+              pack={pack}
+              busy={buyingId === pack.id}
+              disabled={isDisabled(pack.id)}
+              onBuy={() => buy(pack)}
+            />
+          )) ?? <Spinner label="Loading packs" />}
+        </Shelf>
+      )}
       {SHELVES.map(({ kind, title, note }) => (
         <Shelf key={kind} title={title} note={note}>
           {ADDITIONS.filter((addition) => addition.kind === kind).map(
@@ -90,7 +95,7 @@ export default function PrintLabScreen({
                 owned={wallet.ownedIds.includes(addition.id)}
                 free={isFree}
                 busy={buyingId === addition.id}
-                disabled={!isOnline}
+                disabled={isDisabled(addition.id)}
                 onBuy={() => buy(addition)}
               />
             ),

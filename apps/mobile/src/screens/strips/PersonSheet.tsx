@@ -55,7 +55,7 @@ export default function PersonSheet({
         description={
           isBlocked
             ? "You can share a booth again."
-            : "You won't share a booth, or see each other's strips in the Archive."
+            : "You won't share a booth, or see each other's strips in the Archive. Those that you are both in stay in Rolls."
         }
         danger={!isBlocked}
         onPress={() => void handleBlock()}

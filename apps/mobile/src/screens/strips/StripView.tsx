@@ -22,8 +22,10 @@ import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
 import { useSession } from "../../hooks/account/useSession";
-import { useStripVisibility } from "../../hooks/strips/useStrip";
-import { useVoicePlayer } from "../../hooks/strips/useVoicePlayer";
+import {
+  useStripVisibility,
+  useStripVoices,
+} from "../../hooks/strips/useStrip";
 import { shootDay } from "../../utils/words/shootDay";
 import { flawsOf } from "../../utils/words/stripWords";
 import KeepRollsNotice from "../KeepRollsNotice";
@@ -48,7 +50,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
   const closePanel = () => setPanel(null);
   const online = useOnline();
   const visibility = useStripVisibility(strip);
-  const voices = useVoicePlayer();
+  const voices = useStripVoices(strip);
   const { takeSeat, busy } = useSeatTaking();
 
   const myId = useSession().account?.id;
