@@ -40,6 +40,11 @@ export default defineConfig(
     rules: { "no-console": "error" },
   },
   {
+    // Loops over pixels stay within their arrays, and a check at each read would only slow them.
+    files: ["apps/server/src/adapters/backdrop/*.ts"],
+    rules: { "@typescript-eslint/no-non-null-assertion": "off" },
+  },
+  {
     // Only the app has React, so elsewhere `useThing` is an ordinary name.
     ignores: ["apps/mobile/**"],
     rules: { "react-hooks/rules-of-hooks": "off" },

@@ -14,7 +14,11 @@ Each is unmodified, and its source is published on npm under the name and versio
 
 @mediabunny/aac-encoder holds a WebAssembly build of FFmpeg's AAC encoder. FFmpeg is under the GNU Lesser
 General Public License 2.1 or later (https://www.gnu.org/licenses/old-licenses/lgpl-2.1.html), and its
-source is at https://ffmpeg.org. That package's README says how to build it again.`;
+source is at https://ffmpeg.org. That package's README says how to build it again.
+
+Backdrops are made with Google's MediaPipe Selfie Segmentation model, selfie_segmentation.tflite in
+@mediapipe/selfie_segmentation, which LiteRT (@litertjs/core) runs on this server. Both are under the
+Apache License 2.0 (https://www.apache.org/licenses/LICENSE-2.0).`;
 const RULE = `\n\n${"-".repeat(80)}\n\n`;
 
 const noticesIn = (folder: string): string =>

@@ -70,6 +70,7 @@ async function build(
     publisher,
     storage,
   });
+  onStop(() => deps.backdrops.stop());
   await blameSetting(settings.s3 ? "S3_URL or its keys" : "DATA_DIR", () =>
     services.orphans.ownsStore(),
   );

@@ -1,3 +1,4 @@
+import { BackdropMaker } from "./adapters/backdrop/backdropMaker";
 import { ExpiryClock } from "./adapters/expiryClock";
 import { IdentityProvider } from "./adapters/identityProvider";
 import { smtpMailer } from "./adapters/mailer";
@@ -25,6 +26,7 @@ export function assemble({ settings, log, clock, publisher, storage }: Parts) {
     store: createStore(storage.db),
     scrub: storage.scrub,
     media: storage.media,
+    backdrops: new BackdropMaker(),
     mailer: settings.mail && smtpMailer(settings.mail),
     providers: settings.providers.map((one) => new IdentityProvider(one)),
     verifiers: [testVerifier],

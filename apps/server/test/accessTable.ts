@@ -173,6 +173,19 @@ export const ROUTES = {
       body: await drawPicture("red"),
     }),
   },
+  // Nobody can have one made from another seat's take.
+  "PUT /api/booths/:boothId/backdrops/:takeId": {
+    at: "shooting",
+    outcomes: [
+      "unauthorized",
+      "no_such_booth",
+      ...ALL("take_missing").slice(2),
+    ],
+    send: ({ boothId, cut }) => ({
+      params: { boothId, takeId: cut.id },
+      body: { lookId: "natural" },
+    }),
+  },
   "PUT /api/booths/:boothId/voices/:takeId": {
     at: "shooting",
     outcomes: members("no_such_booth"),
@@ -321,6 +334,11 @@ export const COMMANDS = {
     at: "shooting",
     outcomes: members("no_such_booth"),
     send: inBooth({ reaction: "heart" }),
+  },
+  "booth:style": {
+    at: "waiting",
+    outcomes: HOST_ONLY,
+    send: inBooth({ lookId: "mono" }),
   },
   "shoot:pose": {
     at: "shooting",

@@ -45,10 +45,10 @@ test("nobody can fetch a take until it is locked, and then only members", async 
   await expectRefusal(ada.http.download(path), "not_found");
   await expectRefusal(ada.http.download(preview), "not_found");
 
-  await lockTake(ben, takeId);
+  const { cut } = (await lockTake(ben, takeId)).seats[1];
   await expect
     .poll(() => pushed)
-    .toEqual([[preview, await ada.http.download(preview)]]);
+    .toEqual([[cut.preview, await ada.http.download(preview)]]);
   expect(pushed[0][1].length).toBeLessThan(
     (await ada.http.download(path)).length,
   );

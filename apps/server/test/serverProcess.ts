@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { cp, mkdir, mkdtemp, rm, symlink, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { dirname, join } from "node:path";
 import { afterAll, beforeAll, onTestFinished } from "vitest";
 import manifest from "../../../package.json";
 import { bundleServer } from "../../../scripts/package/bundle";
@@ -52,13 +52,10 @@ export function useProgram() {
       join(folder, "apps/mobile/dist/web"),
       { recursive: true },
     );
-    await mkdir(join(folder, "node_modules"));
     for (const name of Object.keys(manifest.dependencies)) {
-      await symlink(
-        join(ROOT, "node_modules", name),
-        join(folder, "node_modules", name),
-        "junction",
-      );
+      const link = join(folder, "node_modules", name);
+      await mkdir(dirname(link), { recursive: true });
+      await symlink(join(ROOT, "node_modules", name), link, "junction");
     }
   });
   afterAll(() => rm(folder, { recursive: true }));

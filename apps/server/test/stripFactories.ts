@@ -136,6 +136,7 @@ export async function storeStrips(
       edition: 1,
       keys,
       frameStyleId: DEFAULT_FRAME_ID,
+      title: "",
       shotOn: new Date(at).toISOString().slice(0, 10),
       archivedAt: at,
       shownAt: at,

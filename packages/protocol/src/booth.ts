@@ -12,6 +12,7 @@ import {
 import { MAX_PICTURE_BYTES, MAX_VOICE_BYTES, SEAT_COUNT } from "./limits";
 import { Person } from "./person";
 import { Focus, STICKER_PLACES } from "./stripLayout";
+import { DEFAULT_LOOK_ID, Doubt, LookId } from "./look";
 
 // A newer server may send values that are not listed. Each is read with a `catch`, as the value
 // that promises least. Only an unknown state makes the app ask for an update.
@@ -79,12 +80,15 @@ export type VoiceTag = z.infer<typeof VoiceTag>;
 export const Cut = z.object({
   id: Id,
   source: CutSource.catch("library"),
+  /** For its owner, the whole upload. For the others, only what its cells show, with its backdrop. */
   picture: MediaPath,
-  /** The same picture, small enough to cross a slow link at once. */
+  /** What the others get, small enough to cross a slow link at once. Neither has the look's tone. */
   preview: MediaPath,
   width: z.int(),
   height: z.int(),
   focus: Focus,
+  /** It stands before the look's backdrop, in place of its room. */
+  hasBackdrop: z.boolean().default(false),
   voice: VoiceTag.nullable(),
 });
 export type Cut = z.infer<typeof Cut>;
@@ -146,6 +150,10 @@ export const Booth = z.object({
   state: BoothState,
   hostId: Id,
   frameStyleId: AdditionId,
+  lookId: LookId.catch(DEFAULT_LOOK_ID),
+  title: z.string().default(""),
+  /** The look, the frame and the title were set for this booth, and its host cannot change them. */
+  isStyleFixed: z.boolean().default(false),
   visibilityDraft: Visibility.catch("shown"),
   stickers: Stickers,
   /** The booth whose members this one was opened for. */
@@ -229,6 +237,19 @@ export const boothApi = {
     maxBytes: MAX_VOICE_BYTES,
     reply: z.object({ ms: z.int() }),
   },
+  makeBackdrop: {
+    method: "PUT",
+    path: "/api/booths/:boothId/backdrops/:takeId",
+    summary:
+      "Put a picture take of mine before the backdrop of the booth's look",
+    access: "person",
+    params: TakeParams,
+    body: z.object({ lookId: LookId }),
+    reply: z.object({
+      jpeg: z.base64(),
+      doubt: Doubt.nullable().catch("outline"),
+    }),
+  },
   cutPicture: {
     method: "GET",
     path: "/api/booths/:boothId/pictures/:takeId",
@@ -243,6 +264,8 @@ export const boothApi = {
     summary: "A small copy of a locked cut's picture, for the booth's members",
     access: "person",
     params: TakeParams,
+    // A take can be locked again with another crop or backdrop, and each has its own address.
+    query: z.object({ version: z.string().max(100).optional() }),
     reply: Bytes,
   },
   cutVoice: {

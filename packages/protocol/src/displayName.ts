@@ -15,7 +15,8 @@ const ATTACHED =
   /\u200d\p{Extended_Pictographic}|[\p{M}\p{Emoji_Modifier}\p{Default_Ignorable_Code_Point}]/gu;
 const FLAG = /\p{Regional_Indicator}{2}/gu;
 
-const tidy = (typed: string) =>
+/** One line of what a person can see, in any script. */
+export const tidyLine = (typed: string) =>
   typed
     .replace(UNSEEN, "")
     .replace(STRAY, "$1")
@@ -25,11 +26,11 @@ const tidy = (typed: string) =>
 
 /** How many characters a person sees. Hermes has no `Intl.Segmenter` to ask. */
 export const displayNameLength = (typed: string): number =>
-  [...tidy(typed).replace(ATTACHED, "").replace(FLAG, "F")].length;
+  [...tidyLine(typed).replace(ATTACHED, "").replace(FLAG, "F")].length;
 
 export const DisplayName = z
   .string()
-  .overwrite(tidy)
+  .overwrite(tidyLine)
   .refine(
     (name) => displayNameLength(name) >= DISPLAY_NAME_MIN,
     `Use at least ${DISPLAY_NAME_MIN} characters.`,

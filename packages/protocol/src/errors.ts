@@ -56,6 +56,15 @@ const FROM_SERVER = {
   ],
   lock_first: [409, "Lock your own cut first."],
   cut_locked: [409, "That cut is locked."],
+  style_changed: [
+    409,
+    "The host has just changed the look, frame or title. Check your cut and lock it again.",
+  ],
+  style_locked: [
+    409,
+    "Someone has locked their cut, so the look, frame and title stay as they are.",
+  ],
+  style_fixed: [403, "This booth's look, frame and title can't be changed."],
   take_missing: [409, "Your picture has not arrived yet. Send it again."],
   choice_changed: [
     409,

@@ -21,6 +21,7 @@ import { RefusalBody } from "./errors";
 import { CODE_LENGTH } from "./inviteCode";
 import { Strip } from "./strip";
 import { Focus } from "./stripLayout";
+import { BoothStyle } from "./boothStyle";
 
 /** Raised with each change that an older app cannot follow. */
 export const APP_VERSION = 1;
@@ -158,6 +159,11 @@ export const commands = {
   /** A seat that has locked frees one that has stalled. */
   "seat:free": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
   "seat:react": { input: InBooth.extend({ reaction: Reaction }), reply: Done },
+  /** The host changes any of the look, the frame and the title, while no person is locked. */
+  "booth:style": {
+    input: InBooth.extend(BoothStyle.partial().shape),
+    reply: Snapshot,
+  },
   /** The host's pose card, or none. */
   "shoot:pose": {
     input: InBooth.extend({ poseId: PoseId.nullable() }),
@@ -185,6 +191,10 @@ export const commands = {
       voiceId: Id.nullable(),
       source: CutSource,
       focus: Focus,
+      /** The take as `makeBackdrop` gave it, in place of its room. */
+      hasBackdrop: z.boolean().default(false),
+      /** The style that was on screen. If the booth has another, the lock is refused. */
+      seen: BoothStyle.optional(),
     }),
     reply: Snapshot,
   },

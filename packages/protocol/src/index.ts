@@ -1,6 +1,7 @@
 export * from "./account";
 export * from "./booth";
 export * from "./boothRules";
+export * from "./boothStyle";
 export * from "./catalogue";
 export * from "./clockEstimate";
 export * from "./displayName";

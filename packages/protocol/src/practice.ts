@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { Bytes, type Endpoint } from "./endpoint";
 import { SEAT_COUNT } from "./limits";
+import { DEFAULT_LOOK_ID, LookId } from "./look";
 
 export const Animal = z.enum(["Fox", "Frog", "Bear", "Cat", "Pig", "Mouse"]);
 export type Animal = z.infer<typeof Animal>;
@@ -27,7 +28,8 @@ export const practiceApi = {
   picture: {
     method: "GET",
     path: "/api/practice-guests/:animal/:pose",
-    summary: "A practice guest's picture",
+    summary:
+      "A practice guest's picture, before a look's backdrop if it has one",
     access: "anyone",
     params: z.object({
       animal: Animal,
@@ -37,6 +39,7 @@ export const practiceApi = {
         .min(0)
         .max(PRACTICE_POSES - 1),
     }),
+    query: z.object({ look: LookId.default(DEFAULT_LOOK_ID) }),
     reply: Bytes,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -35,6 +35,8 @@ export const Strip = z.object({
   thumbnail: MediaPath,
   visibility: Visibility.catch("shown"),
   frameStyleId: AdditionId,
+  /** The line above the print's date. Empty for none. */
+  title: z.string().default(""),
   poseId: PoseId.nullable().catch(null),
   shotOn: z.iso.date(),
   archivedAt: Moment,

@@ -12,7 +12,7 @@ import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
 import { shrinkApart } from "./largePictures";
 
 const FORMATS = ["jpeg", "png", "webp"];
-const PREVIEW = { side: 400, quality: 75 };
+export const PREVIEW = { side: 400, quality: 75 };
 /** The app's own uploads are all well below both. */
 const LARGE = { pixels: 4_000_000, decodedBytes: 8_000_000 };
 const MAX_DECODED_BYTES = 50_000_000;
@@ -26,7 +26,7 @@ const SRGB = { names: ["sRGB", "sRGB IEC61966-2.1"], maxBytes: 4096 };
 // Each upload is seen once, so libvips' cache would only hold memory.
 sharp.cache(false);
 
-function queue(atOnce: number, maxWaiting: number) {
+export function queue(atOnce: number, maxWaiting: number) {
   const limit = pLimit(atOnce);
   return <T>(work: () => Promise<T>): Promise<T> =>
     limit.pendingCount < maxWaiting
@@ -140,7 +140,7 @@ async function encodeAnew(
   );
 }
 
-const within = (side: number, fit: "inside" | "outside") =>
+export const within = (side: number, fit: "inside" | "outside") =>
   ({ width: side, height: side, fit, withoutEnlargement: true }) as const;
 
 export const cleanPicture = async (upload: Uint8Array, resize: ResizeOptions) =>

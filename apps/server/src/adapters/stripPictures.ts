@@ -1,7 +1,7 @@
 import {
   BLANK_CELL,
   COVER,
-  cropFor,
+  matrixOf,
   PRINT,
   Refusal,
   stickerSvg,
@@ -11,6 +11,7 @@ import {
   type Stickers,
   type StripFormat,
   type StripLayout,
+  type Tone,
 } from "@booth/protocol";
 import { dateStamp } from "./dateStamp";
 import {
@@ -23,6 +24,7 @@ import {
   toJpeg,
   type Bitmap,
 } from "./pictures";
+import { regionIn } from "./shownParts";
 
 const QUALITY = 90;
 const THUMBNAIL = { side: 540, quality: 80 };
@@ -35,6 +37,7 @@ export interface StripParts {
   /** A seat that is not here is blanked. One whose cut has been lost keeps its cell as it is. */
   seats: { index: number; cut: Uint8Array | null; focus: Focus }[];
   stickers: Stickers;
+  tone: Tone | null;
 }
 
 /** A host's render. Any other size is refused before it is decoded. */
@@ -78,7 +81,8 @@ export const stampStrip = (parts: StripParts) =>
       for (const [{ cells }, sheet] of sheets) {
         const cell = cells[index] as Rect;
         if (!seat) blank(sheet, cell);
-        else if (cut) paste(sheet, await fit(cut, cell, seat.focus), cell);
+        else if (cut)
+          paste(sheet, await fit(cut, cell, seat.focus, parts.tone), cell);
       }
       if (cut) release(cut);
       else if (seat) lostSeats.push(index);
@@ -102,16 +106,16 @@ export const stampStrip = (parts: StripParts) =>
 export const encodeThumbnail = (cover: Bitmap) =>
   toJpeg(open(cover).resize(THUMBNAIL.side), THUMBNAIL.quality);
 
-function fit(cut: Bitmap, cell: Size, focus: Focus): Promise<Bitmap> {
-  const crop = cropFor(cut, cell, focus);
-  const [width, height] = [Math.round(crop.width), Math.round(crop.height)];
-  const left = Math.round((cut.width - width) * focus.x);
-  const top = Math.round((cut.height - height) * focus.y);
-  return toBitmap(
-    open(cut)
-      .extract({ left, top, width, height })
-      .resize(cell.width, cell.height, { fit: "fill" }),
-  );
+function fit(
+  cut: Bitmap,
+  cell: Size,
+  focus: Focus,
+  tone: Tone | null,
+): Promise<Bitmap> {
+  const fitted = open(cut)
+    .extract(regionIn(cut, cell, focus))
+    .resize(cell.width, cell.height, { fit: "fill" });
+  return toBitmap(tone ? fitted.recomb(matrixOf(tone)) : fitted);
 }
 
 const filled = ({ width, height }: Size, colour: string): Bitmap => ({

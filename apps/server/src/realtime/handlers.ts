@@ -16,7 +16,7 @@ export type Handlers = {
 const done = () => ({});
 
 export const createHandlers = (
-  { seating, booths, presence, reactions }: Services,
+  { seating, booths, lockedCuts, presence, reactions }: Services,
   lobbyFeed: LobbyFeed,
 ): Handlers => ({
   "booth:sync": (caller, request) => presence.sync(caller, request),
@@ -47,6 +47,7 @@ export const createHandlers = (
   "seat:free": ({ userId }, { boothId, userId: targetId }) =>
     booths.act(boothId, { type: "freeStalled", userId, targetId }),
   "seat:react": (caller, request) => reactions.send(caller, request).then(done),
+  "booth:style": (caller, request) => booths.changeStyle(caller, request),
   "shoot:pose": ({ userId }, { boothId, poseId }) =>
     booths.act(boothId, { type: "choosePose", userId, poseId }),
   "shoot:now": ({ userId }, { boothId, round }) =>
@@ -61,7 +62,7 @@ export const createHandlers = (
     booths.act(boothId, { type: "shootAgain", userId, round }),
   "shoot:fired": ({ userId }, { boothId, ...report }) =>
     booths.act(boothId, { type: "fired", userId, ...report }).then(done),
-  "cut:lock": (caller, request) => booths.lock(caller, request),
+  "cut:lock": (caller, request) => lockedCuts.lock(caller, request),
   "cut:unlock": ({ userId }, { boothId }) =>
     booths.act(boothId, { type: "unlock", userId }),
   "lab:choose": ({ userId }, { boothId, visibility }) =>

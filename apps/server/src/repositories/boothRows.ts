@@ -22,6 +22,7 @@ export function toBoothRow({ seats, phase, ...booth }: BoothRecord): BoothRow {
     departures: JSON.stringify(booth.departures),
     practiceGuests: JSON.stringify(booth.practiceGuests),
     listed: booth.listed ? 1 : 0,
+    isStyleFixed: booth.isStyleFixed ? 1 : 0,
     seatsFilled: seatsFilled(whole),
     deadlineAt: nextDeadline(whole),
   };
@@ -80,6 +81,7 @@ export const toTakeRows = (booth: BoothRecord): TakeRow[] =>
       width: null,
       height: null,
       ms: null,
+      doubt: null,
       ...take,
     })),
   );
@@ -97,6 +99,9 @@ export function toBoothRecord(
     state: row.state,
     hostId: row.hostId,
     frameStyleId: row.frameStyleId,
+    lookId: row.lookId,
+    title: row.title,
+    isStyleFixed: row.isStyleFixed === 1,
     visibilityDraft: row.visibilityDraft,
     stickers: JSON.parse(row.stickers) as BoothRecord["stickers"],
     againOf: row.againOf,
@@ -138,7 +143,21 @@ function toSeatRecord(row: SeatRow & PersonRow, takes: TakeRow[]): SeatRecord {
   };
 }
 
-const toTake = ({ kind, id, mediaKey, width, height, ms }: TakeRow): Take =>
-  kind === "picture"
-    ? { kind, id, mediaKey, width: width ?? 0, height: height ?? 0 }
-    : { kind, id, mediaKey, ms: ms ?? 0 };
+function toTake({
+  kind,
+  id,
+  mediaKey,
+  width,
+  height,
+  ms,
+  doubt,
+}: TakeRow): Take {
+  switch (kind) {
+    case "picture":
+      return { kind, id, mediaKey, width: width ?? 0, height: height ?? 0 };
+    case "voice":
+      return { kind, id, mediaKey, ms: ms ?? 0 };
+    case "backdrop":
+      return { kind, id, mediaKey, doubt };
+  }
+}

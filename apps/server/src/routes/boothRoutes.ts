@@ -4,7 +4,7 @@ import type { Route } from "./router";
 
 export function boothRoutes(
   route: Route,
-  { lobby, booths, takes, practice }: Services,
+  { lobby, booths, takes, lockedCuts, practice }: Services,
 ) {
   route(boothApi.lobby, ({ caller, query }) =>
     lobby.page(caller, query.cursor),
@@ -15,20 +15,25 @@ export function boothRoutes(
   route(practiceApi.add, ({ params, body, address }) =>
     practice.addByCode(params.code, body.count, address),
   );
-  route(practiceApi.picture, ({ params }) => practice.picture(params));
+  route(practiceApi.picture, ({ params, query }) =>
+    practice.picture(params, query.look),
+  );
   route(boothApi.uploadPicture, ({ caller, params, body }) =>
     takes.addPicture(caller, params, body),
   );
   route(boothApi.uploadVoice, ({ caller, params, body }) =>
     takes.addVoice(caller, params, body),
   );
-  route(boothApi.cutPicture, ({ caller, params }) =>
-    takes.readLocked(caller, params, "picture"),
+  route(boothApi.makeBackdrop, ({ caller, params, body, gone }) =>
+    takes.addBackdrop(caller, params, body.lookId, gone),
   );
-  route(boothApi.cutPreview, ({ caller, params }) =>
-    takes.readPreview(caller, params),
+  route(boothApi.cutPicture, ({ caller, params }) =>
+    lockedCuts.picture(caller, params),
+  );
+  route(boothApi.cutPreview, ({ caller, params, query }) =>
+    lockedCuts.preview(caller, params, query.version),
   );
   route(boothApi.cutVoice, ({ caller, params }) =>
-    takes.readLocked(caller, params, "voice"),
+    lockedCuts.voice(caller, params),
   );
 }

@@ -1,5 +1,6 @@
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Logger } from "pino";
+import type { BackdropMaker } from "../adapters/backdrop/backdropMaker";
 import type { Clock } from "../adapters/clock";
 import type { ExpiryClock } from "../adapters/expiryClock";
 import type { IdentityProvider } from "../adapters/identityProvider";
@@ -32,6 +33,7 @@ export interface Dependencies {
   /** Removes the copies of deleted rows that the database's own files still hold. */
   scrub: () => Promise<void>;
   media: MediaStore;
+  backdrops: BackdropMaker;
   mailer: Mailer | null;
   providers: IdentityProvider[];
   verifiers: ReceiptVerifier[];

@@ -9,6 +9,7 @@ import { HandoverService } from "./account/handoverService";
 import { IdentityService } from "./account/identityService";
 import { LimitService } from "./runtime/limitService";
 import { LobbyService } from "./booth/lobbyService";
+import { LockedCutService } from "./booth/lockedCutService";
 import { MediaService } from "./media/mediaService";
 import { MergeService } from "./account/mergeService";
 import { NameOnlyService } from "./account/nameOnlyService";
@@ -103,6 +104,7 @@ export function createServices(deps: Dependencies) {
     handovers,
     limits,
     lobby,
+    lockedCuts: new LockedCutService(deps, changes, files),
     merges,
     metrics,
     nameOnly,

@@ -3,6 +3,7 @@ import {
   Refusal,
   type Booth,
   type BoothKind,
+  type BoothStyle,
   type Command,
   type CommandInput,
   type CommandReply,
@@ -201,6 +202,10 @@ export class BoothService {
 
   shootAgain() {
     return this.send("shoot:again", this.thisRound());
+  }
+
+  changeStyle(style: Partial<BoothStyle>) {
+    return this.send("booth:style", { ...this.here(), ...style });
   }
 
   lockCut(cut: Omit<CommandInput<"cut:lock">, "boothId">) {

@@ -1,8 +1,14 @@
-import { PRACTICE_POSES, type Animal } from "@booth/protocol";
+import {
+  LOOKS,
+  PRACTICE_POSES,
+  type Animal,
+  type LookId,
+} from "@booth/protocol";
 import { LRUCache } from "lru-cache";
-import sharp from "sharp";
-import { queuePictureWork } from "../pictures";
+import sharp, { type Sharp } from "sharp";
+import { open, queuePictureWork, toBitmap } from "../pictures";
 import { ANIMALS, INK, line, paired } from "./animals";
+import { paintBackdrop } from "../backdrop/paint";
 
 const CONFETTI = ["#FFFFFF", "#FF6B81", "#FFC145", "#5BB8F0"];
 const CONFETTI_PIECES = 28;
@@ -17,16 +23,22 @@ const confettiPiece = (index: number, sway: number) =>
     transform="rotate(${(index * 360) / CONFETTI_PIECES}) translate(${370 + ((index * 97) % 250)}) rotate(${index * 47 + sway * 25})"/>`;
 
 /** The face stays in the middle band, which both the cover and the print keep. */
-export function drawAnimal(animal: Animal, pose: number, side: number) {
+export function drawAnimal(
+  animal: Animal,
+  pose: number,
+  side: number,
+  hasRoom = true,
+) {
   const { backdrop, jumper, head, eyeY } = ANIMALS[animal];
   const sway = Math.sin((2 * Math.PI * pose) / PRACTICE_POSES);
   const left = LAUGHING.includes(pose) ? happyEye : openEye;
   const right = WINKING.includes(pose) ? happyEye : left;
+  const room = `<rect x="-540" y="-540" width="1080" height="1080" fill="${backdrop}"/>
+    <circle r="400" fill="#FFF" opacity="0.4"/>
+    ${Array.from({ length: CONFETTI_PIECES }, (_, index) => confettiPiece(index, sway)).join("")}`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-540 -540 1080 1080"
       width="${side}" height="${side}">
-    <rect x="-540" y="-540" width="1080" height="1080" fill="${backdrop}"/>
-    <circle r="400" fill="#FFF" opacity="0.4"/>
-    ${Array.from({ length: CONFETTI_PIECES }, (_, index) => confettiPiece(index, sway)).join("")}
+    ${hasRoom ? room : ""}
     <ellipse cy="560" rx="290" ry="390" fill="${jumper}"/>
     <g transform="translate(${sway * 20} 10) rotate(${sway * 9}) scale(1.12)">
       ${head}
@@ -41,17 +53,36 @@ export function drawAnimal(animal: Animal, pose: number, side: number) {
   return sharp(Buffer.from(svg));
 }
 
-/** It has room for every animal in every pose, as a cut and as a live frame. */
+/** A drawing knows its own outline, so it needs no model. */
+async function drawBefore(colour: string, drawing: Sharp) {
+  const matte = await drawing.clone().extractChannel("alpha").raw().toBuffer();
+  const picture = await toBitmap(drawing);
+  paintBackdrop(picture, matte, colour);
+  return open(picture);
+}
+
+/** It has room for every animal in every pose and look, as a cut and as a live frame. */
 const drawn = new LRUCache<string, Uint8Array, () => Promise<Uint8Array>>({
-  max: 2 * PRACTICE_POSES * Object.keys(ANIMALS).length,
+  max:
+    2 *
+    PRACTICE_POSES *
+    Object.keys(ANIMALS).length *
+    Object.keys(LOOKS).length,
   fetchMethod: (_key, _stale, { context }) => queuePictureWork(context),
 });
 
-export const practicePicture = (
+export function practicePicture(
   animal: Animal,
   pose: number,
+  lookId: LookId,
   { side, quality }: { side: number; quality: number },
-): Promise<Uint8Array> =>
-  drawn.forceFetch(`${animal} ${pose} ${side}`, {
-    context: () => drawAnimal(animal, pose, side).jpeg({ quality }).toBuffer(),
+): Promise<Uint8Array> {
+  const { backdrop } = LOOKS[lookId];
+  return drawn.forceFetch(`${animal} ${pose} ${side} ${backdrop}`, {
+    async context() {
+      const drawing = drawAnimal(animal, pose, side, !backdrop);
+      const picture = backdrop ? await drawBefore(backdrop, drawing) : drawing;
+      return picture.jpeg({ quality }).toBuffer();
+    },
   });
+}

@@ -1,6 +1,7 @@
 import type { Migration } from "kysely";
 import * as accounts from "./accounts";
 import * as booths from "./booths";
+import * as looks from "./looks";
 import * as practiceGuests from "./practiceGuests";
 import * as rounds from "./rounds";
 import * as safety from "./safety";
@@ -22,4 +23,5 @@ export const migrations: Record<string, Migration> = {
   "0008-rounds": rounds,
   "0009-practice-guests": practiceGuests,
   "0010-strip-poses": stripPoses,
+  "0011-looks": looks,
 };

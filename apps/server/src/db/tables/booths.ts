@@ -1,7 +1,9 @@
 import type {
   BoothKind,
   BoothState,
+  Doubt,
   EndReason,
+  LookId,
   PoseId,
   SeatProgress,
   Visibility,
@@ -15,6 +17,9 @@ export interface BoothRow {
   state: BoothState;
   hostId: string;
   frameStyleId: string;
+  lookId: LookId;
+  title: string;
+  isStyleFixed: 0 | 1;
   visibilityDraft: Visibility;
   stickers: string;
   againOf: string | null;
@@ -61,11 +66,12 @@ export interface TakeRow {
   seatIndex: number;
   /** The revision that added it, which orders a seat's takes. */
   revision: number;
-  kind: "picture" | "voice";
+  kind: "picture" | "voice" | "backdrop";
   mediaKey: string;
   width: number | null;
   height: number | null;
   ms: number | null;
+  doubt: Doubt | null;
 }
 
 export interface BoothTables {

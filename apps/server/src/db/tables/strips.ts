@@ -8,6 +8,7 @@ export interface StripRow {
   printKey: string;
   thumbnailKey: string;
   frameStyleId: string;
+  title: string;
   poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;

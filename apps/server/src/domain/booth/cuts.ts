@@ -1,7 +1,26 @@
-import { Refusal } from "@booth/protocol";
+import {
+  isSameStyle,
+  Refusal,
+  type BoothStyle,
+  type LookId,
+} from "@booth/protocol";
 import { enterLab } from "./lab";
-import type { BoothRecord, CutRecord, SeatRecord, Take } from "./record";
-import { pictureOf, requireSeat, requireState, seatOf, voiceOf } from "./seats";
+import type {
+  BackdropTake,
+  BoothRecord,
+  CutRecord,
+  SeatRecord,
+  Take,
+} from "./record";
+import {
+  backdropIdOf,
+  pictureOf,
+  requireSeat,
+  requireState,
+  seatOf,
+  sharedPictureOf,
+  voiceOf,
+} from "./seats";
 
 /** Takes lie side by side and the lock names one, so a late upload replaces nothing. */
 export const MAX_TAKES = 8;
@@ -27,20 +46,65 @@ export function addTake(booth: BoothRecord, userId: string, take: Take): void {
   if (booth.seats.some(({ takes }) => takes.some(({ id }) => id === take.id))) {
     throw new Refusal("bad_request", "Each take needs an id of its own.");
   }
-  seat.takes = [...seat.takes, take].slice(-MAX_TAKES);
+  const all = [...seat.takes, take];
+  const keptIds = all
+    .filter(({ kind }) => kind !== "backdrop")
+    .slice(-MAX_TAKES)
+    .flatMap(({ id }) => [id, backdropIdOf(id)]);
+  seat.takes = all.filter(({ id }) => keptIds.includes(id));
 }
 
-export function lock(booth: BoothRecord, userId: string, cut: CutRecord): void {
-  if (seatOf(booth, userId)?.cut?.pictureId === cut.pictureId) return;
+export interface BackdropRequest {
+  userId: string;
+  pictureId: string;
+  lookId: LookId;
+}
+
+/** The picture take to make a backdrop from, or why there can be none. */
+export function requireBackdropSource(
+  booth: BoothRecord,
+  { userId, pictureId, lookId }: BackdropRequest,
+): Take {
+  requireOpenSeat(booth, userId);
+  if (lookId !== booth.lookId) throw new Refusal("style_changed");
+  const picture = findTake(booth, userId, pictureId);
+  if (picture?.kind !== "picture") throw new Refusal("take_missing");
+  return picture;
+}
+
+export function addBackdrop(
+  booth: BoothRecord,
+  request: BackdropRequest,
+  take: BackdropTake,
+): void {
+  requireBackdropSource(booth, request);
+  addTake(booth, request.userId, take);
+}
+
+export interface Lock {
+  userId: string;
+  cut: CutRecord;
+  seen?: BoothStyle;
+}
+
+export function lock(booth: BoothRecord, { userId, cut, seen }: Lock): void {
+  const locked = seatOf(booth, userId)?.cut;
+  const isRepeat =
+    locked?.pictureId === cut.pictureId &&
+    !locked.hasBackdrop === !cut.hasBackdrop;
+  if (isRepeat) return;
   const seat = requireOpenSeat(booth, userId);
+  if (seen && !isSameStyle(seen, booth)) throw new Refusal("style_changed");
   seat.cut = cut;
 
   const picture = pictureOf(seat);
+  const shared = sharedPictureOf(seat);
   const voice = voiceOf(seat);
-  if (!picture || (cut.voiceId !== null && !voice)) {
+  if (!picture || !shared || (cut.voiceId !== null && !voice)) {
     throw new Refusal("take_missing");
   }
-  seat.takes = voice ? [picture, voice] : [picture];
+  const keptIds = [picture.id, shared.id, voice?.id];
+  seat.takes = seat.takes.filter(({ id }) => keptIds.includes(id));
   const isFull = booth.state === "shooting";
   if (isFull && booth.seats.every((each) => each.cut)) enterLab(booth);
 }

@@ -3,6 +3,7 @@
 import {
   Animal,
   CENTRED,
+  hasBackdrop,
   pathOf,
   PRACTICE_PICTURE_SIDE,
   PRACTICE_POSES,
@@ -82,7 +83,8 @@ export const personOf = ({ id, animal }: PracticeGuest): Person => ({
 export function practiceSeatOf(booth: BoothRecord, guest: PracticeGuest): Seat {
   const { id, index, animal, joinedAt } = guest;
   const pose = poseOf(booth.round, guest);
-  const picture = pathOf(practiceApi.picture, { animal, pose });
+  const query = hasBackdrop(booth.lookId) ? `?look=${booth.lookId}` : "";
+  const picture = pathOf(practiceApi.picture, { animal, pose }) + query;
   const cut = {
     id,
     source: "camera",
@@ -91,6 +93,7 @@ export function practiceSeatOf(booth: BoothRecord, guest: PracticeGuest): Seat {
     width: PRACTICE_PICTURE_SIDE,
     height: PRACTICE_PICTURE_SIDE,
     focus: CENTRED,
+    hasBackdrop: hasBackdrop(booth.lookId),
     voice: null,
   } as const;
   return {

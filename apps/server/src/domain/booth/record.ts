@@ -4,8 +4,10 @@ import type {
   BoothKind,
   BoothState,
   CutSource,
+  Doubt,
   EndReason,
   Focus,
+  LookId,
   Person,
   PoseId,
   SeatProgress,
@@ -39,14 +41,21 @@ export interface VoiceTake extends StoredTake {
   kind: "voice";
   ms: number;
 }
-/** An upload. Nobody but its seat knows of it until a cut names it. */
-export type Take = PictureTake | VoiceTake;
+/** A picture take before the backdrop of the booth's look. Its id comes from `backdropIdOf`. */
+export interface BackdropTake extends StoredTake {
+  kind: "backdrop";
+  doubt: Doubt | null;
+}
+/** An upload, or what was made from one. Nobody but its seat knows of it until a cut names it. */
+export type Take = PictureTake | VoiceTake | BackdropTake;
 
 export interface CutRecord {
   pictureId: string;
   voiceId: string | null;
   source: CutSource;
   focus: Focus;
+  /** Absent from a cut that was locked before there were backdrops. */
+  hasBackdrop?: boolean;
 }
 
 export interface SeatRecord {
@@ -113,6 +122,9 @@ export interface BoothRecord {
   state: BoothState;
   hostId: string;
   frameStyleId: string;
+  lookId: LookId;
+  title: string;
+  isStyleFixed: boolean;
   visibilityDraft: Visibility;
   stickers: Stickers;
   /** The strip whose four this booth was opened for. */

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_LOOK_ID,
   STICKER_PLACES,
   type Person,
   type PoseId,
@@ -19,7 +20,14 @@ import {
   type RoundRequest,
   type SeatStatus,
 } from "./countdown";
-import { addTake, lock, unlock } from "./cuts";
+import {
+  addBackdrop,
+  addTake,
+  lock,
+  unlock,
+  type BackdropRequest,
+  type Lock,
+} from "./cuts";
 import { expire, listedUntil } from "./deadlines";
 import {
   choose,
@@ -40,7 +48,7 @@ import {
   followClock,
   type Attendance,
 } from "./presence";
-import type { Joiner, BoothRecord, CutRecord, Take } from "./record";
+import type { BackdropTake, BoothRecord, Joiner, Take } from "./record";
 import {
   block,
   changeCode,
@@ -53,6 +61,7 @@ import {
   remove,
   type CodeChange,
 } from "./seating";
+import { changeStyle, type StyleChange } from "./style";
 
 export type BoothAction =
   | ({ type: "join" | "resume" } & Joiner)
@@ -75,7 +84,9 @@ export type BoothAction =
   | { type: "sitOut"; userId: string; sitsOut: boolean }
   | ({ type: "fired"; firedAt: number } & RoundRequest)
   | { type: "addTake"; userId: string; take: Take }
-  | { type: "lock"; userId: string; cut: CutRecord }
+  | ({ type: "addBackdrop"; take: BackdropTake } & BackdropRequest)
+  | ({ type: "lock" } & Lock)
+  | ({ type: "changeStyle" } & StyleChange)
   | { type: "choose"; userId: string; visibility: Visibility }
   | { type: "passHosting" | "practise"; userId: string }
   | { type: "seatPracticeGuests"; count: number }
@@ -86,7 +97,8 @@ export type BoothAction =
 export type BoothPlan = Pick<
   BoothRecord,
   "id" | "code" | "kind" | "frameStyleId" | "againOf"
->;
+> &
+  Partial<Pick<BoothRecord, "lookId" | "title" | "isStyleFixed">>;
 
 export function openBooth(
   plan: BoothPlan,
@@ -94,6 +106,9 @@ export function openBooth(
   now: number,
 ): BoothRecord {
   const empty: BoothRecord = {
+    lookId: DEFAULT_LOOK_ID,
+    title: "",
+    isStyleFixed: false,
     ...plan,
     revision: 0,
     state: "waiting",
@@ -197,8 +212,12 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return reportFired(booth, action);
     case "addTake":
       return addTake(booth, action.userId, action.take);
+    case "addBackdrop":
+      return addBackdrop(booth, action, action.take);
+    case "changeStyle":
+      return changeStyle(booth, action);
     case "lock":
-      return lock(booth, action.userId, action.cut);
+      return lock(booth, action);
     case "unlock":
       return unlock(booth, action.userId);
     case "choose":

@@ -4,6 +4,7 @@ import type {
   PictureTake,
   SeatConnection,
   SeatRecord,
+  Take,
   VoiceTake,
 } from "./record";
 
@@ -32,6 +33,17 @@ export const pictureOf = (seat: SeatRecord): PictureTake | undefined =>
   seat.takes
     .filter((take) => take.kind === "picture")
     .find((take) => take.id === seat.cut?.pictureId);
+
+/** No upload can have this id, since it is no UUID. */
+export const backdropIdOf = (pictureId: string): string =>
+  `${pictureId}:backdrop`;
+
+/** The locked picture as the others and the strip get it: with its backdrop, if it has one. */
+export function sharedPictureOf(seat: SeatRecord): Take | undefined {
+  if (!seat.cut?.hasBackdrop) return pictureOf(seat);
+  const id = backdropIdOf(seat.cut.pictureId);
+  return seat.takes.find((take) => take.id === id);
+}
 
 export const voiceOf = (seat: SeatRecord): VoiceTake | undefined =>
   seat.takes

@@ -11,7 +11,7 @@ import { closesAt } from "./deadlines";
 import { timesOf } from "./phase";
 import { practiceSeatOf } from "./practice";
 import { awaySince } from "./presence";
-import type { BoothRecord, SeatRecord } from "./record";
+import type { BoothRecord, CutRecord, SeatRecord } from "./record";
 import {
   attentionOf,
   cameraOf,
@@ -31,6 +31,9 @@ export function snapshotOf(booth: BoothRecord): Booth {
     ...timesOf(booth),
     hostId: booth.hostId,
     frameStyleId: booth.frameStyleId,
+    lookId: booth.lookId,
+    title: booth.title,
+    isStyleFixed: booth.isStyleFixed,
     visibilityDraft: booth.visibilityDraft,
     stickers: booth.stickers,
     againOf: booth.againOf,
@@ -59,21 +62,30 @@ const seatViewOf = (booth: BoothRecord, seat: SeatRecord): Seat => ({
   sitsOut: seat.sitsOut,
   heldUntil: seat.heldUntil,
   holdsLeft: HOLDS_A_ROUND - seat.holds,
-  cut: cutOf(booth.id, seat),
+  cut: cutOf(booth, seat),
 });
 
-function cutOf(boothId: string, seat: SeatRecord): Cut | null {
+/** Names all that decides a preview's pixels, besides its take. */
+export const versionOf = (
+  { lookId }: BoothRecord,
+  { hasBackdrop, focus }: CutRecord,
+): string => [hasBackdrop ? lookId : "room", focus.x, focus.y].join("_");
+
+function cutOf(booth: BoothRecord, seat: SeatRecord): Cut | null {
+  const boothId = booth.id;
   const picture = pictureOf(seat);
   if (!seat.cut || !picture) return null;
   const voice = voiceOf(seat);
+  const address = { boothId, takeId: picture.id };
   return {
     id: picture.id,
     source: seat.cut.source,
-    picture: pathOf(boothApi.cutPicture, { boothId, takeId: picture.id }),
-    preview: pathOf(boothApi.cutPreview, { boothId, takeId: picture.id }),
+    picture: pathOf(boothApi.cutPicture, address),
+    preview: `${pathOf(boothApi.cutPreview, address)}?version=${versionOf(booth, seat.cut)}`,
     width: picture.width,
     height: picture.height,
     focus: seat.cut.focus,
+    hasBackdrop: seat.cut.hasBackdrop ?? false,
     voice: voice
       ? {
           path: pathOf(boothApi.cutVoice, { boothId, takeId: voice.id }),

@@ -27,6 +27,7 @@ export interface StripRecord {
   edition: number;
   keys: PictureKeys;
   frameStyleId: string;
+  title: string;
   poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;
@@ -69,6 +70,7 @@ export function viewOf(strip: StripRecord): Strip {
     thumbnail: addressOf("thumbnail"),
     visibility: strip.shownAt === null ? "private" : "shown",
     frameStyleId: strip.frameStyleId,
+    title: strip.title,
     poseId: strip.poseId,
     shotOn: strip.shotOn,
     archivedAt: strip.archivedAt,

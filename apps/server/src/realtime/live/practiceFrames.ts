@@ -17,7 +17,7 @@ export function swayPracticeGuests(
         if (cut) continue;
         const userId = person.id;
         // Out of step with each other. A frame that cannot be drawn is skipped.
-        practice.liveFrame(userId, step + 5 * index)?.then(
+        practice.liveFrame(userId, step + 5 * index, room.lookId)?.then(
           (jpeg) =>
             room.show(
               userId,

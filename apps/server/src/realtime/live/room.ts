@@ -1,10 +1,12 @@
 import {
   decodeLive,
+  DEFAULT_LOOK_ID,
   hasLiveFrames,
   isLiveDevice,
   jpegSide,
   MAX_FRAME_SIDE,
   type Booth,
+  type LookId,
   type Seat,
 } from "@booth/protocol";
 import type { WebSocket } from "ws";
@@ -55,6 +57,10 @@ export class LiveRoom {
     return this.booth && hasLiveFrames(this.booth) ? this.booth.seats : [];
   }
 
+  get lookId(): LookId {
+    return this.booth?.lookId ?? DEFAULT_LOOK_ID;
+  }
+
   admits({ userId, deviceId }: Device): boolean {
     return !!this.booth && isLiveDevice(this.booth, userId, deviceId);
   }
@@ -65,6 +71,9 @@ export class LiveRoom {
     this.booth = booth;
     for (const member of this.members.values()) {
       if (!this.admits(member)) this.remove(member.userId);
+    }
+    for (const senderId of this.newest.keys()) {
+      if (this.hasBackdrop(senderId)) this.hide(senderId);
     }
   }
 
@@ -113,11 +122,19 @@ export class LiveRoom {
 
   /** Passes an encoded frame on to the other seats. */
   show(senderId: string, frame: Uint8Array, isStill: boolean): void {
+    if (this.hasBackdrop(senderId)) return;
     const freshUntil = isStill ? Infinity : performance.now() + FRESH_MS;
     this.newest.set(senderId, { frame, freshUntil });
     for (const { userId, viewer } of this.members.values()) {
       if (this.maySee(userId, senderId)) viewer.show(senderId, frame);
     }
+  }
+
+  /** A frame would show the room that their locked cut leaves out. */
+  private hasBackdrop(senderId: string): boolean {
+    return this.seats.some(
+      ({ person, cut }) => cut?.hasBackdrop && person.id === senderId,
+    );
   }
 
   private hide(senderId: string): void {

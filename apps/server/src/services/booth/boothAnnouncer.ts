@@ -1,15 +1,16 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { BoothRecord } from "../../domain/booth/record";
-import { isSeated, pictureOf, seatOf } from "../../domain/booth/seats";
+import { isSeated, seatOf } from "../../domain/booth/seats";
 import { endingFor, snapshotOf } from "../../domain/booth/snapshot";
 import type { Dependencies } from "../dependencies";
-import type { MediaService } from "../media/mediaService";
 
 export interface BoothChange {
   /** Null for a booth that has just opened. */
   before: BoothRecord | null;
   after: BoothRecord;
+  /** Of the cut that was locked. Without it, members fetch it. */
+  preview?: Uint8Array;
 }
 
 const seatedIn = (booth: BoothRecord | null) =>
@@ -17,12 +18,9 @@ const seatedIn = (booth: BoothRecord | null) =>
 
 /** Turns the difference between two revisions into the socket events that name it. */
 export class BoothAnnouncer {
-  constructor(
-    private readonly deps: Dependencies,
-    private readonly files: MediaService,
-  ) {}
+  constructor(private readonly deps: Dependencies) {}
 
-  announce({ before, after }: BoothChange): void {
+  announce({ before, after, preview }: BoothChange): void {
     const { publisher } = this.deps;
     const booth = snapshotOf(after);
     const earlier = before && snapshotOf(before);
@@ -61,11 +59,6 @@ export class BoothAnnouncer {
     }
     for (const { index: seatIndex, person, cut } of booth.seats) {
       if (!cut || formerSeat(person.id)?.cut !== null) continue;
-      const seat = seatOf(after, person.id);
-      // If this instance does not have the preview at hand, members fetch it.
-      const preview = this.files.previews.get(
-        (seat && pictureOf(seat))?.mediaKey ?? "",
-      );
       tell("cut:locked", { booth, seatIndex, preview });
     }
     if (after.state === "lab" && before.state !== "lab") {

@@ -12,6 +12,8 @@ export interface BoothTransaction extends Repositories {
   /** Reduces and saves a booth that this transaction has locked. */
   apply(booth: BoothRecord, action: BoothAction): Promise<BoothRecord>;
   insert(booth: BoothRecord): Promise<void>;
+  /** Sends a preview along with the news of the lock that this transaction has just applied. */
+  attachPreview(preview: Uint8Array): void;
 }
 
 const mediaKeysOf = (booth: BoothRecord | null) =>
@@ -26,7 +28,7 @@ export class BoothChanges {
     private readonly deps: Dependencies,
     private readonly files: MediaService,
   ) {
-    this.announcer = new BoothAnnouncer(deps, files);
+    this.announcer = new BoothAnnouncer(deps);
   }
 
   /** Hears of each change that this instance commits. */
@@ -70,6 +72,10 @@ export class BoothChanges {
       return work({
         ...repositories,
         insert: (booth) => save(null, booth),
+        attachPreview(preview) {
+          const change = changes.at(-1);
+          if (change) change.preview = preview;
+        },
         async apply(booth, action) {
           const next = reduce(booth, action, clock.now());
           if (next !== booth) await save(booth, next);

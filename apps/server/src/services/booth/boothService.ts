@@ -1,5 +1,6 @@
 import {
   Refusal,
+  type Addition,
   type Booth,
   type CommandRequest,
   type Stickers,
@@ -36,15 +37,20 @@ export class BoothService {
     });
   }
 
-  lock({ userId }: Caller, { boothId, ...cut }: CommandRequest<"cut:lock">) {
-    return this.act(boothId, { type: "lock", userId, cut });
+  async changeStyle(
+    caller: Buyer,
+    { boothId, ...style }: CommandRequest<"booth:style">,
+  ) {
+    return this.act(boothId, {
+      type: "changeStyle",
+      userId: caller.userId,
+      ...style,
+      ownedFrames: await this.idsOwnedBy(caller, "frame"),
+    });
   }
 
   async decorate(caller: Buyer, boothId: string, stickers: Stickers) {
-    const owned = await additionsOf(this.deps, caller);
-    const ownedStickers = owned
-      .filter(({ kind }) => kind === "sticker")
-      .map(({ id }) => id);
+    const ownedStickers = await this.idsOwnedBy(caller, "sticker");
     return this.act(boothId, {
       type: "decorate",
       userId: caller.userId,
@@ -68,5 +74,10 @@ export class BoothService {
     for (const id of await booths.idsOf(userId, ["seated", "out", "done"])) {
       await this.changes.dispatch(id, { type: "erase", userId });
     }
+  }
+
+  private async idsOwnedBy(buyer: Buyer, kind: Addition["kind"]) {
+    const owned = await additionsOf(this.deps, buyer);
+    return owned.filter((each) => each.kind === kind).map(({ id }) => id);
   }
 }

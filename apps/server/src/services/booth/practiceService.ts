@@ -3,6 +3,7 @@ import {
   PRACTICE_PICTURE_SIDE,
   PRACTICE_POSES,
   type Animal,
+  type LookId,
 } from "@booth/protocol";
 import { practicePicture } from "../../adapters/practice/pictures";
 import { animalWithId, personOf } from "../../domain/booth/practice";
@@ -11,8 +12,11 @@ import type { SeatingService } from "./seatingService";
 
 const FRAME = { side: 240, quality: FRAME_JPEG_QUALITY * 100 };
 
-export const practiceCut = (animal: Animal, pose: number) =>
-  practicePicture(animal, pose, { side: PRACTICE_PICTURE_SIDE, quality: 92 });
+export const practiceCut = (animal: Animal, pose: number, lookId: LookId) =>
+  practicePicture(animal, pose, lookId, {
+    side: PRACTICE_PICTURE_SIDE,
+    quality: 92,
+  });
 
 /** The drawn animals. They have no user, session or file: the reducer plays their part. */
 export class PracticeService {
@@ -31,14 +35,23 @@ export class PracticeService {
     return { names: practiceGuests.map((g) => personOf(g).displayName) };
   }
 
-  async picture({ animal, pose }: { animal: Animal; pose: number }) {
-    const bytes = await practiceCut(animal, pose);
+  async picture(
+    { animal, pose }: { animal: Animal; pose: number },
+    lookId: LookId,
+  ) {
+    const bytes = await practiceCut(animal, pose, lookId);
     return { bytes, contentType: "image/jpeg" };
   }
 
   /** One step of a seat's swaying, if it is a practice guest's. */
-  liveFrame(personId: string, step: number): Promise<Uint8Array> | undefined {
+  liveFrame(
+    personId: string,
+    step: number,
+    lookId: LookId,
+  ): Promise<Uint8Array> | undefined {
     const animal = animalWithId(personId);
-    return animal && practicePicture(animal, step % PRACTICE_POSES, FRAME);
+    return (
+      animal && practicePicture(animal, step % PRACTICE_POSES, lookId, FRAME)
+    );
   }
 }

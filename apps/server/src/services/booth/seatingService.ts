@@ -205,6 +205,8 @@ export class SeatingService {
         id: request.boothId,
         kind: isReopened ? finished.kind : "private",
         frameStyleId: keepsFrame ? finished.frameStyleId : DEFAULT_FRAME_ID,
+        lookId: finished.lookId,
+        title: finished.title,
         againOf: finished.id,
       });
       const friendIds = othersIn(finished, userId);

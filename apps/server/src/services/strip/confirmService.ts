@@ -60,7 +60,7 @@ export class ConfirmService {
       const locked = await tx.booths.lock(drawn.id);
       if (!locked || !isAsDrawn(locked, drawn)) return false;
       const booth = await tx.apply(locked, action);
-      const { id, poseId, shotOn, closedAt, visibilityDraft } = booth;
+      const { id, poseId, title, shotOn, closedAt, visibilityDraft } = booth;
       if (shotOn === null || closedAt === null)
         throw new Error("An archived booth has its dates.");
       await tx.strips.insert({
@@ -69,6 +69,7 @@ export class ConfirmService {
         edition: 1,
         ...made,
         poseId,
+        title,
         shotOn,
         archivedAt: closedAt,
         shownAt:

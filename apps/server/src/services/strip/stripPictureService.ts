@@ -1,5 +1,7 @@
 import {
   CENTRED,
+  DEFAULT_LOOK_ID,
+  LOOKS,
   PLAIN_FRAME_ID,
   Refusal,
   type StripProof,
@@ -13,7 +15,7 @@ import {
 } from "../../adapters/stripPictures";
 import { poseOf } from "../../domain/booth/practice";
 import type { BoothRecord } from "../../domain/booth/record";
-import { pictureOf } from "../../domain/booth/seats";
+import { sharedPictureOf } from "../../domain/booth/seats";
 import type { PictureKeys } from "../../domain/strip/record";
 import { practiceCut } from "../booth/practiceService";
 import type { MediaService } from "../media/mediaService";
@@ -21,7 +23,7 @@ import type { MediaService } from "../media/mediaService";
 /** The booth says whose cuts are in its strip, also after it has closed. */
 type Roll = Pick<
   BoothRecord,
-  "seats" | "practiceGuests" | "round" | "stickers"
+  "seats" | "practiceGuests" | "round" | "stickers" | "lookId"
 >;
 
 export const NO_ROLL: Roll = {
@@ -29,6 +31,7 @@ export const NO_ROLL: Roll = {
   practiceGuests: [],
   round: 0,
   stickers: [],
+  lookId: DEFAULT_LOOK_ID,
 };
 
 /** Makes the stored pictures of a strip. Each call saves a new set, and changes no row. */
@@ -93,16 +96,25 @@ export class StripPictureService {
   private async stamp(roll: Roll, frameOf: StripParts["frameOf"]) {
     const { files } = this;
     const people = roll.seats.map(async (seat) => {
-      const take = pictureOf(seat);
+      const take = sharedPictureOf(seat);
       const cut = take ? await files.find(take.mediaKey) : null;
       return { index: seat.index, cut, focus: seat.cut?.focus ?? CENTRED };
     });
     const animals = roll.practiceGuests.map(async (guest) => {
-      const cut = await practiceCut(guest.animal, poseOf(roll.round, guest));
+      const cut = await practiceCut(
+        guest.animal,
+        poseOf(roll.round, guest),
+        roll.lookId,
+      );
       return { index: guest.index, cut, focus: CENTRED };
     });
     const seats = await Promise.all([...people, ...animals]);
-    return stampStrip({ frameOf, seats, stickers: roll.stickers });
+    return stampStrip({
+      frameOf,
+      seats,
+      stickers: roll.stickers,
+      tone: LOOKS[roll.lookId].tone,
+    });
   }
 
   private async save(
