@@ -1,6 +1,13 @@
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { openMailbox } from "../apps/server/test/mailbox";
-import { publish, signUp, SOME_PUBLIC_URL } from "../apps/server/test/signUp";
+import {
+  PASSWORD,
+  publish,
+  signIn,
+  signUp,
+  SOME_PUBLIC_URL,
+} from "../apps/server/test/signUp";
+import { archivedStrip } from "../apps/server/test/stripFactories";
 import { expectRefusal } from "../apps/server/test/useServer";
 import { setStage } from "./support";
 
@@ -126,12 +133,84 @@ test("a forgotten password is reset by mail, which signs the other device out", 
   await ann.sees("No open booths — open one.");
   await tablet.button("Sign in").waitFor();
 
-  // A link opened in a second tab ends the first tab's session, which must leave the new one be.
+  // A link opened in a second tab ends the first tab's session, and that tab takes up the new one.
   const { resets } = stage.server.app.services;
   const secondTab = await ann.context.newPage();
   await choosePassword(secondTab, await resets.makeLink(user.userId));
   await secondTab.getByText("No open booths — open one.").waitFor();
-  await ann.button("Sign in").waitFor();
+  const token = await secondTab.evaluate("localStorage.sessionToken");
+  await (
+    await stage.server.phone({ ...user, token })
+  ).booths.open("private", "paper");
+  await ann.sees("Waiting 1/4");
   await secondTab.reload();
-  await secondTab.getByText("No open booths — open one.").waitFor();
+  await secondTab.getByText("Waiting 1/4").first().waitFor();
+});
+
+test("a strip's link leads to the strip after signing in", async () => {
+  const { strip } = await archivedStrip(stage.server, "shown");
+  await signUp(stage.server, "ann@example.com");
+  const ann = await stage.openPhone({
+    signedIn: false,
+    path: `/strips/${strip.id}`,
+  });
+  await ann.page.getByLabel("Email").fill("ann@example.com");
+  await ann.page.getByLabel("Password").fill(PASSWORD);
+  await ann.button("Sign in").click();
+  await ann.page.getByRole("img", { name: "Print strip" }).waitFor();
+
+  await ann.button("Back").click();
+  await ann.sees("No open booths — open one.");
+  await ann.page.reload();
+  await ann.sees("No open booths — open one.");
+});
+
+test("a reset link opens over my booth, and says whom it would sign out", async () => {
+  publish(stage.server);
+  const seated = await stage.server.phone("Ada");
+  await seated.booths.open("private", "paper");
+  const { userId } = await stage.server.createUser("Ben");
+  const path = await stage.server.app.services.resets.makeLink(userId);
+  const ada = await stage.openPhone({ user: seated, path, viewport: "small" });
+  await expect.poll(() => seated.booths.holdsCamera).toBe(false);
+
+  await ada.sees("This signs Ada out of this browser.");
+  await ada.page.getByLabel("New password").fill("a new password");
+  await ada.screenshot("reset-as-another-small");
+  await ada.button("Cancel").click();
+  await ada.sees("Back to your booth");
+
+  await ada.tab("Atelier").click();
+  await ada.button("Delete my account").click();
+  await ada.sees("Your booth closes for everyone in it");
+  await ada.screenshot("delete-account-seated-small");
+});
+
+test("a person corrects their email and changes their password, behind the current one", async () => {
+  const user = await signUp(stage.server, "ann@exmaple.com");
+  const ann = await stage.openPhone({
+    user,
+    path: "/atelier",
+    viewport: "small",
+  });
+  const { page } = ann;
+  await ann.button("Change email").click();
+  await page.getByLabel("New email").fill("ann@example.com");
+  await page.getByLabel("Current password").fill("a guess");
+  await ann.button("Save").click();
+  await ann.sees("That is not your current password.");
+  await ann.screenshot("change-email-small");
+  await ann.expectAccessible();
+  await page.getByLabel("Current password").fill(PASSWORD);
+  await ann.button("Save").click();
+  await ann.sees("You now sign in with ann@example.com.");
+
+  await ann.button("Change password").click();
+  await page.getByLabel("Current password").fill(PASSWORD);
+  await page.getByLabel("New password").fill("a new password");
+  await ann.screenshot("change-password-small");
+  await ann.button("Save").click();
+  await ann.sees("Your password is changed.");
+  await ann.button("Sign out").waitFor();
+  await signIn(stage.server, "ann@example.com", "a new password");
 });

@@ -1,10 +1,19 @@
 import { expect, test } from "vitest";
-import { boothOf } from "../apps/server/test/factories";
+import { boothOf, seat } from "../apps/server/test/factories";
+import { SOME_PUBLIC_URL } from "../apps/server/test/signUp";
+import { sitDown } from "../apps/server/test/sitDown";
 import { setStage } from "./support";
 import { clipboardOf } from "./support/booth";
 import { adaInFullBooth } from "./support/shooting";
 
-const stage = setStage();
+const stage = setStage({
+  env: {
+    ...SOME_PUBLIC_URL,
+    OIDC_GOOGLE_ISSUER: "http://127.0.0.1/never-visited",
+    OIDC_GOOGLE_CLIENT_ID: "id",
+    OIDC_GOOGLE_CLIENT_SECRET: "secret",
+  },
+});
 
 function asAndroidWebView() {
   Object.defineProperty(navigator, "userAgent", {
@@ -45,6 +54,28 @@ test("an in-app browser that refuses the camera hands the person and seat to a r
 
   const late = await stage.openPhone({ signedIn: false, path: link });
   await late.sees("This link has expired or been used.");
+});
+
+test("in a chat app, keeping my rolls with Google goes on in the real browser", async () => {
+  const { code } = await seat([await stage.server.phone("Ada")]);
+  const user = await sitDown(stage.server, code, "Dev");
+  const dev = await stage.openPhone({ user, path: null, viewport: "small" });
+  await dev.page.addInitScript(asAndroidWebView);
+  await dev.page.goto("/keep-rolls");
+  await dev.sees("Google doesn't sign anyone in from inside a chat app.");
+  expect(await dev.button("Continue with Google").count()).toBe(0);
+  await dev.screenshot("keep-rolls-in-app-small");
+  await dev.button("Continue in your browser").click();
+  await dev.button(/Copy link/).click();
+
+  const real = await stage.openPhone({
+    signedIn: false,
+    path: await clipboardOf(dev),
+  });
+  await real.button("Continue as Dev").click();
+  await real.button("Continue with Google").waitFor();
+  await real.button("Not now").click();
+  await real.sees("Back to your booth");
 });
 
 test("a link from someone else signs nobody in or out by itself", async () => {

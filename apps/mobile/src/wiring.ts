@@ -18,8 +18,10 @@ import { restoreArchiveView } from "./stores/archiveView";
 import * as booth from "./stores/booth";
 import { refreshOrigin, restoreInvite, useInviteStore } from "./stores/invite";
 import * as session from "./stores/session";
+import { handleRejection } from "./stores/sessionEndings";
 import { resumeSession } from "./stores/socialSignIn";
 import { refreshWallet, resetWallet, restoreWallet } from "./stores/wallet";
+import { watchStripLinks } from "./stores/wantedStrip";
 import { sendErrorsTo } from "./utils/reportError";
 import { isCalledBack } from "./utils/shootSeats";
 import { showError } from "./utils/toast";
@@ -56,7 +58,7 @@ for (const part of [shootSession, liveFrames]) {
 }
 
 // The session
-client.credentials.rejected.on(() => void session.endSession());
+client.credentials.rejected.on(() => void handleRejection());
 session.sessionBegan.on(() => void restoreWallet());
 session.sessionEnded.on(() => {
   client.cuts.discard();
@@ -102,5 +104,6 @@ useBoothStore.subscribe(({ room }, before) => {
 
 void booth.restoreLastBooth();
 void restoreInvite();
+void watchStripLinks();
 void restoreArchiveView();
 void resumeSession();

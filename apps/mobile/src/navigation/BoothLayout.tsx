@@ -2,6 +2,7 @@ import { CommonActions, type NavigationState } from "@react-navigation/native";
 import type { PropsWithChildren } from "react";
 import { useDestination } from "../hooks/booth/useDestination";
 import { useInviteFollowing } from "../hooks/booth/usePendingInvite";
+import { useWantedStrip } from "../hooks/strips/useWantedStrip";
 import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
@@ -11,6 +12,8 @@ import { navigationRef } from "./navigationRef";
 
 /** Screens that only lead to a seat, so Back from the room skips them. */
 const WAYS_IN = ["JoinByCode", "StripDetail"];
+/** Whoever opened one of these by its link stays on it, whatever the server says at launch. */
+const LINKED = ["ResetPassword", "Handover", "KeepRolls", "StripDetail"];
 
 function routesTo(destination: Destination, { routes }: NavigationState) {
   const room = routes.find(({ name }) => name === "BoothRoom");
@@ -34,12 +37,19 @@ function routesTo(destination: Destination, { routes }: NavigationState) {
 function go(destination: Destination): void {
   const state = navigationRef.getRootState();
   if (!state) return;
+  const shown = state.routes[state.index]?.name ?? "";
+  if (destination.isAtLaunch && LINKED.includes(shown)) return;
   const routes = routesTo(destination, state);
   // Even a reset that changes nothing would draw every screen again.
   if (isShallowEqual(routes, state.routes)) return;
   navigationRef.dispatch(
     CommonActions.reset({ ...state, routes, index: routes.length - 1 }),
   );
+}
+
+function openStripFromTabs(stripId: string): void {
+  if (navigationRef.getRootState()?.routes.length === 1)
+    go({ to: "strip", stripId });
 }
 
 /** Takes a signed-in person to their booth and out of it, from whatever screen they are on. */
@@ -60,6 +70,7 @@ export default function BoothLayout({
   state,
   children,
 }: PropsWithChildren<{ state: NavigationState }>) {
+  useWantedStrip(state.routes[0]?.name === "Tabs", openStripFromTabs);
   return (
     <>
       {children}

@@ -3,6 +3,8 @@ import { Platform } from "react-native";
 import { PrintLabNeedsAccount } from "../screens/AccountNeeded";
 import BlockedPeopleScreen from "../screens/atelier/BlockedPeopleScreen";
 import { useSession } from "../hooks/account/useSession";
+import ChangeEmailScreen from "../screens/atelier/ChangeEmailScreen";
+import ChangePasswordScreen from "../screens/atelier/ChangePasswordScreen";
 import EditProfileScreen from "../screens/atelier/EditProfileScreen";
 import LegalScreen from "../screens/atelier/LegalScreen";
 import PrintLabScreen from "../screens/atelier/PrintLabScreen";
@@ -55,6 +57,15 @@ export default function RootStack({ BoothRoomScreen }: LateScreens) {
               account?.isNameOnly ? PrintLabNeedsAccount : PrintLabScreen
             }
           />
+          {account?.hasPassword && (
+            <>
+              <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+              <Stack.Screen
+                name="ChangePassword"
+                component={ChangePasswordScreen}
+              />
+            </>
+          )}
           {account?.isNameOnly && (
             <Stack.Screen name="KeepRolls" component={KeepRollsScreen} />
           )}

@@ -27,6 +27,8 @@ export const linking: LinkingOptions<RootParams> = {
       StripDetail: "strips/:stripId",
       BlockedPeople: "blocked",
       EditProfile: "profile",
+      ChangeEmail: "change-email",
+      ChangePassword: "change-password",
       PrintLab: "print-lab",
       Legal: "legal/:page",
     },

@@ -16,7 +16,7 @@ export type TabParams = {
 export type RootParams = {
   SignIn: undefined;
   ResetPassword: { token?: string } | undefined;
-  Handover: undefined;
+  Handover: { next?: "KeepRolls" } | undefined;
   KeepRolls: undefined;
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
@@ -25,6 +25,8 @@ export type RootParams = {
   StripDetail: { stripId: string };
   BlockedPeople: undefined;
   EditProfile: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
   PrintLab: undefined;
   Legal: { page: "privacy" | "terms" | "support" };
 };

@@ -3,6 +3,7 @@ import Banner from "../components/Banner";
 import Button from "../components/Button";
 import CheckingLink from "../components/Session/CheckingLink";
 import PasswordField from "../components/Session/PasswordField";
+import ReplacedAccountBanner from "../components/Session/ReplacedAccountBanner";
 import TextLink from "../components/Session/TextLink";
 import WelcomePage from "../components/Session/WelcomePage";
 import { usePasswordReset } from "../hooks/account/usePasswordReset";
@@ -13,9 +14,8 @@ import type { RootScreenProps } from "../navigation/types";
 export default function ResetPasswordScreen({
   route,
 }: RootScreenProps<"ResetPassword">) {
-  const { link, control, failure, busy, isDone, submit } = usePasswordReset(
-    route.params?.token,
-  );
+  const { link, replaced, control, failure, busy, isDone, submit } =
+    usePasswordReset(route.params?.token);
   const isNameOnly = useIsNameOnly();
   const goBack = useWayBack();
   useEffect(() => {
@@ -52,9 +52,10 @@ export default function ResetPasswordScreen({
           message="The rolls on this device will move into that account."
         />
       )}
+      {replaced && <ReplacedAccountBanner account={replaced} />}
       {failure && <Banner tone="danger" message={failure} />}
       <Button
-        label="Save password"
+        label={replaced ? "Sign out and save password" : "Save password"}
         variant="dark"
         busy={busy}
         onPress={submit}

@@ -1,17 +1,16 @@
 import Banner from "../components/Banner";
 import Button from "../components/Button";
-import FormField from "../components/FormField";
+import EmailField from "../components/Session/EmailField";
 import PasswordField from "../components/Session/PasswordField";
-import ProviderButtons from "../components/Session/ProviderButtons";
 import TextLink from "../components/Session/TextLink";
 import { useForgottenPassword } from "../hooks/account/useForgottenPassword";
 import type { useSignIn } from "../hooks/account/useSignIn";
 import { useSite } from "../hooks/account/useSite";
+import ProviderButtons from "./ProviderButtons";
 
 /** Every way into an account, new or old. */
 export default function SignInForm({
   control,
-  failure,
   busy,
   isNew,
   submit,
@@ -21,16 +20,15 @@ export default function SignInForm({
   const forgotten = useForgottenPassword(site, signIn.askForEmail);
   return (
     <>
-      <FormField
+      <ProviderButtons
+        providers={site?.providers ?? []}
+        busyId={signIn.busyProviderId}
+        onChoose={signIn.signInWith}
+      />
+      <EmailField
         control={control}
         name="email"
         label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
         onSubmitEditing={signIn.focusPassword}
       />
       <PasswordField
@@ -50,7 +48,6 @@ export default function SignInForm({
       {!isNew && forgotten.notice && (
         <Banner tone="info" message={forgotten.notice} />
       )}
-      {failure && <Banner tone="danger" message={failure} />}
       <Button
         label={isNew ? "Create account" : "Sign in"}
         variant="dark"
@@ -61,11 +58,6 @@ export default function SignInForm({
         label={isNew ? "I already have an account" : "Create account"}
         variant="outline"
         onPress={signIn.toggleIsNew}
-      />
-      <ProviderButtons
-        providers={site?.providers ?? []}
-        busyId={signIn.busyProviderId}
-        onChoose={signIn.signInWith}
       />
     </>
   );

@@ -45,7 +45,9 @@ export const useBoothStore = create<BoothStore>(() => ({
 }));
 
 export function goTo(destination: Destination): void {
-  useBoothStore.setState({ destination });
+  useBoothStore.setState(({ isKnown }) => ({
+    destination: { ...destination, isAtLaunch: !isKnown },
+  }));
 }
 
 /** A new seat, a countdown and Strip Lab each call me to the room, wherever I am in the app. */

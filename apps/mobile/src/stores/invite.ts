@@ -9,7 +9,7 @@ import { showError } from "../utils/toast";
 
 const KEY = "invite";
 /** Long enough to reset a password on the way. Someone who signs in next week has forgotten it. */
-const KEEP_MS = 2 * 60 * 60 * 1000;
+export const KEEP_LINK_MS = 2 * 60 * 60 * 1000;
 
 const KeptInvite = z.object({ code: z.string(), openedAt: z.number() });
 
@@ -39,7 +39,7 @@ export async function restoreInvite(): Promise<void> {
     useInviteStore.setState({ isLaunchLinkRead: true }),
   );
   const kept = await keyValue.read(KEY, KeptInvite);
-  if (!kept || Date.now() - kept.openedAt > KEEP_MS) return;
+  if (!kept || Date.now() - kept.openedAt > KEEP_LINK_MS) return;
   useInviteStore.setState(({ pending }) => ({ pending: pending ?? kept.code }));
 }
 

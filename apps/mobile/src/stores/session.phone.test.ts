@@ -21,6 +21,7 @@ const ANN = {
   displayName: "Ann",
   portrait: null,
   isNameOnly: false,
+  hasPassword: true,
 };
 const everythingStored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));

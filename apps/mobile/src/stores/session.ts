@@ -1,11 +1,12 @@
-import { Account, type Booth, type Session } from "@booth/protocol";
+import { Account, isRefusal, type Booth, type Session } from "@booth/protocol";
 import { create } from "zustand";
 import { PRIVATE } from "../config/storage";
 import { client, media } from "../services/appClient";
 import { keyValue } from "../services/device/storage/keyValue";
 import { storedSecret } from "../services/device/storage/secrets";
+import { sessionCookie } from "../services/device/storage/sessionCookie";
 import { Signal } from "../utils/signal";
-import { showSuccess } from "../utils/toast";
+import { pendingEnding } from "./pendingEnding";
 import { resumeRevocations, revoke } from "./revocations";
 
 const ACCOUNT_KEY = `${PRIVATE}account`;
@@ -47,12 +48,35 @@ export async function restoreSession(): Promise<void> {
     client.credentials.set({ token, userId: remembered?.id ?? "" });
     if (remembered) showAccount(remembered);
     await refreshAccount();
-  } else if (remembered) {
-    await clearDevice();
+  } else {
+    if (remembered) await clearDevice();
+    await Promise.allSettled([restoreFromCookie()]);
   }
   if (useSessionStore.getState().stage === "restoring") {
     useSessionStore.setState({ stage: "signedOut" });
   }
+}
+
+/** For someone with only a name, whose browser has dropped what the page stored. */
+async function restoreFromCookie(): Promise<void> {
+  if (!sessionCookie?.exists()) return;
+  try {
+    await beginSession(await client.accounts.restoreFromCookie());
+  } catch (error) {
+    if (!isRefusal(error, "unauthorized")) throw error;
+    sessionCookie.disable();
+  }
+}
+
+async function renewCookie({ isNameOnly }: Account): Promise<void> {
+  // A tab that has yet to hear of a sign-out in another must not undo it.
+  if (
+    !sessionCookie ||
+    (await sessionToken.read()) !== client.credentials.token
+  )
+    return;
+  if (isNameOnly) await Promise.allSettled([client.accounts.saveCookie()]);
+  else sessionCookie.disable();
 }
 
 /** Picks up changes made on another device. If the server is out of reach, what we have stands. */
@@ -63,45 +87,28 @@ export async function refreshAccount(): Promise<void> {
   // A save that was answered meanwhile may be the newer of the two.
   if (fetched && useSessionStore.getState().account === before) {
     showAccount(fetched);
+    void renewCookie(fetched);
   }
 }
 
-/** True if another tab of this browser has signed in, whose session is now this one's too. */
-export async function joinOtherTabsSession(): Promise<boolean> {
-  if (!client.credentials.token && (await sessionToken.read())) {
-    await restoreSession();
+/** True if this browser has a session, from another tab or its cookie, which is now this tab's too. */
+export async function joinBrowsersSession(): Promise<boolean> {
+  if (!client.credentials.token) {
+    await ((await sessionToken.read())
+      ? restoreSession()
+      : restoreFromCookie());
   }
   return useSessionStore.getState().account !== null;
 }
 
-/** Signs in to an account. Whoever had only a name on this device becomes part of it. */
-export async function signIn(session: Session): Promise<void> {
+/** Null unless someone with only a name is signed in on this device. */
+export async function nameOnlyToken(): Promise<string | null> {
   // After a visit to a provider, the page has loaded anew and only the device remembers.
   const token = client.credentials.token ?? (await sessionToken.read());
-  const before =
+  const account =
     useSessionStore.getState().account ??
     (await keyValue.read(ACCOUNT_KEY, Account));
-  if (!token || !before?.isNameOnly) return beginSession(session);
-
-  const account = await endingSession(() =>
-    client.accounts.merge(token, session.token),
-  ).catch(async (error: unknown) => {
-    await revoke(session.token);
-    throw error;
-  });
-  await beginSession({ ...session, account });
-  showSuccess("Your rolls are now in your account.");
-}
-
-/** For a request that ends the session on the server, which the socket would take for an expiry. */
-export async function endingSession<T>(request: () => Promise<T>): Promise<T> {
-  client.realtime.disconnect();
-  try {
-    return await request();
-  } catch (error) {
-    if (useSessionStore.getState().account) client.realtime.connect();
-    throw error;
-  }
+  return account?.isNameOnly ? token : null;
 }
 
 /** With a `booth`, the room opens at once, while the socket connects. */
@@ -115,7 +122,8 @@ export async function beginSession({
   if (before?.id !== account.id) {
     if (before) await endSession({ hasExpired: false });
     // Another tab of this browser may have signed someone else in meanwhile.
-    if (await sessionToken.read()) await clearDevice();
+    const stored = await sessionToken.read();
+    if (stored && stored !== token) await clearDevice();
   }
   client.credentials.set({ token, userId: account.id });
   // A device that cannot store the token still has a session until the app closes.
@@ -123,7 +131,8 @@ export async function beginSession({
   showAccount(account);
   if (account.displayName !== null) client.realtime.connect();
   if (booth) client.tracker.accept(booth);
-  if (replaced) await revoke(replaced);
+  void renewCookie(account);
+  if (replaced && replaced !== token) await revoke(replaced);
 }
 
 export function showAccount(account: Account): void {
@@ -143,8 +152,23 @@ export async function signOut(): Promise<void> {
   const { token } = client.credentials;
   await Promise.all([
     token && revoke(token),
+    pendingEnding.set(null),
     endSession({ hasExpired: false }),
   ]);
+}
+
+/** The server has ended the session. Another tab may hold its successor, as after a merge. */
+export async function leaveEndedSession(): Promise<void> {
+  const { token, userId } = client.credentials;
+  const stored = await sessionToken.read();
+  const successor = await keyValue.read(ACCOUNT_KEY, Account);
+  if (token !== client.credentials.token) return;
+  if (!stored || stored === token) return endSession();
+
+  if (successor?.id !== userId) await endSession({ hasExpired: false });
+  await restoreSession();
+  if (useSessionStore.getState().stage === "signedIn")
+    client.realtime.connect();
 }
 
 /** The one way out, for Sign out, a 401 and a deleted account alike. */
@@ -158,5 +182,7 @@ export async function endSession({ hasExpired = true } = {}): Promise<void> {
 
   // A newer session, such as one from a reset link in another tab, owns the device now.
   const stored = await sessionToken.read();
-  if (stored === null || stored === token) await clearDevice();
+  if (stored !== null && stored !== token) return;
+  sessionCookie?.disable();
+  await clearDevice();
 }

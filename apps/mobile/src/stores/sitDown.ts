@@ -1,9 +1,10 @@
-import { isRefusal, Refusal, type InviteStatus } from "@booth/protocol";
+import { isRefusal, type InviteStatus } from "@booth/protocol";
 import { client } from "../services/appClient";
 import { storedSecret } from "../services/device/storage/secrets";
 import { newId } from "../services/device/system/newId";
 import { settleInvite } from "./invite";
-import { beginSession, joinOtherTabsSession } from "./session";
+import { isUnanswered } from "./repeatSafely";
+import { beginSession, joinBrowsersSession } from "./session";
 
 /** Every request with the same secret is the same person, so reloads and other tabs share it. */
 interface Attempt {
@@ -38,12 +39,8 @@ async function attemptAt(code: string): Promise<Attempt> {
     : keep({ code, secret: newId(), name: "" });
 }
 
-/** Whether the request may have been carried out all the same. */
-export const isUnanswered = (error: unknown): boolean =>
-  error instanceof Refusal && error.isRetryable;
-
 async function send(code: string, name: string): Promise<void> {
-  if (await joinOtherTabsSession()) return;
+  if (await joinBrowsersSession()) return;
   const { secret } = await keep({ ...(await attemptAt(code)), name });
   try {
     await beginSession(await client.invites.sitDown(code, name, secret));
@@ -63,7 +60,7 @@ export const sitDown = (code: string, name: string): Promise<void> =>
 
 /** How the booth stands. Null once a press that was never answered, here or in another tab, has won a seat. */
 export async function checkInvite(code: string): Promise<InviteStatus | null> {
-  if (await joinOtherTabsSession()) return null;
+  if (await joinBrowsersSession()) return null;
   const { name } = await attemptAt(code);
   if (!name) return client.invites.status(code);
   await sitDown(code, name);

@@ -7,7 +7,8 @@ import {
 } from "../services/device/sharing/socialVisit";
 import { showError } from "../utils/toast";
 import { wordsOf } from "../utils/words/wordsOf";
-import { restoreSession, signIn, useSessionStore } from "./session";
+import { restoreSession, useSessionStore } from "./session";
+import { signIn } from "./sessionEndings";
 
 interface SocialState {
   busyId: string | null;

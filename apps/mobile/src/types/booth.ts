@@ -35,5 +35,9 @@ export type SeatRequest =
 export type SeatChoice = "return" | "leave" | "cancel";
 
 /** Where the booth wants the app to be. */
-export type Destination =
-  { to: "room" | "outside" | "code" } | { to: "strip"; stripId: string };
+export type Destination = (
+  { to: "room" | "outside" | "code" } | { to: "strip"; stripId: string }
+) & {
+  /** It follows from how the app found things, and not from something that has just happened. */
+  isAtLaunch?: boolean;
+};

@@ -3,6 +3,7 @@ import { Image, View } from "react-native";
 import logo from "../../../public/icon.png";
 import { RADII } from "../../config/tokens";
 import AppText from "../AppText";
+import Banner from "../Banner";
 import Screen from "../Screen";
 
 const LOGO = { width: 64, height: 64, borderRadius: RADII.photo };
@@ -16,6 +17,9 @@ interface WelcomePageProps extends PropsWithChildren {
   notice?: ReactNode;
   /** Below it. */
   links?: ReactNode;
+  /** Pinned to the bottom, so that it is in view however far the page has scrolled. */
+  failure?: string;
+  onDismissFailure?: () => void;
 }
 
 /** The page of someone who is not signed in: the logo and a title over a floating form card. */
@@ -25,10 +29,25 @@ export default function WelcomePage({
   picture = <Image source={logo} alt="" aria-hidden style={LOGO} />,
   notice,
   links,
+  failure,
+  onDismissFailure,
   children,
 }: WelcomePageProps) {
   return (
-    <Screen className="justify-center">
+    <Screen
+      className="justify-center"
+      footer={
+        failure && (
+          <Banner
+            tone="danger"
+            message={failure}
+            action={
+              onDismissFailure && { label: "OK", onPress: onDismissFailure }
+            }
+          />
+        )
+      }
+    >
       <View className="items-center gap-1">
         {picture}
         <AppText role="heading" variant="hero" center className="mt-2">

@@ -1,4 +1,9 @@
-import { HANDOVER_PATH, Secret } from "@booth/protocol";
+import {
+  HANDOVER_PATH,
+  invitePath,
+  Secret,
+  type Provider,
+} from "@booth/protocol";
 import { useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 import { create } from "zustand";
@@ -11,17 +16,33 @@ import {
 } from "../../services/device/sharing/handoverLink";
 import { copyText } from "../../services/device/sharing/inviteSharing";
 import { queries, queryClient } from "../../stores/cache";
+import { useInviteStore } from "../../stores/invite";
+import { repeatSafely } from "../../stores/repeatSafely";
 import { beginSession, useSessionStore } from "../../stores/session";
 import { showError, showSuccess } from "../../utils/toast";
 import { useTask } from "../useTask";
 
+/** Google answers a chat app's browser with `disallowed_useragent`, on a page with no way back. */
+export const isRefusedHere = ({ id, label }: Provider): boolean =>
+  isInAppBrowser && /google/i.test(`${id} ${label}`);
+
+export type HandoverPurpose = "camera" | "signIn";
+
+async function pathFor(purpose: HandoverPurpose): Promise<string> {
+  if (!useSessionStore.getState().account) {
+    const { pending } = useInviteStore.getState();
+    return pending ? invitePath(pending) : "/";
+  }
+  const query = purpose === "signIn" ? "?next=KeepRolls" : "";
+  return `/${HANDOVER_PATH}${query}#${await client.accounts.beginHandover()}`;
+}
+
 /** In a chat app's browser: makes the link that leads out of it. */
-export function useHandoverLink() {
+export function useHandoverLink(purpose: HandoverPurpose) {
   const [link, setLink] = useState<string | null>(null);
-  const { run, busy } = useTask(async () => {
-    const code = await client.accounts.beginHandover();
-    setLink(`${SERVER_URL}/${HANDOVER_PATH}#${code}`);
-  });
+  const { run, busy } = useTask(async () =>
+    setLink(SERVER_URL + (await pathFor(purpose))),
+  );
 
   async function copy() {
     if (link && (await copyText(link))) showSuccess("Link copied.");
@@ -43,7 +64,8 @@ const useOpenedCode = create(() => ({ code: "" }));
 watchHandoverLinks((code) => useOpenedCode.setState({ code }));
 
 /** In the real browser. Anyone can send such a link, so it signs in only when the person says so. */
-export function useHandover(onDone: () => void) {
+export function useHandover() {
+  const [isDone, setIsDone] = useState(false);
   const { code } = useOpenedCode();
   const current = useSessionStore((session) => session.account);
   const {
@@ -56,8 +78,11 @@ export function useHandover(onDone: () => void) {
   );
   const isOwner = current?.id === owner?.id;
   const { run, busy } = useTask(async () => {
-    await beginSession(await client.accounts.finishHandover(code));
-    onDone();
+    await repeatSafely(
+      (key) => client.accounts.finishHandover(code, key),
+      beginSession,
+    );
+    setIsDone(true);
   });
 
   return {
@@ -67,6 +92,7 @@ export function useHandover(onDone: () => void) {
     /** Whoever would be signed out of this browser. */
     replaced: isOwner ? null : current,
     busy,
+    isDone,
     accept: () => void run(),
   };
 }

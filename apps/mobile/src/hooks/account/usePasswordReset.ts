@@ -4,14 +4,21 @@ import { useQuery } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
 import { queries, queryClient } from "../../stores/cache";
-import { signIn } from "../../stores/session";
+import { pendingRequestKey, repeatSafely } from "../../stores/repeatSafely";
+import { useSessionStore } from "../../stores/session";
+import { signIn } from "../../stores/sessionEndings";
 import { showSuccess } from "../../utils/toast";
 import { wordsOf } from "../../utils/words/wordsOf";
 
 /** The token comes from an address, which a mail program may have cut short. */
 export function usePasswordReset(token: unknown) {
   const secret = Secret.catch("damaged").parse(token);
-  const link = useQuery(queries.resetLink(secret), queryClient);
+  const link = useQuery(
+    queries.resetLink(secret, pendingRequestKey),
+    queryClient,
+  );
+  const current = useSessionStore((session) => session.account);
+  const staysIn = current?.isNameOnly || current?.email === link.data?.email;
   const form = useForm<ResetForm>({
     resolver: zodResolver(ResetForm),
     defaultValues: { password: "" },
@@ -20,7 +27,10 @@ export function usePasswordReset(token: unknown) {
 
   const submit = form.handleSubmit(async ({ password }) => {
     try {
-      await signIn(await client.accounts.resetPassword(secret, password));
+      await repeatSafely(
+        (key) => client.accounts.resetPassword(secret, password, key),
+        signIn,
+      );
       showSuccess("Your password is changed.");
     } catch (error) {
       form.setError("root", { message: wordsOf(error) });
@@ -29,6 +39,8 @@ export function usePasswordReset(token: unknown) {
 
   return {
     link,
+    /** Whoever would be signed out of this device. */
+    replaced: staysIn ? null : current,
     control: form.control,
     failure: errors.root?.message,
     busy,

@@ -3,7 +3,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { client } from "../../services/appClient";
-import { signIn } from "../../stores/session";
+import { repeatSafely } from "../../stores/repeatSafely";
+import { signIn } from "../../stores/sessionEndings";
 import {
   dismissSocialFailure,
   signInWith,
@@ -25,9 +26,9 @@ export function useSignIn({ startsNew = false } = {}) {
     const { accounts } = client;
     dismissSocialFailure();
     try {
-      await signIn(
-        await (isNew ? accounts.signUp(values) : accounts.signIn(values)),
-      );
+      if (isNew)
+        await repeatSafely((key) => accounts.signUp(values, key), signIn);
+      else await signIn(await accounts.signIn(values));
     } catch (error) {
       const field = isRefusal(error, "email_taken") ? "email" : "root";
       form.setError(field, { message: wordsOf(error) });
@@ -51,6 +52,10 @@ export function useSignIn({ startsNew = false } = {}) {
     busy,
     isNew,
     toggleIsNew,
+    dismissFailure: () => {
+      dismissSocialFailure();
+      form.clearErrors("root");
+    },
     askForEmail,
     focusPassword: () => form.setFocus("password"),
     submit: () => void (busy || submit()),

@@ -4,7 +4,8 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hideInvite, settleInvite, useInviteStore } from "../../stores/invite";
 import { askForNotifications } from "../../services/appNotifications";
-import { checkInvite, isUnanswered, sitDown } from "../../stores/sitDown";
+import { isUnanswered } from "../../stores/repeatSafely";
+import { checkInvite, sitDown } from "../../stores/sitDown";
 import { wordsOf } from "../../utils/words/wordsOf";
 
 const CHECK_EVERY_MS = 3000;

@@ -1,19 +1,23 @@
 import { useState } from "react";
 import Button from "../../components/Button";
-import ConfirmDialog from "../../components/ConfirmDialog";
 import MenuList from "../../components/MenuList";
 import WalletCard from "../../components/PrintLab/WalletCard";
 import ProfileCard from "../../components/Profile/ProfileCard";
 import Screen from "../../components/Screen";
 import TabHeader from "../../components/TabHeader";
 import { LEGAL_PAGES } from "../../config/legalPages";
-import { useAccountDeletion } from "../../hooks/account/useAccountDeletion";
 import { useEmulsion } from "../../hooks/account/useEmulsion";
 import { useSession } from "../../hooks/account/useSession";
 import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
 import type { TabScreenProps } from "../../navigation/types";
 import KeepRollsNotice from "../KeepRollsNotice";
+import DeleteAccountDialog from "./DeleteAccountDialog";
 import SignOutDialog from "./SignOutDialog";
+
+const BEHIND_PASSWORD = [
+  { screen: "ChangeEmail", icon: "mail-outline", label: "Change email" },
+  { screen: "ChangePassword", icon: "key-outline", label: "Change password" },
+] as const;
 
 export default function AtelierScreen({
   navigation,
@@ -21,7 +25,6 @@ export default function AtelierScreen({
   const { wallet, pending } = useEmulsion();
   const { account, signOut } = useSession();
   const isSeated = useBoothRoom() !== null;
-  const deletion = useAccountDeletion();
   const [question, setQuestion] = useState<"signOut" | "delete" | null>(null);
 
   return (
@@ -42,6 +45,12 @@ export default function AtelierScreen({
             label: "Edit profile",
             onPress: () => navigation.navigate("EditProfile"),
           },
+          ...(account?.hasPassword ? BEHIND_PASSWORD : []).map(
+            ({ screen, ...row }) => ({
+              ...row,
+              onPress: () => navigation.navigate(screen),
+            }),
+          ),
           {
             icon: "ban-outline",
             label: "Blocked people",
@@ -81,16 +90,9 @@ export default function AtelierScreen({
           onClose={() => setQuestion(null)}
         />
       )}
-      <ConfirmDialog
-        visible={question === "delete"}
-        title="Delete your account?"
-        message="Your cut and voice tag are blanked in every strip, and your friends keep theirs. Your profile, Emulsion and additions go too. This can't be undone."
-        confirmLabel="Delete for good"
-        destructive
-        busy={deletion.busy}
-        onConfirm={() => void deletion.run()}
-        onCancel={() => setQuestion(null)}
-      />
+      {question === "delete" && (
+        <DeleteAccountDialog onClose={() => setQuestion(null)} />
+      )}
     </Screen>
   );
 }

@@ -40,9 +40,12 @@ export function createQueries(client: Client, queryClient: QueryClient) {
       queryFn: () => accounts.site(),
       gcTime: Infinity,
     }),
-    resetLink: (secret: string) => ({
+    resetLink: (
+      secret: string,
+      requestKey: () => Promise<string | undefined>,
+    ) => ({
       queryKey: ["resetLink", { secret }],
-      queryFn: () => accounts.checkResetLink(secret),
+      queryFn: async () => accounts.checkResetLink(secret, await requestKey()),
       gcTime: 0,
     }),
     handoverOwner: (code: string) => ({

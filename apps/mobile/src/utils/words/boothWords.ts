@@ -69,5 +69,14 @@ export function costOfLeaving(room: BoothRoom): string {
     : loss;
 }
 
+/** What deleting my account would do to the booth that I sit in. */
+export function costOfDeletion(room: BoothRoom): string {
+  if (closesBooth(room))
+    return "Your booth closes for everyone in it, and its code stops working.";
+  return room.booth.state === "shooting"
+    ? "You leave your booth, and the others go back to waiting."
+    : "You leave your booth.";
+}
+
 export const waitingStatusOf = ({ seats }: Booth): string =>
   `Waiting ${seats.length}/${SEAT_COUNT}`;

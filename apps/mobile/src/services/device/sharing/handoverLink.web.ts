@@ -27,9 +27,9 @@ export const openInRealBrowser =
 /** Takes the code out of the address bar and the history, before the navigator reads either. */
 export function watchHandoverLinks(listener: (code: string) => void): void {
   function take() {
-    const { pathname, hash } = location;
+    const { pathname, search, hash } = location;
     if (pathname !== `/${HANDOVER_PATH}` || !hash) return;
-    history.replaceState(history.state, "", pathname);
+    history.replaceState(history.state, "", pathname + search);
     listener(hash.slice(1));
   }
   take();
