@@ -25,6 +25,8 @@ export function assemble({ settings, log, clock, publisher, storage }: Parts) {
     publisher,
     store: createStore(storage.db),
     scrub: storage.scrub,
+    finishScrub: storage.finishScrub,
+    diskSpace: storage.diskSpace,
     media: storage.media,
     backdrops: new BackdropMaker(),
     mailer: settings.mail && smtpMailer(settings.mail),

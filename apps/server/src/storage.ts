@@ -2,6 +2,7 @@ import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { readWallClock } from "./adapters/clock";
 import { DiskMediaStore } from "./adapters/diskMediaStore";
+import { diskSpaceOf } from "./adapters/diskSpace";
 import { FollowingClock } from "./adapters/followingClock";
 import type { MediaStore } from "./adapters/mediaStore";
 import { createPrivateFolder, makePrivate } from "./config/privateFiles";
@@ -25,7 +26,7 @@ export const mediaFolderIn = (dataDir: string): string =>
 
 /** The database, migrated, the media store, and a clock that agrees with the database's. */
 export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
-  const { db, scrub } = await (databaseUrl
+  const { db, ...erasure } = await (databaseUrl
     ? blameSetting("DATABASE_URL", () => openPostgres(databaseUrl))
     : blameSetting("DATA_DIR", () => openSqlite(createPrivateFolder(dataDir))));
   const media: MediaStore = s3
@@ -35,7 +36,14 @@ export async function openStorage({ dataDir, databaseUrl, s3 }: Place) {
     databaseUrl ? () => readDatabaseClock(db) : readWallClock,
   );
   await clock.jump();
-  return { db, media, clock, scrub, close: () => db.destroy() };
+  const folders = [
+    ...(databaseUrl ? [] : [dataDir]),
+    ...(s3 ? [] : [mediaFolderIn(dataDir)]),
+  ];
+  // The media store reports a missing folder, in better words.
+  const diskSpace = () =>
+    Promise.all(folders.filter(existsSync).map(diskSpaceOf));
+  return { db, media, clock, ...erasure, diskSpace, close: () => db.destroy() };
 }
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 

@@ -10,9 +10,11 @@ import {
 import { join } from "node:path";
 import { expect, test } from "vitest";
 import { createLog } from "../src/adapters/log";
-import { drawPicture } from "./factories";
+import { openFolder } from "../src/storage";
+import { drawPicture, labBooth } from "./factories";
 import { createFolderPlace } from "./place";
 import { signUp } from "./signUp";
+import { archivedStrip, confirmStrip } from "./stripFactories";
 import { expectRefusal, placeForTest, startServer } from "./useServer";
 
 /** On SQLite and the disk, whatever the other tests run on. */
@@ -42,6 +44,51 @@ test("a deleted account's email and name are in neither the database's file nor 
   expect(foundIn(dataDir, words)).toEqual(words);
   await zelda.accounts.deleteAccount();
   expect(foundIn(dataDir, words)).toEqual([]);
+});
+
+test("an account that is deleted while a backup reads is gone from them once the backup ends", async () => {
+  const { dataDir, server } = await startInFolder();
+  const words = ["zelda@example.com", "Zelda Quill"];
+  await signUp(server, ...words);
+  const backup = await openFolder(dataDir);
+  await backup.db
+    .transaction()
+    .setAccessMode("read only")
+    .execute(async (snapshot) => {
+      await snapshot.selectFrom("users").select("id").execute();
+      await server.operate("delete-account", words[0]);
+      expect(foundIn(dataDir, words)).toEqual(words);
+    })
+    .finally(backup.close);
+  await expect.poll(() => foundIn(dataDir, words)).toEqual([]);
+});
+
+test("at the disk's reserve, uploads are refused and the operator is told, but people can still withdraw", async () => {
+  const lines = [];
+  const { server } = await startInFolder(
+    createLog("warn", { write: (line) => lines.push(line) }),
+  );
+  const health = async () => (await fetch(`${server.url}/health`)).status;
+  const { phones, strip } = await archivedStrip(server);
+  const [ada, ben, cleo] = phones;
+  const [host] = (await labBooth(server)).phones;
+  const { limits } = server.app.deps.settings;
+
+  limits.diskReserveMb = 1e9;
+  await expect(
+    ada.accounts.savePortrait(await drawPicture("teal")),
+  ).rejects.toThrow("no room");
+  await expect(confirmStrip(host)).rejects.toThrow("no room");
+  expect(await health()).toBe(503);
+  expect(lines.join("").match(/The disk is nearly full/g)).toHaveLength(1);
+
+  await ben.strips.removeCut(strip.id);
+  await cleo.accounts.deleteAccount();
+  expect((await ada.strips.find(strip.id)).members).toHaveLength(2);
+
+  limits.diskReserveMb = 0;
+  await confirmStrip(host);
+  expect(await health()).toBe(200);
 });
 
 test("once the server has stopped, no copy is left in a page that a deleted row was moved out of", async () => {

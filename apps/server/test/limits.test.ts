@@ -2,9 +2,11 @@ import { request } from "node:http";
 import { json } from "node:stream/consumers";
 import { CLOCK_PROBE, MAX_PICTURE_BYTES } from "@booth/protocol";
 import { io } from "socket.io-client";
-import { expect, onTestFinished, test } from "vitest";
-import { drawPicture } from "./factories";
+import { expect, onTestFinished, test, vi } from "vitest";
+import { drawPicture, lockCut, seat, uploadPicture } from "./factories";
 import type { TestServer, TestUser } from "./harness";
+import { dialLive } from "./liveSeat";
+import { confirmStrip } from "./stripFactories";
 import { expectRefusal, startServer } from "./useServer";
 
 const MINUTE = 60_000;
@@ -199,3 +201,75 @@ test.each([
     expect(await save()).toHaveProperty("portrait");
   },
 );
+
+test("uploads that declare a size and send nothing give way to a cut", async () => {
+  const server = await startServer();
+  const reserve = vi.spyOn(server.app.services.uploadMemory, "reserve");
+  const refusals = [];
+  // Each takes all that it may.
+  let free = server.app.deps.settings.limits.uploadBytes;
+  for (const name of ["Mal", "Mel", "Mol"]) {
+    const user = await server.createUser(name);
+    for (let n = 0; n < 8; n++) {
+      const bytes = Math.min(MAX_PICTURE_BYTES, Math.floor(free / 4));
+      free -= bytes;
+      refusals.push(beginUpload(server, user, bytes).refusal);
+      await expect.poll(() => reserve).toHaveReturnedTimes(refusals.length);
+    }
+  }
+
+  const ada = await server.phone("Ada");
+  await seat([ada]);
+  const cut = new Uint8Array(200_000);
+  cut.set(await drawPicture("teal"));
+  expect(cut.length).toBeGreaterThan(free);
+  await uploadPicture(ada, cut);
+  expect(await Promise.race(refusals)).toMatchObject({ code: "busy" });
+});
+
+test("a live sender who keeps redialling is refused for the minute, and their neighbour is not", async () => {
+  const server = await startServer({
+    limits: { liveSocketsAMinuteForAccount: 2 },
+  });
+  const [ada, ben] = [await server.phone("Ada"), await server.phone("Ben")];
+  const { id } = await seat([ada, ben]);
+  await dialLive(server.url, id, ada);
+  await dialLive(server.url, id, ada);
+  await expect(dialLive(server.url, id, ada)).rejects.toThrow("429");
+  await dialLive(server.url, id, ben);
+  server.clock.skip(MINUTE);
+  await dialLive(server.url, id, ada);
+});
+
+test("a day's storage is limited for a person and for an address, across a restart, and never stops a withdrawal", async () => {
+  const server = await startServer();
+  const [ada, ben] = [await server.phone("Ada"), await server.phone("Ben")];
+  await seat([ada]);
+  await ada.booths.addPracticeGuests();
+  await lockCut(ada);
+  const strip = await confirmStrip(ada);
+  let storedMb = 0;
+  for (const key of await server.mediaKeys())
+    storedMb += (await server.app.deps.media.get(key)).length / 1e6;
+
+  await server.restart();
+  const picture = await drawPicture("teal");
+  const portraitOf = ({ accounts }) =>
+    accounts.savePortrait(picture).then(
+      () => "saved",
+      ({ message }) => message,
+    );
+  const { limits } = server.app.deps.settings;
+  limits.storedMbADayForPerson = storedMb;
+  expect(await portraitOf(ben)).toBe("saved");
+  expect(await portraitOf(ada)).toContain("in a day");
+
+  limits.storedMbADayForAddress = storedMb;
+  expect(await portraitOf(ben)).toContain("in a day");
+  await ada.strips.removeCut(strip.id);
+
+  server.clock.skip(12 * 60 * MINUTE);
+  expect(await portraitOf(ada)).toContain("in a day");
+  server.clock.skip(12 * 60 * MINUTE);
+  expect(await portraitOf(ada)).toBe("saved");
+});

@@ -5,10 +5,11 @@ export const DEFAULT_LIMITS = {
   /** A JSON body, or a message on the socket. */
   jsonBytes: 16 * 1024,
   requestMs: 2 * MINUTE,
-  /** A whole party shares an address. */
-  requestsAMinuteForAddress: 30_000,
+  /** A wedding of 500 shares one address, and its guests may all load the page in one minute. */
+  requestsAMinuteForAddress: 120_000,
   requestsAMinuteForAccount: 3000,
   eventsAMinuteForConnection: 3000,
+  liveSocketsAMinuteForAccount: 60,
   appErrorsAMinuteForAddress: 10,
   appErrorsAMinute: 100,
   queuedCommandsForConnection: 32,
@@ -21,5 +22,10 @@ export const DEFAULT_LIMITS = {
   uploadsForAccount: 8,
   /** Of all the uploads under way. */
   uploadBytes: 64 * 1024 * 1024,
+  /** These two count across instances. A strip with all its takes comes to about 4 MB. */
+  storedMbADayForPerson: 300,
+  storedMbADayForAddress: 10_000,
+  /** Null leaves it to the size of the disk. */
+  diskReserveMb: null as number | null,
 };
 export type Limits = typeof DEFAULT_LIMITS;

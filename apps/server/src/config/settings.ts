@@ -79,6 +79,13 @@ const Environment = z.object({
   MAX_REQUESTS_A_MINUTE: wholeNumber(1).default(
     DEFAULT_LIMITS.requestsAMinuteForAddress,
   ),
+  MAX_MB_A_DAY_FOR_PERSON: wholeNumber(1, 1_000_000).default(
+    DEFAULT_LIMITS.storedMbADayForPerson,
+  ),
+  MAX_MB_A_DAY_FOR_ADDRESS: wholeNumber(1, 1_000_000).default(
+    DEFAULT_LIMITS.storedMbADayForAddress,
+  ),
+  DISK_RESERVE_MB: wholeNumber(0).optional(),
 });
 
 export function readSettings(environment: Variables = process.env) {
@@ -123,6 +130,9 @@ export function readSettings(environment: Variables = process.env) {
       ...DEFAULT_LIMITS,
       connections: env.MAX_CONNECTIONS,
       requestsAMinuteForAddress: env.MAX_REQUESTS_A_MINUTE,
+      storedMbADayForPerson: env.MAX_MB_A_DAY_FOR_PERSON,
+      storedMbADayForAddress: env.MAX_MB_A_DAY_FOR_ADDRESS,
+      diskReserveMb: env.DISK_RESERVE_MB ?? null,
     },
     ...readAccountSettings(environment, env.PUBLIC_URL),
     pingIntervalMs: PING_INTERVAL_MS,

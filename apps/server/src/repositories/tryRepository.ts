@@ -17,19 +17,24 @@ export class TryRepository {
     return selectCounts(this.db, { keys, now });
   }
 
-  /** Counts one more in a single statement, starting a new window if the last has passed. */
-  async add(key: string, now: number, windowMs: number): Promise<number> {
+  /** Counts in a single statement, starting a new window if the last has passed. */
+  async add(
+    key: string,
+    now: number,
+    windowMs: number,
+    cost = 1,
+  ): Promise<number> {
     const resetAt = now + windowMs;
     const { count } = await this.db
       .insertInto("tries")
-      .values({ key, count: 1, resetAt })
+      .values({ key, count: cost, resetAt })
       .onConflict((conflict) =>
         conflict.column("key").doUpdateSet((eb) => {
           const whileOpen = eb.case().when("tries.resetAt", ">", now);
           return {
             count: whileOpen
-              .then(eb("tries.count", "+", 1))
-              .else(1)
+              .then(eb("tries.count", "+", cost))
+              .else(cost)
               .end(),
             resetAt: whileOpen
               .then(eb.ref("tries.resetAt"))
@@ -43,12 +48,12 @@ export class TryRepository {
     return count;
   }
 
-  async takeBack(key: string): Promise<void> {
+  async takeBack(key: string, cost = 1): Promise<void> {
     await this.db
       .updateTable("tries")
-      .set((eb) => ({ count: eb("count", "-", 1) }))
+      .set((eb) => ({ count: eb("count", "-", cost) }))
       .where("key", "=", key)
-      .where("count", ">", 0)
+      .where("count", ">=", cost)
       .execute();
   }
 

@@ -17,7 +17,7 @@ export function operationRoutes(
 ): void {
   const schema = {
     summary:
-      "200 while the database and the media folder take writes, and 503 otherwise",
+      "200 while the database and the media folder take writes and have room, and 503 otherwise",
     response: { 200: z.object({ ok: z.literal(true) }), default: RefusalBody },
   };
   app.get(HEALTH_PATH, { schema }, () => {

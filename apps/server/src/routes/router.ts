@@ -29,7 +29,7 @@ type Call<E extends Endpoint> = EndpointRequest<E> &
   Secrets & {
     /** For cookies. */
     reply: FastifyReply;
-    caller: E["access"] extends "anyone" ? null : Caller;
+    caller: E["access"] extends "anyone" ? null : Caller & { address: string };
     address: string;
     isLocal: boolean;
     /** Fires if the caller hangs up before the answer. */
@@ -56,7 +56,7 @@ export function createRouter(
   app: FastifyInstance,
   { services, addressOf }: RequestContext,
 ): Route {
-  const { sessions, limits, metrics } = services;
+  const { sessions, limits, uploadMemory, metrics } = services;
   const callers = new WeakMap<FastifyRequest, Caller>();
   const reservations = new WeakMap<FastifyRequest, UploadReservation>();
 
@@ -87,7 +87,7 @@ export function createRouter(
         if (maxBytes)
           reservations.set(
             request,
-            new UploadReservation(limits, caller.userId, request, reply),
+            new UploadReservation(uploadMemory, caller.userId, request, reply),
           );
       },
       errorHandler(error, request, reply) {
@@ -104,7 +104,7 @@ export function createRouter(
           params,
           query,
           body,
-          caller,
+          caller: caller && { ...caller, address },
           address,
           isLocal,
           reply,

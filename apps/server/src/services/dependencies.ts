@@ -2,6 +2,7 @@ import type { ServerEvent, ServerPayload } from "@booth/protocol";
 import type { Logger } from "pino";
 import type { BackdropMaker } from "../adapters/backdrop/backdropMaker";
 import type { Clock } from "../adapters/clock";
+import type { DiskSpace } from "../adapters/diskSpace";
 import type { ExpiryClock } from "../adapters/expiryClock";
 import type { IdentityProvider } from "../adapters/identityProvider";
 import type { Mailer } from "../adapters/mailer";
@@ -32,6 +33,10 @@ export interface Dependencies {
   store: Store;
   /** Removes the copies of deleted rows that the database's own files still hold. */
   scrub: () => Promise<void>;
+  /** Ends a scrub that a reader, such as a backup, held up. */
+  finishScrub: () => Promise<void>;
+  /** Of the local disks that hold the database or the media. */
+  diskSpace: () => Promise<DiskSpace[]>;
   media: MediaStore;
   backdrops: BackdropMaker;
   mailer: Mailer | null;

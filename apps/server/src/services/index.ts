@@ -10,6 +10,8 @@ import { IdentityService } from "./account/identityService";
 import { LimitService } from "./runtime/limitService";
 import { LobbyService } from "./booth/lobbyService";
 import { LockedCutService } from "./booth/lockedCutService";
+import { DiskReserve } from "./media/diskReserve";
+import { StorageQuota } from "./media/storageQuota";
 import { MediaService } from "./media/mediaService";
 import { MergeService } from "./account/mergeService";
 import { NameOnlyService } from "./account/nameOnlyService";
@@ -30,12 +32,15 @@ import { StripPictureService } from "./strip/stripPictureService";
 import { StripService } from "./strip/stripService";
 import { TakeService } from "./booth/takeService";
 import { TryLimiter } from "./runtime/tryLimiter";
+import { UploadMemory } from "./runtime/uploadMemory";
 import { JobService } from "./runtime/jobService";
 import { WalletService } from "./account/walletService";
 
 export function createServices(deps: Dependencies) {
   const tries = new TryLimiter(deps);
-  const files = new MediaService(deps);
+  const reserve = new DiskReserve(deps);
+  const quota = new StorageQuota(deps, tries, reserve);
+  const files = new MediaService(deps, quota);
   const changes = new BoothChanges(deps, files);
   const sessions = new SessionService(deps);
   const passwords = new PasswordService(deps, sessions, tries);
@@ -58,7 +63,7 @@ export function createServices(deps: Dependencies) {
   const metrics = new MetricsService(deps, changes);
   const orphans = new OrphanService(deps);
 
-  const pictures = new StripPictureService(files);
+  const pictures = new StripPictureService(files, quota);
   const strips = new StripService(deps, files);
   const confirms = new ConfirmService(deps, changes, pictures, strips);
   const cutRemovals = new CutRemovalService(
@@ -90,6 +95,7 @@ export function createServices(deps: Dependencies) {
     changes,
     presence,
     orphans,
+    reserve,
     accountStatus,
     nameOnly,
   );
@@ -122,6 +128,7 @@ export function createServices(deps: Dependencies) {
     accountStatus,
     strips,
     takes,
+    uploadMemory: new UploadMemory(deps.settings.limits),
     jobs,
     wallets,
   };

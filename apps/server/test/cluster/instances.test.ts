@@ -248,7 +248,10 @@ test("a SQLite deployment moves to PostgreSQL and S3 by restoring its folder", a
 
   const env = await placeForTest();
   await runCommand(["restore", DATA_DIR], readSettings(env), () => undefined);
-  const ada = await (await startServer({ env })).phone(phones[0]);
+  const moved = await startServer({ env });
+  const { userId } = phones[0];
+  const token = await moved.app.services.sessions.issue(userId);
+  const ada = await moved.phone({ userId, token });
   expect((await ada.strips.rolls()).items).toEqual([strip]);
   expect(await ada.http.download(strip.cover)).toEqual(cover);
 });

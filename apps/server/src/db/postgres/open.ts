@@ -24,6 +24,7 @@ export async function openPostgres(url: string) {
     db,
     // Its files are its own server's, whose autovacuum reclaims them.
     scrub: () => Promise.resolve(),
+    finishScrub: () => Promise.resolve(),
   };
 }
 

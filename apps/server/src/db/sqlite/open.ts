@@ -5,7 +5,7 @@ import { makePrivate } from "../../config/privateFiles";
 import { migrate } from "../migrate";
 import type { Tables } from "../tables";
 import { openWriter, sqliteDialect } from "./dialect";
-import { scrub } from "./erasure";
+import { finishScrub, scrub } from "./erasure";
 
 export const sqliteFileIn = (folder: string): string =>
   join(folder, "booth.sqlite");
@@ -27,5 +27,6 @@ export async function openSqlite(folder: string) {
   return {
     db,
     scrub: () => writer.betweenCommits(scrub),
+    finishScrub: () => writer.betweenCommits(finishScrub),
   };
 }

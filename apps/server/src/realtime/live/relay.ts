@@ -1,6 +1,7 @@
 import type { IncomingMessage, Server } from "node:http";
 import { performance } from "node:perf_hooks";
 import type { Duplex } from "node:stream";
+import { setTimeout } from "node:timers/promises";
 import {
   Handshake,
   Id,
@@ -21,6 +22,8 @@ const BEAT_MS = 1000;
 const BEATS_BETWEEN_CHECKS = 10;
 /** Once the event loop is busier than this, senders are asked to slow down. */
 const BUSY_SHARE = 0.45;
+/** Socket.IO ends any upgrade that has had no answer for a second. */
+const REFUSAL_DELAY_MS = 500;
 const PAUSE_MS = { least: 80, most: 1000 };
 
 const LiveHandshake = Handshake.extend({ boothId: Id });
@@ -84,6 +87,11 @@ export class LiveRelay {
       boothId: query.get("booth"),
     });
     const { userId } = await services.sessions.authenticate(token, "person");
+    if (!services.limits.admitLiveSocket(userId)) {
+      // A quick refusal would let a sender who redials keep the event loop busy, and slow every booth.
+      await setTimeout(REFUSAL_DELAY_MS);
+      throw new Refusal("busy");
+    }
     const device = { userId, deviceId };
 
     // The room comes before the reading, so that it hears of a change that the reading misses.

@@ -33,7 +33,7 @@ const limit = (key: string, max: number): TryLimit => ({
 // A party, a school or a mobile network shares one address, so these two are loose.
 const missesFrom = (address: string) => limit(`password-from:${address}`, 200);
 export const signUpsFrom = (address: string) =>
-  limit(`sign-up-from:${address}`, 500);
+  limit(`sign-up-from:${address}`, 2000);
 
 /** Used up once the right password has come from this address. */
 const familiarity = (passwordHash: string, address: string): TryLimit => ({

@@ -6,6 +6,7 @@ import { toAccount, type User } from "../../repositories/userRepository";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { MediaFile, MediaService } from "../media/mediaService";
+import type { Uploader } from "../media/storageQuota";
 import type { Caller } from "./sessionService";
 
 /** A caller's row is gone only if they were deleted in the middle of their request. */
@@ -32,12 +33,12 @@ export class ProfileService {
 
   /** Null removes the portrait. */
   async setPortrait(
-    { userId }: Caller,
+    caller: Uploader,
     upload: Uint8Array | null,
   ): Promise<Account> {
-    const portraitKey = upload && (await this.savePicture(upload));
+    const portraitKey = upload && (await this.savePicture(caller, upload));
     const portraitId = portraitKey && randomUUID();
-    const { before, after } = await this.update(userId, {
+    const { before, after } = await this.update(caller.userId, {
       portraitId,
       portraitKey,
     });
@@ -75,9 +76,12 @@ export class ProfileService {
     });
   }
 
-  private async savePicture(upload: Uint8Array): Promise<string> {
+  private async savePicture(
+    caller: Uploader,
+    upload: Uint8Array,
+  ): Promise<string> {
     const square = { width: PORTRAIT_SIDE, height: PORTRAIT_SIDE };
     const bytes = await cleanPicture(upload, { ...square, fit: "cover" });
-    return this.files.save(bytes, "jpg");
+    return this.files.saveUpload(caller, bytes, "jpg");
   }
 }

@@ -71,7 +71,7 @@ export class SocialService {
       );
     }
     await this.tries.spend([
-      { key: `social-from:${address}`, max: 500, windowMs: VISIT_MS },
+      { key: `social-from:${address}`, max: 2000, windowMs: VISIT_MS },
     ]);
 
     const checks = { nonce: newSecret(), codeVerifier: newSecret() };

@@ -18,7 +18,7 @@ import { backdropIdOf } from "../../domain/booth/seats";
 import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
-import type { Caller } from "../account/sessionService";
+import type { Uploader } from "../media/storageQuota";
 
 /** The app asks for one at a time. With more, one person could fill the model's queue. */
 const BACKDROPS_A_PERSON = 2;
@@ -46,14 +46,15 @@ export class TakeService {
   }
 
   async addPicture(
-    { userId }: Caller,
+    caller: Uploader,
     { boothId, takeId: id }: TakeAddress,
     upload: Uint8Array,
   ) {
+    const { userId } = caller;
     const booth = await this.requireBooth(boothId);
     return this.add<PictureTake>(booth, userId, id, "picture", async () => {
       const { bytes, preview, ...size } = await cleanCut(upload);
-      const mediaKey = await this.files.save(bytes, "jpg");
+      const mediaKey = await this.files.saveUpload(caller, bytes, "jpg");
       this.files.previews.set(mediaKey, preview);
       const take: Take = { kind: "picture", id, mediaKey, ...size };
       return { type: "addTake", userId, take };
@@ -61,14 +62,15 @@ export class TakeService {
   }
 
   async addVoice(
-    { userId }: Caller,
+    caller: Uploader,
     { boothId, takeId: id }: TakeAddress,
     upload: Uint8Array,
   ) {
+    const { userId } = caller;
     const booth = await this.requireBooth(boothId);
     return this.add<VoiceTake>(booth, userId, id, "voice", async () => {
       const { bytes, ms } = await cleanVoice(upload);
-      const mediaKey = await this.files.save(bytes, "m4a");
+      const mediaKey = await this.files.saveUpload(caller, bytes, "m4a");
       const take: Take = { kind: "voice", id, mediaKey, ms };
       return { type: "addTake", userId, take };
     });
@@ -76,11 +78,12 @@ export class TakeService {
 
   /** It is stored before its owner sees it, so the strip gets the very pixels that they judged. */
   async addBackdrop(
-    { userId }: Caller,
+    caller: Uploader,
     { boothId, takeId: pictureId }: TakeAddress,
     lookId: LookId,
     gone: AbortSignal,
   ) {
+    const { userId } = caller;
     const request = { userId, pictureId, lookId };
     const booth = await this.requireBooth(boothId);
     const source = requireBackdropSource(booth, request);
@@ -98,7 +101,7 @@ export class TakeService {
           const room = await this.files.read(source.mediaKey);
           return this.deps.backdrops.make(room.bytes, colour, gone);
         });
-        const mediaKey = await this.files.save(bytes, "jpg");
+        const mediaKey = await this.files.saveUpload(caller, bytes, "jpg");
         return {
           type: "addBackdrop",
           ...request,

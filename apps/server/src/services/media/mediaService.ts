@@ -3,6 +3,7 @@ import { LRUCache } from "lru-cache";
 import { contentTypeOf, newMediaKey } from "../../adapters/mediaStore";
 import { previewOf } from "../../adapters/pictures";
 import type { Dependencies } from "../dependencies";
+import type { StorageQuota, Uploader } from "./storageQuota";
 
 /** About 800 previews: the takes of 200 booths. */
 const PREVIEW_CACHE_BYTES = 32 * 1024 * 1024;
@@ -22,8 +23,22 @@ export class MediaService {
     fetchMethod: async (key) => previewOf((await this.read(key)).bytes),
   });
 
-  constructor(private readonly deps: Dependencies) {}
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly quota: StorageQuota,
+  ) {}
 
+  saveUpload(
+    uploader: Uploader,
+    bytes: Uint8Array,
+    extension: "jpg" | "m4a",
+  ): Promise<string> {
+    return this.quota.spendOn(uploader, bytes.length, () =>
+      this.save(bytes, extension),
+    );
+  }
+
+  /** Outside every quota, and into the disk's reserve if need be. */
   async save(bytes: Uint8Array, extension: "jpg" | "m4a"): Promise<string> {
     const key = newMediaKey(extension);
     await this.deps.media.put(key, bytes);

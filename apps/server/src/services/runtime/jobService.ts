@@ -2,6 +2,7 @@ import type { FollowingClock } from "../../adapters/followingClock";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import { InstanceService } from "./instanceService";
+import type { DiskReserve } from "../media/diskReserve";
 import type { OrphanService } from "../media/orphanService";
 import type { PresenceService } from "../booth/presenceService";
 import { publishOutbox } from "./outbox";
@@ -29,20 +30,22 @@ export class JobService {
     private readonly changes: BoothChanges,
     private readonly presence: PresenceService,
     private readonly orphans: OrphanService,
+    private readonly reserve: DiskReserve,
     private readonly accountStatus: AccountStatusService,
     private readonly nameOnly: NameOnlyService,
   ) {
     this.instance = new InstanceService(deps, changes, presence.instanceId);
   }
 
-  /** Whether the database took the last beat, and the media store passed its last check. */
+  /** Whether the database took the last beat, the media store passed its last check, and the disk has room. */
   get isHealthy(): boolean {
-    return this.instance.isServing && this.hasMedia;
+    return this.instance.isServing && this.hasMedia && !this.reserve.isReached;
   }
 
   /** `follower` is the services' clock, unless a test has given them its own. */
   async start(follower?: FollowingClock): Promise<void> {
     const { deps, instance, orphans, stopping } = this;
+    await this.reserve.check();
     await instance.beat();
     await instance.forgetDead();
 
@@ -54,6 +57,8 @@ export class JobService {
       every(BEAT_MS, "beat", () => instance.beat(follower)),
       every(BEAT_MS, "instances", () => instance.forgetDead()),
       every(BEAT_MS, "media", () => this.checkMedia()),
+      every(BEAT_MS, "disk", () => this.reserve.check()),
+      every(BEAT_MS, "scrub", deps.finishScrub),
       every(BEAT_MS, "drops", () => this.presence.retryDrops()),
       every(BEAT_MS, "outbox", () => publishOutbox(deps)),
       every(EXPIRY_MS, "expiry", () => this.removeExpired()),

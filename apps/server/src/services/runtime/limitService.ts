@@ -1,4 +1,4 @@
-import { REACTIONS_A_MINUTE, Refusal } from "@booth/protocol";
+import { REACTIONS_A_MINUTE } from "@booth/protocol";
 import type { Dependencies } from "../dependencies";
 
 const MINUTE_MS = 60 * 1000;
@@ -9,8 +9,6 @@ const MAX_SOURCES = 200_000;
 export class LimitService {
   private readonly counts = new Map<string, number>();
   private minuteEndsAt = 0;
-  private readonly uploads = new Map<string, number>();
-  private uploadBytes = 0;
 
   constructor(private readonly deps: Dependencies) {}
 
@@ -30,6 +28,13 @@ export class LimitService {
     return this.count(`reactions of ${userId}`) <= REACTIONS_A_MINUTE;
   }
 
+  admitLiveSocket(userId: string): boolean {
+    return (
+      this.count(`live sockets of ${userId}`) <=
+      this.limits.liveSocketsAMinuteForAccount
+    );
+  }
+
   admitEvent(connectionId: string): boolean {
     return this.count(connectionId) <= this.limits.eventsAMinuteForConnection;
   }
@@ -40,24 +45,6 @@ export class LimitService {
       this.count(`errors:${address}`) <= appErrorsAMinuteForAddress &&
       this.count("errors") <= appErrorsAMinute
     );
-  }
-
-  /** Sets memory aside for a body before it is read, or refuses. Returns how to give it back. */
-  reserveUpload(userId: string, bytes: number): () => void {
-    const { uploadsForAccount, uploadBytes } = this.limits;
-    const count = this.uploads.get(userId) ?? 0;
-    // An upload may take a quarter of what is free, so large ones always leave room for cuts.
-    const isTooMuch = bytes > (uploadBytes - this.uploadBytes) / 4;
-    if (count >= uploadsForAccount || isTooMuch) throw new Refusal("busy");
-    this.uploads.set(userId, count + 1);
-    this.uploadBytes += bytes;
-
-    return () => {
-      const left = (this.uploads.get(userId) ?? 1) - 1;
-      if (left > 0) this.uploads.set(userId, left);
-      else this.uploads.delete(userId);
-      this.uploadBytes -= bytes;
-    };
   }
 
   private count(source: string): number {

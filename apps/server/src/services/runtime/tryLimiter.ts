@@ -7,6 +7,8 @@ export interface TryLimit {
   key: string;
   max: number;
   windowMs: number;
+  /** How much of `max` this try uses, if more than one. */
+  cost?: number;
 }
 
 // Keys hold emails and addresses, which need not be kept.
@@ -53,7 +55,8 @@ export class TryLimiter {
 
   async refund(limits: TryLimit[]): Promise<void> {
     const { tries } = this.deps.store;
-    for (const limit of limits) await tries.takeBack(storedKey(limit));
+    for (const limit of limits)
+      await tries.takeBack(storedKey(limit), limit.cost);
   }
 
   /** Starts a new window with one try in it. */
@@ -64,6 +67,11 @@ export class TryLimiter {
 
   private count(limit: TryLimit): Promise<number> {
     const { store, expiryClock } = this.deps;
-    return store.tries.add(storedKey(limit), expiryClock.now(), limit.windowMs);
+    return store.tries.add(
+      storedKey(limit),
+      expiryClock.now(),
+      limit.windowMs,
+      limit.cost,
+    );
   }
 }

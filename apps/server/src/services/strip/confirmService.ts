@@ -4,7 +4,7 @@ import { reduce, type BoothAction } from "../../domain/booth/reduce";
 import { membersFrom, type StripRecord } from "../../domain/strip/record";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
-import type { Caller } from "../account/sessionService";
+import type { Uploader } from "../media/storageQuota";
 import type { StripPictureService } from "./stripPictureService";
 import type { StripService } from "./stripService";
 
@@ -18,7 +18,7 @@ export class ConfirmService {
   ) {}
 
   async confirm(
-    caller: Caller,
+    caller: Uploader,
     boothId: string,
     proof: StripProof,
   ): Promise<Strip> {
@@ -38,7 +38,7 @@ export class ConfirmService {
       reduce(booth, action, this.deps.clock.now());
       if (booth.state === "closed") return this.strips.find(caller, boothId);
 
-      const made = await this.pictures.fromProof(booth, proof);
+      const made = await this.pictures.fromProof(caller, booth, proof);
       await this.pictures.keepIf(made.keys, () =>
         this.archive(booth, action, made),
       );

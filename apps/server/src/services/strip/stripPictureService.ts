@@ -19,6 +19,7 @@ import { sharedPictureOf } from "../../domain/booth/seats";
 import type { PictureKeys } from "../../domain/strip/record";
 import { practiceCut } from "../booth/practiceService";
 import type { MediaService } from "../media/mediaService";
+import type { StorageQuota, Uploader } from "../media/storageQuota";
 
 /** The booth says whose cuts are in its strip, also after it has closed. */
 type Roll = Pick<
@@ -36,10 +37,13 @@ export const NO_ROLL: Roll = {
 
 /** Makes the stored pictures of a strip. Each call saves a new set, and changes no row. */
 export class StripPictureService {
-  constructor(private readonly files: MediaService) {}
+  constructor(
+    private readonly files: MediaService,
+    private readonly quota: StorageQuota,
+  ) {}
 
   /** Stamps the host's renders, or plain paper. A lost cut is refused until the host accepts it. */
-  async fromProof(booth: BoothRecord, proof: StripProof) {
+  async fromProof(host: Uploader, booth: BoothRecord, proof: StripProof) {
     const made = await this.stamp(booth, (format, layout) => {
       const render = proof[format];
       return render === undefined
@@ -56,8 +60,9 @@ export class StripPictureService {
         `The server has lost ${names.join(" and ")} cut. Confirm again to leave a blank in its place.`,
       );
     }
+    const bytes = made.cover.length + made.print.length + made.thumbnail.length;
     return {
-      keys: await this.save(made),
+      keys: await this.quota.spendOn(host, bytes, () => this.save(made)),
       frameStyleId:
         proof.print === undefined ? PLAIN_FRAME_ID : booth.frameStyleId,
       lostSeats,
