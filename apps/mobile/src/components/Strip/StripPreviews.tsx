@@ -4,7 +4,6 @@ import { COLUMN_WIDTH } from "../../config/tokens";
 import type { StripContent } from "../../types/strip";
 import { FORMAT_LABELS } from "../../utils/words/stripWords";
 import AppText from "../AppText";
-import Card from "../Card";
 import StripCanvas from "./StripCanvas";
 
 /** The page's gutters, the card's padding and the gap between the two. */
@@ -37,15 +36,16 @@ export default function StripPreviews({ content }: { content: StripContent }) {
           <StripCanvas format={format} content={content} width={width} />
         </View>
       </View>
-      <AppText aria-hidden variant="caption" tone="muted" center>
+      <AppText aria-hidden variant="caption" tone="inkSoft" center>
         {FORMAT_LABELS[format]}
       </AppText>
     </View>
   );
   return (
-    <Card padded={false} className="flex-row justify-center gap-4 py-4">
+    // Grey, so that white paper has an edge.
+    <View className="flex-row justify-center gap-4 rounded-card bg-line py-4">
       {preview("cover", room - printWidth)}
       {preview("print", printWidth)}
-    </Card>
+    </View>
   );
 }

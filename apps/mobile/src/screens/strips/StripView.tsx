@@ -7,6 +7,7 @@ import {
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import AppText from "../../components/AppText";
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
@@ -58,6 +59,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
   const isMember = people.some(({ id }) => id === myId);
   const isFresh = useServerTime(60_000) - strip.archivedAt < FRESH_MS;
   const offersAgain = isMember && isFresh && people.length === SEAT_COUNT;
+  const day = shootDay(strip.shotOn);
   const flaws = isMember ? flawsOf(strip) : [];
 
   const { top, bottom } = useSafeAreaInsets();
@@ -74,7 +76,14 @@ export default function StripView({ strip, onBack }: StripViewProps) {
     <Screen
       header={
         <PushedHeader
-          title={shootDay(strip.shotOn)}
+          title={strip.title || day}
+          subtitle={
+            strip.title ? (
+              <AppText variant="caption" tone="muted" center>
+                {day}
+              </AppText>
+            ) : null
+          }
           onBack={onBack}
           action={
             <IconButton
