@@ -135,6 +135,39 @@ describe("pictures", () => {
     },
   );
 
+  test.each([
+    [1080, false],
+    [2400, true],
+    [4800, false],
+  ])(
+    "a JPEG %i px wide (progressive: %s) is taken without its last two bytes, and not when cut short",
+    async (width, progressive) => {
+      const raw = { width, height: width / 4, channels: 3 };
+      const pixels = new Uint8Array(width * raw.height * 3).map(
+        (_, at) => (at * at) % 61,
+      );
+      const jpeg = await sharp(pixels, { raw })
+        .jpeg({ progressive })
+        .toBuffer();
+      expect((await storedCut(jpeg.subarray(0, -2))).size).toEqual([1080, 270]);
+      await expectRefusal(
+        uploadPicture(ada, jpeg.subarray(0, 0.6 * jpeg.length)),
+        "picture_damaged",
+      );
+    },
+  );
+
+  test.each(["gif", "tiff", "avif"])(
+    "a %s is refused, and the server's sharp cannot load one at all",
+    async (format) => {
+      const file = await sharp(await drawPicture("red", 16, 16))
+        .toFormat(format)
+        .toBuffer();
+      await expectRefusal(uploadPicture(ada, file), "picture_type");
+      await expect(sharp(file).metadata()).rejects.toThrow("unsupported");
+    },
+  );
+
   test("each bad upload is refused by its cause, and the seat can try again", async () => {
     const noise = { type: "gaussian", mean: 128, sigma: 40 };
     const photo = sharp({

@@ -17,6 +17,7 @@ export * from "./look";
 export * from "./loopback";
 export * from "./pacer";
 export * from "./person";
+export * from "./pictureFormat";
 export * from "./practice";
 export * from "./safety";
 export * from "./site";

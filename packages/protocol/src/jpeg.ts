@@ -19,7 +19,7 @@ const wordAt = (jpeg: Uint8Array, at: number) =>
   (jpeg[at] ?? 0) * 256 + (jpeg[at + 1] ?? 0);
 
 /** What comes before the compressed pixels, down to the first scan's header. */
-function segmentsOf(jpeg: Uint8Array) {
+export function jpegSegments(jpeg: Uint8Array) {
   const segments: { marker: number; start: number; end: number }[] = [];
   let start = wordAt(jpeg, 0) === START ? 2 : jpeg.length;
   while (jpeg[start] === 0xff && segments.length < MAX_SEGMENTS) {
@@ -34,7 +34,9 @@ function segmentsOf(jpeg: Uint8Array) {
 
 /** The longer side that a JPEG declares, without decoding it. Infinity if it is no JPEG. */
 export function jpegSide(jpeg: Uint8Array): number {
-  const size = segmentsOf(jpeg).find((it) => SIZE_MARKERS.includes(it.marker));
+  const size = jpegSegments(jpeg).find((it) =>
+    SIZE_MARKERS.includes(it.marker),
+  );
   if (!size) return Infinity;
   return Math.max(wordAt(jpeg, size.start + 5), wordAt(jpeg, size.start + 7));
 }
@@ -44,7 +46,7 @@ export function jpegWithDpi(
   jpeg: Uint8Array,
   dpi: number,
 ): Uint8Array<ArrayBuffer> {
-  const [first] = segmentsOf(jpeg);
+  const [first] = jpegSegments(jpeg);
   const rest = jpeg.subarray(first?.marker === JFIF ? first.end : 2);
   // After the length: "JFIF", a zero, version 1.01, inches, both densities and no thumbnail.
   const words = [START, JFIF, 16, 0x4a46, 0x4946, 0x0001, 0x0101, dpi, dpi, 0];
@@ -57,7 +59,7 @@ export function jpegWithDpi(
 
 /** The parts of a plain baseline JPEG that make its picture, and nothing else. Null for any other file. */
 export function jpegPictureParts(jpeg: Uint8Array): Uint8Array[] | null {
-  const kept = segmentsOf(jpeg).filter(({ marker }) => !isMetadata(marker));
+  const kept = jpegSegments(jpeg).filter(({ marker }) => !isMetadata(marker));
   const scan = kept.at(-1);
   if (scan?.marker !== SCAN) return null;
   if (!kept.every(({ marker }) => PICTURE_MARKERS.includes(marker)))
@@ -71,4 +73,12 @@ export function jpegPictureParts(jpeg: Uint8Array): Uint8Array[] | null {
     ...kept.map(({ start, end }) => jpeg.subarray(start, end)),
     jpeg.subarray(scan.end, at + 2),
   ];
+}
+
+/** Some phones save a panorama without this closing marker. A second one does no harm. */
+export function withJpegEnd(jpeg: Uint8Array): Uint8Array<ArrayBuffer> {
+  const ended = new Uint8Array(jpeg.length + 2);
+  ended.set(jpeg);
+  ended.set([END >> 8, END & 0xff], jpeg.length);
+  return ended;
 }

@@ -2,12 +2,12 @@ import { execFile } from "node:child_process";
 import { createRequire } from "node:module";
 import { promisify } from "node:util";
 import { Refusal } from "@booth/protocol";
-import type { ResizeOptions } from "sharp";
+import type { FailOnOptions, ResizeOptions } from "sharp";
 
 const DAMAGED = 65;
 const SHARP = createRequire(import.meta.url).resolve("sharp");
 const PROGRAM = `
-  const shrink = require(process.argv[1])({ failOn: "error" })
+  const shrink = require(process.argv[1])({ failOn: process.argv[3] })
     .autoOrient()
     .resize(JSON.parse(process.argv[2]))
     .png({ compressionLevel: 0 })
@@ -18,10 +18,14 @@ const PROGRAM = `
  * Shrinks a picture, without loss, in a process of its own. glibc keeps what each thread has once
  * used, so here a run of large pictures would leave 50 MB with every one of libvips' threads.
  */
-export async function shrinkApart(picture: Uint8Array, resize: ResizeOptions) {
+export async function shrinkApart(
+  picture: Uint8Array,
+  resize: ResizeOptions,
+  failOn: FailOnOptions,
+) {
   const shrinking = promisify(execFile)(
     process.execPath,
-    ["--eval", PROGRAM, SHARP, JSON.stringify(resize)],
+    ["--eval", PROGRAM, SHARP, JSON.stringify(resize), failOn],
     { encoding: "buffer", maxBuffer: Infinity },
   );
   // A process that dies early breaks the pipe, and its exit says why.

@@ -1,17 +1,24 @@
 import {
   CUT_JPEG_QUALITY,
   CUT_LONG_SIDE,
+  isRefusal,
   jpegPictureParts,
   MAX_PICTURE_PIXELS,
   Refusal,
+  requirePictureFormat,
+  withJpegEnd,
   type Size,
 } from "@booth/protocol";
 import { parse as parseProfile } from "icc";
 import pLimit from "p-limit";
-import sharp, { type Metadata, type ResizeOptions, type Sharp } from "sharp";
+import sharp, {
+  type FailOnOptions,
+  type Metadata,
+  type ResizeOptions,
+  type Sharp,
+} from "sharp";
 import { shrinkApart } from "./largePictures";
 
-const FORMATS = ["jpeg", "png", "webp"];
 export const PREVIEW = { side: 400, quality: 75 };
 /** The app's own uploads are all well below both. */
 const LARGE = { pixels: 4_000_000, decodedBytes: 8_000_000 };
@@ -25,6 +32,13 @@ const SRGB = { names: ["sRGB", "sRGB IEC61966-2.1"], maxBytes: 4096 };
 
 // Each upload is seen once, so libvips' cache would only hold memory.
 sharp.cache(false);
+// SVG is for our own drawings. `checkHeader` keeps uploads from it.
+sharp.block({ operation: ["VipsForeignLoad"] });
+sharp.unblock({
+  operation: ["Jpeg", "Png", "Webp", "Svg"].map(
+    (format) => `VipsForeignLoad${format}`,
+  ),
+});
 
 export function queue(atOnce: number, maxWaiting: number) {
   const limit = pLimit(atOnce);
@@ -79,8 +93,11 @@ function isSrgb({ icc }: Metadata): boolean {
 }
 
 /** Browsers and phones tag their pictures as sRGB, and converting that to itself doubles the work. */
-export const decoding = (file: Uint8Array, header?: Metadata) =>
-  sharp(file, { failOn: "error", ignoreIcc: !!header && isSrgb(header) });
+export const decoding = (
+  file: Uint8Array,
+  header?: Metadata,
+  failOn: FailOnOptions = "error",
+) => sharp(file, { failOn, ignoreIcc: !!header && isSrgb(header) });
 
 /** Fitted Huffman tables would save a few percent of a photo's bytes, for the same pixels at three times the CPU. */
 export const toJpeg = (
@@ -103,15 +120,10 @@ function decodedBytesOf(header: Metadata): number {
 }
 
 export async function checkHeader(upload: Uint8Array): Promise<Metadata> {
-  if (upload.length === 0) throw new Refusal("picture_damaged");
+  requirePictureFormat(upload);
   const header = await sharp(upload, { limitInputPixels: false })
     .metadata()
-    .catch((error: Error) => {
-      const isForeign = error.message.includes("unsupported image format");
-      throw new Refusal(isForeign ? "picture_type" : "picture_damaged");
-    });
-  if (header.compression === "hevc") throw new Refusal("picture_heic");
-  if (!FORMATS.includes(header.format)) throw new Refusal("picture_type");
+    .catch(asDamaged);
   if (header.width * header.height > MAX_PICTURE_PIXELS)
     throw new Refusal("picture_too_large");
   if (decodedBytesOf(header) > MAX_DECODED_BYTES) {
@@ -129,12 +141,30 @@ async function encodeAnew(
   header: Metadata,
   resize: ResizeOptions,
 ): Promise<Uint8Array> {
+  try {
+    return await encode(upload, header, resize, "error");
+  } catch (error) {
+    if (header.format !== "jpeg" || !isRefusal(error, "picture_damaged"))
+      throw error;
+    // It may lack only its end marker. With one, missing rows are just a warning.
+    return encode(withJpegEnd(upload), header, resize, "warning");
+  }
+}
+
+async function encode(
+  upload: Uint8Array,
+  header: Metadata,
+  resize: ResizeOptions,
+  failOn: FailOnOptions,
+): Promise<Uint8Array> {
   const isLarge =
     header.width * header.height > LARGE.pixels ||
     decodedBytesOf(header) > LARGE.decodedBytes;
   const picture = isLarge
-    ? decoding(await queueLargeUpload(() => shrinkApart(upload, resize)))
-    : decoding(upload, header).autoOrient().resize(resize);
+    ? decoding(
+        await queueLargeUpload(() => shrinkApart(upload, resize, failOn)),
+      )
+    : decoding(upload, header, failOn).autoOrient().resize(resize);
   return queuePictureWork(() =>
     toJpeg(onWhite(picture), CUT_JPEG_QUALITY * 100).catch(asDamaged),
   );
