@@ -110,16 +110,25 @@ test("a friend's removal stops their voice tag, and the last choice of visibilit
   await phones[1].strips.removeCut(strip.id);
   await expect.poll(() => ada.page.evaluate("window.tag.paused")).toBe(true);
 
-  const release = await hold(ada, "**/visibility");
-  const toggle = ada.page.getByRole("switch", { name: "Show in Archive" });
-  await toggle.click();
-  expect(await toggle.isChecked()).toBe(true);
-  await toggle.press("Space");
-  expect(await toggle.isChecked()).toBe(false);
-  await toggle.getByText("Saving…").waitFor();
+  // Show is slow, and reaches the server only after Keep Private and the app's closing.
+  const slow = new Promise(
+    (resolve) =>
+      void ada.page.route("**/visibility", (route) =>
+        route.request().postData().includes("shown")
+          ? resolve(route)
+          : route.continue(),
+      ),
+  );
+  await radio(ada, "Show in Archive").click();
+  await radio(ada, "Show in Archive", true).getByText("Saving…").waitFor();
   await ada.screenshot("strip-visibility-pending");
-  release();
+  const { visibility, revision } = (await slow).request().postDataJSON();
+  await radio(ada, "Keep Private").click();
   await ada.sees("Only those in it can see it.");
+  await ada.page.close();
+  await expect(
+    phones[0].strips.setVisibility(strip.id, visibility, revision),
+  ).rejects.toThrow("changed just now");
   expect((await phones[0].strips.find(strip.id)).visibility).toBe("private");
 });
 

@@ -155,7 +155,9 @@ test("someone who steps out of Strip Lab is free, and the roll waits for them", 
   await seat([ben]);
   await t.server.pass(60_000);
 
-  const { booths } = await ben.http.call(boothApi.unfinishedRolls, {});
+  const { booths } = await ben.http.call(boothApi.unfinishedRolls, {
+    query: {},
+  });
   expect(booths.map(({ id }) => id)).toEqual([booth.id]);
   await expectRefusal(ben.booths.resume(booth.id), "in_another_booth");
   await ben.booths.resume(booth.id, { leaveCurrent: true });

@@ -65,7 +65,7 @@ describe("format 1, stored by 0.1.0 (commit 4ecc355)", () => {
 
   test("its unfinished roll can be finished, its cuts removed, and its people joined by name", async () => {
     const [ada, ben] = [await server.phone(ADA), await server.phone(BEN)];
-    const [unfinished] = await ada.strips.unfinishedRolls();
+    const [unfinished] = (await ada.strips.unfinishedRolls()).items;
     await ada.booths.resume(unfinished.id);
     expect(await coloursOf(ada, await confirmStrip(ada))).toEqual(SEAT_COLOURS);
 

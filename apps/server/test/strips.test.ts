@@ -114,3 +114,17 @@ describe("paging", () => {
     },
   );
 });
+
+test("Keep Private voids a Show that it has overtaken, and is never refused", async () => {
+  const { phones, strip } = await archivedStrip(the.server);
+  const choose = (visibility, { revision }) =>
+    phones[0].strips.setVisibility(strip.id, visibility, revision);
+
+  const kept = await choose("private", strip);
+  await expectRefusal(choose("shown", strip), "choice_changed");
+  expect(await choose("private", strip)).toEqual(kept);
+  const shown = await choose("shown", kept);
+  expect(shown.visibility).toBe("shown");
+  expect(await choose("shown", kept)).toEqual(shown);
+  expect((await choose("private", strip)).visibility).toBe("private");
+});

@@ -213,9 +213,13 @@ export const boothApi = {
   unfinishedRolls: {
     method: "GET",
     path: "/api/rolls/unfinished",
-    summary: "Booths in Strip Lab that hold a cut of mine",
+    summary: "Booths in Strip Lab that hold a cut of mine, newest first",
     access: "person",
-    reply: z.object({ booths: z.array(Booth) }),
+    query: PageQuery,
+    reply: z.object({
+      booths: z.array(Booth),
+      nextCursor: z.string().nullable(),
+    }),
   },
   uploadPicture: {
     method: "PUT",

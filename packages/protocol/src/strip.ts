@@ -142,7 +142,11 @@ export const stripApi = {
     summary: "A member shows a strip in the Archive, or makes it private",
     access: "person",
     params: StripParams,
-    body: z.object({ visibility: Visibility }),
+    body: z.object({
+      visibility: Visibility,
+      /** The revision that the member saw. With it, a late "shown" can't undo a later "private". */
+      revision: z.int().optional(),
+    }),
     reply: Strip,
   },
   removeCut: {

@@ -15,11 +15,14 @@ export function useLatestChoice<Value>(
   key: string,
   saved: Value,
   send: (value: Value) => Promise<unknown>,
+  /** This value is sent at once, so the server must let no earlier choice undo it. */
+  urgent?: Value,
 ) {
   const pending = useSignal(choices.changed, () => choices.pending(key));
   return {
     value: pending ? (pending.value as Value) : saved,
     isPending: pending !== undefined,
-    choose: (value: Value) => choices.choose(key, value, () => send(value)),
+    choose: (value: Value) =>
+      choices.choose(key, value, () => send(value), value === urgent),
   };
 }

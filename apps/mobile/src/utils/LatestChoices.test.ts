@@ -5,7 +5,7 @@ function setUp() {
   const onError = vi.fn();
   const choices = new LatestChoices(onError);
   const requests = [];
-  const choose = (value, key = "visibility") =>
+  const choose = (value, key = "visibility", isUrgent = false) =>
     choices.choose(
       key,
       value,
@@ -13,6 +13,7 @@ function setUp() {
         new Promise((resolve, reject) =>
           requests.push({ value, resolve, reject }),
         ),
+      isUrgent,
     );
   const sent = () => requests.map(({ value }) => value);
   const pending = () => choices.pending("visibility")?.value;
@@ -53,4 +54,18 @@ test("a choice that waits is never sent once cleared", async () => {
   requests[0].reject("cancelled");
   await new Promise((resolve) => setTimeout(resolve));
   expect(sent()).toEqual(["first"]);
+});
+
+test("an urgent choice overtakes the one under way, and the next waits for both", async () => {
+  const { choose, requests, sent, pending, onError } = setUp();
+  choose("slow");
+  choose("urgent", "visibility", true);
+  requests[1].resolve();
+  await expect.poll(pending).toBeUndefined();
+  choose("next");
+  await new Promise((resolve) => setTimeout(resolve));
+  expect(sent()).toEqual(["slow", "urgent"]);
+  requests[0].reject("overtaken");
+  await expect.poll(sent).toEqual(["slow", "urgent", "next"]);
+  expect(onError).not.toHaveBeenCalled();
 });

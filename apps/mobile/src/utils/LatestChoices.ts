@@ -6,12 +6,13 @@ interface Choice {
 }
 
 /**
- * Saves choices so that the last one wins. For each key one request is under way at a time, and of
- * the choices made meanwhile only the newest follows it.
+ * Saves choices so that the last one wins. A choice waits for the requests under way for its key,
+ * unless it is urgent, and of those that wait only the newest is sent.
  */
 export class LatestChoices {
   readonly changed = new Signal();
   private readonly newest = new Map<string, Choice>();
+  private readonly underWay = new Map<string, Promise<unknown>>();
 
   /** `onError` hears only of a last choice that failed. */
   constructor(private readonly onError: (error: unknown) => void) {}
@@ -21,12 +22,23 @@ export class LatestChoices {
     return this.newest.get(key);
   }
 
-  choose(key: string, value: unknown, send: Choice["send"]): void {
-    const isSending = this.newest.has(key);
+  choose(
+    key: string,
+    value: unknown,
+    send: Choice["send"],
+    isUrgent = false,
+  ): void {
     const choice = { value, send };
     this.newest.set(key, choice);
     this.changed.emit();
-    if (!isSending) void this.save(key, choice);
+
+    const earlier = this.underWay.get(key);
+    const save = () => this.save(key, choice);
+    const saved = earlier && !isUrgent ? earlier.then(save) : save();
+    const all = Promise.all([earlier, saved]).then(() => {
+      if (this.underWay.get(key) === all) this.underWay.delete(key);
+    });
+    this.underWay.set(key, all);
   }
 
   /** For signing out: what waits must not be sent as the next person. */
@@ -36,13 +48,13 @@ export class LatestChoices {
   }
 
   private async save(key: string, choice: Choice): Promise<void> {
+    const isNewest = () => this.newest.get(key) === choice;
     try {
-      await choice.send();
+      if (isNewest()) await choice.send();
     } catch (error) {
-      if (this.newest.get(key) === choice) this.onError(error);
+      if (isNewest()) this.onError(error);
     }
-    const next = this.newest.get(key);
-    if (next && next !== choice) return this.save(key, next);
+    if (!isNewest()) return;
     this.newest.delete(key);
     this.changed.emit();
   }

@@ -1,9 +1,11 @@
+import { PAGE_SIZE, type Page } from "@booth/protocol";
 import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import type { BoothRow, SeatRow } from "../db/tables/booths";
 import type { BoothRecord } from "../domain/booth/record";
 import * as queries from "./boothQueries";
 import { toBoothRecord, toBoothRow, toSeatRow, toTakeRows } from "./boothRows";
+import { readCursor, toPage } from "./cursor";
 
 /** A shutter further off was set before the clock went back. */
 const LONGEST_COUNTDOWN_MS = 60_000;
@@ -48,6 +50,39 @@ export class BoothRepository {
   ): Promise<string[]> {
     const rows = await queries.selectIdsOfUser(this.db, { userId, statuses });
     return [...new Set(rows.map((row) => row.boothId))];
+  }
+
+  async unfinishedRolls(
+    userId: string,
+    cursor?: string,
+  ): Promise<Page<BoothRecord>> {
+    const mine = this.db
+      .selectFrom("seats")
+      .select("boothId")
+      .where("userId", "=", userId)
+      .where("status", "in", ["seated", "out"]);
+    let query = this.db
+      .selectFrom("booths")
+      .selectAll()
+      .where("id", "in", mine)
+      .where("state", "=", "lab")
+      .orderBy("createdAt", "desc")
+      .orderBy("id", "desc")
+      .limit(PAGE_SIZE + 1);
+    if (cursor !== undefined) {
+      const { at, id } = readCursor(cursor);
+      query = query.where((eb) =>
+        eb(eb.refTuple("createdAt", "id"), "<", eb.tuple(at, id)),
+      );
+    }
+    const page = toPage(await query.execute(), ({ id, createdAt }) => ({
+      id,
+      at: createdAt,
+    }));
+    const items = await Promise.all(
+      page.items.map((row) => this.complete(row)),
+    );
+    return { ...page, items };
   }
 
   async occupiedIds(): Promise<string[]> {

@@ -9,9 +9,9 @@ export function boothRoutes(
   route(boothApi.lobby, ({ caller, query }) =>
     lobby.page(caller, query.cursor),
   );
-  route(boothApi.unfinishedRolls, async ({ caller }) => ({
-    booths: await booths.unfinishedRolls(caller),
-  }));
+  route(boothApi.unfinishedRolls, ({ caller, query }) =>
+    booths.unfinishedRolls(caller, query.cursor),
+  );
   route(practiceApi.add, ({ params, body, address }) =>
     practice.addByCode(params.code, body.count, address),
   );

@@ -19,7 +19,7 @@ export function stripRoutes(
   );
   route(stripApi.voice, ({ caller, params }) => strips.voice(caller, params));
   route(stripApi.setVisibility, ({ caller, params, body }) =>
-    strips.setVisibility(caller, params.stripId, body.visibility),
+    strips.setVisibility(caller, params.stripId, body),
   );
   route(stripApi.removeCut, async ({ caller, params }) => {
     await cutRemovals.remove(caller, params.stripId);

@@ -39,8 +39,13 @@ export const useStripVoices = (strip: Strip) =>
     return media.uriOf(path);
   });
 
+/** "Keep Private" never waits behind a slow request, since the app may be closed next. */
 export function useStripVisibility({ id, visibility }: Strip) {
-  return useLatestChoice(`visibility of ${id}`, visibility, (to: Visibility) =>
-    client.strips.setVisibility(id, to),
+  return useLatestChoice<Visibility>(
+    `visibility of ${id}`,
+    visibility,
+    (to) =>
+      client.strips.setVisibility(id, to, cache.strips.find(id)?.revision),
+    "private",
   );
 }

@@ -77,10 +77,9 @@ export function createQueries(client: Client, queryClient: QueryClient) {
         ({ visibility }) => visibility === "shown",
       ),
     unfinishedRolls: () =>
-      pagedQuery(mine("unfinishedRolls"), async () => ({
-        items: await strips.unfinishedRolls(),
-        nextCursor: null,
-      })),
+      pagedQuery(mine("unfinishedRolls"), (cursor) =>
+        strips.unfinishedRolls(cursor),
+      ),
   };
 }
 export type Queries = ReturnType<typeof createQueries>;

@@ -3,6 +3,7 @@ import {
   isRefusal,
   stripApi,
   type Booth,
+  type Page,
   type Strip,
   type StripPage,
   type StripProof,
@@ -57,8 +58,12 @@ export class StripService {
     return this.http.call(stripApi.archive, { query: { cursor, limit } });
   }
 
-  async unfinishedRolls(): Promise<Booth[]> {
-    return (await this.http.call(boothApi.unfinishedRolls, {})).booths;
+  async unfinishedRolls(cursor?: string): Promise<Page<Booth>> {
+    const { booths, nextCursor } = await this.http.call(
+      boothApi.unfinishedRolls,
+      { query: { cursor } },
+    );
+    return { items: booths, nextCursor };
   }
 
   async find(stripId: string): Promise<Strip> {
@@ -72,8 +77,12 @@ export class StripService {
     }
   }
 
-  async setVisibility(stripId: string, visibility: Visibility): Promise<Strip> {
-    const input = { params: { stripId }, body: { visibility } };
+  async setVisibility(
+    stripId: string,
+    visibility: Visibility,
+    revision?: number,
+  ): Promise<Strip> {
+    const input = { params: { stripId }, body: { visibility, revision } };
     return this.report(await this.http.call(stripApi.setVisibility, input));
   }
 

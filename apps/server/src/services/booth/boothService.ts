@@ -59,13 +59,12 @@ export class BoothService {
     });
   }
 
-  async unfinishedRolls({ userId }: Caller): Promise<Booth[]> {
-    const { booths } = this.deps.store;
-    const ids = await booths.idsOf(userId, ["seated", "out"]);
-    const found = await Promise.all(ids.map((id) => booths.find(id)));
-    return found.flatMap((booth) =>
-      booth?.state === "lab" ? [snapshotOf(booth)] : [],
+  async unfinishedRolls({ userId }: Caller, cursor?: string) {
+    const { items, nextCursor } = await this.deps.store.booths.unfinishedRolls(
+      userId,
+      cursor,
     );
+    return { booths: items.map((booth) => snapshotOf(booth)), nextCursor };
   }
 
   /** Deletes a person's seat, takes and cut from every booth that they were ever in. */

@@ -101,7 +101,7 @@ export class StripService {
   async setVisibility(
     caller: Caller,
     stripId: string,
-    visibility: Visibility,
+    { visibility, revision }: { visibility: Visibility; revision?: number },
   ): Promise<Strip> {
     const { store, clock } = this.deps;
     if (!memberOf(await this.requireVisible(caller, stripId), caller.userId)) {
@@ -113,8 +113,16 @@ export class StripService {
         if (!before || !memberOf(before, caller.userId))
           throw new Refusal("no_such_strip");
         const isShown = visibility === "shown";
-        if (isShown === (before.shownAt !== null))
+        const isSoAlready = isShown === (before.shownAt !== null);
+        // A "shown" from the same revision may still be on its way, and a new revision voids it.
+        const voidsShowing = !isShown && revision === before.revision;
+        if (isSoAlready && !voidsShowing)
           return { strip: before, hasChanged: false };
+        if (isShown && revision !== undefined && revision !== before.revision)
+          throw new Refusal(
+            "choice_changed",
+            "This strip changed just now. Check it and choose again.",
+          );
         const shownAt = isShown ? await strips.topOfArchive(clock.now()) : null;
         const after = { ...before, shownAt, revision: before.revision + 1 };
         await strips.update(after);

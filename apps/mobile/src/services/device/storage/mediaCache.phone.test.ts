@@ -90,3 +90,12 @@ test("clearing leaves nothing behind", async () => {
   await cache.clear();
   expect(mockDisk.files.size).toBe(0);
 });
+
+test("a file whose address has a query is removed by that address", () => {
+  const { mediaCache } = jest.requireActual("./mediaCache");
+  const path = "/api/booths/a/cuts/b/preview?version=1_2.5";
+  mediaCache.write(path, Uint8Array.of(0xff, 0xd8, 1));
+  expect(mediaCache.peek(path)).toBeDefined();
+  mediaCache.remove((stored) => stored === path);
+  expect(mediaCache.peek(path)).toBeUndefined();
+});

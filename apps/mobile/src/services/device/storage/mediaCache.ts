@@ -8,8 +8,15 @@ const DISK_LIMIT = 200 * 1024 * 1024;
 const folder = new Directory(Paths.cache, "media");
 let files: ByteBudget<File> | undefined;
 
-const nameOf = (path: string) => path.replace(/[^\w-]/g, "_");
-const pathOf = (name: string) => name.replaceAll("_", "/");
+/** A path as a file's name, which `pathOf` can turn back. */
+const nameOf = (path: string) =>
+  path
+    .replace(/[^a-z\d/-]/gi, (sign) => `~${sign.charCodeAt(0)}~`)
+    .replaceAll("/", "_");
+const pathOf = (name: string) =>
+  name
+    .replaceAll("_", "/")
+    .replace(/~(\d+)~/g, (_, code) => String.fromCharCode(Number(code)));
 
 /** The files of earlier launches, listed on first use. */
 function kept(): ByteBudget<File> {
