@@ -6,6 +6,7 @@ const PRIVACY = [
     paragraphs: [
       "Your email, a scrambled form of your password, your display name and your portrait. With social sign-in: your id at that provider, and your email if the provider has verified it. If you sat down with only a name, there is no email or password, and you are deleted after a day unless you have a strip or a seat.",
       "The booths that you sit in, with your locked cuts, your voice tags and the strips made from them. Each photo is uploaded as soon as you take or choose it, so that locking is quick; those that you don't lock are deleted. Location and other camera data are removed from every picture.",
+      "When the booth's look has a backdrop, the operator's own server cuts you out of each photo. It finds only your outline, and sends the photo to no other service.",
       "Your Emulsion, additions and purchases, the people that you block and the reports that you send. Card details never reach this service.",
     ],
   },
@@ -14,6 +15,7 @@ const PRIVACY = [
     paragraphs: [
       "People in your booth see your name, portrait and locked cut, and hear your voice tag. While a Lobby booth waits, everyone signed in sees its host, and can take a seat.",
       "In a Private booth you can press “Show me live”. Small, silent pictures from your camera, and then your shot, go through the server to whoever sits in that booth, also to friends who sit down later. They stop when you press “Hide me”, leave the booth or switch to another app. Neither the server nor the app stores them.",
+      "Live pictures show your room, even in a booth with a backdrop. A cut that you lock with a backdrop does not.",
       "A private strip is for its members only. Any member can show it in the Archive, where everyone signed in can see it with its members' names, portraits and voice tags. Whoever can see a strip can save a copy, and a copy can't be called back.",
       "Other users never see your email. The operator has access to everything that the server stores.",
     ],
@@ -29,14 +31,16 @@ const PRIVACY = [
   {
     heading: "On your device",
     paragraphs: [
-      "The app keeps your sign-in, and the strips that you have looked at, so that they open offline. Signing out removes both. The camera, photo library and microphone are used only for cuts, portraits, voice tags and saving strips.",
+      "The app keeps your sign-in, and the strips that you have looked at, so that they open offline. Signing out removes both.",
+      "If you sat down with only a name in a browser, the server sets two cookies, so that you can still reach your strips if the browser drops what the app has stored. They last 400 days from your last visit, do nothing else, and stop working when you sign out or make an account. This software sets no others.",
+      "The camera is used only for your own mirror, your cuts, your portrait and, after “Show me live”, the live pictures that your booth sees. The microphone is used only for voice tags, and the photo library for the photos that you choose and the strips that you save.",
     ],
   },
   {
     heading: "Removing it",
     paragraphs: [
       "Your account and strips are kept until you remove them. “Remove my cut” on a strip blanks your picture and deletes your voice tag there.",
-      "“Delete my account” in Atelier does that in every strip, and deletes everything listed above. Your friends keep their own cuts. Only marks that name nobody remain: the random id in booths that you hosted, and one for each payment, so that it can't be used twice. The operator's backups hold older copies until the operator deletes them.",
+      "“Delete my account” in Atelier does that in every strip, and deletes everything listed above. Your friends keep their own cuts. Only marks that name nobody remain: the random id in booths that you hosted, and one for each payment, so that it can't be used twice. One more is kept for a week, so that the app can learn that the deletion worked. The operator's backups hold older copies until the operator deletes them.",
     ],
   },
 ];
