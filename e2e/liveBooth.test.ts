@@ -5,8 +5,10 @@ import { boothOf, getReady, lockCut } from "../apps/server/test/factories";
 import { goLive } from "../apps/server/test/liveSeat";
 import { setStage } from "./support";
 import { openBooth, seatNamed } from "./support/booth";
+import { setMood } from "./support/cameraProbe";
 import {
   adaInFullBooth,
+  chooseFromLibrary,
   joinFromNode,
   lockAndFetch,
   seatInBrowser,
@@ -109,15 +111,17 @@ test.each(["small", "phone"] as const)(
     await radio(ada, "Take 2", true).waitFor();
     await radio(ada, "Take 1").click();
     await inspect("10-takes");
+    await ada.button("Hide me").click();
+    await expect.poll(() => cleo.sees(ada.user)).toBeNull();
+    expect(await ada.page.getByText("You're live").count()).toBe(0);
+    await ada.button("Show me live").click();
     await ben.shoot.lock();
     await ada.button("Lock cut").click();
     await ada.sees("Waiting for Cleo and Dev");
     await image(ada, "Ben's cut").waitFor();
     await inspect("11-locked");
 
-    await ada.button("Hide me").click();
-    await expect.poll(() => cleo.sees(ada.user)).toBeNull();
-    expect(await ada.page.getByText("You're live").count()).toBe(0);
+    expect(await ada.button("Hide me").count()).toBe(0);
     // Of the others' faces the device keeps only the cut that was locked.
     const kept = await ada.page.evaluate(`new Promise((resolve) => {
       indexedDB.open("media").onsuccess = ({ target: { result } }) =>
@@ -130,6 +134,69 @@ test.each(["small", "phone"] as const)(
     expect(cuts).toEqual(expect.arrayContaining(kept));
   },
 );
+
+test("behind a proxy that passes no WebSockets, Show me live says that it can't work", async () => {
+  const { phone: ada } = await seatInBrowser(stage, null, {
+    viewport: "small",
+    script() {
+      globalThis.WebSocket = new Proxy(WebSocket, {
+        construct: (Socket) => new Socket(`ws://${location.host}/refused`),
+      });
+    },
+  });
+  await ada.button("Show me live").click();
+  await ada.sees("Live pictures can't work on this connection.");
+  expect(await ada.page.getByText(/(You're|Going) live/).count()).toBe(0);
+  await ada.screenshot("booth-live-blocked");
+});
+
+test("I am told when my camera is muted, when I will be live again, and when my microphone ends", async () => {
+  const { ada, ben } = await adaInFullBooth(stage, {
+    viewport: "small",
+    friendsReady: false,
+    script() {
+      globalThis.MediaRecorder = new Proxy(MediaRecorder, {
+        construct: (Recorder, [stream]) =>
+          new Recorder((globalThis.microphone = stream)),
+      });
+    },
+  });
+  const setMuted = (value) =>
+    ada.page.evaluate((value) => {
+      const track = probe.tracks.at(-1);
+      Object.defineProperty(track, "muted", { value, configurable: true });
+      track.dispatchEvent(new Event(value ? "mute" : "unmute"));
+    }, value);
+  await ben.booths.reportStatus({
+    ready: false,
+    progress: "posing",
+    attention: "other_app",
+  });
+  await ada.button("Show me live").click();
+  await ada.sees("You're live");
+  await setMuted(true);
+  await ada.sees("Your camera is paused");
+  await expect.poll(() => boothOf(ben).seats[0].ready).toBe(false);
+  await ada.screenshot("booth-muted");
+  await Promise.all([ada.sees("Going live"), setMuted(false)]);
+
+  await setMood(ada, "slow");
+  await chooseFromLibrary(ada, "me.jpg", Buffer.from(await animal("Cat")));
+  await ada.page
+    .getByRole("progressbar", { name: "Opening your photo" })
+    .waitFor();
+  await ada.screenshot("booth-opening-photo");
+  await ada.page.waitForFunction(() => probe.release);
+  await ada.page.evaluate(() => probe.release());
+
+  await ada.button("Add voice tag").click();
+  await ada.sees(/^[1-9] s left$/);
+  await ada.page.evaluate(() =>
+    globalThis.microphone.getTracks()[0].dispatchEvent(new Event("ended")),
+  );
+  await ada.sees("The microphone stopped");
+  await ada.button("Play voice tag").waitFor();
+});
 
 test("a Lobby booth has pose cards and no live picture, as the Open booth sheet says", async () => {
   const ada = await stage.openPhone({ viewport: "small" });

@@ -1,10 +1,14 @@
 import type { Locator } from "playwright-core";
 import { expect, test } from "vitest";
-import { lockCut } from "../apps/server/test/factories";
+import { boothOf, getReady, lockCut } from "../apps/server/test/factories";
 import { archivedStrip } from "../apps/server/test/stripFactories";
 import { setStage, type BrowserPhone } from "./support";
 import { dialogButton } from "./support/booth";
-import { adaInFullBooth } from "./support/shooting";
+import {
+  adaInFullBooth,
+  chooseFromLibrary,
+  drawQuarters,
+} from "./support/shooting";
 
 const stage = setStage();
 
@@ -47,6 +51,38 @@ test("a double tap on Lock cut does not confirm the strip", async () => {
   expect(ben.tracker.booth.state).toBe("lab");
   await ada.button("Confirm").click();
   await ada.sees("Save to library");
+});
+
+test("Sit this one out keeps its place and works just as the 3 appears", async () => {
+  const { ada, ben, cleo, dev } = await adaInFullBooth(stage, {
+    viewport: "small",
+    friendsReady: false,
+  });
+  await chooseFromLibrary(
+    ada,
+    "me.jpg",
+    await drawQuarters(90, 90).jpeg().toBuffer(),
+  );
+  await ada.button("Join in").click();
+  const sitOut = ada.button("Sit this one out");
+  await sitOut.click({ trial: true });
+  await ada.screenshot("booth-sit-out");
+  const places = sitOut.evaluate((button: HTMLElement) => {
+    const placeOf = () => JSON.stringify(button.getBoundingClientRect());
+    const before = placeOf();
+    return new Promise<string[]>((resolve) => {
+      new MutationObserver((_, observer) => {
+        if (!document.querySelector("[aria-label=Countdown]")) return;
+        observer.disconnect();
+        resolve([before, placeOf()]);
+        button.click();
+      }).observe(document.body, { childList: true, subtree: true });
+    });
+  });
+  await Promise.all([ben, cleo, dev].map(getReady));
+  const [before, atThree] = await places;
+  expect(atThree).toBe(before);
+  await expect.poll(() => boothOf(ben).seats[0].sitsOut).toBe(true);
 });
 
 test("a sheet survives a double tap, holds the focus, and gives it back", async () => {

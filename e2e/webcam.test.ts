@@ -207,7 +207,7 @@ test("a laptop takes a portrait with its webcam, and then lets the camera go", a
   expect([dominant.r > 200, dominant.b > 200]).toEqual([false, true]);
 });
 
-test("a voice tag outlasts an encoder that fails to download", async () => {
+test("a voice tag outlasts an encoder that fails to download, and a reload", async () => {
   const { ada, ben } = await adaInFullBooth(stage, { viewport: "small" });
   await ada.page.route("**/aacEncoder*", (route) => route.abort());
   await ada.button("Add voice tag").click();
@@ -218,6 +218,8 @@ test("a voice tag outlasts an encoder that fails to download", async () => {
   await ada.button("Remove voice tag").waitFor();
   expect(await ada.button("Lock cut").isDisabled()).toBe(true);
   await ada.screenshot("voice-waiting");
+  await ada.page.reload();
+  await ada.sees("Voice tag kept.");
 
   await ada.page.unrouteAll();
   await ada.button("Play voice tag").waitFor();

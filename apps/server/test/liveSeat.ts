@@ -40,6 +40,7 @@ export function goLive(phone, jpeg: Uint8Array, shot = drawFrame("gold")) {
     jpeg,
     live,
     camera,
+    frames,
     shoot,
     sees: ({ userId }) => live.tiles.of(userId)?.jpeg ?? null,
   };

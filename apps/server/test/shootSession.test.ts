@@ -182,7 +182,7 @@ test("a recording that is cut off is kept only where there was no voice tag", as
   const { session, reaches } = await adaShoots({ audio });
   await reaches({ stage: "gathering" });
   // Choosing a photo sits the round out.
-  await session.chooseFrom(photo);
+  await session.chooseFrom(() => photo());
   async function record(end) {
     await session.recorder.start();
     await end();

@@ -30,15 +30,26 @@ export interface LiveFrame {
 export type LiveMessage =
   | LiveFrame
   | { kind: "hidden"; userId: string }
+  /** Who may see the sender's next stills: those who were there when it was shot. */
+  | { kind: "audience"; userIds: string[] }
   /** With the link's bare round trip, which the device knows best from its clock probes. */
   | { kind: "ping"; ms: number }
   /** With the pause between frames that a server under load asks for. */
   | { kind: "pong"; ms: number };
 
 // The first byte is the kind. A frame goes on with its sender's id in ASCII, and then the JPEG;
-// a ping or a pong with its milliseconds in two bytes.
-const KINDS = ["moving", "still", "hidden", "ping", "pong"] as const;
-const JPEG_AT = 1 + 36;
+// an audience with its ids; a ping or a pong with its milliseconds in two bytes.
+const KINDS = [
+  "moving",
+  "still",
+  "hidden",
+  "ping",
+  "pong",
+  "audience",
+] as const;
+const ID_LENGTH = 36;
+const EACH_ID = new RegExp(`.{${ID_LENGTH}}`, "g");
+const JPEG_AT = 1 + ID_LENGTH;
 const ids = new TextDecoder();
 
 export function encodeLive(message: LiveMessage): Uint8Array<ArrayBuffer> {
@@ -47,6 +58,11 @@ export function encodeLive(message: LiveMessage): Uint8Array<ArrayBuffer> {
     const ms = Math.min(message.ms, 0xffff);
     return Uint8Array.of(kind, ms >> 8, ms);
   }
+  if ("userIds" in message)
+    return Uint8Array.of(
+      kind,
+      ...new TextEncoder().encode(message.userIds.join("")),
+    );
 
   const jpeg = message.kind === "hidden" ? [] : message.jpeg;
   const bytes = new Uint8Array(JPEG_AT + jpeg.length);
@@ -60,6 +76,11 @@ export function decodeLive(bytes: Uint8Array): LiveMessage | null {
   const kind = KINDS[bytes[0] ?? -1];
   if (kind === "ping" || kind === "pong")
     return { kind, ms: (bytes[1] ?? 0) * 256 + (bytes[2] ?? 0) };
+  if (kind === "audience")
+    return {
+      kind,
+      userIds: ids.decode(bytes.subarray(1)).match(EACH_ID) ?? [],
+    };
   if (!kind || bytes.length < JPEG_AT) return null;
 
   const userId = ids.decode(bytes.subarray(1, JPEG_AT));

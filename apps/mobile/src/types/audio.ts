@@ -7,10 +7,7 @@ export interface Playback {
 }
 
 export interface Recording {
-  /**
-   * Stops the microphone. Null if it caught nothing. A browser refuses with `offline` until its
-   * encoder has come, and keeps the sound for the next call.
-   */
+  /** Stops the microphone. Null if it caught nothing. */
   finish(): Promise<Sound | null>;
 }
 
@@ -23,11 +20,17 @@ export interface DeviceAudio {
   /** Never shows a prompt. */
   isMicrophoneDenied(): Promise<boolean>;
   /** Asks for the microphone, and reports its level from 0 to 1 until finished. */
-  record(onLevel: (level: number) => void): Promise<Recording>;
+  record(
+    onLevel: (level: number) => void,
+    onLost: () => void,
+  ): Promise<Recording>;
+  /**
+   * Only in a browser, whose recordings are raw. Null if there is no sound in it. Refuses with
+   * `offline` until the encoder has come.
+   */
+  convert?(raw: Sound): Promise<Sound | null>;
 }
 
 export type RecorderState =
   | { phase: "idle" | "denied" | "starting" | "saving" }
-  /** Recorded, and kept until the encoder can be fetched. */
-  | { phase: "waiting" }
   | { phase: "recording"; level: number; msLeft: number };

@@ -20,6 +20,8 @@ export type CameraState =
   /** The preview is on show, and waits for its first frame. */
   | "starting"
   | "live"
+  /** The system has stopped its frames for now, as during a call. */
+  | "muted"
   | CameraProblem;
 
 /** The front camera of a phone or a browser. `Preview` is the view that shows it. */
@@ -29,6 +31,7 @@ export interface CameraDriver<Preview> {
   /** Asks for the permission if need be. `onLost` reports a camera that stops later. */
   start(
     onLost: (problem: CameraProblem) => void,
+    onMuted: (isMuted: boolean) => void,
   ): Promise<"starting" | CameraProblem>;
   stop(): void;
   show(preview: Preview | null): void;

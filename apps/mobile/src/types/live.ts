@@ -7,6 +7,8 @@ export interface FrameSource {
   shrink(take: PictureTake, side: number): Promise<Uint8Array>;
   /** A grab that begins this close to the shutter could delay it. */
   quietMs: number;
+  /** The camera's rest between the end of one grab and the next. */
+  restMs?: number;
 }
 
 /** A friend's newest frame. */
@@ -29,7 +31,10 @@ export interface LiveFacts {
   isLiveChosen: boolean;
   /** The picture on show was shot while friends who are still here watched. */
   isShotShared: boolean;
-  liveLink: "up" | "down";
+  /** I pressed "Show me live" just now, or my cell has said for a while that I am going live. */
+  isWarned: boolean;
+  /** "blocked": the booth can be reached and its frames can't, as behind some proxies. */
+  liveLink: "up" | "down" | "blocked";
 }
 
 /** What my cell shows on the others' screens. */
@@ -38,6 +43,8 @@ export type FriendsView =
   /** Nothing yet, and then the camera with no further press. */
   | "soon"
   | "camera"
+  /** My last picture, while the camera is muted. */
+  | "paused"
   /** The picture that I am reviewing. */
   | "shot"
   /** My locked cut, which every seat sees. */

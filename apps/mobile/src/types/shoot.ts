@@ -43,9 +43,12 @@ export interface Shoot extends ShownDraft, RoundChoices, LiveFacts {
     kind: "shared" | "own" | "watching";
     digit: number | null;
   } | null;
+  /** The last countdown that I was in gave me no picture. */
   hasMissed: boolean;
-  /** The microphone is at work, so the cut is not yet complete. */
   isRecording: boolean;
+  /** A recording is on its way to being my voice tag. It is "waiting" for the encoder's download. */
+  voiceSave: "saving" | "waiting" | null;
+  isOpeningPhoto: boolean;
   upload: Upload | null;
 }
 
@@ -79,6 +82,8 @@ export type Control =
   | "cancelCountdown"
   | "cameraApp"
   | "library"
+  | "cancelPhoto"
+  | "cancelVoice"
   | "lock"
   | "unlock"
   | "showLive"

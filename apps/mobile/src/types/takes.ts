@@ -5,7 +5,10 @@ export interface Photo extends Size {
   bytes: Uint8Array;
 }
 
-/** AAC sound in an M4A file. */
+/** Gives null if the person changes their mind. It calls `onChosen` before it opens their file. */
+export type PhotoPicker = (onChosen: () => void) => Promise<Photo | null>;
+
+/** AAC sound in an M4A file, unless it is called raw. */
 export interface Sound {
   bytes: Uint8Array;
   ms: number;
@@ -34,7 +37,11 @@ export interface Draft {
   chosenId: string | null;
   /** The last that I chose myself. No number of shared rounds pushes it out of the row. */
   keptId: string | null;
+  /** The booth's round when the picture on show was shot or chosen. */
+  chosenInRound?: number;
   voice: VoiceTake | null;
+  /** A browser's recording, until it is converted and replaces `voice`. */
+  rawVoice?: Sound | null;
 }
 
 export type Upload =

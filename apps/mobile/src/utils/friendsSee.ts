@@ -7,8 +7,10 @@ export function friendsSee(shoot: Shoot): FriendsView {
   const { stage, camera, liveLink } = shoot;
   if (stage === "locked") return "cut";
   if (!shoot.isLiveChosen || !shoot.isInView) return "nothing";
-  if (stage === "elsewhere") return "nothing";
+  if (stage === "elsewhere" || liveLink === "blocked") return "nothing";
   if (stage === "review") return shoot.isShotShared ? "shot" : "nothing";
   if (isCameraProblem(camera)) return "nothing";
-  return camera === "live" && liveLink === "up" ? "camera" : "soon";
+  if (camera === "muted") return "paused";
+  const isOnAir = camera === "live" && liveLink === "up" && shoot.isWarned;
+  return isOnAir ? "camera" : "soon";
 }

@@ -1,5 +1,5 @@
 import type { BoothRoom } from "../types/booth";
-import type { PermissionHelp } from "../types/camera";
+import type { CameraState, PermissionHelp } from "../types/camera";
 import type { Controls, Shoot } from "../types/shoot";
 import { isCameraProblem, needsCameraApp } from "./words/cameraWords";
 
@@ -13,6 +13,13 @@ export interface Surroundings {
 const offer = (isOffered: boolean, isOn = true) =>
   isOffered ? (isOn ? "on" : "off") : undefined;
 
+const isStopped = (camera: CameraState) =>
+  isCameraProblem(camera) || camera === "muted";
+
+/** Nothing is still on its way into my cut, which a lock would leave out. */
+export const isComplete = (shoot: Shoot): boolean =>
+  !shoot.isRecording && !shoot.voiceSave && !shoot.isOpeningPhoto;
+
 /** Which controls the room offers for my cut, my camera and the round. */
 export function controlsOf(
   { booth, mySeat }: Pick<BoothRoom, "booth" | "mySeat">,
@@ -24,11 +31,14 @@ export function controlsOf(
   const hasProblem = isCameraProblem(camera);
   const mayShow = !hasProblem && stage !== "locked" && stage !== "elsewhere";
   return {
-    lock: offer(stage === "review", isOnline && !shoot.isRecording),
+    lock: offer(stage === "review", isOnline && isComplete(shoot)),
+    cancelPhoto: offer(shoot.isOpeningPhoto),
+    cancelVoice: offer(stage === "review" && shoot.voiceSave !== null),
     unlock: offer(stage === "locked", isOnline && mySeat.cut !== null),
     shootHere: offer(stage === "elsewhere", isOnline),
     showLive: offer(hasLive && !isLiveChosen && mayShow),
-    hideLive: offer(hasLive && isLiveChosen),
+    // A locked cut is there for all to see.
+    hideLive: offer(hasLive && isLiveChosen && stage !== "locked"),
     ...(booth.state === "shooting"
       ? whileShooting(shoot, around)
       : whileWaiting(shoot)),
@@ -39,7 +49,7 @@ function whileWaiting({ stage, camera }: Shoot): Controls {
   if (stage !== "empty") return {};
   return {
     askForCamera: offer(camera === "unasked" || camera === "asking"),
-    retryCamera: offer(isCameraProblem(camera) && camera !== "insecure"),
+    retryCamera: offer(isStopped(camera) && camera !== "insecure"),
   };
 }
 
@@ -54,7 +64,7 @@ function whileShooting(
   const mayPick = stage !== "locked" && stage !== "elsewhere";
   const mayCount = isFree && camera === "live" && !countdown;
   const needsRetry =
-    isCameraProblem(camera) || (stage === "review" && camera === "unasked");
+    isStopped(camera) || (stage === "review" && camera === "unasked");
   return {
     sitOut: offer(shoot.canSitOut, isOnline),
     joinIn: offer(shoot.canJoinIn, isOnline),
@@ -71,7 +81,9 @@ function whileShooting(
     ),
     // A prompt never comes up during a countdown.
     retryCamera: offer(
-      isChoosing && needsRetry && camera !== "insecure",
+      (isChoosing || stage === "gathering") &&
+        needsRetry &&
+        camera !== "insecure",
       !countdown,
     ),
     ownCountdown: offer(

@@ -1,5 +1,5 @@
 // After expo-camera's ExpoCameraView.kt, ResolveTakenPicture.kt and CameraPhotoCapture.swift.
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import sharp from "sharp";
 import { permissions } from "./permissions";
 import { Bitmap, pixelsOf } from "./pictures";
@@ -19,8 +19,12 @@ export const camera = {
   clicks: 0,
   /** When each picture was asked for. */
   calls: [] as number[],
-  /** A picture is handed over once this has settled. */
+  /** The sensor is at work until this has settled, and iOS refuses another picture. */
   exposure: (): Promise<unknown> => Promise.resolve(),
+  /** Follows the exposure, and then the picture is handed over. iOS processes one at a time. */
+  processing: (): Promise<unknown> => Promise.resolve(),
+  /** iOS was asked for a picture during an interruption. */
+  hasCrashed: false,
 };
 
 /** Reanimated's reading, which points down. */
@@ -62,19 +66,27 @@ async function expose({ mirror, pictureSize = "4000x3000" }) {
   );
 }
 
+let processed: Promise<unknown> = Promise.resolve();
+
 async function takePicture({ pictureRef, shutterSound = true }) {
   if (!pictureRef) throw new Error("Pictures in files are not faked.");
-  if (camera.view !== this || (isIos && this.isTaking))
-    throw new Error("Camera is not ready yet");
+  if (camera.view !== this) throw new Error("The view is not mounted.");
+  if (isIos && this.isTaking) {
+    const code = "ERR_CAMERA_NOT_READY";
+    throw Object.assign(new Error("Camera is not ready yet"), { code });
+  }
+  if (isIos && AppState.currentState !== "active") camera.hasCrashed = true;
   camera.calls.push(Date.now());
   if (shutterSound) camera.clicks++;
   this.isTaking = true;
   try {
     await camera.exposure();
-    return new Bitmap(await expose(this.props));
   } finally {
     this.isTaking = false;
   }
+  processed = isIos ? processed.then(camera.processing) : camera.processing();
+  await processed;
+  return new Bitmap(await expose(this.props));
 }
 
 export const ExpoCamera = {

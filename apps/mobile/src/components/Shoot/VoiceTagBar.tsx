@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import type { RecorderState } from "../../types/audio";
+import type { Shoot } from "../../types/shoot";
 import AppText from "../AppText";
 import Icon, { type IconName } from "../Icon";
 import IconButton from "../IconButton";
@@ -9,6 +10,7 @@ import LevelMeter from "./LevelMeter";
 
 interface VoiceTagBarProps {
   state: RecorderState;
+  save: Shoot["voiceSave"];
   /** The length of my voice tag, if there is one. */
   ms: number | null;
   isPlaying: boolean;
@@ -31,8 +33,8 @@ interface MainAction {
 function mainActionOf(props: VoiceTagBarProps): MainAction {
   const { state, ms, isPlaying, isOffline, onRecord, onStop, onPlay } = props;
   if (state.phase === "starting") return { label: "Starting the microphone" };
-  if (state.phase === "saving") return { label: "Saving voice tag" };
-  if (state.phase === "waiting") {
+  if (props.save === "saving") return { label: "Saving voice tag" };
+  if (props.save === "waiting") {
     return { label: "Voice tag kept. Waiting for the connection" };
   }
   if (state.phase === "recording") {
@@ -119,7 +121,7 @@ export default function VoiceTagBar(props: VoiceTagBarProps) {
           onPress={onRecord}
         />
       )}
-      {(hasTag || state.phase === "waiting") && (
+      {(hasTag || props.save) && (
         <IconButton
           icon="trash-outline"
           label="Remove voice tag"

@@ -6,13 +6,17 @@ import { useSignal } from "../useSignal";
 const { recorder } = shootSession;
 
 /** Recording, hearing, redoing and removing my voice tag. */
-export function useVoiceTag(voice: Shoot["voice"]) {
+export function useVoiceTag({
+  voice,
+  voiceSave,
+}: Pick<Shoot, "voice" | "voiceSave">) {
   // Apart from the shoot's snapshot, since the level meter changes many times a second.
   const state = useSignal(recorder.changed, () => recorder.state);
   const player = useVoicePlayer((uri) => uri);
 
   return {
     state,
+    save: voiceSave,
     ms: voice?.ms ?? null,
     isPlaying: player.playing !== null,
     onPlay: () => voice && player.toggle(voice.uri),
@@ -23,7 +27,7 @@ export function useVoiceTag(voice: Shoot["voice"]) {
     onStop: () => void recorder.stop(),
     onRemove() {
       player.stop();
-      if (state.phase === "waiting") recorder.discard();
+      if (voiceSave) shootSession.cancelVoice();
       else shootSession.removeVoice();
     },
   };

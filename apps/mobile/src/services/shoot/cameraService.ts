@@ -25,12 +25,15 @@ export class CameraService<Preview> {
   private shots = 0;
   private isOpening = false;
   private wasAllowed = false;
+  private isMuted = false;
 
   constructor(private readonly driver: CameraDriver<Preview>) {}
 
   /** Starts the camera. Without `mayAsk`, only if that shows no prompt. */
   async open({ mayAsk }: { mayAsk: boolean }): Promise<void> {
-    if (this.isOpening || showsPreview(this.state)) return;
+    // Asking again is what wins a camera back from another tab.
+    const isRetry = mayAsk && this.state === "muted";
+    if (this.isOpening || (showsPreview(this.state) && !isRetry)) return;
     this.isOpening = true;
     const opening = (this.opening += 1);
     const report = (state: CameraState) => {
@@ -47,7 +50,8 @@ export class CameraService<Preview> {
       else if (mayAsk || isResuming) report("asking");
       // A refusal stands until the person asks or the next booth does, though the system would ask again.
       else return report(this.state === "denied" ? "denied" : permission);
-      report(await this.driver.start(report));
+      this.isMuted = false;
+      report(await this.driver.start(report, this.reportMuted));
     } catch {
       report("busy");
     }
@@ -80,7 +84,12 @@ export class CameraService<Preview> {
 
   /** A preview can say so more than once. */
   readonly reportLive = () => {
-    if (this.state === "starting") this.show("live");
+    if (this.state === "starting") this.showRunning();
+  };
+
+  readonly reportMuted = (isMuted: boolean) => {
+    this.isMuted = isMuted;
+    if (this.state === "live" || this.state === "muted") this.showRunning();
   };
 
   readonly reportFailure = () => {
@@ -123,6 +132,10 @@ export class CameraService<Preview> {
     this.failed.emit(new Refusal("camera_failed"));
     this.close();
     void this.open({ mayAsk: false });
+  }
+
+  private showRunning(): void {
+    this.show(this.isMuted ? "muted" : "live");
   }
 
   private limitStart(): void {

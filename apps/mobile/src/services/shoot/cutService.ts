@@ -16,6 +16,7 @@ import type {
   Sound,
   Take,
   Upload,
+  VoiceTake,
 } from "../../types/takes";
 import { Signal } from "../../utils/signal";
 import { takesOf } from "../../utils/drafts";
@@ -35,6 +36,15 @@ const pictureOf = (draft: Draft | null): PictureTake | undefined =>
 /** The takes that a lock would name. */
 const chosenOf = (draft: Draft): Take[] =>
   [pictureOf(draft), draft.voice].flatMap((take) => take ?? []);
+
+/** The row with this picture in it, in its old place or else at the end. */
+function rowWith({ pictures, keptId }: Draft, picture: PictureTake) {
+  if (pictures.some(({ id }) => id === picture.id))
+    return pictures.map((take) => (take.id === picture.id ? picture : take));
+  const isFull = pictures.length >= MAX_PICTURES;
+  const spare = isFull && pictures.find(({ id }) => id !== keptId);
+  return [...pictures.filter((take) => take !== spare), picture];
+}
 
 /** My cut before it is locked. Each take is uploaded as soon as it exists, so locking is one message. */
 export class CutService {
@@ -75,24 +85,24 @@ export class CutService {
   /** Adds a picture to the row and shows it. One from a shared round was not my own choice. */
   setPicture(photo: Photo, source: CutSource, isShared = false): void {
     const id = this.newId();
-    this.edit(({ pictures, keptId }) => {
-      const isFull = pictures.length >= MAX_PICTURES;
-      const spare = isFull && pictures.find((take) => take.id !== keptId);
-      return {
-        pictures: [
-          ...pictures.filter((take) => take !== spare),
-          { ...photo, kind: "picture", id, source, focus: CENTRED },
-        ],
-        chosenId: id,
-        keptId: (isShared && keptId) || id,
-      };
-    });
+    const picture: PictureTake = {
+      ...photo,
+      kind: "picture",
+      id,
+      source,
+      focus: CENTRED,
+    };
+    this.edit((draft) => ({
+      pictures: rowWith(draft, picture),
+      ...this.choiceOf(id),
+      keptId: (isShared && draft.keptId) || id,
+    }));
     this.upload();
   }
 
   choosePicture(id: string): void {
     if (!this.draft?.pictures.some((take) => take.id === id)) return;
-    this.edit(() => ({ chosenId: id, keptId: id }));
+    this.edit(() => this.choiceOf(id));
     this.upload();
   }
 
@@ -107,8 +117,25 @@ export class CutService {
 
   setVoice(sound: Sound | null): void {
     const id = this.newId();
-    this.edit(() => ({ voice: sound && { ...sound, kind: "voice", id } }));
+    this.edit(() => ({
+      voice: sound && { ...sound, kind: "voice", id },
+      rawVoice: null,
+    }));
     this.upload();
+  }
+
+  setRawVoice(rawVoice: Sound | null): void {
+    this.edit(() => ({ rawVoice }));
+  }
+
+  /** Takes up a cut that the server already has. */
+  setCut(picture: PictureTake, voice: VoiceTake | null): void {
+    this.edit((draft) => ({
+      pictures: rowWith(draft, picture),
+      ...this.choiceOf(picture.id),
+      voice,
+      rawVoice: null,
+    }));
   }
 
   /** Sends what the server lacks. Failures show in `uploads`. */
@@ -121,7 +148,7 @@ export class CutService {
     const { draft, picture } = this;
     if (!draft || !picture) throw new Refusal("take_missing");
     const { id: pictureId, source, focus, bytes } = picture;
-    this.edit(() => ({ keptId: pictureId }));
+    this.edit(() => this.choiceOf(pictureId));
     const params = { boothId: draft.boothId, takeId: pictureId };
     this.locking.emit(pathOf(boothApi.cutPicture, params), bytes);
 
@@ -150,6 +177,14 @@ export class CutService {
     this.keep(null);
   }
 
+  private choiceOf(id: string) {
+    return {
+      chosenId: id,
+      keptId: id,
+      chosenInRound: this.tracker.booth?.round,
+    };
+  }
+
   private get canUpload(): boolean {
     const { booth, mySeat } = this.tracker;
     return booth?.state === "shooting" && !mySeat?.cut;
@@ -175,8 +210,8 @@ export class CutService {
   }
 
   private edit(change: (draft: Draft) => Partial<Draft>): void {
-    const boothId = this.tracker.booth?.id;
-    // The seat can go while a camera or a picker is still at work.
+    // The seat can go while a device is still at work. A draft that is left waits for my return.
+    const boothId = this.tracker.booth?.id ?? this.draft?.boothId;
     if (!boothId) return;
     const draft = this.draft ?? {
       boothId,

@@ -6,11 +6,13 @@ import { friendsSee } from "../../utils/friendsSee";
 import { Signal } from "../../utils/signal";
 import type { Client } from "../client";
 import { LiveLink } from "./liveLink";
-import type { Scene } from "./liveSender";
+import type { Scene, Shot } from "./liveSender";
 import { LiveTiles } from "./liveTiles";
 
 /** Drawing a tile this close to the shutter could land on the moment. */
 const DRAW_QUIET_MS = 150;
+/** Time to read "Going live" and press "Hide me", and less than a 3-2-1. */
+const WARNING_MS = 2500;
 
 /**
  * The shoot session's part for seeing my friends and being seen. It adds its facts to the
@@ -22,8 +24,10 @@ export class LiveFrames {
   readonly link: LiveLink;
   /** The booth for which I chose to be seen. It outlasts an archived booth, for `keepChoice`. */
   private chosenIn: string | null = null;
-  /** Nobody sees any other take before the lock: one from the library, or shot while hidden. */
-  private readonly liveShots = new WeakSet<Uint8Array>();
+  /** Who watched each shot. Nobody sees a library photo, or a shot while hidden, before the lock. */
+  private readonly liveShots = new WeakMap<Uint8Array, string[]>();
+  private isWarned = false;
+  private warning: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly client: Client,
@@ -42,11 +46,15 @@ export class LiveFrames {
     return {
       isLiveChosen: this.isChosen,
       isShotShared: this.sharedShot !== null,
+      isWarned: this.isWarned,
       liveLink: this.link.state,
     };
   }
 
-  readonly show = (): void => this.choose(this.client.tracker.booth?.id);
+  readonly show = (): void => {
+    this.isWarned = true;
+    this.choose(this.client.tracker.booth?.id);
+  };
   readonly hide = (): void => this.choose();
 
   /** For a seat that I took by pressing "Same four again" or its offer, and never for a link. */
@@ -56,13 +64,30 @@ export class LiveFrames {
 
   /** Call it before the snapshot moves on from the shutter. */
   noteShot({ bytes }: Photo): void {
-    if (friendsSee(this.shoot()) === "camera") this.liveShots.add(bytes);
+    if (friendsSee(this.shoot()) === "camera")
+      this.liveShots.set(bytes, this.friendIds);
   }
 
   /** Call it after each new snapshot. */
   follow(): void {
     this.tiles.keepOnly(this.link.isOpen ? this.friendIds : []);
     this.link.updateSender();
+    this.runWarning();
+  }
+
+  /** Each spell in which my cell does not say that I am live calls for a new warning. */
+  private runWarning(): void {
+    const view = friendsSee(this.shoot());
+    if (view === "nothing" || view === "paused" || view === "cut") {
+      clearTimeout(this.warning);
+      this.warning = undefined;
+      this.isWarned = false;
+    } else if (!this.isWarned) {
+      this.warning ??= setTimeout(() => {
+        this.isWarned = true;
+        this.changed.emit();
+      }, WARNING_MS);
+    }
   }
 
   private choose(boothId: string | null = null): void {
@@ -80,9 +105,11 @@ export class LiveFrames {
     return seats.map(({ person }) => person.id);
   }
 
-  private get sharedShot() {
+  private get sharedShot(): Shot | null {
     const { picture } = this.client.cuts;
-    return picture && this.liveShots.has(picture.bytes) ? { picture } : null;
+    const viewerIds = picture && this.liveShots.get(picture.bytes);
+    const isWatched = viewerIds?.some((id) => this.friendIds.includes(id));
+    return picture && viewerIds && isWatched ? { picture, viewerIds } : null;
   }
 
   private scene(): Scene {
@@ -91,13 +118,14 @@ export class LiveFrames {
       case "nothing":
       case "soon":
         return null;
+      case "paused":
       case "cut":
-        return shoot.isLiveChosen ? "held" : null;
+        return "held";
       case "shot":
         return this.sharedShot;
       case "camera":
         if (this.msToShutter < (this.devices?.frames.quietMs ?? 0))
-          return "held";
+          return "frozen";
         // My take has the link to itself.
         return shoot.upload?.phase === "sending" ? "held" : "camera";
     }

@@ -6,6 +6,8 @@ import { LiveSocket } from "../transport/liveSocket";
 import { LiveSender, type Scene } from "./liveSender";
 
 const RETRY_MS = { first: 250, most: 30_000 };
+/** A proxy that passes no WebSockets either refuses each dial or lets it hang. */
+const BLOCKED_AFTER = { failures: 3, ms: 6000 };
 
 /** Keeps a socket for live frames open, with a sender on it, for as long as my seat may have one. */
 export class LiveLink {
@@ -16,6 +18,7 @@ export class LiveLink {
   private retry: ReturnType<typeof setTimeout> | undefined;
   /** Dials that have failed since the server last answered one. */
   private failures = 0;
+  private patience: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly client: Client,
@@ -27,7 +30,8 @@ export class LiveLink {
   }
 
   get state(): LiveFacts["liveLink"] {
-    return this.open?.socket.isReady ? "up" : "down";
+    if (this.open?.socket.isReady) return "up";
+    return this.failures < BLOCKED_AFTER.failures ? "down" : "blocked";
   }
 
   get isOpen(): boolean {
@@ -74,7 +78,12 @@ export class LiveLink {
     this.boothId = boothId;
     this.open = { socket, sender };
     socket.received.on((message) => this.received.emit(message));
+    this.patience = setTimeout(() => {
+      this.failures = Math.max(this.failures, BLOCKED_AFTER.failures);
+      this.changed.emit();
+    }, BLOCKED_AFTER.ms);
     socket.ready.on(() => {
+      clearTimeout(this.patience);
       this.failures = 0;
       this.changed.emit();
     });
@@ -93,6 +102,7 @@ export class LiveLink {
   }
 
   private hangUp(): void {
+    clearTimeout(this.patience);
     this.open?.sender.stop();
     this.open?.socket.close();
     this.open = null;

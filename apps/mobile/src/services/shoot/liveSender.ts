@@ -5,6 +5,8 @@ import type { LiveSocket } from "../transport/liveSocket";
 /** The pace of clock probes before a shutter, so that one frame can follow each. */
 const FRAME_MS = 100;
 const PROBE_GRACE_MS = 15;
+/** A frozen frame is sent again this often, so that the friends' tiles do not go stale. */
+const REPEAT_MS = 800;
 const SIDE = { most: 240, least: 160, step: 16 };
 /** Frames shrink above the first figure, and grow again below the second. */
 const BYTES = [6800, 5800] as const;
@@ -12,17 +14,21 @@ const COST_MS = [40, 25] as const;
 
 export interface Shot {
   picture: PictureTake;
+  /** The friends who were there when it was shot. */
+  viewerIds: string[];
 }
 
-/** What to send: the camera, my shot, nothing new, or word to hide me. */
-export type Scene = "camera" | Shot | "held" | null;
+/** What to send: the camera, its last frame again, my shot, nothing new, or word to hide me. */
+export type Scene = "camera" | "frozen" | Shot | "held" | null;
 
 /** Sends my frames over one socket, as often and as large as its link allows. */
 export class LiveSender {
   /** The server holds a frame of mine. */
   private isShown = false;
   private side = SIDE.least;
-  private isGrabbing = false;
+  /** Infinity during a grab. */
+  private mayGrabAt = 0;
+  private lastFrame: { jpeg: Uint8Array; sentAt: number } | null = null;
   /** The shot that has been sent, or is about to be. */
   private shotBytes: Uint8Array | null = null;
   private timer: ReturnType<typeof setTimeout> | undefined;
@@ -65,15 +71,20 @@ export class LiveSender {
   }
 
   private tick(): void {
-    if (this.scene() !== "camera") return this.update();
-    if (this.socket.hasRoomWithin(PROBE_GRACE_MS)) void this.sendFrame();
+    const scene = this.scene();
+    if (scene !== "camera" && scene !== "frozen") return this.update();
+    if (!this.socket.hasRoomWithin(PROBE_GRACE_MS)) return;
+    const { lastFrame } = this;
+    const now = performance.now();
+    if (scene === "camera" && now >= this.mayGrabAt) void this.sendFrame();
+    if (scene === "frozen" && lastFrame && now - lastFrame.sentAt >= REPEAT_MS)
+      this.send("moving", lastFrame.jpeg);
   }
 
   private async sendFrame(): Promise<void> {
-    if (this.isGrabbing) return;
-    this.isGrabbing = true;
+    this.mayGrabAt = Infinity;
     const jpeg = await this.source.grab(this.side).catch(() => null);
-    this.isGrabbing = false;
+    this.mayGrabAt = performance.now() + (this.source.restMs ?? 0);
     // The person may have pressed "Hide me" meanwhile.
     if (this.isStopped || this.scene() !== "camera") return;
     if (!jpeg) return this.hide();
@@ -82,22 +93,25 @@ export class LiveSender {
     this.resize(jpeg.length);
   }
 
-  private async sendShot({ picture }: Shot): Promise<void> {
+  private async sendShot({ picture, viewerIds }: Shot): Promise<void> {
     if (picture.bytes === this.shotBytes || !this.socket.isReady) return;
     this.shotBytes = picture.bytes;
     const jpeg = await this.source.shrink(picture, SIDE.most).catch(() => null);
     if (this.isStopped || picture.bytes !== this.shotBytes) return;
     if (!jpeg) return this.socket.hide(this.userId);
+    this.socket.setAudience(viewerIds);
     this.send("still", jpeg);
   }
 
   private send(kind: "moving" | "still", jpeg: Uint8Array): void {
     this.socket.send({ kind, userId: this.userId, jpeg });
     this.isShown = true;
+    this.lastFrame =
+      kind === "moving" ? { jpeg, sentAt: performance.now() } : null;
   }
 
   private hide(): void {
-    this.shotBytes = null;
+    this.shotBytes = this.lastFrame = null;
     if (this.isShown) this.socket.hide(this.userId);
     this.isShown = false;
   }

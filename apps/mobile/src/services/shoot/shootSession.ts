@@ -10,16 +10,21 @@ import type { DeviceAudio } from "../../types/audio";
 import type { CameraDriver } from "../../types/camera";
 import type { LiveDevices } from "../../types/live";
 import type { Shoot, ShownDraft } from "../../types/shoot";
-import type { DraftStorage, Photo } from "../../types/takes";
+import type { DraftStorage, PhotoPicker } from "../../types/takes";
 import { isShallowEqual } from "../../utils/isShallowEqual";
 import { mayShoot } from "../../utils/shootSeats";
+import { isComplete } from "../../utils/shootControls";
 import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
+import { LIVE_BLOCKED } from "../../utils/words/shootWords";
 import type { Client } from "../client";
 import { CameraService } from "./cameraService";
 import { LiveFrames } from "./liveFrames";
+import { LockedTakes } from "./lockedTakes";
+import { PhotoPicks } from "./photoPicks";
 import { choicesOf, stageOf } from "./shootStage";
 import { shownDraft } from "./shownDraft";
+import { VoiceConverter } from "./voiceConverter";
 import { VoiceRecorder } from "./voiceRecorder";
 
 export interface ShootDevices<Preview> {
@@ -46,7 +51,12 @@ export class ShootSession<Preview = unknown> {
   readonly camera: CameraService<Preview>;
   readonly recorder: VoiceRecorder;
   readonly live: LiveFrames;
+  private readonly converter: VoiceConverter;
+  private readonly lockedTakes: LockedTakes;
+  private readonly picks = new PhotoPicks();
   private draft: ShownDraft;
+  /** The last shared round of this booth in which my shutter fired, with a picture or without. */
+  private firedRound: number | undefined;
   private isOnShow = false;
   /** Not the same as not being on show: a new seat is on its way to the room. */
   private hasLeftRoom = false;
@@ -67,6 +77,9 @@ export class ShootSession<Preview = unknown> {
       devices.live,
       () => this.snapshot,
     ));
+    const converter = (this.converter = new VoiceConverter(audio));
+    const { picks } = this;
+    this.lockedTakes = new LockedTakes(client);
     this.draft = shownDraft(cuts.draft, drafts);
     this.snapshot = this.read();
 
@@ -74,6 +87,7 @@ export class ShootSession<Preview = unknown> {
     shutter.fired.on((kind, moment) => {
       camera.shoot(moment);
       isShared = kind === "shared";
+      if (isShared) this.firedRound = tracker.booth?.round;
     });
     shutter.changed.on((state) => {
       const isDigit = state.phase === "counting" && state.digit !== null;
@@ -91,36 +105,48 @@ export class ShootSession<Preview = unknown> {
       haptics.shutter();
     });
     recorder.recorded.on((sound, isCutOff) => {
-      if (!isCutOff || !cuts.draft?.voice) cuts.setVoice(sound);
+      if (isCutOff && cuts.draft?.voice) return;
+      if (audio.convert) cuts.setRawVoice(sound);
+      else cuts.setVoice(sound);
     });
+    converter.finished.on((sound) =>
+      sound ? cuts.setVoice(sound) : cuts.setRawVoice(null),
+    );
+    // A picker can take the camera and leave its preview black, with no error.
+    picks.closed.on(() => camera.pause());
     cuts.changed.on((draft) => {
       this.draft = shownDraft(draft, drafts);
       drafts.save(draft).catch(withoutStorage);
+      converter.follow(draft?.rawVoice ?? null);
     });
     tracker.changed.on((booth, previous) => {
       if (booth?.id !== previous?.id) {
         this.hasLeftRoom = false;
+        this.firedRound = undefined;
+      }
+      // What was begun for one booth never lands in another.
+      if (booth && booth.id !== previous?.id) {
         recorder.discard();
+        picks.cancel();
       }
       // A countdown of my own that is no longer on show would fire by surprise.
       if (booth?.state !== previous?.state) shutter.cancelOwn();
     });
-    for (const part of [camera, recorder]) part.failed.on(this.fail);
-    const parts = [
-      tracker,
-      shutter,
-      camera,
-      recorder,
-      live,
-      cuts,
-      cuts.uploads,
-    ];
-    for (const part of parts) part.changed.on(() => this.update());
+    for (const part of [camera, recorder, converter]) part.failed.on(this.fail);
+    const update = () => this.update();
+    for (const part of [tracker, shutter, cuts, cuts.uploads])
+      part.changed.on(update);
+    for (const part of [camera, recorder, converter, picks, live])
+      part.changed.on(update);
 
     void drafts
       .load()
       .catch(withoutStorage)
-      .then((draft) => cuts.restore(draft));
+      .then((draft) => {
+        cuts.restore(draft);
+        this.followLockedTakes();
+        tracker.changed.on(this.followLockedTakes);
+      });
   }
 
   /** The room is on show, so the camera may run. Returns how to say that it no longer is. */
@@ -156,13 +182,11 @@ export class ShootSession<Preview = unknown> {
 
   readonly askForCamera = () => void this.camera.open({ mayAsk: true });
   readonly takeCamera = () => void this.client.booths.takeCamera();
-  readonly startOwnCountdown = () => this.client.shutter.startOwn();
   readonly cancelOwnCountdown = () => this.client.shutter.cancelOwn();
-  readonly choosePicture = (id: string) => this.client.cuts.choosePicture(id);
+  readonly cancelPhoto = this.picks.cancel;
   readonly moveCrop = (focus: Focus) => this.client.cuts.setFocus(focus);
   readonly removeVoice = () => this.client.cuts.setVoice(null);
   readonly retryUpload = () => this.client.cuts.upload();
-  readonly unlock = () => this.client.booths.unlockCut();
   readonly choosePose = (id: PoseId | null) =>
     this.client.booths.choosePose(id);
   readonly react = (reaction: Reaction) => this.client.booths.react(reaction);
@@ -170,7 +194,32 @@ export class ShootSession<Preview = unknown> {
   readonly ready = () => this.client.booths.ready();
   readonly startNow = () => this.client.booths.startNow();
   readonly sitOut = () => this.client.booths.sitOut(true);
-  readonly joinIn = () => this.client.booths.sitOut(false);
+
+  readonly joinIn = async () => {
+    await this.lockedTakes.fetch();
+    return this.client.booths.sitOut(false);
+  };
+
+  readonly unlock = async () => {
+    await this.lockedTakes.fetch();
+    return this.client.booths.unlockCut();
+  };
+
+  readonly startOwnCountdown = (): void => {
+    this.picks.cancel();
+    this.client.shutter.startOwn();
+  };
+
+  readonly choosePicture = (id: string): void => {
+    this.picks.cancel();
+    this.client.cuts.choosePicture(id);
+  };
+
+  /** Gives up the recording that is being saved. An earlier voice tag stays. */
+  readonly cancelVoice = (): void => {
+    this.recorder.discard();
+    this.client.cuts.setRawVoice(null);
+  };
 
   readonly showLive = (): void => {
     const { camera, countdown } = this.snapshot;
@@ -185,19 +234,16 @@ export class ShootSession<Preview = unknown> {
     await this.client.booths.shootAgain();
   };
 
-  /** Some browsers never say that their picker was dismissed, so nothing may wait for this. */
-  async chooseFrom(picker: () => Promise<Photo | null>): Promise<void> {
-    const photo = await picker().catch(this.fail);
-    // A picker can take the camera and leave its preview black, with no error.
-    this.camera.pause();
-    if (!photo) return;
-    this.client.cuts.setPicture(photo, "library");
-    if (this.snapshot.canSitOut) await this.sitOut().catch(this.fail);
+  async chooseFrom(picker: PhotoPicker): Promise<void> {
+    const isKept = await this.picks
+      .pick(picker, (photo) => this.client.cuts.setPicture(photo, "library"))
+      .catch(this.fail);
+    if (isKept && this.snapshot.canSitOut) await this.sitOut().catch(this.fail);
   }
 
   /** The cut shows as locked at once, and goes back only if the server says no. */
   readonly lock = async (): Promise<void> => {
-    if (this.isLocking) return;
+    if (this.isLocking || !isComplete(this.snapshot)) return;
     this.devices.haptics.success();
     this.isLocking = true;
     this.update();
@@ -211,14 +257,25 @@ export class ShootSession<Preview = unknown> {
     return null;
   };
 
+  private readonly followLockedTakes = (): void => {
+    // An unlock tries again, and says so if it fails.
+    if (this.client.booths.holdsCamera)
+      this.lockedTakes.fetch().catch(() => undefined);
+  };
+
   private read(): Shoot {
     const { booths, cuts, shutter, tracker } = this.client;
     const shown = {
       camera: this.camera.state,
       cameraOpening: this.camera.opening,
       countdown: shutter.state.phase === "counting" ? shutter.state : null,
-      hasMissed: shutter.state.phase === "missed",
+      hasMissed: this.hasMissed,
       isRecording: this.recorder.isBusy,
+      voiceSave:
+        this.recorder.state.phase === "saving"
+          ? ("saving" as const)
+          : this.converter.phase,
+      isOpeningPhoto: this.picks.isOpening,
       upload: cuts.uploadState,
       isInView: this.isInView,
       ...this.live.facts,
@@ -233,6 +290,22 @@ export class ShootSession<Preview = unknown> {
       isLocking: this.isLocking,
     };
     return { ...shown, ...choicesOf(facts), stage: stageOf(facts) };
+  }
+
+  private get hasMissed(): boolean {
+    const { cuts, shutter, tracker } = this.client;
+    const { booth } = tracker;
+    const { phase } = shutter.state;
+    if (!booth?.shutterAt || phase === "counting") return false;
+    // A seat that has turned to the library was not expecting a shot.
+    if (
+      isCameraProblem(this.camera.state) &&
+      cuts.picture?.source === "library"
+    )
+      return false;
+    // After a reload the shutter calls any past round missed, so the draft has the last word.
+    const wasDue = phase === "missed" || this.firedRound === booth.round;
+    return wasDue && (cuts.draft?.chosenInRound ?? 0) < booth.round;
   }
 
   private get isInView(): boolean {
@@ -259,6 +332,8 @@ export class ShootSession<Preview = unknown> {
     this.live.link.setWanted(this.isInForeground);
 
     const next = this.read();
+    if (isLiveInVain(next) && !isLiveInVain(this.snapshot))
+      this.fail(LIVE_BLOCKED);
     if (!isShallowEqual(next, this.snapshot)) {
       this.snapshot = next;
       this.changed.emit();
@@ -295,6 +370,9 @@ export class ShootSession<Preview = unknown> {
     void (mayRecord ? this.recorder.checkPermission() : this.recorder.cutOff());
   }
 }
+
+const isLiveInVain = ({ isLiveChosen, liveLink }: Shoot) =>
+  isLiveChosen && liveLink === "blocked";
 
 /** What the other seats are told that I am doing. */
 function progressOf({ stage, upload }: Shoot): SeatProgress {

@@ -5,7 +5,8 @@ import { Signal } from "../../utils/signal";
 
 /** A recorder runs on a little after it is told to stop. */
 const STOP_AFTER_MS = VOICE_LIMIT_MS - 150;
-const RETRY_MS = 2000;
+
+export const TOO_SHORT = "That was too short. Record it again.";
 
 type Result = "whole" | "cutOff" | "unwanted";
 
@@ -49,7 +50,7 @@ export class VoiceRecorder {
     };
 
     try {
-      this.recording = await this.audio.record(showLevel);
+      this.recording = await this.audio.record(showLevel, this.handleLoss);
     } catch (error) {
       const isDenied = isRefusal(error, "microphone_denied");
       this.show({ phase: isDenied ? "denied" : "idle" });
@@ -76,9 +77,14 @@ export class VoiceRecorder {
   discard(): void {
     if (!this.unsaved) return;
     this.unsaved = null;
-    clearTimeout(this.timer);
     this.show({ phase: "idle" });
   }
+
+  private readonly handleLoss = (): void => {
+    if (!this.recording) return;
+    this.failed.emit("The microphone stopped, and so did the recording.");
+    void this.cutOff();
+  };
 
   private async finish(result: Result): Promise<void> {
     const { recording } = this;
@@ -97,17 +103,9 @@ export class VoiceRecorder {
       if (recording !== this.unsaved) return;
       if (sound && result !== "unwanted")
         this.recorded.emit(sound, result === "cutOff");
-      else if (result === "whole")
-        this.failed.emit("That was too short. Record it again.");
+      else if (result === "whole") this.failed.emit(TOO_SHORT);
     } catch (error) {
       if (recording !== this.unsaved) return;
-      if (isRefusal(error, "offline") && result !== "unwanted") {
-        this.timer = setTimeout(
-          () => void this.save(recording, result),
-          RETRY_MS,
-        );
-        return this.show({ phase: "waiting" });
-      }
       this.failed.emit(error);
     }
     this.unsaved = null;

@@ -73,6 +73,10 @@ export class LiveSocket {
     this.write({ kind: "hidden", userId });
   }
 
+  setAudience(userIds: string[]): void {
+    this.write({ kind: "audience", userIds });
+  }
+
   close(): void {
     const { socket } = this;
     clearInterval(this.pinging);

@@ -42,6 +42,11 @@ const CAMERA_PROBLEMS: Record<
   },
 };
 
+export const MUTED_CAMERA = {
+  title: "Your camera is paused",
+  hint: "A call or another app may be using it",
+};
+
 const CAMERA_APP_ADVICE =
   "Browsers give no camera to a page on plain HTTP. Your phone's own camera app can take your cut.";
 
@@ -60,4 +65,4 @@ export const isCameraProblem = (state: CameraState): state is CameraProblem =>
   state in CAMERA_PROBLEMS;
 
 export const showsPreview = (state: CameraState): boolean =>
-  state === "starting" || state === "live";
+  state === "starting" || state === "live" || state === "muted";

@@ -1,9 +1,9 @@
 import { isGathering, isShooter, type Booth, type Seat } from "@booth/protocol";
 import type { BoothRoom } from "../../types/booth";
 import type { FriendsView } from "../../types/live";
-import type { Shoot, ShootParts } from "../../types/shoot";
+import type { Shoot, ShootParts, Stage } from "../../types/shoot";
 import { friendsSee } from "../friendsSee";
-import { isCameraProblem } from "./cameraWords";
+import { isCameraProblem, MUTED_CAMERA } from "./cameraWords";
 import { isReady, othersShooting } from "../shootSeats";
 
 export const SEAT_STATES = {
@@ -28,8 +28,14 @@ export type SeatState = keyof typeof SEAT_STATES;
 export const LIVE_LABELS: Partial<Record<FriendsView, string>> = {
   soon: "Going live",
   camera: "You're live",
+  paused: "Live, paused",
   shot: "You're live",
 };
+
+export const OPENING_PHOTO = "Opening your photo";
+
+export const LIVE_BLOCKED =
+  "Live pictures can't work on this connection. You can still shoot together.";
 
 const DISTRACTIONS = {
   other_app: "is in another app",
@@ -101,8 +107,27 @@ function emptyHeadline(room: BoothRoom, shoot: Shoot): Headline {
   ];
 }
 
+function reviewHeadline(room: BoothRoom, shoot: Shoot): Headline {
+  const seen =
+    friendsSee(shoot) === "shot"
+      ? "Your friends see it too"
+      : "Only you see it so far";
+  if (shoot.hasMissed)
+    return [
+      "You missed the countdown",
+      `This is your earlier picture. ${seen}`,
+    ];
+  return ["Keep this one?", delayOf(room) ?? `${seen}. Drag to frame it`];
+}
+
+const NEEDS_CAMERA: Stage[] = ["gathering", "posing", "counting", "empty"];
+
 function stageHeadline(parts: ShootParts, poseHint?: string): Headline {
   const { room, shoot } = parts;
+  if (shoot.isOpeningPhoto)
+    return [OPENING_PHOTO, "A large one takes a moment"];
+  if (shoot.camera === "muted" && NEEDS_CAMERA.includes(shoot.stage))
+    return [MUTED_CAMERA.title, MUTED_CAMERA.hint];
   switch (shoot.stage) {
     case "locked":
       return [
@@ -118,13 +143,8 @@ function stageHeadline(parts: ShootParts, poseHint?: string): Headline {
       return ["Strike a pose", poseHint ?? "The 3-2-1 is next"];
     case "taking":
       return ["Hold still", "Taking your cut"];
-    case "review": {
-      const seen =
-        friendsSee(shoot) === "shot"
-          ? "Your friends see it too"
-          : "Only you see it so far";
-      return ["Keep this one?", delayOf(room) ?? `${seen}. Drag to frame it`];
-    }
+    case "review":
+      return reviewHeadline(room, shoot);
     case "empty":
       return emptyHeadline(room, shoot);
   }

@@ -26,9 +26,21 @@ export interface Device {
 interface Member extends Device {
   socket: WebSocket;
   viewer: Viewer;
+  /** Who may see this member's stills: those that it names, or else those seated when it came. */
+  audience: string[];
   /** Since the last `beat`. */
   received: { messages: number; bytes: number };
 }
+
+interface Shown {
+  frame: Uint8Array;
+  freshUntil: number;
+  /** Only a still has one. */
+  audience: string[] | null;
+}
+
+const isFor = (userId: string, { audience }: Shown) =>
+  audience?.includes(userId) ?? true;
 
 const pairOf = (one: string, other: string) =>
   one < other ? one + other : other + one;
@@ -39,10 +51,7 @@ export class LiveRoom {
   admitting = 0;
   private booth: Booth | undefined;
   private readonly members = new Map<string, Member>();
-  private readonly newest = new Map<
-    string,
-    { frame: Uint8Array; freshUntil: number }
-  >();
+  private readonly newest = new Map<string, Shown>();
   /** A block holds for as long as the room lasts. */
   private readonly blockedPairs = new Set<string>();
 
@@ -87,7 +96,14 @@ export class LiveRoom {
     const { userId } = device;
     this.remove(userId);
     const received = { messages: 0, bytes: 0 };
-    const member = { ...device, socket, received, viewer: new Viewer(socket) };
+    const audience = this.seats.map(({ person }) => person.id);
+    const member = {
+      ...device,
+      socket,
+      received,
+      audience,
+      viewer: new Viewer(socket),
+    };
     this.members.set(userId, member);
 
     const isCurrent = () => this.members.get(userId) === member;
@@ -100,9 +116,9 @@ export class LiveRoom {
     socket.on("error", () => socket.terminate());
     socket.on("close", () => isCurrent() && this.remove(userId));
 
-    for (const [senderId, { frame, freshUntil }] of this.newest) {
-      if (performance.now() < freshUntil && this.maySee(userId, senderId))
-        member.viewer.show(senderId, frame);
+    for (const [senderId, shown] of this.newest) {
+      if (performance.now() < shown.freshUntil)
+        this.pass(senderId, shown, member);
     }
   }
 
@@ -124,10 +140,19 @@ export class LiveRoom {
   show(senderId: string, frame: Uint8Array, isStill: boolean): void {
     if (this.hasBackdrop(senderId)) return;
     const freshUntil = isStill ? Infinity : performance.now() + FRESH_MS;
-    this.newest.set(senderId, { frame, freshUntil });
-    for (const { userId, viewer } of this.members.values()) {
-      if (this.maySee(userId, senderId)) viewer.show(senderId, frame);
-    }
+    const audience = isStill
+      ? (this.members.get(senderId)?.audience ?? [])
+      : null;
+    const shown = { frame, freshUntil, audience };
+    this.newest.set(senderId, shown);
+    for (const member of this.members.values())
+      this.pass(senderId, shown, member);
+  }
+
+  private pass(senderId: string, shown: Shown, { userId, viewer }: Member) {
+    if (this.maySee(userId, senderId) && isFor(userId, shown))
+      viewer.show(senderId, shown.frame);
+    else viewer.hide(senderId);
   }
 
   /** A frame would show the room that their locked cut leaves out. */
@@ -156,6 +181,10 @@ export class LiveRoom {
     if (!message || message.kind === "pong") return false;
     if (message.kind === "ping") {
       member.viewer.answer(message.ms, this.pauseMs());
+      return true;
+    }
+    if (message.kind === "audience") {
+      member.audience = message.userIds;
       return true;
     }
     if (message.userId !== member.userId) return false;

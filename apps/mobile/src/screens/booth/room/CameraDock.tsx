@@ -10,7 +10,12 @@ import { useTask } from "../../../hooks/useTask";
 import type { FriendsView } from "../../../types/live";
 import type { ShootParts } from "../../../types/shoot";
 import { friendsSee } from "../../../utils/friendsSee";
-import { explain, isCameraProblem } from "../../../utils/words/cameraWords";
+import {
+  explain,
+  isCameraProblem,
+  MUTED_CAMERA,
+} from "../../../utils/words/cameraWords";
+import { LIVE_BLOCKED } from "../../../utils/words/shootWords";
 import ContinueInBrowser from "../ContinueInBrowser";
 
 const MIRROR_HINTS: Partial<Record<FriendsView, string>> = {
@@ -68,6 +73,23 @@ export default function CameraDock({ room, shoot, controls }: ShootParts) {
         ),
       };
     }
+    if (controls.cancelVoice) {
+      return {
+        title: "Saving voice tag",
+        hint:
+          shoot.voiceSave === "waiting"
+            ? "It is kept, and waits for the connection."
+            : "Then you can lock your cut.",
+        action: (
+          <Button
+            {...minor}
+            key="cancel"
+            label="Remove voice tag"
+            onPress={session.cancelVoice}
+          />
+        ),
+      };
+    }
     if (stage === "review") {
       return {
         title: "Your picture is kept",
@@ -98,6 +120,15 @@ export default function CameraDock({ room, shoot, controls }: ShootParts) {
         ),
       };
     }
+    if (camera === "muted") {
+      return {
+        title: MUTED_CAMERA.title,
+        hint: `${MUTED_CAMERA.hint}.`,
+        action: (
+          <Button {...minor} label="Try again" onPress={session.askForCamera} />
+        ),
+      };
+    }
     if (controls.askForCamera) {
       return {
         title: "Your camera is not on yet",
@@ -115,6 +146,8 @@ export default function CameraDock({ room, shoot, controls }: ShootParts) {
     }
     const title =
       camera === "live" ? "Your camera is ready" : "Starting your camera";
+    if (shoot.isLiveChosen && shoot.liveLink === "blocked")
+      return { title, hint: LIVE_BLOCKED };
     const hint = MIRROR_HINTS[friendsSee(shoot)] ?? "Only you see this mirror.";
     return { title, hint };
   }

@@ -2,6 +2,7 @@ import { useMediaUri } from "../../../components/MediaContext";
 import CameraPreview from "../../../components/Shoot/CameraPreview";
 import CropReview from "../../../components/Shoot/CropReview";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
+import OpeningPhoto from "../../../components/Shoot/OpeningPhoto";
 import PoseArt from "../../../components/Shoot/PoseArt";
 import ViewfinderMarks from "../../../components/Shoot/ViewfinderMarks";
 import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
@@ -13,7 +14,7 @@ export default function MyPicture({ room, shoot, side, part }: CellParts) {
   const { stage, camera, picture } = shoot;
   const { cut } = room.mySeat;
   const { preview } = useCamera();
-  const { moveCrop } = useShootSession();
+  const { moveCrop, cancelPhoto } = useShootSession();
   // The cut may have been locked on another of my devices.
   const elsewhere = cut && cut.id !== picture?.id ? cut : null;
   const { uri } = useMediaUri(elsewhere?.preview);
@@ -45,6 +46,7 @@ export default function MyPicture({ room, shoot, side, part }: CellParts) {
         <CameraPreview key={shoot.cameraOpening} {...preview} />
       )}
       {overlay()}
+      {shoot.isOpeningPhoto && <OpeningPhoto onCancel={cancelPhoto} />}
     </>
   );
 }

@@ -64,9 +64,11 @@ export default function ShootActions({ shoot, controls }: ShootParts) {
   const { chooseFromLibrary, takeWithCameraApp } = useCamera();
   const mainPicker = mainPickerOf(shoot, controls);
 
-  const aboutRound = offered(controls, {
+  const [myPart] = offered(controls, {
     sitOut: { label: "Sit this one out", act: session.sitOut },
     joinIn: { label: "Join in", act: session.joinIn },
+  });
+  const [pace] = offered(controls, {
     wait: { label: "Wait", icon: "pause", act: session.wait },
     startNow: {
       label: "Start now",
@@ -96,17 +98,23 @@ export default function ShootActions({ shoot, controls }: ShootParts) {
     lock: main("Lock cut", "lock-closed-outline", session.lock),
     unlock: { label: "Unlock", icon: "lock-open-outline", act: session.unlock },
   });
+  // "Wait" leaves its half empty at the 3, so that its neighbour neither moves nor misses a press.
+  const slots = myPart ? [myPart, pace] : [pace];
   return (
     <View className="gap-2">
-      {aboutRound.length > 0 && (
-        <PressArea place={aboutRound.map(({ key }) => key).join()}>
+      {(myPart ?? pace) && (
+        <PressArea place={`${slots.length} ${aboutMyCut.length}`}>
           <View className="flex-row flex-wrap gap-2">
-            {aboutRound.map(({ key, action }) => (
-              <ActionButton
-                key={key}
-                action={action}
-                compact={aboutMyCut.length > 0}
-              />
+            {slots.map((slot, index) => (
+              <View key={index} className="min-h-touch min-w-32 flex-1">
+                {slot && (
+                  <ActionButton
+                    key={slot.key}
+                    action={slot.action}
+                    compact={slots.length > 1 || aboutMyCut.length > 0}
+                  />
+                )}
+              </View>
             ))}
           </View>
         </PressArea>

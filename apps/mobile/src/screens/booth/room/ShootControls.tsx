@@ -12,8 +12,8 @@ import Reactions from "./Reactions";
 import ShootTools from "./ShootTools";
 
 /** On its own, so that the level meter redraws nothing else. */
-function MyVoiceTag({ voice }: Pick<Shoot, "voice">) {
-  return <VoiceTagBar {...useVoiceTag(voice)} isOffline={!useOnline()} />;
+function MyVoiceTag({ shoot }: { shoot: Shoot }) {
+  return <VoiceTagBar {...useVoiceTag(shoot)} isOffline={!useOnline()} />;
 }
 
 function Notice({ title, message }: { title: string; message: string }) {
@@ -31,7 +31,7 @@ function Notice({ title, message }: { title: string; message: string }) {
 
 /** What lies between the cover and the footer during the shoot. */
 export default function ShootControls(parts: ShootParts) {
-  const { stage, camera, pictures, picture, voice } = parts.shoot;
+  const { stage, camera, pictures, picture } = parts.shoot;
   const { choosePicture } = useShootSession();
   const { help } = useCamera();
   const isReview = stage === "review";
@@ -59,7 +59,7 @@ export default function ShootControls(parts: ShootParts) {
         />
       )}
       <ShootTools {...parts} />
-      {isReview && <MyVoiceTag voice={voice} />}
+      {isReview && <MyVoiceTag shoot={parts.shoot} />}
     </View>
   );
 }

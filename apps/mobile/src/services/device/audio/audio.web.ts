@@ -69,7 +69,7 @@ export const audio: DeviceAudio = {
     return !isSecureContext || (await permissionOf("microphone")) === "denied";
   },
 
-  async record(onLevel) {
+  async record(onLevel, onLost) {
     if (!globalThis.WebAssembly?.validate(USES_SIMD)) {
       throw new Refusal(
         "voice_type",
@@ -85,6 +85,8 @@ export const audio: DeviceAudio = {
       recorder.ondataavailable = ({ data }) => resolve(data);
     });
     recorder.start();
+    const startedAt = performance.now();
+    for (const track of stream.getTracks()) track.onended = onLost;
     const stopMeter = meter(stream, onLevel);
 
     return {
@@ -92,9 +94,14 @@ export const audio: DeviceAudio = {
         recorder.stop();
         stopMeter();
         for (const track of stream.getTracks()) track.stop();
-        const file = await (await recorded).arrayBuffer();
-        return (await loadEncoder()).toAac(file);
+        const ms = Math.round(performance.now() - startedAt);
+        const bytes = new Uint8Array(await (await recorded).arrayBuffer());
+        return bytes.length > 0 ? { bytes, ms } : null;
       },
     };
   },
+
+  // Decoding empties the buffer that it is given, and the draft still needs this one.
+  convert: async ({ bytes }) =>
+    (await loadEncoder()).toAac(bytes.slice().buffer),
 };

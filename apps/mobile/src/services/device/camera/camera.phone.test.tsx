@@ -1,6 +1,7 @@
 import { render } from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
 import sharp from "sharp";
+import { turnApp } from "../../../../test/native/app";
 import { camera, quartersOf, SCENE } from "../../../../test/native/camera";
 import { filesOnDisk } from "../../../../test/native/disk";
 import { permissions } from "../../../../test/native/permissions";
@@ -78,3 +79,40 @@ test.each(["arrives", "fails"])(
     expect((await frame) !== null).toBe(outcome === "arrives");
   },
 );
+
+test("the shot is exposed while an earlier frame is still being processed", async () => {
+  let finish;
+  const isProcessing = new Promise((started) =>
+    jest.spyOn(camera, "processing").mockImplementationOnce(() => {
+      started();
+      return new Promise((resolve) => (finish = resolve));
+    }),
+  );
+  const frame = frameSource.grab(160);
+  await isProcessing;
+  const cut = cameraDriver.take();
+  expect(camera.calls).toHaveLength(2);
+  finish();
+  await Promise.all([frame, cut]);
+});
+
+test("the camera is left alone while the app is interrupted", async () => {
+  turnApp("inactive");
+  const tries = [frameSource.grab(160), cameraDriver.take()];
+  turnApp("active");
+  for (const { reason } of await Promise.allSettled(tries))
+    expect(reason).toMatchObject({ code: "camera_failed" });
+  expect([camera.calls, camera.hasCrashed]).toEqual([[], false]);
+});
+
+test("a frame that Android never hands over is given up", async () => {
+  jest.useFakeTimers();
+  jest.spyOn(camera, "exposure").mockReturnValueOnce(new Promise(() => {}));
+  const onFailure = jest.fn();
+  frameSource.grab(160).catch(onFailure);
+  await jest.advanceTimersByTimeAsync(5000);
+  jest.useRealTimers();
+  expect(onFailure).toHaveBeenCalledTimes(
+    Platform.select({ ios: 0, android: 1 }),
+  );
+});

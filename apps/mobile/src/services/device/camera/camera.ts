@@ -1,6 +1,6 @@
 import { Refusal, type Size } from "@booth/protocol";
 import { Camera } from "expo-camera";
-import { Dimensions, Linking, Platform } from "react-native";
+import { AppState, Dimensions, Linking } from "react-native";
 import type { CameraDriver, PermissionHelp } from "../../../types/camera";
 import type { Gravity, Viewfinder } from "../../../types/phoneCamera";
 import type { Photo } from "../../../types/takes";
@@ -10,6 +10,7 @@ import { readPhoto, type PhotoOptions } from "./photoFile";
 
 /** With less pull towards its top, a phone lies too flat for Android to call it upside down. */
 const UPSIDE_DOWN_PULL = 3;
+const BUSY_RETRY_MS = 15;
 
 export const cameraHelp: PermissionHelp = {
   words: "To shoot with the others, allow the camera in Settings.",
@@ -17,8 +18,6 @@ export const cameraHelp: PermissionHelp = {
 };
 
 let viewfinder: Viewfinder | null = null;
-/** The last picture, until the camera has handed it over. */
-let underWay: Promise<unknown> | null = null;
 
 /**
  * Past 45°, Android turns the picture to keep it level, and not the viewfinder. The picture's
@@ -34,9 +33,9 @@ function turnBack(picture: Size, gravity: Gravity | undefined): number {
 
 /** The viewfinder's square, as it is shown. */
 export async function takeStill(options: PhotoOptions = {}): Promise<Photo> {
-  // iOS refuses a picture while another is under way. Android queues it.
-  while (underWay && Platform.OS === "ios") await underWay;
-  if (!viewfinder) throw new Refusal("camera_failed");
+  // On iOS, a picture during an interruption raises an exception that ends the app.
+  if (!viewfinder || AppState.currentState !== "active")
+    throw new Refusal("camera_failed");
 
   // A reference stays in memory, where a file would be encoded and decoded once more.
   const taking = viewfinder.camera.takePictureAsync({
@@ -45,10 +44,6 @@ export async function takeStill(options: PhotoOptions = {}): Promise<Photo> {
     // iOS encodes even a reference.
     quality: options.quality,
   });
-  const settled = Promise.allSettled([taking]).then(() => {
-    if (underWay === settled) underWay = null;
-  });
-  underWay = settled;
   const gravity = viewfinder.gravity();
 
   const picture = await taking;
@@ -57,6 +52,25 @@ export async function takeStill(options: PhotoOptions = {}): Promise<Photo> {
     turn: (size) => turnBack(size, gravity),
     ...options,
   }).finally(() => picture.release());
+}
+
+const isBusy = (error: unknown) =>
+  error instanceof Error &&
+  "code" in error &&
+  error.code === "ERR_CAMERA_NOT_READY";
+
+/**
+ * iOS refuses while it exposes a live frame, and does not say when that is over. The frame's own
+ * promise also waits for its processing, which can take seconds, so the shot keeps asking.
+ */
+async function takeShot(): Promise<Photo> {
+  try {
+    return await takeStill();
+  } catch (error) {
+    if (!isBusy(error)) throw error;
+    await new Promise((resolve) => setTimeout(resolve, BUSY_RETRY_MS));
+    return takeShot();
+  }
 }
 
 /** On a phone the preview owns the camera: it runs for as long as that view is mounted. */
@@ -77,12 +91,12 @@ export const cameraDriver: CameraDriver<Viewfinder> = {
   },
 
   stop() {
-    viewfinder = underWay = null;
+    viewfinder = null;
   },
 
   show(preview) {
     viewfinder = preview;
   },
 
-  take: () => takeStill(),
+  take: takeShot,
 };

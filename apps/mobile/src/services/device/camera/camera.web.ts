@@ -36,7 +36,10 @@ export const cameraHelp: PermissionHelp = {
 };
 
 function release(unwanted: MediaStream | null): void {
-  for (const track of unwanted?.getTracks() ?? []) track.stop();
+  for (const track of unwanted?.getTracks() ?? []) {
+    track.onmute = track.onunmute = null;
+    track.stop();
+  }
 }
 
 /** A track that ends gives no reason. */
@@ -73,7 +76,10 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
     return state === "prompt" ? "unasked" : state;
   }
 
-  async start(onLost: (problem: CameraProblem) => void) {
+  async start(
+    onLost: (problem: CameraProblem) => void,
+    onMuted: (isMuted: boolean) => void,
+  ) {
     const myTurn = (this.turn += 1);
     try {
       const started = await openWebcam();
@@ -86,6 +92,8 @@ export class BrowserCamera implements CameraDriver<HTMLVideoElement> {
       this.onLost = onLost;
       for (const track of started.getTracks()) {
         track.onended = () => void causeOfLoss().then(onLost);
+        track.onmute = track.onunmute = () => onMuted(track.muted);
+        onMuted(track.muted);
       }
       return canReadCanvas() ? "starting" : "scrambled";
     } catch (error) {

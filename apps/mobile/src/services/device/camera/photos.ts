@@ -26,12 +26,14 @@ async function launchCamera() {
 /** Lets the person choose or take a photo. Null if they change their mind. */
 export async function pickPhoto(
   from: "library" | "camera",
+  onChosen?: () => void,
 ): Promise<Photo | null> {
   const { assets } = await (from === "camera"
     ? launchCamera()
     : launchLibrary());
   const uri = assets?.[0]?.uri;
   if (!uri) return null;
+  onChosen?.();
 
   // The picker makes a copy for the app; the library's own file is never touched.
   const copy = new File(uri);

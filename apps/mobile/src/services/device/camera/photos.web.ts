@@ -23,9 +23,11 @@ function chooseFile(from: "library" | "camera"): Promise<File | undefined> {
 
 export async function pickPhoto(
   from: "library" | "camera",
+  onChosen?: () => void,
 ): Promise<Photo | null> {
   const file = await chooseFile(from);
   if (!file) return null;
+  onChosen?.();
 
   // Decoding turns the picture upright, and drawing it converts its colours to sRGB.
   const bitmap = await createImageBitmap(file).catch(async () => {
