@@ -18,7 +18,7 @@ export default defineConfig({
       {
         test: {
           name: "server",
-          include: ["apps/server/test/**/*.test.ts"],
+          include: ["apps/server/test/**/*.test.ts", "simulation/*.test.ts"],
           exclude: ["apps/server/test/cluster/**"],
           testTimeout: 60_000,
           hookTimeout: 60_000,
