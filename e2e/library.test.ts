@@ -67,6 +67,9 @@ test("library photos come out upright, unmirrored, on white and no larger than t
   expect(turned.size).toEqual([1080, 720]);
   expect(await quartersOf(turned.bytes)).toEqual(UPRIGHT);
 
+  const unended = await cutOf("panorama.jpg", sideways.subarray(0, -2));
+  expect(await quartersOf(unended.bytes)).toEqual(UPRIGHT);
+
   const clear = { r: 0, g: 0, b: 0, alpha: 0 };
   const sticker = await sharp({
     create: { width: 120, height: 80, channels: 4, background: clear },

@@ -3,7 +3,7 @@ import { File } from "expo-file-system";
 import { SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { Photo } from "../../../types/takes";
-import { unreadablePicture } from "../../../utils/unreadablePicture";
+import { openMended } from "../../../utils/mendPicture";
 import { readPhoto } from "./photoFile";
 
 const MAY_BE_TRANSPARENT = /\.(png|webp|gif)$/i;
@@ -44,7 +44,10 @@ export async function pickPhoto(
       format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
     });
   } catch {
-    throw unreadablePicture(await copy.bytes());
+    return await openMended(await copy.bytes(), async (mended) => {
+      await copy.write(mended);
+      return readPhoto(uri, { format: SaveFormat.JPEG });
+    });
   } finally {
     copy.delete();
   }

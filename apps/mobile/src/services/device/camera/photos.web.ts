@@ -1,6 +1,6 @@
 import type { Photo } from "../../../types/takes";
 import { cutSizeOf } from "../../../utils/cutSize";
-import { unreadablePicture } from "../../../utils/unreadablePicture";
+import { openMended } from "../../../utils/mendPicture";
 import { canReadCanvas, photoOf, whiteCanvas } from "./photoCanvas";
 
 /** expo-image-picker never answers for a file whose type the browser does not know, such as HEIC. */
@@ -30,10 +30,11 @@ export async function pickPhoto(
   onChosen?.();
 
   // Decoding turns the picture upright, and drawing it converts its colours to sRGB.
-  const bitmap = await createImageBitmap(file).catch(async () => {
-    const head = await file.slice(0, 64).arrayBuffer();
-    throw unreadablePicture(new Uint8Array(head));
-  });
+  const bitmap = await createImageBitmap(file).catch(async () =>
+    openMended(new Uint8Array(await file.arrayBuffer()), (mended) =>
+      createImageBitmap(new Blob([mended])),
+    ),
+  );
   const { width, height } = bitmap;
   const size = cutSizeOf(bitmap);
   const context = whiteCanvas(size);
