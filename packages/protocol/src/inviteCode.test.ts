@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { inviteMessage, readInviteCode } from "./inviteCode";
+import { findInviteCodes, inviteMessage, readInviteCode } from "./inviteCode";
 
 const LINK = "https://booth.example/j/K7M2QX";
 
@@ -40,8 +40,43 @@ test.each([
   ["The code is WQZXRT thanks!", "WQZXRT"],
   ["WQZXRT, 7pm see you", "WQZXRT"],
   ["INVITE: wqzxrt", "WQZXRT"],
+  ["Code is GZC DDS thanks", "GZCDDS"],
+  ["please use GZC-DDS", "GZCDDS"],
+  ["code is gzc dds", "GZCDDS"],
+  ["hey the code is wqzxrt", "WQZXRT"],
+  ["wqzxrt at 10 pm for 100", "WQZXRT"],
 ])("reads %j as %s", (input, code) => {
   expect(readInviteCode(input)).toBe(code);
+});
+
+test("however a code is spelled in a message, no other word is taken for it unasked", () => {
+  const spellings = [
+    "GZCDDS",
+    "GZC DDS",
+    "GZC  DDS",
+    "GZC\u00a0DDS",
+    "GZC\r\nDDS",
+    "GZC-DDS",
+    "GZC – DDS",
+    "GZC.DDS",
+    "GZ CD DS",
+    "G Z C D D S",
+    "*GZC DDS*",
+  ];
+  const messages = [
+    "Code is # thanks",
+    "thanks # please",
+    "THANKS! Code: #",
+    "code is #, 2nd try",
+    "# see 555 at 7pm see",
+  ];
+  for (const spelling of spellings.flatMap((it) => [it, it.toLowerCase()])) {
+    for (const message of messages) {
+      const text = message.replace("#", spelling);
+      for (const typed of [text, text.toUpperCase()])
+        expect(findInviteCodes(typed), typed).toContain("GZCDDS");
+    }
+  }
 });
 
 test("takes an ordinary word as a code", () => {

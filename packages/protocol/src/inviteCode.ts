@@ -6,8 +6,10 @@ export const CODE_LENGTH = 6;
 const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`, "i");
 const LINKED_CODE = /\/j\/([a-z\d]{6})(?![a-z\d])/gi;
 const LINK = /(^|[^a-z])[a-z]+:\/\/\S+/gi;
-// The second half is only looked at, so "use K7M 2QX" yields both readings.
-const SPLIT_CODE = /\b([A-Za-z\d]{3})(?=([\s\p{Pd}][A-Za-z\d]{3})\b)/gu;
+/** Words with nothing between them but what people put between a code's parts. */
+const PHRASE = /[a-z\d]+(?:(?:[\s\p{Pd}]+|[._·])[a-z\d]+)*/giu;
+const ANNOUNCEMENT = /\bcode(?:\s+is\b|\s*[:=])[^a-z\d]*$/i;
+const TIME_OR_ORDINAL = /^\d+(?:am|pm|st|nd|rd|th)$/i;
 const DIGIT = /\p{Nd}/u;
 
 /** Cyrillic and Greek capitals, above the Latin ones that they look like. */
@@ -15,6 +17,12 @@ const LOOKALIKES = "АВСЕНІЈКМОРЅТХУΑΒΕΗΙΚΜΝΟΡΤΧΥΖ";
 const LATIN_TWIN = "ABCEHIJKMOPSTXYABEHIKMNOPTXYZ";
 
 export const invitePath = (code: string): string => `/j/${code}`;
+
+export const codeReplaced = (): Refusal =>
+  new Refusal(
+    "booth_ended",
+    "This booth has a new code. Ask your friend for it.",
+  );
 
 /** The words that "Share invite" sends. */
 export const inviteMessage = (code: string, link: string): string =>
@@ -56,7 +64,8 @@ export function findInviteCodes(input: string): [string, ...string[]] {
   const best = candidates.reduce((most, { rank }) => Math.max(most, rank), 0);
   const [code, ...others] = new Set(
     candidates
-      .filter(({ word, rank }) => rank === best && CODE.test(word))
+      .filter(({ word }) => CODE.test(word))
+      .filter(({ rank, isAnnounced }) => rank === best || isAnnounced)
       .map(({ word }) => word.toUpperCase()),
   );
   if (code) return [code, ...others];
@@ -76,12 +85,19 @@ export function readInviteCode(input: string): string {
 interface Candidate {
   word: string;
   rank: number;
+  /** It follows "the code is". That may be a mere word, but it is never passed over unasked. */
+  isAnnounced?: boolean;
+  isSplit?: boolean;
 }
 
+const isMixed = (part: string) =>
+  /\d/.test(part) && /\D/.test(part) && !TIME_OR_ORDINAL.test(part);
+const isInCapitals = (word: string) =>
+  word !== word.toLowerCase() && word === word.toUpperCase();
+
 /** Ordinary words can be codes too, but seldom hold a digit or come in capitals. */
-const rankOf = (word: string) =>
-  Number(/\d/.test(word) && /\D/.test(word)) +
-  Number(word !== word.toLowerCase() && word === word.toUpperCase());
+const rankOf = (parts: string[]) =>
+  Number(parts.some(isMixed)) + Number(isInCapitals(parts.join("")));
 
 const bareOf = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, "");
 
@@ -94,21 +110,43 @@ function findCandidates(text: string): Candidate[] {
   const bare = bareOf(text);
   if (/^[a-z\d]{6}$/i.test(bare)) return [{ word: bare, rank: 0 }];
 
-  const prose = text.replace(LINK, " ");
-  const whole = prose
-    .split(/[^a-z\d]+/i)
-    .filter((word) => word.length === CODE_LENGTH)
-    .map((word) => ({ word, rank: rankOf(word) + 1 }));
-  // Two short words side by side are common, so a split code must hold a digit or a dash.
-  const split = [...prose.matchAll(SPLIT_CODE)]
-    .map((match) => match.slice(1).join(""))
-    .filter((halves) => /[\d\p{Pd}]/u.test(halves))
-    .map(bareOf)
-    .map((word) => ({ word, rank: rankOf(word) }));
   // "K7M2Q0" is a mistyped code, and "INVITE" is only a word.
-  return [...whole, ...split].filter(
+  const found = candidatesInProse(text.replace(LINK, " ")).filter(
     ({ word }) => CODE.test(word) || /\d/.test(word),
   );
+  // Short words side by side are common, so they give way to a code that is announced.
+  const hasAnnounced = found.some(({ isAnnounced }) => isAnnounced);
+  return found.filter(
+    (it) => !hasAnnounced || it.isAnnounced || !it.isSplit || it.rank > 0,
+  );
+}
+
+/** Every six characters that stand whole, or in parts of one size: "K7M 2QX", "K7 M2 QX". */
+function candidatesInProse(prose: string): Candidate[] {
+  return [...prose.matchAll(PHRASE)].flatMap((phrase) => {
+    const words = [...phrase[0].matchAll(/[a-z\d]+/gi)];
+    return words.flatMap((first, place) => {
+      const size = first[0].length;
+      const parts = words
+        .slice(place, place + CODE_LENGTH / size)
+        .map(([part]) => part);
+      const word = parts.join("");
+      if (
+        word.length !== CODE_LENGTH ||
+        parts.some(({ length }) => length !== size)
+      )
+        return [];
+      const isAnnounced = ANNOUNCEMENT.test(
+        prose.slice(0, phrase.index + first.index),
+      );
+      return {
+        word,
+        rank: rankOf(parts),
+        isAnnounced,
+        isSplit: parts.length > 1,
+      };
+    });
+  });
 }
 
 function causeOf(text: string, candidates: Candidate[]): string | undefined {
