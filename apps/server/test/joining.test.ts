@@ -228,7 +228,7 @@ test("a removed guest is told, hears nothing more, and cannot come back", async 
   await ada.booths.removeGuest(ben.userId);
   await expect.poll(() => heard).toEqual([{ boothId: id, reason: "removed" }]);
   ben.realtime.on("seat:joined", (event) => heard.push(event));
-  await cleo.booths.join({ code });
+  await cleo.booths.join({ code: boothOf(ada).code });
   await expectRefusal(ben.booths.join({ code }), "barred");
   expect(heard).toHaveLength(1);
 });

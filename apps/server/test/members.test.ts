@@ -42,7 +42,7 @@ test("Remove holds for a guest who left a moment before, and for nobody who neve
   await ada.booths.removeGuest(cleo.userId);
 
   await expectRefusal(ben.booths.join({ code }), "barred");
-  await cleo.booths.join({ code });
+  await cleo.booths.join({ code: boothOf(ada).code });
   expect(namesSeenBy(cleo)).toEqual(["Ada", "Cleo"]);
 });
 

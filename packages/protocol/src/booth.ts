@@ -126,6 +126,8 @@ export const EndReason = z.enum([
   "removed",
   "away",
   "stalled",
+  // A merge showed them to be someone whom a member has blocked.
+  "barred",
 ]);
 export type EndReason = z.infer<typeof EndReason>;
 
@@ -136,6 +138,10 @@ export const Ending = z.object({
   reason: EndReason.nullable().catch(null),
 });
 export type Ending = z.infer<typeof Ending>;
+
+/** What a person was told that leaving would do. Either way, their cut is deleted. */
+export const LeaveEffect = z.enum(["close_booth", "free_seat"]);
+export type LeaveEffect = z.infer<typeof LeaveEffect>;
 
 /** What someone whose seat or booth ended can do about it, if anything. */
 export const WayBack = z.enum(["rejoin", "reopen"]).nullable().catch(null);

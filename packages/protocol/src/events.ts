@@ -5,6 +5,7 @@ import {
   BoothKind,
   CutSource,
   Ending,
+  LeaveEffect,
   LobbyPage,
   Offer,
   PoseId,
@@ -80,7 +81,11 @@ export type ServerPayload<E extends ServerEvent> = z.output<
 const InBooth = z.object({ boothId: Id });
 /** About the countdown that the caller saw, so that a repeat does nothing. */
 const InRound = InBooth.extend({ round: z.int() });
-const Seating = z.object({
+const Leaving = z.object({
+  /** It holds even if the booth has filled, stopped or reached Strip Lab since the caller looked. */
+  leaveEffect: LeaveEffect.optional(),
+});
+const Seating = Leaving.extend({
   /** An IANA name. The host's decides the date on the print. */
   timeZone: z.string().max(64),
   /** Give up a seat held elsewhere, but only if this succeeds. */
@@ -137,7 +142,7 @@ export const commands = {
     reply: Snapshot,
   },
   /** Leaves, steps out of Strip Lab or, for a waiting host, closes the booth. */
-  "booth:leave": { input: InBooth, reply: Done },
+  "booth:leave": { input: InBooth.extend(Leaving.shape), reply: Done },
   "offer:decline": { input: InBooth, reply: Done },
   "seat:status": {
     input: InBooth.extend({
@@ -149,7 +154,7 @@ export const commands = {
   },
   /** The host of a Private booth fills its empty seats with practice guests. */
   "booth:practise": { input: InBooth, reply: Snapshot },
-  /** The host removes a guest for good. */
+  /** The host removes a guest, and the booth gets a new code. */
   "seat:remove": { input: InBooth.extend({ userId: Id }), reply: Snapshot },
   /** The host replaces the code, if it is still this one. */
   "booth:newCode": {
@@ -199,6 +204,7 @@ export const commands = {
     reply: Snapshot,
   },
   "cut:unlock": { input: InBooth, reply: Snapshot },
+  /** A "private" that comes after the host's Confirm makes the strip private. */
   "lab:choose": {
     input: InBooth.extend({ visibility: Visibility }),
     reply: Snapshot,

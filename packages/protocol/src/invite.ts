@@ -8,6 +8,8 @@ const ByCode = z.object({ code: z.string().max(100) });
 export const InviteStatus = z.object({
   state: z.enum(["open", "full", "ended"]).catch("open"),
   seatsFilled: z.int(),
+  /** Only the invite has ended: its booth goes on under a new code. */
+  isReplaced: z.boolean().optional(),
 });
 export type InviteStatus = z.infer<typeof InviteStatus>;
 

@@ -16,7 +16,16 @@ export type Handlers = {
 const done = () => ({});
 
 export const createHandlers = (
-  { seating, booths, lockedCuts, presence, reactions }: Services,
+  {
+    seating,
+    codes,
+    offers,
+    removals,
+    booths,
+    lockedCuts,
+    presence,
+    reactions,
+  }: Services,
   lobbyFeed: LobbyFeed,
 ): Handlers => ({
   "booth:sync": (caller, request) => presence.sync(caller, request),
@@ -26,13 +35,13 @@ export const createHandlers = (
   "booth:wayBack": async (caller, { boothId }) => ({
     way: await seating.wayBack(caller, boothId),
   }),
-  "booth:newCode": (caller, request) => seating.renewCode(caller, request),
+  "booth:newCode": (caller, request) => codes.renew(caller, request),
   "booth:join": (caller, request) => seating.join(caller, request),
   "booth:resume": (caller, request) => seating.resume(caller, request),
-  "booth:leave": (caller, { boothId }) =>
-    booths.leave(caller, boothId).then(done),
+  "booth:leave": (caller, { boothId, leaveEffect }) =>
+    booths.leave(caller, boothId, leaveEffect).then(done),
   "offer:decline": (caller, { boothId }) =>
-    seating.declineOffer(caller, boothId).then(done),
+    offers.decline(caller, boothId).then(done),
   "seat:status": ({ userId, connection }, { boothId, ...status }) =>
     booths.act(boothId, {
       type: "status",
@@ -42,8 +51,7 @@ export const createHandlers = (
     }),
   "booth:practise": ({ userId }, { boothId }) =>
     booths.act(boothId, { type: "practise", userId }),
-  "seat:remove": ({ userId }, { boothId, userId: targetId }) =>
-    booths.act(boothId, { type: "remove", userId, targetId }),
+  "seat:remove": (caller, request) => removals.remove(caller, request),
   "seat:free": ({ userId }, { boothId, userId: targetId }) =>
     booths.act(boothId, { type: "freeStalled", userId, targetId }),
   "seat:react": (caller, request) => reactions.send(caller, request).then(done),
@@ -65,8 +73,7 @@ export const createHandlers = (
   "cut:lock": (caller, request) => lockedCuts.lock(caller, request),
   "cut:unlock": ({ userId }, { boothId }) =>
     booths.act(boothId, { type: "unlock", userId }),
-  "lab:choose": ({ userId }, { boothId, visibility }) =>
-    booths.act(boothId, { type: "choose", userId, visibility }),
+  "lab:choose": (caller, request) => booths.choose(caller, request),
   "lab:decorate": (caller, { boothId, stickers }) =>
     booths.decorate(caller, boothId, stickers),
   "lab:pass": ({ userId }, { boothId }) =>

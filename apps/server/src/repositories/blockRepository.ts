@@ -50,10 +50,16 @@ export class BlockRepository {
     return rows.map(toPerson);
   }
 
+  /** The blocks, either way, between the user and any of `otherIds`. */
+  async between(userId: string, otherIds: string[]) {
+    return otherIds.length === 0
+      ? []
+      : selectBetween(this.db, { userId, otherIds });
+  }
+
   /** Those of `otherIds` whom the user has blocked, or who have blocked the user. */
   async among(userId: string, otherIds: string[]): Promise<string[]> {
-    if (otherIds.length === 0) return [];
-    const rows = await selectBetween(this.db, { userId, otherIds });
+    const rows = await this.between(userId, otherIds);
     return rows.map((row) =>
       row.userId === userId ? row.blockedId : row.userId,
     );

@@ -43,6 +43,13 @@ export const selectIdByCode = compiledOnce(
       .where("code", "=", code)
       .where((eb) =>
         eb("closedAt", "is", null).or("closedAt", ">", closedAfter),
+      )
+      .unionAll(
+        db
+          .selectFrom("replacedCodes")
+          .select("boothId as id")
+          .where("code", "=", code)
+          .where("replacedAt", ">", closedAfter),
       ),
 );
 

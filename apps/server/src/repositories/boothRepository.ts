@@ -25,13 +25,39 @@ export class BoothRepository {
     return row && this.complete(row);
   }
 
-  /** The booth that holds a code: an open one, or one that closed after `closedAfter`. */
+  /** The booth that holds a code: its own, or one that it gave up after `closedAfter`. */
   async idByCode(
     code: string,
     closedAfter: number,
   ): Promise<string | undefined> {
     const [row] = await queries.selectIdByCode(this.db, { code, closedAfter });
     return row?.id;
+  }
+
+  /** Keeps the booth's code for it, once it has another. */
+  async restCode(
+    { id: boothId, code }: BoothRecord,
+    replacedAt: number,
+  ): Promise<void> {
+    await this.db
+      .insertInto("replacedCodes")
+      .values({ code, boothId, replacedAt })
+      .onConflict((conflict) =>
+        conflict.column("code").doUpdateSet({ boothId, replacedAt }),
+      )
+      .execute();
+  }
+
+  async idsRemovedFrom(userId: string): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("booths")
+      .select("id")
+      // A literal, so that the planner can use the partial index.
+      .where("departures", "like", sql.lit("%removed%"))
+      .where("departures", "like", `%"${userId}":"removed"%`)
+      .orderBy("id")
+      .execute();
+    return rows.map((row) => row.id);
   }
 
   async idWaitingAgain(stripId: string): Promise<string | undefined> {

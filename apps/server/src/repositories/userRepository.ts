@@ -52,7 +52,7 @@ export class UserRepository {
       .executeTakeFirst();
   }
 
-  /** Marks for deletion the older users with only a name who have no strip and no seat. */
+  /** Marks for deletion the older users with only a name who have no strip, seat or open report. */
   async retireUnused(createdBefore: number): Promise<string[]> {
     const rows = await this.db
       .updateTable("users")
@@ -69,7 +69,19 @@ export class UserRepository {
           .select("boothId")
           .whereRef("userId", "=", "users.id")
           .where("status", "!=", "done");
-        return eb.not(eb.exists(strips).or(eb.exists(seats)));
+        const reports = (column: "reporterId" | "subjectId") =>
+          eb
+            .selectFrom("reports")
+            .select(column)
+            .whereRef(column, "=", "users.id");
+        return eb.not(
+          eb.or([
+            eb.exists(strips),
+            eb.exists(seats),
+            eb.exists(reports("reporterId")),
+            eb.exists(reports("subjectId")),
+          ]),
+        );
       })
       .returning("id")
       .execute();

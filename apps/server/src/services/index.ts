@@ -2,6 +2,10 @@ import { SeatingService } from "./booth/seatingService";
 import { AppErrorService } from "./runtime/appErrorService";
 import { BoothChanges } from "./booth/boothChanges";
 import { BoothService } from "./booth/boothService";
+import { CodeService } from "./booth/codeService";
+import { MoveService } from "./booth/moveService";
+import { OfferService } from "./booth/offerService";
+import { RemovalService } from "./booth/removalService";
 import { ConfirmService } from "./strip/confirmService";
 import { CutRemovalService } from "./strip/cutRemovalService";
 import type { Dependencies } from "./dependencies";
@@ -53,9 +57,12 @@ export function createServices(deps: Dependencies) {
   const wallets = new WalletService(deps);
 
   const presence = new PresenceService(deps, changes);
-  const booths = new BoothService(deps, changes);
-  const seating = new SeatingService(deps, changes, tries);
-  const practice = new PracticeService(changes, seating);
+  const codes = new CodeService(deps, changes, tries);
+  const offers = new OfferService(deps, changes);
+  const moves = new MoveService(deps, changes, codes);
+  const removals = new RemovalService(deps, changes, codes, offers);
+  const seating = new SeatingService(deps, moves, codes, offers);
+  const practice = new PracticeService(changes, codes);
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
   const limits = new LimitService(deps);
@@ -65,6 +72,7 @@ export function createServices(deps: Dependencies) {
 
   const pictures = new StripPictureService(files, quota);
   const strips = new StripService(deps, files);
+  const booths = new BoothService(deps, changes, strips);
   const confirms = new ConfirmService(deps, changes, pictures, strips);
   const cutRemovals = new CutRemovalService(
     deps,
@@ -73,7 +81,14 @@ export function createServices(deps: Dependencies) {
     pictures,
     strips,
   );
-  const safety = new SafetyService(deps, changes, files, strips, tries);
+  const safety = new SafetyService(
+    deps,
+    changes,
+    removals,
+    files,
+    strips,
+    tries,
+  );
   const accountStatus = new AccountStatusService(
     deps,
     sessions,
@@ -84,12 +99,20 @@ export function createServices(deps: Dependencies) {
   const nameOnly = new NameOnlyService(
     deps,
     changes,
+    codes,
     seating,
     sessions,
     accountStatus,
     tries,
   );
-  const merges = new MergeService(deps, changes, sessions, strips, files);
+  const merges = new MergeService(
+    deps,
+    changes,
+    removals,
+    sessions,
+    strips,
+    files,
+  );
   const jobs = new JobService(
     deps,
     changes,
@@ -105,6 +128,7 @@ export function createServices(deps: Dependencies) {
     seating,
     booths,
     changes,
+    codes,
     confirms,
     cutRemovals,
     handovers,
@@ -114,12 +138,14 @@ export function createServices(deps: Dependencies) {
     merges,
     metrics,
     nameOnly,
+    offers,
     orphans,
     passwords,
     practice,
     presence,
     profiles,
     reactions,
+    removals,
     resets,
     safety,
     sessions,

@@ -1,5 +1,6 @@
 import {
   isRefusal,
+  leaveEffectOf,
   Refusal,
   type Booth,
   type BoothKind,
@@ -40,11 +41,6 @@ export interface SeatingOptions {
 
 export const deviceTimeZone = (): string =>
   Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-const seating = (options: SeatingOptions) => ({
-  ...options,
-  timeZone: deviceTimeZone(),
-});
 
 /** Everything that I can do to a booth. The results, and everyone else's, go to the tracker. */
 export class BoothService {
@@ -104,21 +100,21 @@ export class BoothService {
 
   open(kind: BoothKind, frameStyleId: string, options: SeatingOptions = {}) {
     const boothId = this.newId();
-    const input = { boothId, kind, frameStyleId, ...seating(options) };
+    const input = { boothId, kind, frameStyleId, ...this.seating(options) };
     return this.askForSeat("booth:open", input, ({ id }) => id === boothId);
   }
 
   join(to: CommandInput<"booth:join">["to"], options: SeatingOptions = {}) {
     return this.askForSeat(
       "booth:join",
-      { to, ...seating(options) },
+      { to, ...this.seating(options) },
       ({ id, code }) =>
         "code" in to ? to.code.toUpperCase().includes(code) : to.boothId === id,
     );
   }
 
   sameFourAgain(stripId: string, options: SeatingOptions = {}) {
-    const input = { boothId: this.newId(), stripId, ...seating(options) };
+    const input = { boothId: this.newId(), stripId, ...this.seating(options) };
     return this.askForSeat(
       "booth:again",
       input,
@@ -127,7 +123,11 @@ export class BoothService {
   }
 
   reopen(expiredId: string, options: SeatingOptions = {}) {
-    const input = { boothId: this.newId(), expiredId, ...seating(options) };
+    const input = {
+      boothId: this.newId(),
+      expiredId,
+      ...this.seating(options),
+    };
     return this.askForSeat(
       "booth:reopen",
       input,
@@ -140,7 +140,7 @@ export class BoothService {
   }
 
   resume(boothId: string, options: SeatingOptions = {}) {
-    const input = { boothId, ...seating(options) };
+    const input = { boothId, ...this.seating(options) };
     return this.askForSeat("booth:resume", input, ({ id }) => id === boothId);
   }
 
@@ -151,7 +151,10 @@ export class BoothService {
 
   async leave(): Promise<void> {
     const { boothId } = this.here();
-    await this.realtime.request("booth:leave", { boothId });
+    await this.realtime.request("booth:leave", {
+      boothId,
+      leaveEffect: this.leaveEffect,
+    });
     this.tracker.end({ boothId, reason: "left" });
   }
 
@@ -216,8 +219,9 @@ export class BoothService {
     return this.send("cut:unlock", this.here());
   }
 
-  choose(visibility: Visibility) {
-    return this.send("lab:choose", { ...this.here(), visibility });
+  /** With the booth's id, it can still be sent once the host has confirmed. */
+  choose(visibility: Visibility, boothId = this.here().boothId) {
+    return this.send("lab:choose", { boothId, visibility });
   }
 
   decorate(stickers: Stickers) {
@@ -226,6 +230,20 @@ export class BoothService {
 
   passHosting() {
     return this.send("lab:pass", this.here());
+  }
+
+  /** What my screen says that leaving does. The booth may have changed by the time the server hears. */
+  private get leaveEffect() {
+    const { booth, mySeat } = this.tracker;
+    return booth && mySeat ? leaveEffectOf(booth, mySeat.person.id) : undefined;
+  }
+
+  private seating(options: SeatingOptions) {
+    return {
+      ...options,
+      leaveEffect: this.leaveEffect,
+      timeZone: deviceTimeZone(),
+    };
   }
 
   private here(): { boothId: string } {
@@ -253,7 +271,7 @@ export class BoothService {
   /** The server may have seated me though its answer was lost. The next sync gives that seat up. */
   private async askForSeat<C extends SnapshotCommand>(
     command: C,
-    input: CommandInput<C>,
+    input: CommandInput<C> & SeatingOptions,
     isAskedFor: (booth: Booth) => boolean,
   ): Promise<Booth> {
     this.isUnwanted = null;
@@ -263,6 +281,11 @@ export class BoothService {
       if (!isRefusal(error, "offline")) throw error;
       const { booth } = this.tracker;
       if (booth && isAskedFor(booth)) return booth;
+      if (input.leaveCurrent) {
+        // The old seat may be gone for good, so this cannot be called off: the new one is kept.
+        void this.realtime.wake();
+        throw error;
+      }
       this.isUnwanted = isAskedFor;
       void this.sync();
       throw new Refusal(

@@ -1,5 +1,6 @@
 import {
   AWAY_LIMIT_MS,
+  leaveEffectOf,
   SEAT_COUNT,
   WAITING_LIMIT_MS,
   type Booth,
@@ -40,8 +41,8 @@ export function roomNewsWordsOf(
     .join(" ");
 }
 
-const closesBooth = ({ booth, isHost }: BoothRoom) =>
-  isHost && booth.state === "waiting";
+const closesBooth = ({ booth, mySeat }: BoothRoom) =>
+  leaveEffectOf(booth, mySeat.person.id) === "close_booth";
 
 export const leaveLabelOf = (room: BoothRoom): string =>
   closesBooth(room) ? "Close booth" : "Leave booth";

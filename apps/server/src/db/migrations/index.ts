@@ -3,6 +3,7 @@ import * as accounts from "./accounts";
 import * as booths from "./booths";
 import * as looks from "./looks";
 import * as practiceGuests from "./practiceGuests";
+import * as replacedCodes from "./replacedCodes";
 import * as rounds from "./rounds";
 import * as safety from "./safety";
 import * as stripPoses from "./stripPoses";
@@ -24,4 +25,5 @@ export const migrations: Record<string, Migration> = {
   "0009-practice-guests": practiceGuests,
   "0010-strip-poses": stripPoses,
   "0011-looks": looks,
+  "0012-replaced-codes": replacedCodes,
 };

@@ -78,5 +78,6 @@ export interface BoothTables {
   booths: BoothRow;
   seats: SeatRow;
   takes: TakeRow;
+  replacedCodes: { code: string; boothId: string; replacedAt: number };
   offers: { userId: string; boothId: string };
 }

@@ -59,19 +59,20 @@ export function reportStatus(
   const connection = seat.connections.find(({ id }) => id === connectionId);
   if (!connection) return;
   const wasLooking = attentionOf(seat) === "booth";
+  const wasReady = isReady(seat);
   connection.ready = ready;
   connection.attention = attention;
   if (connection !== cameraOf(seat)) return;
 
   seat.progress = progress;
-  if (attention === "booth") {
-    if (!wasLooking) seat.hereSince = now;
-  } else if (isShooter(seat)) {
+  const isLooking = attention === "booth";
+  const hasLostCamera = wasReady && !ready;
+  if (isLooking && (!wasLooking || hasLostCamera)) seat.hereSince = now;
+  if (isShooter(seat) && (!isLooking || hasLostCamera))
     waitForShooter(booth, now);
-  }
 }
 
-/** A shooter who looks away stops the time to pose, while the round still waits for anyone. */
+/** A shooter who looks away or loses the camera stops the time to pose, while the round still waits for anyone. */
 function waitForShooter(booth: BoothRecord, now: number): void {
   const { phase } = booth;
   if (phase.kind !== "timed" || !isPoseTime(phase, now)) return;
@@ -94,7 +95,7 @@ export function countdownDueAt(booth: BoothRecord): number {
     if (isReady(seat)) return filledAt;
     // Capped, so that a link that keeps dropping cannot restart the wait for ever.
     const since = Math.min(seat.hereSince, phase.calledAt + AWAY_LIMIT_MS);
-    return Math.max(since, filledAt) + CAMERA_WAIT_MS;
+    return Math.max(since, phase.calledAt, filledAt) + CAMERA_WAIT_MS;
   };
   return Math.max(filledAt, ...seats.filter(isShooter).map(readyAt));
 }
@@ -158,8 +159,10 @@ export function release(booth: BoothRecord, userId: string): void {
 export function sitOut(
   booth: BoothRecord,
   { userId, sitsOut }: { userId: string; sitsOut: boolean },
+  now: number,
 ): void {
   const seat = shootingSeat(booth, userId);
+  if (!sitsOut && !isShooter(seat)) seat.hereSince = now;
   seat.sitsOut = sitsOut;
   if (!sitsOut) seat.cut = null;
 }

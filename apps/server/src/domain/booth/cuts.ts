@@ -109,8 +109,9 @@ export function lock(booth: BoothRecord, { userId, cut, seen }: Lock): void {
   if (isFull && booth.seats.every((each) => each.cut)) enterLab(booth);
 }
 
-export function unlock(booth: BoothRecord, userId: string): void {
+export function unlock(booth: BoothRecord, userId: string, now: number): void {
   const seat = requireSeat(booth, userId);
   requireState(booth, "waiting", "shooting");
+  if (seat.cut) seat.hereSince = now;
   seat.cut = null;
 }

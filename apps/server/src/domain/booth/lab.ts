@@ -31,6 +31,15 @@ export function choose(
   userId: string,
   visibility: Visibility,
 ): void {
+  if (booth.endReason === "archived" && seatOf(booth, userId)) {
+    // It crossed the host's Confirm. Only the careful choice may still be carried out.
+    if (visibility === "private" || visibility === booth.visibilityDraft)
+      return;
+    throw new Refusal(
+      "booth_moved_on",
+      "The host had already confirmed. You can show the strip from its page.",
+    );
+  }
   requireSeat(booth, userId);
   requireState(booth, "lab");
   booth.visibilityDraft = visibility;

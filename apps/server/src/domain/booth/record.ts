@@ -66,7 +66,7 @@ export interface SeatRecord {
   left: boolean;
   /** In order of use: the last one holds the camera. Empty while away. */
   connections: SeatConnection[];
-  /** Since when the device with the camera has been looking. */
+  /** When the wait for its camera begins: it came to look, joined in or lost the camera. */
   hereSince: number;
   /** The last sign of life from any connection that has dropped. */
   lastHeardAt: number;

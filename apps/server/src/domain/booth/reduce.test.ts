@@ -216,8 +216,9 @@ describe("cuts", () => {
 
   test("after 3 minutes a locked seat can free an unlocked one", () => {
     const s = BoothScript.full()
+      .ready(...FOUR)
       .lock("ben", "cleo")
-      .pass(STALL_LIMIT_MS - 1);
+      .pass(POSE_MS + COUNTDOWN_MS + STALL_LIMIT_MS - 1);
     const free = (userId, targetId) =>
       s.act({ type: "freeStalled", userId, targetId });
     expect(() => free("ben", "ada")).toThrow("3 minutes");

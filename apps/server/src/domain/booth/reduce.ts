@@ -49,23 +49,23 @@ import {
   type Attendance,
 } from "./presence";
 import type { BackdropTake, BoothRecord, Joiner, Take } from "./record";
+import { bar, block, reassign, remove } from "./removals";
 import {
-  block,
   changeCode,
   changeProfile,
   erase,
   freeStalled,
   join,
   leave,
-  reassign,
-  remove,
   type CodeChange,
+  type Leaving,
 } from "./seating";
 import { changeStyle, type StyleChange } from "./style";
 
 export type BoothAction =
   | ({ type: "join" | "resume" } & Joiner)
-  | { type: "leave" | "erase" | "unlock" | "release"; userId: string }
+  | ({ type: "leave" } & Leaving)
+  | { type: "bar" | "erase" | "unlock" | "release"; userId: string }
   | {
       type: "remove" | "block" | "freeStalled";
       userId: string;
@@ -98,10 +98,13 @@ export type BoothPlan = Pick<
   BoothRecord,
   "id" | "code" | "kind" | "frameStyleId" | "againOf"
 > &
-  Partial<Pick<BoothRecord, "lookId" | "title" | "isStyleFixed">>;
+  Partial<Pick<BoothRecord, "lookId" | "title" | "isStyleFixed">> & {
+    /** Those who were removed from the booth that this one follows. */
+    removedIds?: string[];
+  };
 
 export function openBooth(
-  plan: BoothPlan,
+  { removedIds = [], ...plan }: BoothPlan,
   host: Joiner,
   now: number,
 ): BoothRecord {
@@ -117,7 +120,11 @@ export function openBooth(
     stickers: Array.from({ length: STICKER_PLACES }, () => null),
     seats: [],
     practiceGuests: [],
-    departures: {},
+    departures: Object.fromEntries(
+      removedIds
+        .filter((id) => id !== host.person.id)
+        .map((id) => [id, "removed"]),
+    ),
     listed: false,
     createdAt: now,
     waitingSince: now,
@@ -157,7 +164,7 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "resume":
       return resume(booth, action, now);
     case "leave":
-      return leave(booth, action.userId, now);
+      return leave(booth, action, now);
     case "erase":
       return erase(booth, action.userId, now);
     case "remove":
@@ -165,7 +172,9 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "block":
       return block(booth, action, now);
     case "reassign":
-      return reassign(booth, action.userId, action.person);
+      return reassign(booth, action, now);
+    case "bar":
+      return bar(booth, action.userId, now);
     case "changeCode":
       return changeCode(booth, action);
     case "changeProfile":
@@ -205,7 +214,7 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "release":
       return release(booth, action.userId);
     case "sitOut":
-      return sitOut(booth, action);
+      return sitOut(booth, action, now);
     case "shootAgain":
       return shootAgain(booth, action, now);
     case "fired":
@@ -219,7 +228,7 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "lock":
       return lock(booth, action);
     case "unlock":
-      return unlock(booth, action.userId);
+      return unlock(booth, action.userId, now);
     case "choose":
       return choose(booth, action.userId, action.visibility);
     case "passHosting":

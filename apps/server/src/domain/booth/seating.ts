@@ -1,9 +1,10 @@
 import {
-  isBeforeLab,
+  leaveEffectOf,
   Refusal,
   SEAT_COUNT,
   stallLimitAt,
   type EndReason,
+  type LeaveEffect,
   type Person,
 } from "@booth/protocol";
 import { callRound } from "./countdown";
@@ -11,6 +12,7 @@ import { timesOf } from "./phase";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord, SeatRecord } from "./record";
 import {
+  isRemoved,
   isSeated,
   longestSeated,
   requireHost,
@@ -29,7 +31,7 @@ export function join(booth: BoothRecord, joiner: Joiner, now: number): void {
   const { person, timeZone, connection } = joiner;
   if (!isSeated(booth, person.id)) {
     if (booth.state === "closed") throw new Refusal("booth_ended");
-    if (booth.departures[person.id] === "removed") {
+    if (isRemoved(booth, person.id)) {
       throw new Refusal("barred", "The host removed you from this booth.");
     }
     if (booth.state !== "waiting") throw new Refusal("booth_full");
@@ -76,49 +78,27 @@ export function fill(booth: BoothRecord, now: number): void {
   callRound(booth, now);
 }
 
-export function leave(booth: BoothRecord, userId: string, now: number): void {
+export interface Leaving {
+  userId: string;
+  leaveEffect?: LeaveEffect;
+}
+
+export function leave(
+  booth: BoothRecord,
+  { userId, leaveEffect = leaveEffectOf(booth, userId) }: Leaving,
+  now: number,
+): void {
   const seat = seatOf(booth, userId);
   if (!seat || seat.left) return;
-  if (booth.state === "lab") {
+  if (!leaveEffect) {
     standUp(seat);
-  } else if (booth.state === "waiting" && booth.hostId === userId) {
+  } else if (booth.state === "lab") {
+    // It crossed the fourth lock, and they were told that their cut would go.
+    erase(booth, userId, now);
+  } else if (leaveEffect === "close_booth" && booth.hostId === userId) {
     close(booth, "host_left", now);
   } else {
     vacate(booth, [seat], "left", now);
-  }
-}
-
-export function remove(
-  booth: BoothRecord,
-  { userId, targetId }: { userId: string; targetId: string },
-  now: number,
-): void {
-  requireHost(booth, userId);
-  requireState(booth, "waiting", "shooting");
-  if (targetId === userId) {
-    throw new Refusal("bad_request", "Leave the booth to give up your seat.");
-  }
-  const practising = booth.practiceGuests.findIndex(
-    ({ id }) => id === targetId,
-  );
-  if (practising !== -1) {
-    booth.practiceGuests.splice(practising, 1);
-    return vacate(booth, [], "removed", now);
-  }
-  const target = seatOf(booth, targetId);
-  if (target) vacate(booth, [target], "removed", now);
-  // A guest who left a moment before must not come back either.
-  else if (booth.departures[targetId]) booth.departures[targetId] = "removed";
-}
-
-/** A host's block removes the guest. Anyone else chooses for themselves whether to leave. */
-export function block(
-  booth: BoothRecord,
-  removal: { userId: string; targetId: string },
-  now: number,
-): void {
-  if (isBeforeLab(booth) && booth.hostId === removal.userId) {
-    remove(booth, removal, now);
   }
 }
 
@@ -129,23 +109,6 @@ export function changeCode(
   requireHost(booth, userId);
   if (booth.code === oldCode) booth.code = code;
 }
-
-/** A closed booth with nobody in it. It holds a replaced code, which then rests like any other. */
-export const holderOfOldCode = (
-  booth: BoothRecord,
-  id: string,
-  now: number,
-): BoothRecord => ({
-  ...booth,
-  id,
-  state: "closed",
-  closedAt: now,
-  endReason: "emptied",
-  againOf: null,
-  listed: false,
-  seats: [],
-  departures: {},
-});
 
 /** Whoever lost a seat by being away or slow needs no code to take one again, nor to repeat that. */
 export const mayRejoin = (booth: BoothRecord, userId: string): boolean =>
@@ -159,17 +122,6 @@ export const mayReopen = (booth: BoothRecord, userId: string): boolean =>
 export function changeProfile(booth: BoothRecord, person: Person): void {
   const seat = seatOf(booth, person.id);
   if (seat) Object.assign(seat.person, person);
-}
-
-/** A seat passes to the account that its holder has become part of. */
-export function reassign(
-  booth: BoothRecord,
-  userId: string,
-  person: Person,
-): void {
-  const seat = seatOf(booth, userId);
-  if (seat) seat.person = person;
-  if (booth.hostId === userId) booth.hostId = person.id;
 }
 
 export function freeStalled(
@@ -191,7 +143,7 @@ export function freeStalled(
 
 /** Takes every trace of a person out of a booth, finished or not. */
 export function erase(booth: BoothRecord, userId: string, now: number): void {
-  leave(booth, userId, now);
+  leave(booth, { userId }, now);
   Reflect.deleteProperty(booth.departures, userId);
   booth.seats = booth.seats.filter((seat) => seat.person.id !== userId);
   if (booth.state === "lab" && booth.seats.length === 0) {

@@ -14,6 +14,12 @@ export const seatOf = (booth: BoothRecord, userId: string) =>
 export const isSeated = (booth: BoothRecord, userId: string): boolean =>
   seatOf(booth, userId)?.left === false;
 
+export const isRemoved = (booth: BoothRecord, userId: string): boolean =>
+  booth.departures[userId] === "removed";
+
+export const othersIn = (booth: BoothRecord, userId: string): string[] =>
+  booth.seats.map((seat) => seat.person.id).filter((id) => id !== userId);
+
 export const isPresent = (seat: SeatRecord): boolean =>
   seat.connections.length > 0;
 

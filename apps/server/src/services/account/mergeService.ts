@@ -2,6 +2,7 @@ import { Refusal, type Account, type Merge } from "@booth/protocol";
 import { toPerson } from "../../repositories/personRow";
 import { toAccount, type User } from "../../repositories/userRepository";
 import type { BoothChanges, BoothTransaction } from "../booth/boothChanges";
+import type { RemovalService } from "../booth/removalService";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
 import type { StripService } from "../strip/stripService";
@@ -15,6 +16,7 @@ export class MergeService {
   constructor(
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
+    private readonly removals: RemovalService,
     private readonly sessions: SessionService,
     private readonly strips: StripService,
     private readonly files: MediaService,
@@ -69,7 +71,7 @@ export class MergeService {
     return { user: { ...nameOnly, ...changes }, stripIds: [], unusedKey };
   }
 
-  /** An account in use keeps its profile, and gains the seats, strips, blocks and reports. */
+  /** An account in use keeps its profile, and gains the seats, removals, strips, blocks and reports. */
   private async absorb(tx: BoothTransaction, nameOnly: User, owner: User) {
     if (
       (await sitsInTheWayOf(tx, nameOnly, owner)) ||
@@ -79,13 +81,9 @@ export class MergeService {
     }
     const userId = nameOnly.id;
     const person = toPerson({ ...owner, personId: owner.id });
-    const boothIds = await tx.booths.idsOf(userId, ["seated", "out", "done"]);
-    for (const id of boothIds.sort()) {
-      const booth = await tx.booths.lock(id);
-      if (booth) await tx.apply(booth, { type: "reassign", userId, person });
-    }
     const offer = await tx.offers.findOpen(userId);
     if (offer) await tx.offers.make(owner.id, offer.boothId);
+    await this.removals.followMerge(tx, userId, person);
 
     const stripIds = await tx.merges.moveStrips(userId, owner.id);
     await tx.merges.copyBlocks(userId, owner.id);

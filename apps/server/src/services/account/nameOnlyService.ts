@@ -8,6 +8,7 @@ import {
 } from "@booth/protocol";
 import { seatsFilled } from "../../domain/booth/seating";
 import type { BoothChanges } from "../booth/boothChanges";
+import type { CodeService } from "../booth/codeService";
 import type { SeatingService } from "../booth/seatingService";
 import type { Dependencies } from "../dependencies";
 import type { TryLimiter } from "../runtime/tryLimiter";
@@ -29,6 +30,7 @@ export class NameOnlyService {
   constructor(
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
+    private readonly codes: CodeService,
     private readonly seating: SeatingService,
     private readonly sessions: SessionService,
     private readonly accountStatus: AccountStatusService,
@@ -36,10 +38,13 @@ export class NameOnlyService {
   ) {}
 
   async status(code: string, address: string): Promise<InviteStatus> {
-    const boothId = await this.seating.lookUp({ address }, code);
-    const booth = await this.deps.store.booths.find(boothId);
+    const invite = await this.codes.lookUp({ address }, code);
+    const booth = await this.deps.store.booths.find(invite.boothId);
     if (!booth || booth.state === "closed") {
       return { state: "ended", seatsFilled: 0 };
+    }
+    if (booth.code !== invite.code) {
+      return { state: "ended", seatsFilled: 0, isReplaced: true };
     }
     const state = booth.state === "waiting" ? "open" : "full";
     return { state, seatsFilled: seatsFilled(booth) };
@@ -51,9 +56,9 @@ export class NameOnlyService {
     { displayName, secret, timeZone }: SitDown,
     address: string,
   ): Promise<Session & { booth: Booth }> {
-    const boothId = await this.seating.lookUp({ address }, code);
+    const invite = await this.codes.lookUp({ address }, code);
     await this.tries.spend([signUpsFrom(address)]);
-    const id = userIdOf(boothId, secret);
+    const id = userIdOf(invite.boothId, secret);
 
     return this.changes.transact(async (tx) => {
       const createdAt = this.deps.clock.now();
@@ -61,7 +66,7 @@ export class NameOnlyService {
       // They have made an account since, which this secret must not open.
       if (!user) throw new Refusal("unauthorized");
       const session = await this.sessions.open(tx, user);
-      const booth = await this.seating.seatNewcomer(tx, boothId, {
+      const booth = await this.seating.seatNewcomer(tx, invite, {
         userId: id,
         timeZone,
       });

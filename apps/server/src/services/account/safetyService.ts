@@ -1,6 +1,7 @@
 import { Refusal, type Person, type Report } from "@booth/protocol";
 import type { Repositories } from "../../repositories/store";
 import type { BoothChanges } from "../booth/boothChanges";
+import type { RemovalService } from "../booth/removalService";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
 import type { Caller } from "./sessionService";
@@ -14,6 +15,7 @@ export class SafetyService {
   constructor(
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
+    private readonly removals: RemovalService,
     private readonly files: MediaService,
     private readonly strips: StripService,
     private readonly tries: TryLimiter,
@@ -45,21 +47,11 @@ export class SafetyService {
 
   async block(caller: Caller, personId: string) {
     const { userId } = caller;
-    const { clock, publisher } = this.deps;
-    const seat = await this.changes.transact(async (tx) => {
+    await this.changes.transact(async (tx) => {
       await requireOther(tx, caller, personId);
-      await tx.blocks.add(userId, personId, clock.now());
-      const [id] = await tx.booths.idsOf(userId, ["seated"]);
-      const booth = id && (await tx.booths.lock(id));
-      if (!booth) return null;
-      await tx.apply(booth, { type: "block", userId, targetId: personId });
-      return { boothId: id, wasOffered: await tx.offers.remove(personId, id) };
+      await tx.blocks.add(userId, personId, this.deps.clock.now());
+      await this.removals.followBlock(tx, userId, personId);
     });
-    if (seat) {
-      const { boothId, wasOffered } = seat;
-      publisher.block(boothId, userId, personId);
-      if (wasOffered) publisher.toUsers([personId], "offer:ended", { boothId });
-    }
     return this.announceBlocks(caller);
   }
 

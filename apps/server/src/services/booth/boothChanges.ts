@@ -12,6 +12,8 @@ export interface BoothTransaction extends Repositories {
   /** Reduces and saves a booth that this transaction has locked. */
   apply(booth: BoothRecord, action: BoothAction): Promise<BoothRecord>;
   insert(booth: BoothRecord): Promise<void>;
+  /** For telling people of anything besides a booth's change. */
+  afterCommit(publish: () => void): void;
   /** Sends a preview along with the news of the lock that this transaction has just applied. */
   attachPreview(preview: Uint8Array): void;
 }
@@ -37,10 +39,18 @@ export class BoothChanges {
   }
 
   dispatch(boothId: string, action: BoothAction): Promise<BoothRecord> {
+    return this.withBooth(boothId, (tx, booth) => tx.apply(booth, action));
+  }
+
+  /** One transaction, which begins by locking the booth. */
+  withBooth<T>(
+    boothId: string,
+    work: (tx: BoothTransaction, booth: BoothRecord) => Promise<T>,
+  ): Promise<T> {
     return this.transact(async (tx) => {
       const booth = await tx.booths.lock(boothId);
       if (!booth) throw new Refusal("no_such_booth");
-      return tx.apply(booth, action);
+      return work(tx, booth);
     });
   }
 
@@ -63,8 +73,10 @@ export class BoothChanges {
   async transact<T>(work: (tx: BoothTransaction) => Promise<T>): Promise<T> {
     const { store, clock } = this.deps;
     let changes: BoothChange[] = [];
+    let publications: (() => void)[] = [];
     const result = await store.transaction((repositories) => {
       changes = [];
+      publications = [];
       const save = async (before: BoothRecord | null, after: BoothRecord) => {
         await repositories.booths.save(before, after);
         changes.push({ before, after });
@@ -76,6 +88,7 @@ export class BoothChanges {
           const change = changes.at(-1);
           if (change) change.preview = preview;
         },
+        afterCommit: (publish) => void publications.push(publish),
         async apply(booth, action) {
           const next = reduce(booth, action, clock.now());
           if (next !== booth) await save(booth, next);
@@ -84,6 +97,7 @@ export class BoothChanges {
       });
     });
 
+    for (const publish of publications) publish();
     // Last first: someone who moves hears of the new seat before the old one ends.
     for (const change of changes.toReversed()) {
       this.announcer.announce(change);

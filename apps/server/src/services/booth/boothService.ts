@@ -3,6 +3,7 @@ import {
   type Addition,
   type Booth,
   type CommandRequest,
+  type LeaveEffect,
   type Stickers,
 } from "@booth/protocol";
 import type { BoothAction } from "../../domain/booth/reduce";
@@ -12,12 +13,14 @@ import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "../dependencies";
 import { additionsOf, type Buyer } from "../account/additions";
 import type { Caller } from "../account/sessionService";
+import type { StripService } from "../strip/stripService";
 
 /** What a member can do in a booth. The reducer checks their seat and role. */
 export class BoothService {
   constructor(
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
+    private readonly strips: StripService,
   ) {}
 
   async act(
@@ -30,10 +33,14 @@ export class BoothService {
   }
 
   /** Leaving is the same to a stranger as to a member who has already left. */
-  async leave({ userId }: Caller, boothId: string): Promise<void> {
+  async leave(
+    { userId }: Caller,
+    boothId: string,
+    leaveEffect?: LeaveEffect,
+  ): Promise<void> {
     await this.changes.transact(async (tx) => {
       const booth = await tx.booths.lock(boothId);
-      if (booth) await tx.apply(booth, { type: "leave", userId });
+      if (booth) await tx.apply(booth, { type: "leave", userId, leaveEffect });
     });
   }
 
@@ -47,6 +54,22 @@ export class BoothService {
       ...style,
       ownedFrames: await this.idsOwnedBy(caller, "frame"),
     });
+  }
+
+  /** "Keep Private" holds even if the host's Confirm came first. */
+  async choose(
+    caller: Caller,
+    { boothId, visibility }: CommandRequest<"lab:choose">,
+  ) {
+    const { userId } = caller;
+    const reply = await this.act(boothId, {
+      type: "choose",
+      userId,
+      visibility,
+    });
+    if (reply.booth.endReason === "archived" && visibility === "private")
+      await this.strips.setVisibility(caller, boothId, { visibility });
+    return reply;
   }
 
   async decorate(caller: Buyer, boothId: string, stickers: Stickers) {

@@ -8,7 +8,7 @@ import {
 import { practicePicture } from "../../adapters/practice/pictures";
 import { animalWithId, personOf } from "../../domain/booth/practice";
 import type { BoothChanges } from "./boothChanges";
-import type { SeatingService } from "./seatingService";
+import { requireCurrentCode, type CodeService } from "./codeService";
 
 const FRAME = { side: 240, quality: FRAME_JPEG_QUALITY * 100 };
 
@@ -22,16 +22,19 @@ export const practiceCut = (animal: Animal, pose: number, lookId: LookId) =>
 export class PracticeService {
   constructor(
     private readonly changes: BoothChanges,
-    private readonly seating: SeatingService,
+    private readonly codes: CodeService,
   ) {}
 
   /** Whoever has a code could take its seats themselves, so they may also fill them. */
   async addByCode(code: string, count: number, address: string) {
-    const boothId = await this.seating.lookUp({ address }, code);
-    const { practiceGuests } = await this.changes.dispatch(boothId, {
-      type: "seatPracticeGuests",
-      count,
-    });
+    const invite = await this.codes.lookUp({ address }, code);
+    const { practiceGuests } = await this.changes.withBooth(
+      invite.boothId,
+      (tx, booth) => {
+        requireCurrentCode(booth, invite.code);
+        return tx.apply(booth, { type: "seatPracticeGuests", count });
+      },
+    );
     return { names: practiceGuests.map((g) => personOf(g).displayName) };
   }
 

@@ -1,0 +1,106 @@
+import { randomInt } from "node:crypto";
+import {
+  CODE_ALPHABET,
+  CODE_LENGTH,
+  CODE_REST_MS,
+  codeReplaced,
+  readInviteCode,
+  Refusal,
+  type Booth,
+  type CommandRequest,
+} from "@booth/protocol";
+import type { BoothRecord } from "../../domain/booth/record";
+import { snapshotOf } from "../../domain/booth/snapshot";
+import type { Repositories } from "../../repositories/store";
+import type { Caller } from "../account/sessionService";
+import type { Dependencies } from "../dependencies";
+import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
+import type { BoothChanges, BoothTransaction } from "./boothChanges";
+
+const WRONG_CODE_WINDOW_MS = 10 * 60 * 1000;
+
+/** Someone signed out has only their address. */
+interface Asker {
+  userId?: string;
+  address: string;
+}
+
+/** Looser for an address, since a whole party shares one. */
+const wrongCodeLimits = ({ userId, address }: Asker): TryLimit[] => [
+  ...(userId
+    ? [{ key: `code:${userId}`, max: 10, windowMs: WRONG_CODE_WINDOW_MS }]
+    : []),
+  { key: `code:${address}`, max: 100, windowMs: WRONG_CODE_WINDOW_MS },
+];
+
+/** A code, and the booth that has it or has had it. */
+export interface Invite {
+  boothId: string;
+  code: string;
+}
+
+/** Call it with the booth locked, since the code can be replaced after its look-up. */
+export function requireCurrentCode(booth: BoothRecord, code: string): void {
+  if (booth.code !== code && booth.state !== "closed") throw codeReplaced();
+}
+
+/** Makes, finds and replaces invite codes. */
+export class CodeService {
+  constructor(
+    private readonly deps: Dependencies,
+    private readonly changes: BoothChanges,
+    private readonly tries: TryLimiter,
+  ) {}
+
+  async lookUp(caller: Asker, text: string): Promise<Invite> {
+    const code = readInviteCode(text);
+    const limits = wrongCodeLimits(caller);
+    await this.tries.check(limits);
+    const boothId = await this.holderOf(this.deps.store, code);
+    if (boothId) return { boothId, code };
+    await this.tries.spend(limits);
+    throw new Refusal("no_such_code");
+  }
+
+  async freeCode(tx: Repositories): Promise<string> {
+    let code = randomCode();
+    while (await this.holderOf(tx, code)) code = randomCode();
+    return code;
+  }
+
+  /** Gives a locked booth a new code. The old one rests, and says what became of it. */
+  async replace(
+    tx: BoothTransaction,
+    before: BoothRecord,
+    request = { userId: before.hostId, oldCode: before.code },
+  ): Promise<BoothRecord> {
+    const code = await this.freeCode(tx);
+    const after = await tx.apply(before, {
+      type: "changeCode",
+      ...request,
+      code,
+    });
+    if (after.code !== before.code)
+      await tx.booths.restCode(before, this.deps.clock.now());
+    return after;
+  }
+
+  async renew(
+    { userId }: Caller,
+    { boothId, oldCode }: CommandRequest<"booth:newCode">,
+  ): Promise<{ booth: Booth }> {
+    const booth = await this.changes.withBooth(boothId, (tx, locked) =>
+      this.replace(tx, locked, { userId, oldCode }),
+    );
+    return { booth: snapshotOf(booth) };
+  }
+
+  private holderOf({ booths }: Repositories, code: string) {
+    return booths.idByCode(code, this.deps.clock.now() - CODE_REST_MS);
+  }
+}
+
+const randomCode = (): string =>
+  Array.from({ length: CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length)),
+  ).join("");
