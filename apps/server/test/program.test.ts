@@ -1,18 +1,27 @@
+import { boothApi } from "@booth/protocol";
 import { once } from "node:events";
 import { readdir, writeFile } from "node:fs/promises";
 import { createServer, request } from "node:http";
 import { join } from "node:path";
 import { buffer, json } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
-import { drawPicture, lockCut, NAMES, seat, type Four } from "./factories";
+import {
+  drawPicture,
+  lockCut,
+  NAMES,
+  seat,
+  uploadPicture,
+  type Four,
+} from "./factories";
 import { createFolderPlace } from "./place";
 import { signUp, useProgram } from "./serverProcess";
 import { confirmStrip } from "./stripFactories";
 import { linkTo, placeForTest } from "./useServer";
+import { drawPerson } from "./drawPerson";
 
 const program = useProgram();
 
-test("the built command serves the page and the API, makes a strip, and backs up beside itself", async () => {
+test("the built command serves the page and the API, makes a backdrop and a strip, and backs up beside itself", async () => {
   const env = await placeForTest();
   const { url } = await program.serve(env);
   expect(await (await fetch(url)).text()).toContain("Shared Photo Booth");
@@ -23,7 +32,13 @@ test("the built command serves the page and the API, makes a strip, and backs up
   const phones = (await Promise.all(
     NAMES.map((name) => signUp(url, name)),
   )) as Four;
-  await seat(phones);
+  const { id: boothId } = await seat(phones);
+  await phones[0].booths.changeStyle({ lookId: "sky" });
+  const takeId = await uploadPicture(phones[0], await drawPerson());
+  const request = { params: { boothId, takeId }, body: { lookId: "sky" } };
+  expect(
+    await phones[0].http.call(boothApi.makeBackdrop, request),
+  ).toMatchObject({ doubt: null });
   for (const phone of phones) await lockCut(phone);
   await confirmStrip(phones[0]);
 

@@ -1,4 +1,4 @@
-import { Refusal } from "@booth/protocol";
+import { isRefusal, Refusal, type Cut } from "@booth/protocol";
 import { createContext, use, useEffect, useState } from "react";
 import type { MediaSource } from "../types/media";
 
@@ -23,26 +23,28 @@ interface MediaUri {
  */
 export function useMediaUri(
   path: string | null | undefined,
-  { optional = false } = {},
+  { optional = false, mayBeWithheld = false } = {},
 ): MediaUri {
   const media = use(MediaContext);
   const [result, setResult] = useState<{
     path: string;
     media: object;
     uri?: string;
+    error?: unknown;
   }>();
 
   useEffect(() => {
     if (!path || !media) return;
     let wanted = true;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const settle = (uri?: string) => wanted && setResult({ path, media, uri });
+    const settle = (uri?: string, error?: unknown) =>
+      wanted && setResult({ path, media, uri, error });
     const load = ([delayMs, ...later]: number[]) =>
       void media.source.uriOf(path).then(settle, (error: unknown) => {
         const mayPass = error instanceof Refusal && error.isRetryable;
         if (wanted && media.online && mayPass && delayMs)
           timer = setTimeout(() => load(later), delayMs);
-        else settle();
+        else settle(undefined, error);
       });
     load(RETRY_DELAYS_MS);
     return () => {
@@ -54,9 +56,15 @@ export function useMediaUri(
   const settled = path && result?.path === path ? result : undefined;
   const uri = settled?.uri ?? (path ? media?.source.peek(path) : undefined);
   const failed = settled?.media === media && !uri;
+  const isWithheld = mayBeWithheld && isRefusal(settled?.error, "not_found");
+  const offersRetry = failed && !optional && !isWithheld;
   useEffect(
-    () => (failed && !optional ? media?.onFailure?.() : undefined),
-    [failed, optional, media],
+    () => (offersRetry ? media?.onFailure?.() : undefined),
+    [offersRetry, media],
   );
   return { uri, failed };
 }
+
+/** A locked cut's preview. The server withholds it across a block, which no Retry would change. */
+export const useCutUri = (cut: Cut | null): string | undefined =>
+  useMediaUri(cut?.preview, { mayBeWithheld: true }).uri;

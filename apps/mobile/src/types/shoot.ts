@@ -1,4 +1,4 @@
-import type { Focus, Size } from "@booth/protocol";
+import type { Doubt, Focus, Size } from "@booth/protocol";
 import type { BoothRoom } from "./booth";
 import type { CameraState } from "./camera";
 import type { LiveFacts } from "./live";
@@ -18,6 +18,9 @@ export interface ShownDraft {
   picture: ShownPicture | null;
   voice: { uri: string; ms: number } | null;
 }
+
+/** Only "on" locks with the backdrop. "off" is by my own choice. */
+export type BackdropState = "making" | "on" | "off" | "failed" | Doubt;
 
 /** What I can do about the shared round just now. */
 export interface RoundChoices {
@@ -50,6 +53,8 @@ export interface Shoot extends ShownDraft, RoundChoices, LiveFacts {
   voiceSave: "saving" | "waiting" | null;
   isOpeningPhoto: boolean;
   upload: Upload | null;
+  /** Of the picture on show. Null without one, or in a look that has no backdrop. */
+  backdrop: BackdropState | null;
 }
 
 /** What my cell of the cover is for. */
@@ -84,6 +89,9 @@ export type Control =
   | "library"
   | "cancelPhoto"
   | "cancelVoice"
+  | "changeStyle"
+  | "keepRoom"
+  | "addBackdrop"
   | "lock"
   | "unlock"
   | "showLive"

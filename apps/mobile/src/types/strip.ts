@@ -5,7 +5,7 @@ import type { ViewInstance } from "react-native";
 /** What is drawn on a strip. */
 export type StripContent = Pick<
   Booth,
-  "frameStyleId" | "stickers" | "seats" | "shotOn"
+  "frameStyleId" | "lookId" | "title" | "stickers" | "seats" | "shotOn"
 >;
 
 type ViewRef = RefObject<ViewInstance | null>;

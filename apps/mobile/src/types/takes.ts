@@ -19,6 +19,8 @@ export interface PictureTake extends Photo {
   id: string;
   source: CutSource;
   focus: Focus;
+  /** Absent until I say. The backdrop is then used if the model is sure of it. */
+  wantsBackdrop?: boolean;
 }
 
 export interface VoiceTake extends Sound {

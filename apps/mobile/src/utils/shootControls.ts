@@ -18,7 +18,14 @@ const isStopped = (camera: CameraState) =>
 
 /** Nothing is still on its way into my cut, which a lock would leave out. */
 export const isComplete = (shoot: Shoot): boolean =>
-  !shoot.isRecording && !shoot.voiceSave && !shoot.isOpeningPhoto;
+  !shoot.isRecording &&
+  !shoot.voiceSave &&
+  !shoot.isOpeningPhoto &&
+  shoot.backdrop !== "making";
+
+/** A practice guest's cut takes any look. */
+export const isAnyoneLocked = ({ seats }: BoothRoom["booth"]): boolean =>
+  seats.some(({ cut, person }) => cut && !person.isPractice);
 
 /** Which controls the room offers for my cut, my camera and the round. */
 export function controlsOf(
@@ -30,7 +37,17 @@ export function controlsOf(
   const { isOnline, hasLive } = around;
   const hasProblem = isCameraProblem(camera);
   const mayShow = !hasProblem && stage !== "locked" && stage !== "elsewhere";
+  const mayStyle = booth.hostId === mySeat.person.id && !booth.isStyleFixed;
+  const isShutterNear = stage === "counting" || stage === "taking";
+  const backdrop = stage === "review" ? shoot.backdrop : null;
+  const hidesRoom = backdrop === "on" || backdrop === "making";
   return {
+    changeStyle: offer(
+      mayStyle,
+      isOnline && !isShutterNear && !isAnyoneLocked(booth),
+    ),
+    keepRoom: offer(hidesRoom),
+    addBackdrop: offer(backdrop !== null && !hidesRoom),
     lock: offer(stage === "review", isOnline && isComplete(shoot)),
     cancelPhoto: offer(shoot.isOpeningPhoto),
     cancelVoice: offer(stage === "review" && shoot.voiceSave !== null),

@@ -11,6 +11,7 @@ import type { ShownPicture } from "../../types/shoot";
 import { cropViewOf, dragFocus } from "../../utils/cropView";
 import { placeAt } from "../Strip/placeAt";
 import CellTag from "./CellTag";
+import Toned from "../Look/Toned";
 
 const STEP = 0.1;
 const ARROWS: Record<string, number> = {
@@ -114,18 +115,20 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
       className="absolute inset-0 overflow-hidden bg-black web:cursor-grab web:touch-none web:select-none web:-outline-offset-4"
     >
       <View className="flex-1" style={{ pointerEvents: "none" }}>
-        <Image
-          source={picture.uri}
-          accessibilityLabel=""
-          contentFit="fill"
-          cachePolicy="memory"
-          style={[
-            showsGuides
-              ? placeAt(view.picture, 1)
-              : placeAt(whole, side / kept.width),
-            { backgroundColor: COLORS.white },
-          ]}
-        />
+        <Toned>
+          <Image
+            source={picture.uri}
+            accessibilityLabel=""
+            contentFit="fill"
+            cachePolicy="memory"
+            style={[
+              showsGuides
+                ? placeAt(view.picture, 1)
+                : placeAt(whole, side / kept.width),
+              { backgroundColor: COLORS.white },
+            ]}
+          />
+        </Toned>
         {showsGuides && (
           <>
             <Shade rect={view.cover} side={side} />

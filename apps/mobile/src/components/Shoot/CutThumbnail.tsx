@@ -2,6 +2,7 @@ import type { Focus } from "@booth/protocol";
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 import { COLORS } from "../../config/tokens";
+import Toned from "../Look/Toned";
 
 interface CutThumbnailProps {
   uri: string | undefined;
@@ -13,14 +14,19 @@ interface CutThumbnailProps {
 export default function CutThumbnail({ uri, focus, label }: CutThumbnailProps) {
   if (!uri) return null;
   return (
-    <Image
-      source={uri}
-      accessible={Boolean(label)}
-      accessibilityLabel={label ?? ""}
-      contentFit="cover"
-      contentPosition={{ left: `${focus.x * 100}%`, top: `${focus.y * 100}%` }}
-      cachePolicy="memory"
-      style={[StyleSheet.absoluteFill, { backgroundColor: COLORS.white }]}
-    />
+    <Toned>
+      <Image
+        source={uri}
+        accessible={Boolean(label)}
+        accessibilityLabel={label ?? ""}
+        contentFit="cover"
+        contentPosition={{
+          left: `${focus.x * 100}%`,
+          top: `${focus.y * 100}%`,
+        }}
+        cachePolicy="memory"
+        style={[StyleSheet.absoluteFill, { backgroundColor: COLORS.white }]}
+      />
+    </Toned>
   );
 }

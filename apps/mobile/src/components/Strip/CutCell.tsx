@@ -1,7 +1,8 @@
 import { cropFor, type Cut, type Rect } from "@booth/protocol";
 import { Image, View } from "react-native";
-import { useMediaUri } from "../MediaContext";
+import { useCutUri } from "../MediaContext";
 import { placeAt } from "./placeAt";
+import Toned from "../Look/Toned";
 
 interface CutCellProps {
   cut: Cut;
@@ -11,7 +12,7 @@ interface CutCellProps {
 
 /** The whole picture, evenly scaled and moved so that its crop shows through the cell. */
 export default function CutCell({ cut, cell, scale }: CutCellProps) {
-  const { uri } = useMediaUri(cut.preview);
+  const uri = useCutUri(cut);
   const crop = cropFor(cut, cell, cut.focus);
   const picture = {
     x: -crop.x,
@@ -22,11 +23,13 @@ export default function CutCell({ cut, cell, scale }: CutCellProps) {
   return (
     <View style={[placeAt(cell, scale), { overflow: "hidden" }]}>
       {uri && (
-        <Image
-          source={{ uri }}
-          fadeDuration={0}
-          style={placeAt(picture, (scale * cell.width) / crop.width)}
-        />
+        <Toned>
+          <Image
+            source={{ uri }}
+            fadeDuration={0}
+            style={placeAt(picture, (scale * cell.width) / crop.width)}
+          />
+        </Toned>
       )}
     </View>
   );

@@ -10,6 +10,7 @@ export const ROLL_PICTURE_SIZE = 88;
 
 interface RollCardProps {
   picture: ReactNode;
+  title: string;
   shotOn: string | null;
   names: string;
   pill: ReactNode;
@@ -20,6 +21,7 @@ interface RollCardProps {
 /** A row of Rolls, finished or not. */
 export default function RollCard({
   picture,
+  title,
   shotOn,
   names,
   pill,
@@ -40,7 +42,15 @@ export default function RollCard({
           {picture}
         </View>
         <View className="flex-1 gap-1">
-          {shotOn && <AppText weight="semibold">{shootDay(shotOn)}</AppText>}
+          {title ? <AppText weight="semibold">{title}</AppText> : null}
+          {shotOn && (
+            <AppText
+              variant={title ? "small" : "body"}
+              weight={title ? "regular" : "semibold"}
+            >
+              {shootDay(shotOn)}
+            </AppText>
+          )}
           <AppText variant="small" tone="muted" numberOfLines={1}>
             {names}
           </AppText>

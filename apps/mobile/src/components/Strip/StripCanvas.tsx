@@ -8,12 +8,11 @@ import { frameOf } from "./frames";
 import Lettering from "./Lettering";
 import { placeAt } from "./placeAt";
 import StickerArt from "./StickerArt";
+import { LookContext } from "../Look/LookContext";
 
 interface StripCanvasProps {
   format: StripFormat;
   content: StripContent;
-  /** One line above the date, on the print. */
-  title?: string | null;
   width: number;
   ref?: Ref<ViewInstance>;
 }
@@ -21,8 +20,7 @@ interface StripCanvasProps {
 /** Draws a cover or a print at any width: a preview, or the frame of the saved picture. */
 export default function StripCanvas({
   format,
-  content: { frameStyleId, seats, stickers, shotOn },
-  title,
+  content: { frameStyleId, lookId, title, seats, stickers, shotOn },
   width,
   ref,
 }: StripCanvasProps) {
@@ -40,12 +38,14 @@ export default function StripCanvas({
       <View style={StyleSheet.absoluteFill}>
         <FrameArt frameStyleId={frameStyleId} layout={layout} />
       </View>
-      {layout.cells.map((cell, index) => {
-        const cut = seats.find((seat) => seat.index === index)?.cut;
-        return (
-          cut && <CutCell key={index} cut={cut} cell={cell} scale={scale} />
-        );
-      })}
+      <LookContext value={lookId}>
+        {layout.cells.map((cell, index) => {
+          const cut = seats.find((seat) => seat.index === index)?.cut;
+          return (
+            cut && <CutCell key={index} cut={cut} cell={cell} scale={scale} />
+          );
+        })}
+      </LookContext>
       {layout.date && shotOn && (
         <Lettering
           title={title}

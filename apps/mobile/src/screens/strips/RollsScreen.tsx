@@ -38,6 +38,7 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
               width={ROLL_PICTURE_SIZE}
             />
           }
+          title={booth.title}
           shotOn={booth.shotOn}
           names={namesOf(booth.seats)}
           pill={
@@ -87,6 +88,7 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
         renderItem={(strip) => (
           <RollCard
             picture={<Picture path={strip.thumbnail} className="flex-1" />}
+            title={strip.title}
             shotOn={strip.shotOn}
             names={namesOf(strip.members)}
             pill={<Pill {...PILLS[strip.visibility]} />}

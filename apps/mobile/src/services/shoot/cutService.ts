@@ -4,6 +4,7 @@ import {
   isRefusal,
   pathOf,
   Refusal,
+  styleOf,
   type Booth,
   type CutSource,
   type EndReason,
@@ -107,9 +108,14 @@ export class CutService {
   }
 
   setFocus(focus: Focus): void {
+    this.adjust({ focus });
+  }
+
+  /** Changes the picture on show. */
+  adjust(change: Partial<Pick<PictureTake, "focus" | "wantsBackdrop">>): void {
     this.edit(({ pictures, chosenId }) => ({
       pictures: pictures.map((take) =>
-        take.id === chosenId ? { ...take, focus } : take,
+        take.id === chosenId ? { ...take, ...change } : take,
       ),
       keptId: chosenId,
     }));
@@ -144,7 +150,8 @@ export class CutService {
     if (draft && this.canUpload) this.sendTakes(draft).catch(() => undefined);
   }
 
-  async lock(): Promise<Booth> {
+  /** With a backdrop if `remakeBackdrop` is given, which is for a server that has lost it. */
+  async lock(remakeBackdrop?: () => Promise<unknown>): Promise<Booth> {
     const { draft, picture } = this;
     if (!draft || !picture) throw new Refusal("take_missing");
     const { id: pictureId, source, focus, bytes } = picture;
@@ -152,15 +159,27 @@ export class CutService {
     const params = { boothId: draft.boothId, takeId: pictureId };
     this.locking.emit(pathOf(boothApi.cutPicture, params), bytes);
 
+    const { booth } = this.tracker;
+    const shown = {
+      hasBackdrop: !!remakeBackdrop,
+      seen: booth ? styleOf(booth) : undefined,
+    };
     const sendAndLock = async () => {
       await this.sendTakes(draft);
       const voiceId = draft.voice?.id ?? null;
-      return this.booths.lockCut({ pictureId, voiceId, source, focus });
+      return this.booths.lockCut({
+        pictureId,
+        voiceId,
+        source,
+        focus,
+        ...shown,
+      });
     };
-    return sendAndLock().catch((error: unknown) => {
+    return sendAndLock().catch(async (error: unknown) => {
       if (!isRefusal(error, "take_missing")) throw error;
       // The server deletes the takes of a freed seat, and all but a seat's last few.
       this.uploads.keepOnly([]);
+      await remakeBackdrop?.();
       return sendAndLock();
     });
   }

@@ -5,6 +5,7 @@ import type { Photo } from "../../types/takes";
 import { friendsSee } from "../../utils/friendsSee";
 import { Signal } from "../../utils/signal";
 import type { Client } from "../client";
+import type { Backdrops } from "./backdrops";
 import { LiveLink } from "./liveLink";
 import type { Scene, Shot } from "./liveSender";
 import { LiveTiles } from "./liveTiles";
@@ -33,6 +34,7 @@ export class LiveFrames {
     private readonly client: Client,
     private readonly devices: LiveDevices | null,
     private readonly shoot: () => Shoot,
+    private readonly backdrops: Backdrops,
   ) {
     this.link = new LiveLink(client, devices, () => this.scene());
     this.link.changed.on(() => this.changed.emit());
@@ -109,7 +111,8 @@ export class LiveFrames {
     const { picture } = this.client.cuts;
     const viewerIds = picture && this.liveShots.get(picture.bytes);
     const isWatched = viewerIds?.some((id) => this.friendIds.includes(id));
-    return picture && viewerIds && isWatched ? { picture, viewerIds } : null;
+    if (!picture || !viewerIds || !isWatched) return null;
+    return { picture: this.backdrops.shownFor(picture) ?? picture, viewerIds };
   }
 
   private scene(): Scene {
@@ -119,8 +122,10 @@ export class LiveFrames {
       case "soon":
         return null;
       case "paused":
-      case "cut":
         return "held";
+      case "cut":
+        // The server drops my last frame then, so after an unlock it must be sent anew.
+        return this.client.tracker.mySeat?.cut?.hasBackdrop ? null : "held";
       case "shot":
         return this.sharedShot;
       case "camera":

@@ -1,4 +1,4 @@
-import { isRefusal, type Cut } from "@booth/protocol";
+import { hasBackdrop, isRefusal, type Cut } from "@booth/protocol";
 import type { PictureTake, VoiceTake } from "../../types/takes";
 import { takesOf } from "../../utils/drafts";
 import { isShallowEqual } from "../../utils/isShallowEqual";
@@ -35,10 +35,12 @@ export class LockedTakes {
     }
   }
 
-  private isDraft({ id, focus, voice }: Cut): boolean {
+  private isDraft(cut: Cut): boolean {
+    const { id, focus, voice } = cut;
     const { draft, picture } = this.client.cuts;
     return (
       picture?.id === id &&
+      picture.wantsBackdrop === this.backdropChoiceOf(cut) &&
       isShallowEqual(picture.focus, focus) &&
       (draft?.voice?.id ?? null) === (voice && takeIdOf(voice.path))
     );
@@ -47,7 +49,23 @@ export class LockedTakes {
   private async pictureOf(cut: Cut): Promise<PictureTake> {
     const { id, source, focus, width, height } = cut;
     const bytes = await this.bytesOf(id, cut.picture);
-    return { kind: "picture", id, source, focus, width, height, bytes };
+    const wantsBackdrop = this.backdropChoiceOf(cut);
+    return {
+      kind: "picture",
+      id,
+      source,
+      focus,
+      width,
+      height,
+      bytes,
+      wantsBackdrop,
+    };
+  }
+
+  /** A lock in a look without a backdrop says nothing about one. */
+  private backdropChoiceOf(cut: Cut): boolean | undefined {
+    const { booth } = this.client.tracker;
+    return booth && hasBackdrop(booth.lookId) ? cut.hasBackdrop : undefined;
   }
 
   private async voiceOf({ voice }: Cut): Promise<VoiceTake | null> {

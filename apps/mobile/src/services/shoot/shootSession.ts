@@ -18,6 +18,7 @@ import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
 import { LIVE_BLOCKED } from "../../utils/words/shootWords";
 import type { Client } from "../client";
+import { Backdrops } from "./backdrops";
 import { CameraService } from "./cameraService";
 import { LiveFrames } from "./liveFrames";
 import { LockedTakes } from "./lockedTakes";
@@ -52,6 +53,7 @@ export class ShootSession<Preview = unknown> {
   readonly recorder: VoiceRecorder;
   readonly live: LiveFrames;
   private readonly converter: VoiceConverter;
+  private readonly backdrops: Backdrops;
   private readonly lockedTakes: LockedTakes;
   private readonly picks = new PhotoPicks();
   private draft: ShownDraft;
@@ -72,15 +74,17 @@ export class ShootSession<Preview = unknown> {
     const { audio, drafts, haptics } = devices;
     const camera = (this.camera = new CameraService(devices.camera));
     const recorder = (this.recorder = new VoiceRecorder(audio));
+    const backdrops = (this.backdrops = new Backdrops(client));
     const live = (this.live = new LiveFrames(
       client,
       devices.live,
       () => this.snapshot,
+      backdrops,
     ));
     const converter = (this.converter = new VoiceConverter(audio));
     const { picks } = this;
     this.lockedTakes = new LockedTakes(client);
-    this.draft = shownDraft(cuts.draft, drafts);
+    this.draft = shownDraft(cuts.draft, drafts, backdrops);
     this.snapshot = this.read();
 
     let isShared = false;
@@ -115,9 +119,13 @@ export class ShootSession<Preview = unknown> {
     // A picker can take the camera and leave its preview black, with no error.
     picks.closed.on(() => camera.pause());
     cuts.changed.on((draft) => {
-      this.draft = shownDraft(draft, drafts);
+      this.draft = shownDraft(draft, drafts, backdrops);
       drafts.save(draft).catch(withoutStorage);
       converter.follow(draft?.rawVoice ?? null);
+    });
+    backdrops.changed.on(() => {
+      this.draft = shownDraft(cuts.draft, drafts, backdrops);
+      this.update();
     });
     tracker.changed.on((booth, previous) => {
       if (booth?.id !== previous?.id) {
@@ -186,7 +194,8 @@ export class ShootSession<Preview = unknown> {
   readonly cancelPhoto = this.picks.cancel;
   readonly moveCrop = (focus: Focus) => this.client.cuts.setFocus(focus);
   readonly removeVoice = () => this.client.cuts.setVoice(null);
-  readonly retryUpload = () => this.client.cuts.upload();
+  readonly keepRoom = () => this.backdrops.setWanted(false);
+  readonly addBackdrop = () => this.backdrops.setWanted(true);
   readonly choosePose = (id: PoseId | null) =>
     this.client.booths.choosePose(id);
   readonly react = (reaction: Reaction) => this.client.booths.react(reaction);
@@ -203,6 +212,11 @@ export class ShootSession<Preview = unknown> {
   readonly unlock = async () => {
     await this.lockedTakes.fetch();
     return this.client.booths.unlockCut();
+  };
+
+  readonly retryUpload = (): void => {
+    this.client.cuts.upload();
+    this.backdrops.retry();
   };
 
   readonly startOwnCountdown = (): void => {
@@ -247,7 +261,7 @@ export class ShootSession<Preview = unknown> {
     this.devices.haptics.success();
     this.isLocking = true;
     this.update();
-    await this.client.cuts.lock().catch(this.fail);
+    await this.backdrops.lock().catch(this.fail);
     this.isLocking = false;
     this.update();
   };
@@ -277,6 +291,7 @@ export class ShootSession<Preview = unknown> {
           : this.converter.phase,
       isOpeningPhoto: this.picks.isOpening,
       upload: cuts.uploadState,
+      backdrop: this.backdrops.state,
       isInView: this.isInView,
       ...this.live.facts,
       ...this.draft,

@@ -1,11 +1,13 @@
 import type { ShownDraft } from "../../types/shoot";
 import type { Draft, DraftStorage, Take } from "../../types/takes";
 import { dataUriOf } from "../../utils/dataUriOf";
+import type { Backdrops } from "./backdrops";
 
 /** The draft with an address for each take, in place of its bytes. */
 export function shownDraft(
   draft: Draft | null,
   storage: Pick<DraftStorage, "uriOf">,
+  backdrops: Backdrops,
 ): ShownDraft {
   function uriOf(take: Take): string {
     try {
@@ -17,7 +19,8 @@ export function shownDraft(
   }
   const pictures = (draft?.pictures ?? []).map((take) => {
     const { id, width, height, focus } = take;
-    return { id, width, height, focus, uri: uriOf(take) };
+    const uri = backdrops.shownFor(take)?.uri ?? uriOf(take);
+    return { id, width, height, focus, uri };
   });
   return {
     pictures,

@@ -1,4 +1,5 @@
-import { useMediaUri } from "../../../components/MediaContext";
+import Toned from "../../../components/Look/Toned";
+import { useCutUri } from "../../../components/MediaContext";
 import CameraPreview from "../../../components/Shoot/CameraPreview";
 import CropReview from "../../../components/Shoot/CropReview";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
@@ -15,9 +16,11 @@ export default function MyPicture({ room, shoot, side, part }: CellParts) {
   const { cut } = room.mySeat;
   const { preview } = useCamera();
   const { moveCrop, cancelPhoto } = useShootSession();
-  // The cut may have been locked on another of my devices.
-  const elsewhere = cut && cut.id !== picture?.id ? cut : null;
-  const { uri } = useMediaUri(elsewhere?.preview);
+  // The cut may have been locked on another of my devices, or before a reload lost its backdrop.
+  const isHere =
+    cut?.id === picture?.id && cut?.hasBackdrop === (shoot.backdrop === "on");
+  const elsewhere = isHere ? null : cut;
+  const uri = useCutUri(elsewhere);
 
   function overlay() {
     const locked = elsewhere ? { uri, focus: elsewhere.focus } : picture;
@@ -43,7 +46,9 @@ export default function MyPicture({ room, shoot, side, part }: CellParts) {
   return (
     <>
       {showsPreview(camera) && (
-        <CameraPreview key={shoot.cameraOpening} {...preview} />
+        <Toned subject="camera">
+          <CameraPreview key={shoot.cameraOpening} {...preview} />
+        </Toned>
       )}
       {overlay()}
       {shoot.isOpeningPhoto && <OpeningPhoto onCancel={cancelPhoto} />}

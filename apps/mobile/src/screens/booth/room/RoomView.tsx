@@ -1,3 +1,4 @@
+import { styleOf } from "@booth/protocol";
 import { useEffect, useRef, useState } from "react";
 import {
   ScrollView,
@@ -7,14 +8,18 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Later from "../../../components/Later";
+import { LookContext } from "../../../components/Look/LookContext";
 import PictureRetry from "../../../components/PictureRetry";
+import PressArea from "../../../components/PressArea";
 import Flash from "../../../components/Shoot/Flash";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
 import { useControls } from "../../../hooks/shoot/useControls";
 import { useShoot } from "../../../hooks/shoot/useShoot";
 import type { BoothRoom } from "../../../types/booth";
 import ReconnectingBanner from "../ReconnectingBanner";
+import BackdropNotice from "./BackdropNotice";
 import CameraDock from "./CameraDock";
+import LookRow from "./LookRow";
 import RoomCover from "./RoomCover";
 import RoomNotice from "./RoomNotice";
 import ShootActions from "./ShootActions";
@@ -71,53 +76,66 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
         room={room}
         hasPicture={Boolean(room.mySeat.cut ?? shoot.picture)}
       />
-      <PictureRetry>
-        <ScrollView
-          ref={page}
-          // A page that bounces would take the drag that frames my cut.
-          alwaysBounceVertical={false}
-          contentContainerStyle={{
-            flexGrow: 1,
-            gap: 4,
-            paddingHorizontal: GUTTER,
-            paddingVertical: isShooting ? 0 : 10,
-          }}
-        >
-          <View
-            collapsable={false}
-            // A screen that is covered is laid out at no size.
-            onLayout={({ nativeEvent: { layout } }) =>
-              layout.height > 0 && setCoverRoom(layout.height)
-            }
-            style={{
-              flexGrow: 100,
-              minHeight: isShooting ? Math.min(widest, SMALLEST_COVER) : widest,
-              maxHeight: widest,
+      <LookContext value={room.booth.lookId}>
+        <PictureRetry>
+          <ScrollView
+            ref={page}
+            // A page that bounces would take the drag that frames my cut.
+            alwaysBounceVertical={false}
+            contentContainerStyle={{
+              flexGrow: 1,
+              gap: 4,
+              paddingHorizontal: GUTTER,
+              paddingVertical: isShooting ? 0 : 10,
             }}
           >
-            <RoomCover {...parts} side={Math.floor(coverRoom)} />
-          </View>
-          <Later>
-            {isShooting ? (
-              <ShootControls {...parts} />
-            ) : (
-              <WaitingPanel {...parts} />
-            )}
-          </Later>
-        </ScrollView>
-      </PictureRetry>
+            <View
+              collapsable={false}
+              // A screen that is covered is laid out at no size.
+              onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setCoverRoom(layout.height)
+              }
+              style={{
+                flexGrow: 100,
+                minHeight: isShooting
+                  ? Math.min(widest, SMALLEST_COVER)
+                  : widest,
+                maxHeight: widest,
+              }}
+            >
+              <RoomCover {...parts} side={Math.floor(coverRoom)} />
+            </View>
+            <Later>
+              <LookRow {...parts} />
+              <BackdropNotice {...parts} />
+              {isShooting ? (
+                <ShootControls {...parts} />
+              ) : (
+                <WaitingPanel {...parts} />
+              )}
+            </Later>
+          </ScrollView>
+        </PictureRetry>
+      </LookContext>
       <View
         className={`px-4 ${isShooting ? "pt-2" : "border-t border-line bg-surface pt-3"}`}
         style={{ paddingBottom: Math.max(insets.bottom, 12) }}
       >
-        {isShooting ? (
-          // Through a round it keeps its height, so the cover stays put.
-          <View className="min-h-[52px]">
-            <ShootActions {...parts} />
-          </View>
-        ) : (
-          <CameraDock {...parts} />
-        )}
+        {/* A press of "Lock cut" that crosses a change was meant for what was on show before. */}
+        <PressArea
+          place={
+            shoot.stage === "review" && JSON.stringify(styleOf(room.booth))
+          }
+        >
+          {isShooting ? (
+            // Through a round it keeps its height, so the cover stays put.
+            <View className="min-h-[52px]">
+              <ShootActions {...parts} />
+            </View>
+          ) : (
+            <CameraDock {...parts} />
+          )}
+        </PressArea>
       </View>
       {isShooting && <Flash isTaking={shoot.stage === "taking"} />}
     </View>

@@ -1,6 +1,7 @@
 import type { Seat } from "@booth/protocol";
 import { View } from "react-native";
-import { useMediaUri } from "../../../components/MediaContext";
+import Toned from "../../../components/Look/Toned";
+import { useCutUri } from "../../../components/MediaContext";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
 import FloatingReaction from "../../../components/Shoot/FloatingReaction";
 import LiveTile from "../../../components/Shoot/LiveTile";
@@ -16,7 +17,7 @@ import SeatTags from "./SeatTags";
 /** On its own, since a tile changes ten times a second. */
 function FriendPicture({ seat: { cut, person }, part }: CellParts) {
   const tile = useTile(person.id);
-  const { uri } = useMediaUri(cut?.preview);
+  const uri = useCutUri(cut);
   if (cut && uri) {
     const label = `${person.displayName}'s cut`;
     return <CutThumbnail uri={uri} focus={cut.focus} label={label} />;
@@ -24,7 +25,9 @@ function FriendPicture({ seat: { cut, person }, part }: CellParts) {
   if (!tile) return null;
   return (
     <>
-      <LiveTile name={person.displayName} tile={tile} />
+      <Toned subject="liveTile">
+        <LiveTile name={person.displayName} tile={tile} />
+      </Toned>
       {part && !tile.isStill && (
         <PoseArt part={part} look="outline" opacity={0.55} />
       )}

@@ -13,6 +13,7 @@ const Picture = z.object({
   id: Id,
   source: CutSource,
   focus: Focus,
+  wantsBackdrop: z.boolean().optional(),
   width: z.number(),
   height: z.number(),
 });
