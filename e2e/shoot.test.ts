@@ -221,7 +221,7 @@ test("a stalled seat can be freed, a guest removed and the booth left, and my lo
   expect(boothOf(ben).seats[0]?.cut?.id).toBe(first.id);
   expect(await probeOf(ada)).toMatchObject({ frames: [], starts: 0 });
 
-  await joinFromNode(stage, "Fay", booth.code);
+  await joinFromNode(stage, "Fay", boothOf(ben).code);
   await ada.button("Leave booth").click();
   await dialogButton(ada, "Leave booth").click();
   await expect

@@ -102,7 +102,7 @@ test("a guest whom the host removes is told and stays out, and closing tells the
   await ben.sees("The host removed you from this booth.");
 
   const cleo = await stage.server.phone("Cleo");
-  await cleo.booths.join({ code });
+  await cleo.booths.join({ code: await shownCode(ada) });
   await ada.button("Close booth").click();
   await ada.sees("Leaving closes the booth for everyone in it");
   await dialogButton(ada, "Stay").click();

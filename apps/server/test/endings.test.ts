@@ -65,7 +65,10 @@ test("the host opens a booth that ran out of time again, and the others are offe
   const offer = [{ boothId: id, code, isReopened: true }];
   await expect.poll(() => offered.mock.calls).toMatchObject([offer, offer]);
 
-  const renewed = await ada.booths.renewCode();
+  const { booth: renewed } = await ada.realtime.request("booth:newCode", {
+    boothId: id,
+    oldCode: code,
+  });
   await expect.poll(() => offered.mock.lastCall[0].code).toBe(renewed.code);
 });
 
@@ -76,8 +79,7 @@ test("a new code is never told to a removed guest, and the old one rests", async
   for (const event of ["seat:left", "booth:changed", "seat:joined"])
     ben.realtime.on(event, ({ booth }) => heard.push(booth.code));
 
-  await ada.booths.removeGuest(ben.userId);
-  const { code } = await ada.booths.renewCode();
+  const { code } = await ada.booths.removeGuest(ben.userId);
   expect(code).not.toBe(oldCode);
   const repeat = await ada.realtime.request("booth:newCode", {
     boothId,

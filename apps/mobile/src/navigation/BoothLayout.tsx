@@ -4,6 +4,7 @@ import { useDestination } from "../hooks/booth/useDestination";
 import { useInviteFollowing } from "../hooks/booth/usePendingInvite";
 import { useWantedStrip } from "../hooks/strips/useWantedStrip";
 import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
+import MemberForms from "../screens/booth/MemberForms";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
 import type { Destination } from "../types/booth";
@@ -58,6 +59,7 @@ function BoothGuide() {
   useInviteFollowing();
   return (
     <>
+      <MemberForms />
       <OfferSheet />
       <BlockedMemberDialog />
       <SeatConflictDialog />

@@ -22,6 +22,10 @@ const SHUT = {
     title: "This booth has ended",
     message: "Ask your friend for a new code.",
   },
+  replaced: {
+    title: "This booth has a new code",
+    message: "Ask your friend for the new one.",
+  },
 };
 
 function SeatCount({ state, seatsFilled }: InviteStatus) {
@@ -74,7 +78,7 @@ export default function InviteScreen({
     >
       {!isReady && <Spinner size="large" label="Finding the booth" />}
       {status && status.state !== "open" && (
-        <PanelTitle {...SHUT[status.state]} />
+        <PanelTitle {...SHUT[status.isReplaced ? "replaced" : status.state]} />
       )}
       {status && <SeatCount {...status} />}
       {isOpen && (

@@ -6,10 +6,13 @@ import { keyValue } from "../services/device/storage/keyValue";
 import type {
   BoothRoom,
   Destination,
+  MemberForm,
   RoomNews,
   SeatChoice,
   SeatRequest,
 } from "../types/booth";
+import { tellNamesakesApart } from "../utils/namesakes";
+import { newsAfter } from "../utils/roomNews";
 
 /** Kept until I have dismissed its ending, so that the server can say again what that was. */
 const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
@@ -22,6 +25,7 @@ interface BoothStore {
   /** Why I am no longer in my last booth, until I dismiss it or sit down again. */
   ending: Ending | null;
   news: RoomNews | null;
+  memberForm: MemberForm | null;
   /** A request that waits for me to choose between my seat and the new one. */
   conflict: {
     request: SeatRequest;
@@ -39,6 +43,7 @@ export const useBoothStore = create<BoothStore>(() => ({
   offer: null,
   ending: null,
   news: null,
+  memberForm: null,
   conflict: null,
   destination: null,
   unrevealedId: null,
@@ -55,10 +60,13 @@ export function showRoom(booth: Booth | null): void {
   const { mySeat } = client.tracker;
   const { holdsCamera } = client.booths;
   const isHost = booth?.hostId === mySeat?.person.id;
-  const room = booth && mySeat ? { booth, mySeat, isHost, holdsCamera } : null;
-  const { room: shown, offer, conflict } = useBoothStore.getState();
+  const room =
+    booth && mySeat
+      ? { booth: tellNamesakesApart(booth), mySeat, isHost, holdsCamera }
+      : null;
+  const { room: shown, news, offer, conflict } = useBoothStore.getState();
   const before = shown?.booth;
-  useBoothStore.setState({ room, news: newsAfter(before, room?.booth) });
+  useBoothStore.setState({ room, news: newsAfter(news, before, room?.booth) });
   if (!room) return;
   const { id, state, round } = room.booth;
   if (offer?.boothId === id) useBoothStore.setState({ offer: null });
@@ -74,30 +82,6 @@ export function showRoom(booth: Booth | null): void {
   // The question would lie over the countdown.
   conflict?.choose("cancel");
   goTo({ to: "room" });
-}
-
-/** News lasts while the booth waits. */
-function newsAfter(before?: Booth, booth?: Booth): RoomNews | null {
-  if (booth?.state !== "waiting" || booth.id !== before?.id) return null;
-  if (before.state === "waiting") return useBoothStore.getState().news;
-  const gone = before.seats
-    .map(({ person }) => person)
-    .filter(({ id }) => !booth.seats.some(({ person }) => person.id === id));
-  // After a spell offline, whoever left may already be back.
-  if (gone.length === 0) return null;
-  return {
-    gone,
-    hasNewHost: booth.hostId !== before.hostId,
-    hasRemoved: false,
-  };
-}
-
-export function noteRemoval(): void {
-  const { room, news } = useBoothStore.getState();
-  if (!room?.isHost || room.booth.state !== "waiting") return;
-  useBoothStore.setState({
-    news: { gone: news?.gone ?? [], hasNewHost: false, hasRemoved: true },
-  });
 }
 
 export function leaveRoom(ending: Ending): void {

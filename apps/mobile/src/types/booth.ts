@@ -15,13 +15,20 @@ export interface BoothRoom {
   holdsCamera: boolean;
 }
 
-/** What has happened in the booth that I wait in, until I dismiss it. */
+/** What has happened in the booth that I wait in, until I dismiss it or it is no longer so. */
 export interface RoomNews {
-  /** Who stopped the shoot by leaving it. */
-  gone: Person[];
+  /** The seats that were given up, and are still free. */
+  gone: Seat[];
+  hasStopped: boolean;
   hasNewHost: boolean;
-  /** I have removed someone, who still knows the code. */
-  hasRemoved: boolean;
+  hasNewCode: boolean;
+}
+
+/** An open form about someone who is, or just was, in my booth. */
+export interface MemberForm {
+  kind: "report" | "remove";
+  person: Person;
+  boothId: string;
 }
 
 /** The ways to get a seat. */

@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
 import { client } from "../../services/appClient";
-import { noteRemoval } from "../../stores/booth";
 import { queries, queryClient } from "../../stores/cache";
 import { useTask } from "../useTask";
 
@@ -16,16 +15,11 @@ export const useBlockedIds = (): string[] =>
   useQuery(queries.blocks(), queryClient).data?.map(({ id }) => id) ?? [];
 
 async function setBlocked(personId: string, isBlocked: boolean): Promise<void> {
-  const { safety, tracker } = client;
-  const isSeated = tracker.booth?.seats.some(
-    ({ person }) => person.id === personId,
-  );
+  const { safety } = client;
   const people = await (isBlocked
     ? safety.block(personId)
     : safety.unblock(personId));
   queryClient.setQueryData(queries.blocks().queryKey, people);
-  // A host's block removes the guest.
-  if (isBlocked && isSeated) noteRemoval();
 }
 
 export const useBlocking = () => useTask(setBlocked);

@@ -1,4 +1,4 @@
-import { ProfileForm, type InviteStatus } from "@booth/protocol";
+import { isRefusal, ProfileForm, type InviteStatus } from "@booth/protocol";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
@@ -7,8 +7,7 @@ import { askForNotifications } from "../../services/appNotifications";
 import { isUnanswered } from "../../stores/repeatSafely";
 import { checkInvite, sitDown } from "../../stores/sitDown";
 import { wordsOf } from "../../utils/words/wordsOf";
-
-const CHECK_EVERY_MS = 3000;
+import { watchInvite } from "./watchInvite";
 
 export const useShownInvite = () => useInviteStore((state) => state.shown);
 
@@ -19,27 +18,15 @@ function useInviteStatus(code: string) {
     error?: unknown;
   }>({});
 
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    let isWanted = true;
-    async function check() {
-      try {
-        const status = await checkInvite(code);
-        if (status) setKnown({ status });
-        if (status?.state === "ended") return;
-      } catch (error) {
-        setKnown(({ status }) => ({ status, error }));
-        // Asking about a wrong code again would use up the tries of everyone at this address.
-        if (!isUnanswered(error)) return;
-      }
-      if (isWanted) timer = setTimeout(() => void check(), CHECK_EVERY_MS);
-    }
-    void check();
-    return () => {
-      isWanted = false;
-      clearTimeout(timer);
-    };
-  }, [code]);
+  useEffect(
+    () =>
+      watchInvite(
+        () => checkInvite(code),
+        (status) => setKnown({ status }),
+        (error) => setKnown(({ status }) => ({ status, error })),
+      ),
+    [code],
+  );
 
   return known;
 }
@@ -50,21 +37,27 @@ export function useInvitePage(code: string) {
     resolver: zodResolver(ProfileForm),
     defaultValues: { displayName: "" },
   });
-  const { errors, isSubmitting: busy } = form.formState;
+  const { isSubmitting: busy } = form.formState;
+  const [refusal, setRefusal] = useState<unknown>(null);
+  const [checked, setChecked] = useState(status);
+  if (checked !== status) {
+    setChecked(status);
+    // From the next check on, the page itself says whether the booth is full.
+    if (isRefusal(refusal, "booth_full")) setRefusal(null);
+  }
+  const outlook = isUnanswered(refusal) ? " This page keeps trying." : "";
 
   const submit = form.handleSubmit(async ({ displayName }) => {
     askForNotifications();
-    await sitDown(code, displayName).catch((failure: unknown) => {
-      const outlook = isUnanswered(failure) ? " This page keeps trying." : "";
-      form.setError("root", { message: wordsOf(failure) + outlook });
-    });
+    setRefusal(null);
+    await sitDown(code, displayName).catch(setRefusal);
   });
 
   return {
     status,
     control: form.control,
     failure: error ? wordsOf(error) : undefined,
-    refusal: errors.root?.message,
+    refusal: refusal ? wordsOf(refusal) + outlook : undefined,
     busy,
     submit: () => void (busy || submit()),
     signIn: () => void (busy || hideInvite()),

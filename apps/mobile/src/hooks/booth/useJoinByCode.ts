@@ -1,5 +1,12 @@
-import { CODE_LENGTH, readInviteCode } from "@booth/protocol";
+import {
+  CODE_LENGTH,
+  codeReplaced,
+  isRefusal,
+  readInviteCode,
+  Refusal,
+} from "@booth/protocol";
 import { useEffect, useState } from "react";
+import { client } from "../../services/appClient";
 import { openInvite, useInviteStore } from "../../stores/invite";
 import { useSessionStore } from "../../stores/session";
 import { enterCode, type CodeEntry } from "../../utils/codeEntry";
@@ -7,6 +14,7 @@ import { wordsOf } from "../../utils/words/wordsOf";
 import { useOnline } from "../useOnline";
 import { takeSeat } from "./useSeatTaking";
 import { useTask } from "../useTask";
+import { watchInvite } from "./watchInvite";
 
 async function follow(typed: string): Promise<void> {
   const code = readInviteCode(typed);
@@ -20,6 +28,24 @@ export function useJoinByCode() {
     () => useInviteStore.getState().refused ?? { code: "", error: null },
   );
   useEffect(() => useInviteStore.setState({ refused: null }), []);
+
+  // "Booth full" follows the booth for as long as it is on the screen.
+  const [outdated, setOutdated] = useState<unknown>();
+  useEffect(() => {
+    if (!isRefusal(error, "booth_full")) return;
+    return watchInvite(
+      () => client.invites.status(code),
+      ({ state, isReplaced }) => {
+        setOutdated(state === "open" ? error : undefined);
+        if (state !== "ended") return;
+        setEntry({
+          code,
+          error: isReplaced ? codeReplaced() : new Refusal("booth_ended"),
+        });
+      },
+    );
+  }, [code, error]);
+  const hasFreeSeat = outdated === error;
 
   const { run, busy } = useTask(
     () => follow(code),
@@ -36,7 +62,8 @@ export function useJoinByCode() {
   return {
     code,
     choices,
-    failure: error ? wordsOf(error) : null,
+    failure: error && !hasFreeSeat ? wordsOf(error) : null,
+    hasFreeSeat,
     isOnline,
     canJoin,
     busy,

@@ -1,6 +1,4 @@
-import type { Person } from "@booth/protocol";
 import { client } from "../../services/appClient";
-import { noteRemoval } from "../../stores/booth";
 import { useTask } from "../useTask";
 
 const { booths } = client;
@@ -9,8 +7,5 @@ export const useSeatActions = () => ({
   leaving: useTask(() => booths.leave()),
   adding: useTask(() => booths.addPracticeGuests()),
   freeing: useTask((userId: string) => booths.freeSeat(userId)),
-  removal: useTask(async ({ id, isPractice }: Person) => {
-    await booths.removeGuest(id);
-    if (!isPractice) noteRemoval();
-  }),
+  removal: useTask((userId: string) => booths.removeGuest(userId)),
 });

@@ -19,7 +19,7 @@ export function useStripLab(booth: Booth) {
   const visibility = useLatestChoice(
     `visibility of ${booth.id}`,
     booth.visibilityDraft,
-    (choice) => client.booths.choose(choice),
+    (choice) => client.booths.choose(choice, booth.id),
   );
   const stickers = useLatestChoice(
     `stickers of ${booth.id}`,

@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import Banner from "../../components/Banner";
 import CodeField from "../../components/Booth/CodeField";
 import Button from "../../components/Button";
 import OfflineBanner from "../../components/OfflineBanner";
@@ -11,8 +12,17 @@ import type { RootScreenProps } from "../../navigation/types";
 export default function JoinByCodeScreen({
   navigation,
 }: RootScreenProps<"JoinByCode">) {
-  const { code, choices, failure, isOnline, canJoin, busy, enter, join } =
-    useJoinByCode();
+  const {
+    code,
+    choices,
+    failure,
+    hasFreeSeat,
+    isOnline,
+    canJoin,
+    busy,
+    enter,
+    join,
+  } = useJoinByCode();
   return (
     <Screen
       background="surface"
@@ -34,6 +44,7 @@ export default function JoinByCodeScreen({
         onChangeText={enter}
         onSubmit={join}
       />
+      {hasFreeSeat && <Banner tone="success" message="A seat is free now." />}
       <Button label="Join" busy={busy} disabled={!canJoin} onPress={join} />
     </Screen>
   );

@@ -3,7 +3,7 @@ import ConfirmDialog from "../../components/ConfirmDialog";
 import { useSeatActions } from "../../hooks/booth/useSeatActions";
 
 interface RemoveGuestDialogProps {
-  guest: Person | null;
+  guest: Person;
   onClose: () => void;
 }
 
@@ -12,7 +12,6 @@ export default function RemoveGuestDialog({
   onClose,
 }: RemoveGuestDialogProps) {
   const { removal } = useSeatActions();
-  if (!guest) return null;
   return (
     <ConfirmDialog
       visible
@@ -20,12 +19,12 @@ export default function RemoveGuestDialog({
       message={
         guest.isPractice
           ? "Its seat is then free for a friend."
-          : "They lose their seat and can't come back to this booth. You can then get a new code."
+          : "They lose their seat, and the booth gets a new code so that they can't use the old one. Share it with anyone still to come."
       }
       confirmLabel="Remove"
       destructive
       busy={removal.busy}
-      onConfirm={() => void removal.run(guest).then(onClose)}
+      onConfirm={() => void removal.run(guest.id).then(onClose)}
       onCancel={onClose}
     />
   );

@@ -6,6 +6,7 @@ import {
   useBlockedIds,
   useBlocking,
 } from "../../hooks/account/useBlockedPeople";
+import { useIsMyGuest } from "../../hooks/booth/useMemberForm";
 import { showSuccess } from "../../utils/toast";
 import ReportSheet from "./ReportSheet";
 
@@ -24,6 +25,9 @@ export default function PersonSheet({
   const [isReporting, setReporting] = useState(false);
   const isBlocked = useBlockedIds().includes(id);
   const blocking = useBlocking();
+  const removal = useIsMyGuest(id)
+    ? " They lose their seat, and the booth gets a new code."
+    : "";
 
   async function handleBlock() {
     if (!(await blocking.run(id, !isBlocked))) return;
@@ -55,7 +59,7 @@ export default function PersonSheet({
         description={
           isBlocked
             ? "You can share a booth again."
-            : "You won't share a booth, or see each other's strips in the Archive. Those that you are both in stay in Rolls."
+            : `You won't share a booth, or see each other's strips in the Archive. Those that you are both in stay in Rolls.${removal}`
         }
         danger={!isBlocked}
         onPress={() => void handleBlock()}

@@ -166,11 +166,6 @@ export class BoothService {
     return this.send("seat:remove", { ...this.here(), userId });
   }
 
-  renewCode() {
-    const oldCode = this.tracker.booth?.code ?? "";
-    return this.send("booth:newCode", { ...this.here(), oldCode });
-  }
-
   freeSeat(userId: string) {
     return this.send("seat:free", { ...this.here(), userId });
   }

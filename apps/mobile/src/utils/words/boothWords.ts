@@ -20,22 +20,31 @@ const ENDING_WORDS: Partial<Record<EndReason, string>> = {
 export const endingWordsOf = (reason: EndReason | null): string =>
   (reason && ENDING_WORDS[reason]) ?? "You are no longer in that booth.";
 
+function goneWordsOf({ gone, hasStopped, hasNewCode }: RoomNews): string {
+  const names = gone.map(({ person }) => person.displayName).join(" and ");
+  // A new code means that someone was put out, and "left" would not be true of them.
+  const went = hasNewCode
+    ? `${gone.length > 1 ? "are" : "is"} no longer here`
+    : "left";
+  return `${names} ${went}${hasStopped ? ", so the shoot has stopped" : ""}.`;
+}
+
 export function roomNewsWordsOf(
-  { gone, hasNewHost, hasRemoved }: RoomNews,
+  news: RoomNews,
   { booth, isHost }: BoothRoom,
   hasPicture: boolean,
 ): string {
-  const names = gone.map(({ displayName }) => displayName).join(" and ");
+  const { gone, hasStopped, hasNewHost, hasNewCode } = news;
   const host = booth.seats.find(({ person }) => person.id === booth.hostId);
   return [
-    hasRemoved
-      ? "The guest you removed still knows this code, and could come back under another name."
-      : `${names} left, so the shoot has stopped.`,
+    gone.length > 0 && goneWordsOf(news),
     hasNewHost &&
       (isHost
         ? "You are the host now."
         : `${host?.person.displayName} is the host now.`),
-    gone.length > 0 && hasPicture && "Your picture is kept.",
+    hasStopped && hasPicture && "Your picture is kept.",
+    hasNewCode &&
+      "The booth has a new code, so share it with anyone still to come.",
   ]
     .filter(Boolean)
     .join(" ");

@@ -16,6 +16,8 @@ export default function FreeSeatTool({ room }: { room: BoothRoom }) {
   const isOffline = !useOnline();
   const stalled = stalledSeats(room, useServerTime(1000));
   const handleClose = () => setIsFreeing(false);
+  // Or the sheet would open by itself, three minutes after another round.
+  if (stalled.length === 0 && isFreeing) handleClose();
   if (stalled.length === 0) return null;
 
   return (

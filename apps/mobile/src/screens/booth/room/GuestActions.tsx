@@ -1,10 +1,8 @@
 import type { Person } from "@booth/protocol";
-import { useState } from "react";
 import { View } from "react-native";
 import Icon from "../../../components/Icon";
 import Touchable from "../../../components/Touchable";
-import PersonSheet from "../../strips/PersonSheet";
-import RemoveGuestDialog from "../RemoveGuestDialog";
+import { openMemberForm } from "../../../hooks/booth/useMemberForm";
 
 interface GuestActionsProps {
   person: Person;
@@ -13,33 +11,25 @@ interface GuestActionsProps {
 
 /** Lies over another person's cell while the booth waits. */
 export default function GuestActions({ person, mayRemove }: GuestActionsProps) {
-  const [opened, setOpened] = useState<"report" | "remove" | null>(null);
-  const handleClose = () => setOpened(null);
   return (
     <>
       {!person.isPractice && (
         <Touchable
           aria-label={`Report or block ${person.displayName}`}
-          onPress={() => setOpened("report")}
+          onPress={() => openMemberForm("report", person)}
           className="absolute inset-0 active:bg-white/30 web:-outline-offset-2"
         />
       )}
       {mayRemove && (
         <Touchable
           aria-label={`Remove ${person.displayName}`}
-          onPress={() => setOpened("remove")}
+          onPress={() => openMemberForm("remove", person)}
           className="absolute right-0 top-0 size-touch items-end p-1.5 web:-outline-offset-2"
         >
           <View className="size-5 items-center justify-center rounded-full bg-black/70">
             <Icon name="close" size={14} tone="white" />
           </View>
         </Touchable>
-      )}
-      {opened === "report" && (
-        <PersonSheet person={person} onClose={handleClose} />
-      )}
-      {opened === "remove" && (
-        <RemoveGuestDialog guest={person} onClose={handleClose} />
       )}
     </>
   );

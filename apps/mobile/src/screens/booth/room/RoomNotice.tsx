@@ -8,24 +8,14 @@ interface RoomNoticeProps {
   hasPicture: boolean;
 }
 
-/** Says why the shoot stopped, and offers a host who has removed someone a new code. */
+/** Says who has gone, and what has changed by that. */
 export default function RoomNotice({ room, hasPicture }: RoomNoticeProps) {
   const news = useRoomNews();
   if (!news) return null;
-  const { hasRemoved, renewal, dismiss } = news;
   return (
     <Notice
       message={roomNewsWordsOf(news, room, hasPicture)}
-      action={
-        hasRemoved
-          ? {
-              label: "Get a new code",
-              busy: renewal.busy,
-              onPress: () => void renewal.run(),
-            }
-          : null
-      }
-      onDismiss={dismiss}
+      onDismiss={news.dismiss}
       className="mx-4 mt-2"
     />
   );

@@ -108,16 +108,12 @@ export default function ShootHeader(parts: ShootParts) {
                 {hint}
               </AppText>
             </View>
-            {room.isHost ? (
-              <IconButton
-                icon="people-outline"
-                label="Guests"
-                variant="glass"
-                onPress={() => setOpened("guests")}
-              />
-            ) : (
-              <View className="w-touch" />
-            )}
+            <IconButton
+              icon="people-outline"
+              label={room.isHost ? "Guests" : "People"}
+              variant="glass"
+              onPress={() => setOpened("guests")}
+            />
           </View>
         )}
       </View>

@@ -1,0 +1,28 @@
+import type { Booth, Seat } from "@booth/protocol";
+import type { RoomNews } from "../types/booth";
+
+/** The news after the booth's next revision. It lasts while the booth waits. */
+export function newsAfter(
+  news: RoomNews | null,
+  before?: Booth,
+  booth?: Booth,
+): RoomNews | null {
+  if (booth?.state !== "waiting" || booth.id !== before?.id) return null;
+  const isStillGone = ({ index, person }: Seat) =>
+    booth.seats.every(
+      (seat) => seat.index !== index && seat.person.id !== person.id,
+    );
+  const gone = [...(news?.gone ?? []), ...before.seats].filter(isStillGone);
+  const hasStopped =
+    gone.length > 0 && (before.state === "shooting" || !!news?.hasStopped);
+  // A host who has merged into an account is the same host, in the same seat.
+  const hasNewHost =
+    hostSeatOf(booth) !== hostSeatOf(before) || !!news?.hasNewHost;
+  const hasNewCode = booth.code !== before.code || !!news?.hasNewCode;
+  return gone.length > 0 || hasNewHost || hasNewCode
+    ? { gone, hasStopped, hasNewHost, hasNewCode }
+    : null;
+}
+
+const hostSeatOf = ({ seats, hostId }: Booth) =>
+  seats.find(({ person }) => person.id === hostId)?.index;
