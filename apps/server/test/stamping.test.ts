@@ -118,7 +118,9 @@ describe("a strip", () => {
       const picture = await phones[0].http.download(strip[format]);
       for (const { index, cut } of seats) {
         const cell = cells[index];
-        const wanted = await sharp(await phones[0].http.download(cut.picture))
+        const wanted = await sharp(
+          await phones[index].http.download(cut.picture),
+        )
           .extract(regionOf(cropFor(cut, cell, cut.focus)))
           .resize(cell.width, cell.height, { fit: "fill" })
           .raw()
