@@ -129,7 +129,7 @@ export function createRouter(
 
 function hangUpOf({ raw }: FastifyReply): AbortSignal {
   const controller = new AbortController();
-  const abort = () => controller.abort(new Refusal("offline"));
+  const abort = () => controller.abort(new Refusal("too_late"));
   if (raw.destroyed) abort();
   else raw.once("close", abort);
   return controller.signal;
