@@ -44,6 +44,13 @@ test("a person edits their name and portrait, and is asked before typing is lost
   await ada.screenshot("edit-profile-small");
   await ada.expectAccessible();
 
+  // An older browser's picker closes with no event, and Save must not wait for one.
+  await ada.button("Change portrait").click();
+  await Promise.all([
+    page.waitForEvent("filechooser"),
+    ada.button("Choose from library").click(),
+  ]);
+
   const name = "W".repeat(24);
   await page.getByLabel("Display name").fill(name);
   await ada.button("Close").click();

@@ -2,6 +2,6 @@ import { pickPhoto } from "../../services/device/camera/photos";
 
 /** A phone has a camera app, so it needs no sheet of ours. */
 export const usePortraitCamera = () => ({
-  take: () => pickPhoto("camera"),
+  take: (onChosen: () => void) => pickPhoto("camera", onChosen),
   webcam: null,
 });

@@ -49,11 +49,14 @@ export function usePortraitCamera() {
     onClose: () => request.answer(null),
   };
 
-  const take = () =>
+  const take = (onChosen: () => void) =>
     cameraHelp.hasCameraApp
-      ? pickPhoto("camera")
+      ? pickPhoto("camera", onChosen)
       : new Promise<Photo | null>((answer) => setRequest({ answer })).finally(
-          () => setRequest(undefined),
+          () => {
+            setRequest(undefined);
+            onChosen();
+          },
         );
   return { take, webcam: webcam ?? null };
 }

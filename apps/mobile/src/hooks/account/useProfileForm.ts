@@ -31,16 +31,23 @@ function usePortraitChange() {
     setIsReading(false);
   }
 
-  const pick = async (from: "camera" | "library" | null) =>
-    from &&
-    (await (from === "camera" ? take() : pickPhoto(from)).catch(showError))
-      ?.bytes;
+  /** A picker may never say that it has closed, so nothing waits for it until a photo is chosen. */
+  async function choose(from: "camera" | "library" | null): Promise<void> {
+    if (!from) return replace(Promise.resolve(null));
+    const onChosen = () => void replace(picked);
+    const picked: Promise<PortraitChange> = (
+      from === "camera" ? take(onChosen) : pickPhoto(from, onChosen)
+    )
+      .catch(showError)
+      .then((photo) => photo?.bytes);
+    await picked;
+  }
 
   return {
     change,
     isReading,
     webcam,
-    choose: (from: "camera" | "library" | null) => replace(pick(from)),
+    choose,
     /** Waits for a picture that is still being read. */
     latest: () => latest.current,
     forget() {
