@@ -3,6 +3,7 @@ import { Refusal } from "@booth/protocol";
 import type { DeviceAudio } from "../../../types/audio";
 import { levelOf } from "../../../utils/levelOf";
 import { permissionOf } from "../system/browserPermission";
+import { requestMicrophone } from "./audioSession";
 import { audioContext, prepareTick, tick } from "./tones";
 
 const METER_INTERVAL_MS = 80;
@@ -21,7 +22,7 @@ const loadEncoder = () =>
 
 async function openMicrophone(): Promise<MediaStream> {
   try {
-    return await navigator.mediaDevices.getUserMedia({ audio: true });
+    return await requestMicrophone();
   } catch (error) {
     const isDenied = error instanceof Error && error.name === "NotAllowedError";
     throw new Refusal(isDenied ? "microphone_denied" : "microphone_busy");

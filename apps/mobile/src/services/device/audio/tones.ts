@@ -1,4 +1,5 @@
 // For browsers: the sounds that the app makes itself.
+import { overrideSilentSwitch } from "./audioSession";
 
 const VOLUME = 0.2;
 const CHIME_HERTZ = [784, 988, 1175];
@@ -36,7 +37,10 @@ export function prepareTick(): () => void {
   };
 }
 
-export const tick = (): void => sound(1200, 0.06);
+export function tick(): void {
+  overrideSilentSwitch();
+  sound(1200, 0.06);
+}
 
 /** For a tab in the background, whose context may have to wake first. */
 export function chime(): void {

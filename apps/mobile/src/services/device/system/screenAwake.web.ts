@@ -11,12 +11,18 @@ async function requestLock(): Promise<WakeLockSentinel | null> {
 
 export function keepScreenAwake(): () => void {
   let lock = requestLock();
+  function renew(): void {
+    lock = lock.then((held) => (held && !held.released ? held : requestLock()));
+  }
   // A browser releases the lock whenever the page is hidden.
   const stopWatching = onForegroundChange((active) => {
-    if (active) lock = requestLock();
+    if (active) renew();
   });
+  // Safari refuses it until the page has once asked during a touch, as a reloaded page has not.
+  addEventListener("pointerup", renew, true);
   return () => {
     stopWatching();
+    removeEventListener("pointerup", renew, true);
     void lock.then((held) => held?.release());
   };
 }
