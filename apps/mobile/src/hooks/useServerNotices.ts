@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { client } from "../services/appClient";
+import { codeIsGone } from "../services/device/system/lateCode";
 import { reloadApp } from "../services/device/system/runtime";
 import { useSignal } from "./useSignal";
 
@@ -9,6 +10,7 @@ const { answers } = client;
 export function useServerNotices() {
   const [isOutdated, setIsOutdated] = useState(false);
   useEffect(() => answers.outdated.on(() => setIsOutdated(true)), []);
+  useEffect(() => codeIsGone.on(() => setIsOutdated(true)), []);
   return {
     isOverdue: useSignal(answers.overdueChanged, () => answers.isOverdue),
     isOutdated,

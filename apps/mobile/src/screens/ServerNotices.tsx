@@ -29,7 +29,7 @@ export default function ServerNotices() {
       <Sheet
         visible={isOutdated}
         title="Update the app"
-        subtitle={`This version is too old for its server. ${reloadApp ? "Reload the page" : "Install the newest one"} to go on. Your strips are safe.`}
+        subtitle={`This version is too old for its server. ${reloadApp ? "Reload the page" : "Install the newest one"} to go on. Your seat, takes and strips are safe.`}
         cancelLabel="Not now"
         onClose={dismissOutdated}
         footer={reloadApp && <Button label="Reload" onPress={reloadApp} />}

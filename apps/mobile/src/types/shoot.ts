@@ -50,7 +50,7 @@ export interface Shoot extends ShownDraft, RoundChoices, LiveFacts {
   hasMissed: boolean;
   isRecording: boolean;
   /** A recording is on its way to being my voice tag. It is "waiting" for the encoder's download. */
-  voiceSave: "saving" | "waiting" | null;
+  voiceSave: "saving" | "waiting" | "needsReload" | null;
   isOpeningPhoto: boolean;
   upload: Upload | null;
   /** Of the picture on show. Null without one, or in a look that has no backdrop. */

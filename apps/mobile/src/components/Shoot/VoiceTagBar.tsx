@@ -34,6 +34,9 @@ function mainActionOf(props: VoiceTagBarProps): MainAction {
   const { state, ms, isPlaying, isOffline, onRecord, onStop, onPlay } = props;
   if (state.phase === "starting") return { label: "Starting the microphone" };
   if (props.save === "saving") return { label: "Saving voice tag" };
+  if (props.save === "needsReload") {
+    return { label: "Voice tag kept. Reload the page" };
+  }
   if (props.save === "waiting") {
     return { label: "Voice tag kept. Waiting for the connection" };
   }

@@ -37,6 +37,7 @@ export class VoiceConverter {
     } catch (error) {
       if (raw !== this.raw) return;
       if (isRefusal(error, "offline")) return this.retryLater(raw);
+      if (isRefusal(error, "app_too_old")) return this.show("needsReload");
       this.failed.emit(error);
       this.finished.emit(null);
     }
@@ -44,7 +45,11 @@ export class VoiceConverter {
 
   private retryLater(raw: Sound): void {
     this.retry = setTimeout(() => void this.convert(raw), RETRY_MS);
-    this.phase = "waiting";
+    this.show("waiting");
+  }
+
+  private show(phase: Shoot["voiceSave"]): void {
+    this.phase = phase;
     this.changed.emit();
   }
 }

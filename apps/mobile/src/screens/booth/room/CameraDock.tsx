@@ -23,6 +23,12 @@ const MIRROR_HINTS: Partial<Record<FriendsView, string>> = {
   camera: "Your friends can see you.",
 };
 
+const VOICE_SAVE_HINTS = {
+  saving: "Then you can lock your cut.",
+  waiting: "It is kept, and waits for the connection.",
+  needsReload: "It is kept. Reload the page to finish it.",
+};
+
 interface Note {
   title: string;
   hint: string;
@@ -76,10 +82,7 @@ export default function CameraDock({ room, shoot, controls }: ShootParts) {
     if (controls.cancelVoice) {
       return {
         title: "Saving voice tag",
-        hint:
-          shoot.voiceSave === "waiting"
-            ? "It is kept, and waits for the connection."
-            : "Then you can lock your cut.",
+        hint: VOICE_SAVE_HINTS[shoot.voiceSave ?? "saving"],
         action: (
           <Button
             {...minor}

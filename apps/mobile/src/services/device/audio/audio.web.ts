@@ -3,6 +3,7 @@ import { Refusal } from "@booth/protocol";
 import type { DeviceAudio } from "../../../types/audio";
 import { levelOf } from "../../../utils/levelOf";
 import { permissionOf } from "../system/browserPermission";
+import { explainFailedImport } from "../system/lateCode";
 import { requestMicrophone } from "./audioSession";
 import { audioContext, prepareTick, tick } from "./tones";
 
@@ -15,10 +16,7 @@ const USES_SIMD = Uint8Array.from(
 );
 
 /** It weighs 400 kB. Expo forgets a download that failed, so the next call tries again. */
-const loadEncoder = () =>
-  import("./aacEncoder").catch(() => {
-    throw new Refusal("offline");
-  });
+const loadEncoder = () => import("./aacEncoder");
 
 async function openMicrophone(): Promise<MediaStream> {
   try {
@@ -104,5 +102,7 @@ export const audio: DeviceAudio = {
 
   // Decoding empties the buffer that it is given, and the draft still needs this one.
   convert: async ({ bytes }) =>
-    (await loadEncoder()).toAac(bytes.slice().buffer),
+    (await loadEncoder().catch(explainFailedImport)).toAac(
+      bytes.slice().buffer,
+    ),
 };

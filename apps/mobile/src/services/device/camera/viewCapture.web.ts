@@ -1,6 +1,6 @@
-import { Refusal } from "@booth/protocol";
 import { RENDER_QUALITY } from "../../../config/stripQuality";
 import type { ViewCapture } from "../../../types/strip";
+import { explainFailedImport } from "../system/lateCode";
 import { canReadCanvas } from "./photoCanvas";
 
 // html2canvas finds a font's baseline with an inline image, which Tailwind's reset makes a block.
@@ -16,9 +16,7 @@ export const viewCapture: ViewCapture = {
     const [{ captureRef }] = await Promise.all([
       import("react-native-view-shot"),
       import("html2canvas-pro"),
-    ]).catch(() => {
-      throw new Refusal("offline");
-    });
+    ]).catch(explainFailedImport);
     const style = document.head.appendChild(document.createElement("style"));
     style.textContent = BASELINE_FIX;
     try {

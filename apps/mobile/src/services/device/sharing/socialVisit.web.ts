@@ -1,5 +1,6 @@
 import { SOCIAL_RETURN_PATH, type SocialProof } from "@booth/protocol";
 import { z } from "zod";
+import { explainFailedImport } from "../system/lateCode";
 import { BROKER, proofOf } from "./socialRequest";
 
 // The whole page goes to the provider and back. Invites are often opened in a chat app's own
@@ -16,7 +17,9 @@ const redirectUri = `${location.origin}/${SOCIAL_RETURN_PATH}`;
 const launchUrl = location.href;
 
 async function newRequest(config: { clientId: string; state?: string }) {
-  const { AuthRequest } = await import("expo-auth-session");
+  const { AuthRequest } = await import("expo-auth-session").catch(
+    explainFailedImport,
+  );
   return new AuthRequest({ ...config, redirectUri });
 }
 
