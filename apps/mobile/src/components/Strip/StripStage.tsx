@@ -1,7 +1,7 @@
 import { pathOfPicture, type ExportFormat, type Strip } from "@booth/protocol";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { COLUMN_WIDTH } from "../../config/tokens";
+import { COLUMN_WIDTH, TOUCH_TARGET } from "../../config/tokens";
 import { fitPicture } from "../../utils/fitPicture";
 import { FORMAT_LABELS } from "../../utils/words/stripWords";
 import AppText from "../AppText";
@@ -36,8 +36,9 @@ export default function StripStage({
   onChooseFormat,
 }: StripStageProps) {
   const [isEnlarged, setEnlarged] = useState(false);
+  const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   const size = fitPicture(format, {
-    width: Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * MARGIN,
+    width: width - 2 * MARGIN,
     height: height - 2 * MARGIN,
   });
   const path = pathOfPicture(strip, format);
@@ -65,9 +66,11 @@ export default function StripStage({
             className="flex-1 items-center justify-center"
           >
             <Picture path={path} label={FORMAT_LABELS[format]} style={size} />
-            <View className="absolute bottom-2 right-2 size-8 items-center justify-center rounded-full bg-black/70">
-              <Icon name="expand-outline" size={20} tone="white" />
-            </View>
+            {width - size.width > 2 * TOUCH_TARGET && (
+              <View className="absolute bottom-3 right-3">
+                <Icon name="expand-outline" size={20} tone="white" />
+              </View>
+            )}
           </Touchable>
         )}
       </View>

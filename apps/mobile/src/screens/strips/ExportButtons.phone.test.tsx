@@ -12,6 +12,7 @@ const strip = {
   shotOn: "2027-01-06",
   cover: "/api/cover",
   print: "/api/print",
+  members: [],
 };
 const COVER = Uint8Array.of(0xff, 0xd8, 1);
 const PRINT = Uint8Array.of(0xff, 0xd8, 2);
