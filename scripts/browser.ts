@@ -30,12 +30,33 @@ export async function ensureBrowser(): Promise<string> {
   );
 }
 
+const FEATURES_OFF = [
+  // Each window would load its address bar's two pages, at a second of CPU.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // This list replaces Playwright's, so it repeats what Playwright needs in order to drive a page,
+  "AvoidCorsURLLoaderRestartOnRedirect",
+  "AvoidUnnecessaryBeforeUnloadCheckSync",
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "PaintHolding",
+  "ThirdPartyStoragePartitioning",
+  // and what would call the browser's maker.
+  "AimEnabled",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
+
 /** A headless Chromium with a made-up camera and microphone, which can reach only this machine. */
 export async function launchBrowser(...args: string[]): Promise<Browser> {
   return chromium.launch({
     executablePath: await ensureBrowser(),
     args: [
       "--use-fake-device-for-media-stream",
+      `--disable-features=${FEATURES_OFF.join()}`,
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
       ...args,
     ],
