@@ -119,11 +119,12 @@ test("a friend's removal stops their voice tag, and the last choice of visibilit
           : route.continue(),
       ),
   );
-  await radio(ada, "Show in Archive").click();
-  await radio(ada, "Show in Archive", true).getByText("Saving…").waitFor();
+  const toggle = ada.page.getByRole("switch", { name: "Show in Archive" });
+  await toggle.click();
+  await toggle.getByText("Saving…").waitFor();
   await ada.screenshot("strip-visibility-pending");
   const { visibility, revision } = (await slow).request().postDataJSON();
-  await radio(ada, "Keep Private").click();
+  await toggle.press("Space");
   await ada.sees("Only those in it can see it.");
   await ada.page.close();
   await expect(
