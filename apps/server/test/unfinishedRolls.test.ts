@@ -13,7 +13,11 @@ test("unfinished rolls come a page at a time, newest first, and a removed cut's 
   while (ids.length <= PAGE_SIZE) {
     ids.unshift((await seat(phones)).id);
     for (const phone of phones) await lockCut(phone, picture);
-    for (const phone of phones) await phone.booths.leave();
+    for (const { booths } of phones) {
+      // Someone who leaves before hearing of Strip Lab takes their cut with them.
+      await booths.takeCamera();
+      await booths.leave();
+    }
     the.server.clock.skip(10_000);
   }
 

@@ -22,12 +22,6 @@ export function useLobby(isWanted: boolean) {
     ),
   );
   const blockedIds = useBlockedIds();
-  return {
-    booths: list.items.filter(({ host }) => !blockedIds.includes(host.id)),
-    loading: list.loading,
-    hasMore: list.hasMore,
-    error: list.error,
-    loadMore: list.onEndReached,
-    retry: list.onRetry,
-  };
+  const items = list.items.filter(({ host }) => !blockedIds.includes(host.id));
+  return { ...list, items };
 }

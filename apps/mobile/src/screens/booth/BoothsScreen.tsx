@@ -90,7 +90,7 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
     <Screen inTabs scroll={false} header={<TabHeader title="Booths" />}>
       <PagedList
         header={header}
-        items={isOnline ? lobby.booths : []}
+        items={isOnline ? lobby.items : []}
         keyOf={(booth) => booth.id}
         renderItem={(booth) => (
           <LobbyCard
@@ -104,9 +104,9 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
         )}
         loading={isOnline && lobby.loading}
         error={isOnline && lobby.error}
-        onRetry={lobby.retry}
+        onRetry={lobby.onRetry}
         hasMore={lobby.hasMore}
-        onEndReached={lobby.loadMore}
+        onEndReached={lobby.onEndReached}
         skeletonHeight={80}
         empty={
           isOnline ? (

@@ -22,16 +22,14 @@ function stripsIn({ queryKey: [, kind], state: { data } }: Query): Strip[] {
 
 /** A query's data, with each strip as in `newest` and without those that it lacks. */
 function revised(
-  { queryKey: [, kind], state, meta }: Query,
+  { queryKey: [, kind], state }: Query,
   newest: Map<string, Strip>,
 ) {
   if (kind === "strip") return newest.get((state.data as Strip).id) ?? null;
   const list = state.data as Pages<Strip>;
   const pages = list.pages.map((page) => ({
     ...page,
-    items: page.items
-      .flatMap(({ id }) => newest.get(id) ?? [])
-      .filter(meta?.admits as (strip: Strip) => boolean),
+    items: page.items.flatMap(({ id }) => newest.get(id) ?? []),
   }));
   return { ...list, pages };
 }

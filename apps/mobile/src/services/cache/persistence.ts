@@ -1,16 +1,11 @@
-import { Site, Strip } from "@booth/protocol";
-import {
-  hashKey,
-  noop,
-  type QueryClient,
-  type QueryKey,
-  type QueryMeta,
-} from "@tanstack/query-core";
-import { z, type ZodType } from "zod";
+import { Site, Strip, type Booth } from "@booth/protocol";
+import { noop, type QueryKey } from "@tanstack/query-core";
+import type { ZodType } from "zod";
 import { PRIVATE } from "../../config/storage";
-import type { MediaService } from "../strips/mediaService";
 import { itemsOf, type Pages } from "./pages";
+import type { ServerCache } from "./serverCache";
 
+const STORED_LISTS = ["rolls", "archive"] as const;
 const STORED_STRIPS = 100;
 
 export interface CacheStorage {
@@ -18,77 +13,58 @@ export interface CacheStorage {
   write(key: string, value: unknown): Promise<void>;
 }
 
-/** Reports each new value of a query, without making it fetch. Returns how to stop. */
-export function watchData<Data>(
-  queryClient: QueryClient,
-  key: QueryKey,
-  listener: (data: Data, before?: Data) => void,
-): () => void {
-  let last: Data | undefined;
-  return queryClient.getQueryCache().subscribe(({ query }) => {
-    if (query.queryHash !== hashKey(key)) return;
-    const before = last;
-    last = queryClient.getQueryData<Data>(key);
-    if (last && last !== before) listener(last, before);
-  });
-}
+const cutsOf = (rolls?: Pages<Booth>): string[] =>
+  itemsOf(rolls)
+    .flatMap(({ seats }) => seats.flatMap(({ cut }) => cut ?? []))
+    .flatMap(({ picture, preview }) => [picture, preview]);
 
-/** The queries that outlive the app, for a launch with no network. */
-export class Persistence {
-  constructor(
-    private readonly queryClient: QueryClient,
-    private readonly storage: CacheStorage,
-    private readonly media: MediaService,
-  ) {}
-
-  async keepSite(key: QueryKey): Promise<void> {
-    watchData(
-      this.queryClient,
-      key,
-      (site) => void this.storage.write("site", site),
-    );
-    this.restore(key, await this.storage.read("site", Site));
+/** Keeps what is on the device in step with the cache, for a launch with no network. */
+export function persist({ queries, queryClient, media, storage }: ServerCache) {
+  function watch<Data>(
+    query: () => { queryKey: QueryKey },
+    listener: (data: Data, before?: Data) => unknown,
+  ) {
+    let last: Data | undefined;
+    queryClient.getQueryCache().subscribe(() => {
+      const before = last;
+      last = queryClient.getQueryData<Data>(query().queryKey);
+      if (last && last !== before) listener(last, before);
+    });
   }
 
-  /** Keeps the top of a list of strips, with their thumbnails, until `signal` aborts. */
-  async keepList(
-    name: string,
-    { queryKey: key, meta }: { queryKey: QueryKey; meta: QueryMeta },
-    signal: AbortSignal,
-  ): Promise<void> {
-    this.queryClient.setQueryDefaults(key, { meta, gcTime: Infinity });
-    const items = await this.storage.read(PRIVATE + name, z.array(Strip));
-    if (signal.aborted) return;
-    // A request from before this would not read as far down as the stored rows go.
-    if (items) void this.queryClient.cancelQueries({ queryKey: key });
-    // It needs no cursor: a stored list is read again before it is read further.
-    this.restore(
-      key,
-      items && {
-        pages: [{ items, nextCursor: null }],
-        pageParams: [undefined],
-      },
-    );
-
-    const save = async (list: Pages<Strip>) => {
+  void storage.read("site", Site).then((stored) => {
+    if (stored)
+      queryClient.setQueryData<Site>(["site"], (now) => now ?? stored);
+  });
+  watch(queries.site, (site) => storage.write("site", site));
+  watch<Pages<Booth>>(queries.unfinishedRolls, (rolls, before) => {
+    const kept = cutsOf(rolls);
+    media.drop(cutsOf(before).filter((path) => !kept.includes(path)));
+  });
+  for (const name of STORED_LISTS) {
+    watch<Pages<Strip>>(queries[name], async (list) => {
       const strips = itemsOf(list).slice(0, STORED_STRIPS);
-      await this.storage.write(PRIVATE + name, strips);
+      await storage.write(PRIVATE + name, strips);
       // One at a time, so that they never hold up what is on the screen.
       for (const { thumbnail } of strips) {
-        if (this.queryClient.getQueryData(key) !== list) return;
-        await this.media.uriOf(thumbnail).catch(noop);
+        if (queryClient.getQueryData(queries[name]().queryKey) !== list) return;
+        await media.uriOf(thumbnail).catch(noop);
       }
-    };
-    const stop = watchData<Pages<Strip>>(
-      this.queryClient,
-      key,
-      (list) => void save(list),
-    );
-    signal.addEventListener("abort", stop);
-  }
-
-  private restore(key: QueryKey, data: unknown): void {
-    if (data && !this.queryClient.getQueryData(key))
-      this.queryClient.setQueryData(key, data, { updatedAt: 0 });
+    });
   }
 }
+
+export const restoreLists = ({ queries, queryClient, storage }: ServerCache) =>
+  Promise.all(
+    STORED_LISTS.map(async (name) => {
+      const { queryKey } = queries[name]();
+      const items = await storage.read(PRIVATE + name, Strip.array());
+      const isSameUser = queries[name]().queryKey[0] === queryKey[0];
+      if (!items || !isSameUser || queryClient.getQueryData(queryKey)) return;
+      // A request from before this would not read as far down as the stored rows go.
+      void queryClient.cancelQueries({ queryKey });
+      // It needs no cursor: a stored list is read again before it is read further.
+      const pages = [{ items, nextCursor: null }];
+      queryClient.setQueryData(queryKey, { pages, pageParams: [undefined] });
+    }),
+  );

@@ -1,6 +1,5 @@
 import { MAX_PAGE_SIZE, type Strip } from "@booth/protocol";
 import type { QueryClient } from "@tanstack/query-core";
-import { isMember } from "../../utils/isMember";
 import type { Client } from "../client";
 import { lobbyQuery } from "./lobbyQuery";
 import {
@@ -15,12 +14,8 @@ export function createQueries(client: Client, queryClient: QueryClient) {
   const { accounts, credentials, safety, strips } = client;
   const mine = (...parts: string[]) => [credentials.userId, ...parts];
 
-  /** `HeldStrips` keeps every such list true. `admits` says whether a changed strip still belongs in it. */
-  function stripList(
-    name: string,
-    read: ReadPage<Strip>,
-    admits: (strip: Strip) => boolean,
-  ) {
+  /** `HeldStrips` keeps the rows of every such list true. */
+  function stripList(name: string, read: ReadPage<Strip>) {
     const key = mine("strips", name);
     const firstPage = () =>
       queryClient.getQueryData<Pages<Strip>>(key)?.pages[0];
@@ -30,7 +25,7 @@ export function createQueries(client: Client, queryClient: QueryClient) {
           ? read(cursor, MAX_PAGE_SIZE)
           : rereadFirstPage(read, firstPage()?.items),
       ),
-      meta: { admits },
+      gcTime: Infinity,
     };
   }
 
@@ -64,18 +59,11 @@ export function createQueries(client: Client, queryClient: QueryClient) {
       queryFn: (): Promise<Strip | null> => strips.find(id),
     }),
     rolls: () => ({
-      ...stripList("rolls", strips.rolls.bind(strips), (strip) =>
-        isMember(strip, credentials.userId),
-      ),
+      ...stripList("rolls", strips.rolls.bind(strips)),
       // The socket tells a member of every withdrawal. Nothing tells a stranger, so the Archive is always stale.
       staleTime: Infinity,
     }),
-    archive: () =>
-      stripList(
-        "archive",
-        strips.archive.bind(strips),
-        ({ visibility }) => visibility === "shown",
-      ),
+    archive: () => stripList("archive", strips.archive.bind(strips)),
     unfinishedRolls: () =>
       pagedQuery(mine("unfinishedRolls"), (cursor) =>
         strips.unfinishedRolls(cursor),

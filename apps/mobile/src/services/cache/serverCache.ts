@@ -1,4 +1,4 @@
-import { isRefusal, type Booth, type LobbyBooth } from "@booth/protocol";
+import { isRefusal, type LobbyBooth } from "@booth/protocol";
 import {
   InfiniteQueryObserver,
   noop,
@@ -12,13 +12,8 @@ import { ownerOf, type MediaService } from "../strips/mediaService";
 import { HeldStrips } from "./heldStrips";
 import { withFirstPage } from "./lobbyQuery";
 import { itemsOf, type PagedQuery, type Pages } from "./pages";
-import { Persistence, watchData, type CacheStorage } from "./persistence";
+import { persist, restoreLists, type CacheStorage } from "./persistence";
 import { createQueries, type Queries } from "./queries";
-
-const cutsOf = (rolls?: Pages<Booth>): string[] =>
-  itemsOf(rolls)
-    .flatMap(({ seats }) => seats.flatMap(({ cut }) => cut ?? []))
-    .flatMap(({ picture, preview }) => [picture, preview]);
 
 /** The app's one cache of the server's data, and what keeps it true. */
 export class ServerCache {
@@ -37,66 +32,42 @@ export class ServerCache {
   });
   readonly queries: Queries;
   readonly strips: HeldStrips;
-  private readonly persistence: Persistence;
-  private session: AbortController | undefined;
   private userId: string | null = null;
 
   constructor(
     private readonly client: Client,
-    private readonly media: MediaService,
-    storage: CacheStorage,
+    readonly media: MediaService,
+    readonly storage: CacheStorage,
   ) {
     this.queries = createQueries(client, this.queryClient);
     this.strips = new HeldStrips(this.queryClient, media);
-    this.persistence = new Persistence(this.queryClient, storage, media);
-    void this.persistence.keepSite(this.queries.site().queryKey);
+    persist(this);
     this.follow(client);
   }
 
   /** For a session's start. What can be seen offline is kept true from here on, whichever screen is open. */
   async open(): Promise<void> {
-    const { queries, queryClient, persistence } = this;
-    const { signal } = (this.session = new AbortController());
-    this.userId = this.client.credentials.userId;
-    const [rolls, archive, unfinished] = [
-      queries.rolls(),
-      queries.archive(),
-      queries.unfinishedRolls(),
-    ];
-    await Promise.all([
-      persistence.keepList("rolls", rolls, signal),
-      persistence.keepList("archive", archive, signal),
-    ]);
-    if (signal.aborted) return;
+    const { queries, queryClient, client } = this;
+    const userId = (this.userId = client.credentials.userId);
+    await restoreLists(this);
+    if (userId !== client.credentials.userId) return;
 
+    const rolls = queries.rolls();
     const onceSeen = <Item>(list: PagedQuery<Item>) =>
       new InfiniteQueryObserver(queryClient, {
         ...list,
         enabled: ({ state }) => state.data !== undefined,
       });
-    const stops = [
-      new QueryObserver(queryClient, queries.blocks()).subscribe(noop),
-      new InfiniteQueryObserver(queryClient, rolls).subscribe(noop),
-      onceSeen(archive).subscribe(noop),
-      onceSeen(unfinished).subscribe(noop),
-      watchData<Pages<Booth>>(
-        queryClient,
-        unfinished.queryKey,
-        (now, before) => {
-          const kept = cutsOf(now);
-          this.media.drop(
-            cutsOf(before).filter((path) => !kept.includes(path)),
-          );
-        },
-      ),
-    ];
-    for (const stop of stops) signal.addEventListener("abort", stop);
+    // These observers go with their queries, at `close`.
+    new QueryObserver(queryClient, queries.blocks()).subscribe(noop);
+    new InfiniteQueryObserver(queryClient, rolls).subscribe(noop);
+    onceSeen(queries.archive()).subscribe(noop);
+    onceSeen(queries.unfinishedRolls()).subscribe(noop);
     await queryClient.invalidateQueries(rolls, { cancelRefetch: false });
   }
 
   /** For a session's end. */
   close(): void {
-    this.session?.abort();
     this.queryClient.removeQueries({ queryKey: [this.userId] });
   }
 
@@ -131,6 +102,7 @@ export class ServerCache {
       if (!("strip" in change)) return;
       restart("strip");
       restart("strips");
+      void this.refresh(queries.archive());
     });
     realtime.on("lobby:update", (page) =>
       queryClient.setQueryData<Pages<LobbyBooth>>(

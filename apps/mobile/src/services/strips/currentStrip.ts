@@ -1,6 +1,5 @@
 import { Refusal, type Strip } from "@booth/protocol";
 import { OWN_ROLLS_WAIT_MS } from "../../config/patience";
-import { isMember } from "../../utils/isMember";
 import type { Client } from "../client";
 
 /**
@@ -13,7 +12,8 @@ export async function currentStrip(
 ): Promise<Strip> {
   if (!connectivity.isOnline) return cached;
   const answer = strips.find(cached.id);
-  if (!isMember(cached, credentials.userId)) return answer;
+  if (!cached.members.some(({ person }) => person?.id === credentials.userId))
+    return answer;
   return Promise.race([
     answer.catch((error: unknown) => {
       if (error instanceof Refusal && error.isRetryable) return cached;
