@@ -1,0 +1,111 @@
+import { isRefusal } from "@booth/protocol";
+import { costOfLeaving } from "../../apps/mobile/src/utils/words/boothWords";
+import type { Tab } from "../app/tab";
+import type { Check, Press } from "../types";
+import { peopleIn, seatOf } from "../world/history";
+
+/** What a button promised and what its answer said, against what the server did. */
+const check: Check = (world) => {
+  const { history, server } = world;
+  /** When each wish to show a strip was known to have arrived. */
+  const showings = new Map<Press, number>();
+  const unansweredMoves = new Map<Tab, number>();
+
+  function checkLeaving({ name, room, userId, tab, at }: Press): void {
+    const booth = room && history.now(room.booth.id);
+    if (!room || !booth) return;
+    // Their seat had gone before they asked.
+    if (!seatOf(history.between(booth.id, at, at).at(-1), userId)) return;
+    const words = costOfLeaving(room);
+    const broke = (rule: string) =>
+      world.broke(
+        "True",
+        rule,
+        `${tab.person.name} read "${words}" The booth is ${booth.state}.`,
+      );
+    if (name === "Close booth" && booth.state !== "closed")
+      broke("Close booth closes it, or I am told");
+    if (
+      name === "Leave booth" &&
+      booth.endReason === "host_left" &&
+      booth.hostId === userId &&
+      peopleIn(booth).length > 1
+    )
+      broke("Leave booth does not close it for the others unsaid");
+    if (
+      words.includes("deletes your cut") &&
+      booth.seats.some(
+        ({ person, cut, left }) => person.id === userId && cut && left,
+      )
+    )
+      broke("A cut that leaving was to delete is not in the strip");
+  }
+
+  return {
+    pressed(press) {
+      if (press.name === "Show in Archive") showings.set(press, Infinity);
+    },
+
+    seatEnded({ id, displayName }, reason) {
+      for (const [tab, at] of unansweredMoves) {
+        const isUntouched =
+          tab === tab.person.tab && !tab.person.otherTab && tab.pressedAt < at;
+        if (reason === "left" && tab.userId === id && isUntouched)
+          world.broke(
+            "True",
+            "A move that got no answer keeps its new seat",
+            `${displayName}'s app gave it up.`,
+          );
+      }
+    },
+
+    async answered(press) {
+      const { name, room, error, userId, tab, at } = press;
+      const isHeard =
+        !isRefusal(error, "offline") && !isRefusal(error, "cancelled");
+      if (showings.has(press) && isHeard) showings.set(press, Date.now());
+      if (!room) return;
+      const { id } = room.booth;
+      if (!error && (name === "Close booth" || name === "Leave booth"))
+        checkLeaving(press);
+
+      if (isRefusal(error, "offline") && !seatOf(history.now(id), userId)) {
+        const hasMoved = history.booths.some(
+          (other) =>
+            other.id !== id &&
+            history
+              .between(other.id, at)
+              .some((booth) => (seatOf(booth, userId)?.joinedAt ?? 0) >= at),
+        );
+        if (hasMoved) unansweredMoves.set(tab, Date.now());
+        if (
+          hasMoved &&
+          !tab.person.otherTab &&
+          error?.message.includes("called off")
+        )
+          world.broke(
+            "True",
+            "A move that was called off keeps my old seat",
+            `${tab.person.name} has lost it.`,
+          );
+      }
+
+      const isOverruled = [...showings].some(
+        ([showing, until]) => showing.room?.booth.id === id && until >= at,
+      );
+      if (
+        name === "Keep Private" &&
+        isHeard &&
+        !isOverruled &&
+        (await server.strip(id, world.strangerToken))
+      ) {
+        world.broke(
+          "True",
+          "Keep Private keeps the strip private",
+          `It is public, and ${tab.person.name} read "${error?.message ?? ""}"`,
+        );
+      }
+    },
+  };
+};
+export default check;
