@@ -1,4 +1,5 @@
 import {
+  CENTRED,
   CUT_JPEG_QUALITY,
   CUT_LONG_SIDE,
   isRefusal,
@@ -7,6 +8,7 @@ import {
   Refusal,
   requirePictureFormat,
   withJpegEnd,
+  type Focus,
   type Size,
 } from "@booth/protocol";
 import { parse as parseProfile } from "icc";
@@ -18,8 +20,9 @@ import sharp, {
   type Sharp,
 } from "sharp";
 import { shrinkApart } from "./largePictures";
+import { cropOf, shownPartsOf } from "./shownParts";
 
-export const PREVIEW = { side: 400, quality: 75 };
+const PREVIEW = { side: 400, quality: 75 };
 /** The app's own uploads are all well below both. */
 const LARGE = { pixels: 4_000_000, decodedBytes: 8_000_000 };
 const MAX_DECODED_BYTES = 50_000_000;
@@ -191,13 +194,35 @@ export async function cleanCut(upload: Uint8Array) {
     ? Buffer.concat(parts)
     : await encodeAnew(upload, header, within(CUT_LONG_SIDE, "inside"));
   const { width, height } = parts ? header : await checkHeader(bytes);
-  return { width, height, bytes, preview: await previewOf(bytes) };
+  // Few people move the crop, so this preview is most often the one that the lock needs.
+  const crop = cropOf({ width, height }, CENTRED);
+  return { width, height, bytes, preview: await previewOf(bytes, crop) };
 }
 
-/** It reads every row, so it also proves that the cut is whole. */
-export const previewOf = (cut: Uint8Array): Promise<Uint8Array> =>
-  queuePictureWork(() => {
-    const size = within(PREVIEW.side, "outside");
-    const small = decoding(cut).resize({ ...size, kernel: "linear" });
-    return toJpeg(small, PREVIEW.quality).catch(asDamaged);
+const encodeShown = (cut: Sharp, crop: Focus | null, quality: number) =>
+  queuePictureWork(async () => {
+    if (!crop) return toJpeg(cut, quality).catch(asDamaged);
+    const whole = await toBitmap(cut);
+    const shown = shownPartsOf(whole, crop);
+    release(whole);
+    return toJpeg(open(shown), quality).finally(() => release(shown));
   });
+
+/** A cut without what its crop leaves out of the strip. */
+export const keepShownParts = async (cut: Uint8Array, crop: Focus | null) =>
+  crop ? encodeShown(decoding(cut), crop, CUT_JPEG_QUALITY * 100) : cut;
+
+export interface Preview {
+  bytes: Uint8Array;
+  crop: Focus | null;
+}
+
+/** The same, but small. It reads every row, so it also proves that the cut is whole. */
+export async function previewOf(
+  cut: Uint8Array,
+  crop: Focus | null,
+): Promise<Preview> {
+  const size = within(PREVIEW.side, "outside");
+  const small = decoding(cut).resize({ ...size, kernel: "linear" });
+  return { bytes: await encodeShown(small, crop, PREVIEW.quality), crop };
+}

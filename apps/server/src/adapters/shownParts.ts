@@ -1,12 +1,5 @@
 import { COVER, cropFor, PRINT, type Focus, type Size } from "@booth/protocol";
-import {
-  decoding,
-  open,
-  queuePictureWork,
-  release,
-  toBitmap,
-  toJpeg,
-} from "./pictures";
+import type { Bitmap } from "./pictures";
 
 const GREY = 128;
 
@@ -19,24 +12,19 @@ export function regionIn(cut: Size, cell: Size, focus: Focus) {
   return { left, top, width, height };
 }
 
-/** Greys out all that neither the cover nor the print shows. The size stays, so the focus still holds. */
-export const keepShownParts = (
-  jpeg: Uint8Array,
-  focus: Focus,
-  quality: number,
-): Promise<Uint8Array> =>
-  queuePictureWork(async () => {
-    const whole = await toBitmap(decoding(jpeg));
-    const pixels = new Uint8Array(whole.pixels.length).fill(GREY);
-    for (const { cells } of [COVER, PRINT]) {
-      const { left, top, width, height } = regionIn(whole, cells[0], focus);
-      for (let row = top; row < top + height; row += 1) {
-        const from = (row * whole.width + left) * 3;
-        pixels.set(whole.pixels.subarray(from, from + width * 3), from);
-      }
+/** Null where no focus hides anything: the cover shows all of a square, which every camera's take is. */
+export const cropOf = ({ width, height }: Size, focus: Focus): Focus | null =>
+  width === height ? null : focus;
+
+/** A copy that is grey where neither the cover nor the print shows it. Its size stays, so the focus still holds. */
+export function shownPartsOf(whole: Bitmap, focus: Focus): Bitmap {
+  const pixels = new Uint8Array(whole.pixels.length).fill(GREY);
+  for (const { cells } of [COVER, PRINT]) {
+    const { left, top, width, height } = regionIn(whole, cells[0], focus);
+    for (let row = top; row < top + height; row += 1) {
+      const from = (row * whole.width + left) * 3;
+      pixels.set(whole.pixels.subarray(from, from + width * 3), from);
     }
-    const shown = { ...whole, pixels };
-    const bytes = await toJpeg(open(shown), quality);
-    [whole, shown].forEach(release);
-    return bytes;
-  });
+  }
+  return { ...whole, pixels };
+}

@@ -1,11 +1,6 @@
-import {
-  CUT_JPEG_QUALITY,
-  Refusal,
-  type Booth,
-  type CommandRequest,
-} from "@booth/protocol";
-import { PREVIEW } from "../../adapters/pictures";
-import { keepShownParts } from "../../adapters/shownParts";
+import { Refusal, type Booth, type CommandRequest } from "@booth/protocol";
+import { keepShownParts } from "../../adapters/pictures";
+import { cropOf } from "../../adapters/shownParts";
 import type { SeatRecord, Take } from "../../domain/booth/record";
 import { reduce, type BoothAction } from "../../domain/booth/reduce";
 import {
@@ -59,8 +54,9 @@ export class LockedCutService {
     const { seat } = await this.requireLocked(caller, address, pictureOf);
     if (seat.person.id === caller.userId)
       return this.files.read(keyOf(pictureOf(seat)));
-    const { bytes } = await this.files.read(keyOf(sharedPictureOf(seat)));
-    return asShown(seat, bytes, CUT_JPEG_QUALITY * 100);
+    const { key, crop } = sharedPartOf(seat);
+    const file = await this.files.read(key);
+    return { ...file, bytes: await keepShownParts(file.bytes, crop) };
   }
 
   async preview(
@@ -79,10 +75,8 @@ export class LockedCutService {
   }
 
   private async previewOf(seat: SeatRecord): Promise<MediaFile> {
-    const whole = await this.files.previews.forceFetch(
-      keyOf(sharedPictureOf(seat)),
-    );
-    return asShown(seat, whole, PREVIEW.quality);
+    const { key, crop } = sharedPartOf(seat);
+    return this.files.preview(key, crop);
   }
 
   /** To a stranger, and across a block, a locked take is the same as none. */
@@ -107,17 +101,11 @@ function keyOf(take: Take | undefined): string {
   return take.mediaKey;
 }
 
-async function asShown(
-  seat: SeatRecord,
-  jpeg: Uint8Array,
-  quality: number,
-): Promise<MediaFile> {
+function sharedPartOf(seat: SeatRecord) {
   const picture = pictureOf(seat);
   if (!picture || !seat.cut) throw new Refusal("not_found");
-  // The cover shows all of a square picture, which every camera's take is.
-  const isAllShown = picture.width === picture.height;
-  const bytes = isAllShown
-    ? jpeg
-    : await keepShownParts(jpeg, seat.cut.focus, quality);
-  return { bytes, contentType: "image/jpeg" };
+  return {
+    key: keyOf(sharedPictureOf(seat)),
+    crop: cropOf(picture, seat.cut.focus),
+  };
 }

@@ -1,7 +1,8 @@
-import { Refusal } from "@booth/protocol";
+import { isDeepStrictEqual } from "node:util";
+import { Refusal, type Focus } from "@booth/protocol";
 import { LRUCache } from "lru-cache";
 import { contentTypeOf, newMediaKey } from "../../adapters/mediaStore";
-import { previewOf } from "../../adapters/pictures";
+import { previewOf, type Preview } from "../../adapters/pictures";
 import type { Dependencies } from "../dependencies";
 import type { StorageQuota, Uploader } from "./storageQuota";
 
@@ -16,11 +17,9 @@ export interface MediaFile {
 /** Files in the media store. Whoever calls has checked access. */
 export class MediaService {
   /** By the cut's key. An upload leaves its own here; any other is made when it is first fetched. */
-  readonly previews = new LRUCache<string, Uint8Array>({
+  readonly previews = new LRUCache<string, Preview>({
     maxSize: PREVIEW_CACHE_BYTES,
-    sizeCalculation: (bytes) => bytes.length,
-    ignoreFetchAbort: true,
-    fetchMethod: async (key) => previewOf((await this.read(key)).bytes),
+    sizeCalculation: ({ bytes }) => bytes.length,
   });
 
   constructor(
@@ -54,6 +53,15 @@ export class MediaService {
     const bytes = await this.find(key);
     if (!bytes) throw new Refusal("not_found");
     return { bytes, contentType: contentTypeOf(key) };
+  }
+
+  async preview(key: string, crop: Focus | null): Promise<MediaFile> {
+    let preview = this.previews.get(key);
+    if (!preview || !isDeepStrictEqual(preview.crop, crop)) {
+      preview = await previewOf((await this.read(key)).bytes, crop);
+      this.previews.set(key, preview);
+    }
+    return { bytes: preview.bytes, contentType: contentTypeOf(key) };
   }
 
   /** For files that no row names. It never fails: the orphan sweep takes what is left. */
