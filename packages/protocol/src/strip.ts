@@ -9,7 +9,6 @@ import {
   Moment,
   PageQuery,
   pageOf,
-  pathOf,
   type Endpoint,
 } from "./endpoint";
 import { MAX_PAGE_SIZE, PAGE_SIZE } from "./limits";

@@ -1,5 +1,5 @@
 import { PICTURE_SIZES, PRINT, type PrintCopy } from "@booth/protocol";
-import sharp, { type Sharp } from "sharp";
+import type { Sharp } from "sharp";
 import {
   decoding,
   open,
