@@ -1,4 +1,4 @@
-import { COVER, PRINT, type Booth, type Cut } from "@booth/protocol";
+import { COVER, LOOKS, PRINT, type Booth, type Cut } from "@booth/protocol";
 import type { Shoot } from "../../apps/mobile/src/types/shoot";
 import type { Tab } from "../app/tab";
 import type { Check, Press } from "../types";
@@ -77,12 +77,15 @@ const check: Check = (world) => {
           tag && (await server.get(tag.path, token)),
         );
         const locked = cut && cuts.get(keyOf(cut));
-        if (locked)
-          compare(
-            whole(locked, "locked"),
-            { picture: pictures[index] ?? null, voice },
-            "The strip",
-          );
+        if (!locked) continue;
+        const choice = whole(locked, "locked");
+        // A tone changes a picture's mark, so the check of looks compares those cells.
+        if (LOOKS[booth.lookId].tone) delete choice.picture;
+        compare(
+          choice,
+          { picture: pictures[index] ?? null, voice },
+          "The strip",
+        );
       }
     }
   }

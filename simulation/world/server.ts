@@ -17,6 +17,7 @@ import {
   endingFor,
   snapshotOf,
 } from "../../apps/server/src/domain/booth/snapshot";
+import { cutOutWith } from "./backdrops";
 import { memoryMediaStore } from "./memoryMediaStore";
 import type { World } from "./world";
 
@@ -52,6 +53,11 @@ export class Server {
       clock: { now: () => Date.now() },
     });
     this.running.deps.media = this.media;
+    this.running.deps.backdrops = {
+      make: cutOutWith(world.marks),
+      warmUp() {},
+      stop: () => Promise.resolve(),
+    };
     this.startedAt = Date.now();
     this.running.services.changes.observe(({ after }) => {
       const before = world.history.now(after.id);

@@ -38,7 +38,7 @@ export interface Dependencies {
   /** Of the local disks that hold the database or the media. */
   diskSpace: () => Promise<DiskSpace[]>;
   media: MediaStore;
-  backdrops: BackdropMaker;
+  backdrops: Pick<BackdropMaker, "make" | "warmUp" | "stop">;
   mailer: Mailer | null;
   providers: IdentityProvider[];
   verifiers: ReceiptVerifier[];

@@ -49,8 +49,12 @@ export class BackdropMaker {
     await worker?.terminate();
   }
 
-  /** Loads the model, if need be. Called ahead, it spares the first cut that wait. */
-  start(): Worker {
+  /** Loads the model ahead, to spare the first cut that wait. */
+  warmUp(): void {
+    this.start();
+  }
+
+  private start(): Worker {
     clearTimeout(this.idleTimer);
     this.idleTimer = setTimeout(() => void this.stop(), IDLE_MS).unref();
     if (this.worker) return this.worker;

@@ -41,7 +41,7 @@ export class TakeService {
     // The model loads during the countdown.
     changes.observe(({ before, after }) => {
       const isNewRound = after.round > (before?.round ?? 0);
-      if (isNewRound && hasBackdrop(after.lookId)) deps.backdrops.start();
+      if (isNewRound && hasBackdrop(after.lookId)) deps.backdrops.warmUp();
     });
   }
 
