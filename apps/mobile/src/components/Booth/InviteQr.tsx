@@ -24,11 +24,10 @@ export default function InviteQr({ link, code, size }: InviteQrProps) {
   );
   return (
     <>
-      {/* Its own white margin, for when forced colours turn the card black. */}
       <Touchable
         aria-label="Enlarge the QR code"
         onPress={() => setIsLarge(true)}
-        className="-m-3 rounded-card bg-white p-3 web:forced-color-adjust-none"
+        className="-m-3 rounded-card"
       >
         <QrCode link={link} size={size} />
       </Touchable>
@@ -39,7 +38,7 @@ export default function InviteQr({ link, code, size }: InviteQrProps) {
         cancelLabel="Done"
         onClose={() => setIsLarge(false)}
       >
-        <View className="self-center bg-white p-3 web:forced-color-adjust-none">
+        <View className="self-center">
           <QrCode link={link} size={Math.max(size, largest)} />
         </View>
       </Sheet>

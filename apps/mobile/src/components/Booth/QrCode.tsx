@@ -5,12 +5,19 @@ import { COLORS } from "../../config/tokens";
 interface QrCodeProps {
   link: string;
   size: number;
+  /** Of white, which a scanner needs. */
+  margin?: number;
 }
 
-/** A scanner needs white around it, which whoever draws it provides. */
-export default function QrCode({ link, size }: QrCodeProps) {
+export default function QrCode({ link, size, margin = 12 }: QrCodeProps) {
   return (
-    <View accessible role="img" aria-label="QR code of the invite link">
+    <View
+      accessible
+      role="img"
+      aria-label="QR code of the invite link"
+      className="rounded-card bg-white"
+      style={{ padding: margin }}
+    >
       <QRCode
         value={link}
         size={size}
