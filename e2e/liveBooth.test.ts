@@ -21,7 +21,9 @@ const radio = ({ page }, name, checked = undefined) =>
   page.getByRole("radio", { name, exact: true, checked });
 
 const animal = async (kind, side = 240) =>
-  new Uint8Array(await practicePicture(kind, 0, { side, quality: 80 }));
+  new Uint8Array(
+    await practicePicture(kind, 0, "natural", { side, quality: 80 }),
+  );
 
 /** A friend under Node, with an animal in their camera. */
 async function liveFriend(name, kind, code) {
@@ -138,7 +140,7 @@ test.each(["small", "phone"] as const)(
 test("behind a proxy that passes no WebSockets, Show me live says that it can't work", async () => {
   const { phone: ada } = await seatInBrowser(stage, null, {
     viewport: "small",
-    script() {
+    script: () => {
       globalThis.WebSocket = new Proxy(WebSocket, {
         construct: (Socket) => new Socket(`ws://${location.host}/refused`),
       });
@@ -154,7 +156,7 @@ test("I am told when my camera is muted, when I will be live again, and when my 
   const { ada, ben } = await adaInFullBooth(stage, {
     viewport: "small",
     friendsReady: false,
-    script() {
+    script: () => {
       globalThis.MediaRecorder = new Proxy(MediaRecorder, {
         construct: (Recorder, [stream]) =>
           new Recorder((globalThis.microphone = stream)),

@@ -5,7 +5,7 @@ import {
   callBackTo,
   notifyOf,
 } from "./services/appNotifications";
-import { liveFrames, shootSession } from "./services/appShoot";
+import { shootSession } from "./services/appShoot";
 import {
   isInForeground,
   onForegroundChange,
@@ -52,10 +52,8 @@ onForegroundChange((active) => {
   void session.refreshAccount();
 });
 // A tab can load without ever being on show.
-for (const part of [shootSession, liveFrames]) {
-  if (isInForeground()) part.setInForeground(true);
-  onForegroundChange((active) => part.setInForeground(active));
-}
+if (isInForeground()) shootSession.setInForeground(true);
+onForegroundChange((active) => shootSession.setInForeground(active));
 
 // The session
 client.credentials.rejected.on(() => void handleRejection());

@@ -15,7 +15,4 @@ export const shootSession = new ShootSession(client, {
   live: { WebSocket, frames: frameSource },
 });
 
-// Until wiring.ts stops telling live frames of the foreground, which the session now does.
-export const liveFrames = Object.assign(shootSession.live, {
-  setInForeground() {},
-});
+export const liveFrames = shootSession.live;

@@ -22,9 +22,9 @@ const CAMERA = {
     onFailure: shootSession.camera.reportFailure,
   },
   chooseFromLibrary: () =>
-    void shootSession.chooseFrom(() => pickPhoto("library")),
+    void shootSession.chooseFrom((onChosen) => pickPhoto("library", onChosen)),
   takeWithCameraApp: () =>
-    void shootSession.chooseFrom(() => pickPhoto("camera")),
+    void shootSession.chooseFrom((onChosen) => pickPhoto("camera", onChosen)),
 };
 
 /** What the views need of this platform's camera and library. */
