@@ -1,11 +1,14 @@
 import { readdirSync, readFileSync } from "node:fs";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { explore, replay } from "./play";
 import { shrink } from "./shrink";
 import { lineOf, readStory } from "./story";
 
 const STORIES = new URL("stories/", import.meta.url);
 const SHRINK_MS = 60_000;
+
+// A seed that fails needs the time to shrink.
+vi.setConfig({ testTimeout: 3 * SHRINK_MS });
 
 test.each([1, 2, 3])("seed %i breaks no promise", async (seed) => {
   const {

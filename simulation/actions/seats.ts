@@ -21,7 +21,8 @@ export default onScreen((tab) => {
   const isWaiting = booth.state === "waiting";
   const back = booth.state !== "shooting" && {
     name: "goes to the tabs",
-    weight: 0.4,
+    // Only from there can someone with a seat sign in.
+    weight: tab.isNameOnly ? 1.2 : 0.4,
     run: () => app.goTo({ to: "outside" }),
   };
   if (!tab.isOnline) return [back];

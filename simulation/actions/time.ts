@@ -31,7 +31,7 @@ const actions: Actions = (world) => {
     ...DOWN_MS.map((ms) => ({
       name: "the server restarts",
       about: `down for ${seconds(ms)}`,
-      weight: 0.04,
+      weight: 0.08,
       crossing: "server restart",
       async run() {
         await server.stop();

@@ -24,6 +24,7 @@ const check: Check = (world) => {
   const cuts = new Map<string, Content>();
   const locking = new Map<Press, Choice>();
 
+  /** A seat in another booth starts afresh. */
   function choiceOf(tab: Tab): Choice {
     const boothId = tab.room?.booth.id;
     const known = choices.get(tab);
@@ -181,12 +182,14 @@ const check: Check = (world) => {
       // Takes may go with the session.
       if (tab.app.useSessionStore.getState().stage === "signedOut")
         choices.delete(tab);
-      const cut = tab.room?.mySeat.cut;
-      const content = cut ? cuts.get(keyOf(cut)) : undefined;
+      if (!tab.room) return;
+      const choice = choiceOf(tab);
+      const { cut } = tab.room.mySeat;
+      const content = cut && cuts.get(keyOf(cut));
+      if (!content) return;
       // Another tab locked it. If that one unlocks it too, this one may keep its own takes.
-      const choice = content && choiceOf(tab);
-      if (choice?.picture?.mark !== content?.picture) delete choice?.picture;
-      if (choice?.voice?.mark !== content?.voice) delete choice?.voice;
+      if (choice.picture?.mark !== content.picture) delete choice.picture;
+      if (choice.voice?.mark !== content.voice) delete choice.voice;
     },
 
     reloaded(tab, closed) {
