@@ -194,8 +194,9 @@ const check: Check = (world) => {
 
     reloaded(tab, closed) {
       const choice = choices.get(closed);
-      // A photo that was still opening had never been shown as mine.
-      if (closed.shoot.isOpeningPhoto) delete choice?.picture;
+      // A picture that was still being opened or taken had never been shown as mine.
+      if (closed.shoot.isOpeningPhoto || closed.shoot.stage === "taking")
+        delete choice?.picture;
       // Two tabs of one browser store their drafts in one place.
       if (choice && !closed.device.wasShared) choices.set(tab, choice);
     },

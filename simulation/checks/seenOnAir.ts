@@ -49,7 +49,9 @@ const check: Check = (world) => {
           `A ${message.kind} frame left ${tab.person.name}'s device.`,
         );
       if (!chosenAt.has(tab)) broke("No frame leaves without Show me live");
-      if (!labelOf(tab))
+      // A shot may still be on its way as I lock it, which shows it to all.
+      const isMyCut = message.kind === "still" && tab.shoot.stage === "locked";
+      if (!labelOf(tab) && !isMyCut)
         broke("No frame leaves unless my cell says that I am live");
 
       if (message.kind === "moving") {
