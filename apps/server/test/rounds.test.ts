@@ -1,4 +1,4 @@
-import { REACTIONS_A_MINUTE } from "@booth/protocol";
+import { REACTIONS_A_MINUTE, SELFIE_FOCUS } from "@booth/protocol";
 import { expect, test } from "vitest";
 import { headlessShoot } from "../../mobile/src/services/shoot/headlessShoot";
 import { isCalledBack } from "../../mobile/src/utils/shootSeats";
@@ -63,7 +63,7 @@ test("the booth waits for a friend in another app, and then for whoever asks for
   await reaches(sessions, { stage: "review", pictures: [{}] });
 });
 
-test("a guest calls another round, which one sits out and one joins though locked", async () => {
+test("a guest calls another round, which one sits out and one joins though locked, and all see who has chosen which", async () => {
   const { phones, sessions } = await fourLooking();
   const [ada, ben, cleo, dev] = sessions;
   await seat(phones);
@@ -84,9 +84,30 @@ test("a guest calls another round, which one sits out and one joins though locke
 
   await reaches([ada, ben], { stage: "review", pictures: [{}, {}] });
   await reaches([cleo, dev], { countdown: null, pictures: [{}] });
+  const rounds = () => boothOf(phones[3]).seats.map((it) => it.chosenRound);
+  await expect.poll(rounds).toEqual([2, 2, 1, 1]);
   ada.choosePicture(first[0]);
+  await cleo.chooseFrom(photo);
+  await expect.poll(rounds).toEqual([1, 2, null, 1]);
   await ada.lock();
-  expect(phones[0].tracker.mySeat.cut.id).toBe(first[0]);
+  expect(phones[0].tracker.mySeat.cut).toMatchObject({
+    id: first[0],
+    focus: SELFIE_FOCUS,
+  });
+
+  phones[0].realtime.disconnect();
+  await expect.poll(() => boothOf(phones[3]).seats[0].awaySince).not.toBeNull();
+  expect(rounds()).toEqual([1, 2, null, 1]);
+});
+
+test("nobody is shown to have chosen a round that never was", async () => {
+  const { phones } = await shootingBooth(context.server);
+  const status = { ready: false, progress: "reviewing", chosenRound: 7 };
+  await phones[0].booths.reportStatus(status);
+  expect(boothOf(phones[0]).seats[0]).toMatchObject({
+    progress: "reviewing",
+    chosenRound: null,
+  });
 });
 
 test("a pose card and a hold outlast a restart", async () => {

@@ -95,6 +95,24 @@ test("a live cell freezes and then shows the shot, even a phone's, and Hide me g
   expect(controls(ada, ada.shoot).hideLive).toBeUndefined();
 });
 
+test("Show me live reveals the shot on show, and no other that was taken while hidden", async () => {
+  const { ada, ben, start, shot } = await adaLive();
+  ada.live.hide();
+  await start();
+  await reaches(ada.shoot, { stage: "review" });
+  const first = ada.shoot.snapshot.picture.id;
+  ada.shoot.camera.taken.emit(await photo());
+  const second = ada.shoot.snapshot.picture.id;
+  ada.shoot.choosePicture(first);
+  expect(ben.sees(ada)).toBeNull();
+
+  ada.shoot.showLive();
+  await expect.poll(() => ben.sees(ada)).toEqual(shot);
+  ada.shoot.choosePicture(second);
+  expect(friendsSee(ada.shoot.snapshot)).toBe("nothing");
+  await expect.poll(() => ben.sees(ada)).toBeNull();
+});
+
 test("a newcomer gets no shot from before they came, whether it was held or sent anew", async () => {
   const { ada, ben, dev, start, shot } = await adaLive();
   await start();

@@ -44,6 +44,9 @@ export const Attention = z.enum([
 export type Attention = z.infer<typeof Attention>;
 
 export const PoseId = z.enum([
+  "count",
+  "catch",
+  "zigzag",
   "heart",
   "look",
   "jump",
@@ -111,6 +114,8 @@ export const Seat = z.object({
   /** While the seat's "Wait" holds the booth: when that runs out. */
   heldUntil: Moment.nullable(),
   holdsLeft: z.int(),
+  /** The round that the seat's chosen picture is from. Null for a retake or a library photo. */
+  chosenRound: z.int().nullable().default(null),
   cut: Cut.nullable(),
 });
 export type Seat = z.infer<typeof Seat>;

@@ -81,6 +81,8 @@ export type ServerPayload<E extends ServerEvent> = z.output<
 const InBooth = z.object({ boothId: Id });
 /** About the countdown that the caller saw, so that a repeat does nothing. */
 const InRound = InBooth.extend({ round: z.int() });
+/** The round that my chosen picture is from, if a shared countdown took it. */
+const ChosenRound = z.int().min(1).optional();
 const Leaving = z.object({
   /** It holds even if the booth has filled, stopped or reached Strip Lab since the caller looked. */
   leaveEffect: LeaveEffect.optional(),
@@ -149,6 +151,7 @@ export const commands = {
       ready: z.boolean(),
       progress: SeatProgress,
       attention: Attention.default("booth"),
+      chosenRound: ChosenRound,
     }),
     reply: Snapshot,
   },
@@ -196,6 +199,7 @@ export const commands = {
       voiceId: Id.nullable(),
       source: CutSource,
       focus: Focus,
+      chosenRound: ChosenRound,
       /** The take as `makeBackdrop` gave it, in place of its room. */
       hasBackdrop: z.boolean().default(false),
       /** The style that was on screen. If the booth has another, the lock is refused. */

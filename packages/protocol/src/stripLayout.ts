@@ -16,6 +16,8 @@ export const Focus = z.object({
 });
 export type Focus = z.infer<typeof Focus>;
 export const CENTRED: Focus = { x: 0.5, y: 0.5 };
+/** A head sits high in a selfie, so the print drops more of the chest than of the hair. */
+export const SELFIE_FOCUS: Focus = { x: 0.5, y: 0.3 };
 
 export const STICKER_PLACES = 3;
 

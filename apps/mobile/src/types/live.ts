@@ -29,7 +29,7 @@ export interface LiveDevices {
 export interface LiveFacts {
   /** I have pressed "Show me live" for this booth. */
   isLiveChosen: boolean;
-  /** The picture on show was shot while friends who are still here watched. */
+  /** The picture on show was shot live or revealed since, to friends who are still here. */
   isShotShared: boolean;
   /** I pressed "Show me live" just now, or my cell has said for a while that I am going live. */
   isWarned: boolean;

@@ -9,6 +9,8 @@ export interface ShownPicture extends Size {
   id: string;
   uri: string;
   focus: Focus;
+  /** The shared round that took it, if one did. */
+  round?: number;
 }
 
 export interface ShownDraft {

@@ -19,6 +19,8 @@ export interface PictureTake extends Photo {
   id: string;
   source: CutSource;
   focus: Focus;
+  /** The shared round that took it, if one did. */
+  round?: number;
   /** Absent until I say. The backdrop is then used if the model is sure of it. */
   wantsBackdrop?: boolean;
 }

@@ -23,7 +23,7 @@ function Outline({ part }: { part: PosePart }) {
         <PoseFigure
           part={part}
           edge={COLORS.white}
-          edgeWidth={1.3}
+          edgeWidth={1}
           fill={COLORS.black}
         />
       </Mask>
@@ -62,7 +62,7 @@ function PoseArt({ part, look, opacity }: PoseArtProps) {
               d={part.marks}
               fill="none"
               stroke={COLORS.accentBright}
-              strokeWidth={look === "card" ? 5 : 2.4}
+              strokeWidth={look === "card" ? 5 : 2}
               strokeLinecap="round"
               strokeLinejoin="round"
             />

@@ -10,7 +10,7 @@ import type { PosePart } from "./poses";
 
 /** As shares of the cell. */
 const PORTRAIT = 0.56;
-const HEAD = 0.43;
+const HEAD = 0.54;
 
 interface SeatPortraitProps {
   index: number;

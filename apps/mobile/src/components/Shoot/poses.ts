@@ -1,17 +1,30 @@
 import type { PoseId } from "@booth/protocol";
 
-/** One person's share of a pose, in a cell 100 wide and high. */
+type Point = [x: number, y: number];
+
+export type Gesture =
+  "one" | "two" | "three" | "four" | "open" | "flat" | "fist" | "pinch";
+
+/**
+ * One person's share of a pose, in a cell 100 wide and high. The head is as large as at arm's
+ * length, and there is one hand, since the other holds the phone.
+ */
 export interface PosePart {
   hint: string;
   /** The head's centre. The body hangs from it. */
-  at: [x: number, y: number];
+  at: Point;
   tilt?: number;
   scale?: number;
   /** Where the eyes go, from the middle of the face. */
-  gaze?: [x: number, y: number];
-  /** Paths from the shoulder to the hand, behind the head and in front of it. */
-  arms?: string;
-  frontArms?: string;
+  gaze?: Point;
+  hand?: {
+    gesture: Gesture;
+    /** The palm's centre. Unturned, the fingers point up. */
+    at: Point;
+    turn?: number;
+    /** A path to the palm. Without one, a straight forearm leaves the cell. */
+    arm?: string;
+  };
   /** Thin lines in the accent colour: an arrow, a burst, a heart. */
   marks?: string;
   isMirrored?: boolean;
@@ -25,42 +38,191 @@ export interface Pose {
   parts: [PosePart, PosePart, PosePart, PosePart];
 }
 
-/** The left column, and its mirror image on the right. */
-const mirrored = (top: PosePart, bottom: PosePart): Pose["parts"] => [
+/** The left column, and its mirror image on the right. Down a strip, the sides alternate. */
+const mirrored = (top: PosePart, bottom = top): Pose["parts"] => [
   top,
   { ...top, isMirrored: true },
   bottom,
   { ...bottom, isMirrored: true },
 ];
 
-const JUMP: PosePart = {
-  hint: "Arms up, and jump on zero",
-  at: [50, 42],
-  scale: 0.8,
-  arms: "M35 72L20 52L13 24M65 72L80 52L87 24",
-  marks: "M38 16L35 8M50 13V4M62 16L65 8",
-};
+const counting = (gesture: Gesture, fingers: string): PosePart => ({
+  hint: `Hold up ${fingers}`,
+  at: [40, 42],
+  tilt: 4,
+  hand: { gesture, at: [80, 56], turn: -4 },
+});
+
+const smallHeart = (x: number, y: number) =>
+  `M${x} ${y}c-13-8-6-17 0-10c6-7 13 2 0 10`;
 
 export const POSES: Record<PoseId, Pose> = {
+  count: {
+    name: "Count to four",
+    joinsCells: false,
+    parts: [
+      counting("one", "one finger"),
+      counting("two", "two fingers"),
+      counting("three", "three fingers"),
+      counting("four", "four fingers"),
+    ],
+  },
+  catch: {
+    name: "Catch my heart",
+    joinsCells: false,
+    parts: [
+      {
+        hint: "Let a heart fall from your fingers",
+        at: [36, 42],
+        tilt: 6,
+        gaze: [6, 4],
+        hand: {
+          gesture: "pinch",
+          at: [84, 28],
+          turn: 205,
+          arm: "M125 40L98 16L84 28",
+        },
+        marks: smallHeart(79, 73),
+      },
+      {
+        hint: "Point up: here it comes",
+        at: [36, 42],
+        tilt: -6,
+        gaze: [6, -6],
+        hand: { gesture: "one", at: [82, 62] },
+        marks: smallHeart(79, 26),
+      },
+      {
+        hint: "Gasp as it falls past you",
+        at: [36, 42],
+        tilt: 8,
+        gaze: [6, 2],
+        hand: { gesture: "flat", at: [28, 72], turn: 40 },
+        marks: smallHeart(79, 73),
+      },
+      {
+        hint: "Catch it on your palm",
+        at: [36, 42],
+        tilt: 6,
+        gaze: [6, 2],
+        hand: {
+          gesture: "flat",
+          at: [74, 70],
+          turn: 88,
+          arm: "M66 120L71 72",
+        },
+        marks: smallHeart(81, 55),
+      },
+    ],
+  },
+  zigzag: {
+    name: "Zigzag",
+    joinsCells: false,
+    parts: mirrored({
+      hint: "Lean over, with a V by your cheek",
+      at: [40, 42],
+      tilt: -14,
+      hand: { gesture: "two", at: [78, 56], turn: -12 },
+    }),
+  },
+  jump: {
+    name: "Jump",
+    joinsCells: false,
+    parts: mirrored({
+      hint: "Punch the air, and jump on zero",
+      at: [42, 44],
+      tilt: -6,
+      hand: { gesture: "fist", at: [83, 24], arm: "M76 92L88 58L83 24" },
+      marks: "M14 22L8 16M11 34L4 32",
+    }),
+  },
+  peek: {
+    name: "Peekaboo",
+    joinsCells: false,
+    parts: mirrored(
+      {
+        hint: "Lean in from the edge",
+        at: [32, 42],
+        tilt: 38,
+        gaze: [3, 0],
+        marks: "M68 28L78 22M70 41L82 40",
+      },
+      {
+        hint: "Peek over the bottom edge",
+        at: [42, 70],
+        gaze: [0, -6],
+        hand: { gesture: "open", at: [81, 72], turn: 12 },
+        marks: "M30 34L26 24M42 31V20M54 34L58 24",
+      },
+    ),
+  },
+  "no-evil": {
+    name: "See no evil",
+    joinsCells: false,
+    parts: [
+      {
+        hint: "Cover your eyes",
+        at: [50, 42],
+        hand: {
+          gesture: "flat",
+          at: [59, 41],
+          turn: -88,
+          arm: "M96 110L88 62L62 42",
+        },
+      },
+      {
+        hint: "Cover an ear",
+        at: [46, 42],
+        hand: { gesture: "flat", at: [74, 52], turn: -10 },
+      },
+      {
+        hint: "Cover your mouth",
+        at: [50, 42],
+        hand: { gesture: "flat", at: [58, 61], turn: -66 },
+      },
+      {
+        hint: "Shrug",
+        at: [40, 42],
+        tilt: 10,
+        gaze: [0, -4],
+        hand: {
+          gesture: "open",
+          at: [77, 66],
+          turn: 62,
+          arm: "M72 120L75 68",
+        },
+      },
+    ],
+  },
   heart: {
     name: "One big heart",
     joinsCells: true,
     parts: mirrored(
       {
         hint: "Arch your arm over your head",
-        at: [57, 60],
-        scale: 0.85,
+        at: [58, 58],
+        scale: 0.9,
         tilt: 8,
-        arms: "M40 94C6 78 4 14 50 13C72 13 86 24 94 42",
-        marks: "M14 100C-12 58 8 3 50 3C76 3 93 16 100 30",
+        hand: {
+          gesture: "flat",
+          at: [80, 22],
+          turn: 140,
+          arm: "M30 100C2 66 12 4 78 20",
+        },
+        marks: "M14 100C-12 58 8 3 50 3C76 3 93 12 100 28",
       },
       {
-        hint: "Slant your arms down to the middle",
+        hint: "Slant your arm down to the middle",
         at: [68, 30],
-        scale: 0.85,
-        tilt: 34,
-        arms: "M40 48Q29 30 25 7M72 68L93 87",
-        marks: "M15 0C22 44 62 78 100 98",
+        scale: 0.9,
+        tilt: 20,
+        hand: {
+          gesture: "flat",
+          at: [78, 80],
+          turn: 118,
+          arm: "M32 56L78 80",
+        },
+        marks: "M15 0C22 44 56 78 100 98",
       },
     ),
   },
@@ -73,108 +235,50 @@ export const POSES: Record<PoseId, Pose> = {
         at: [42, 40],
         tilt: 12,
         gaze: [6, 5],
-        marks: "M70 58L92 80M92 69V80H81",
+        marks: "M74 56L92 74M92 63V74H81",
       },
       {
         hint: "Look up at the others",
-        at: [42, 52],
+        at: [42, 48],
         tilt: -12,
         gaze: [6, -6],
-        marks: "M69 33L92 10M81 10H92V21",
+        marks: "M74 28L92 10M81 10H92V21",
       },
     ),
   },
-  jump: { name: "Jump", joinsCells: false, parts: [JUMP, JUMP, JUMP, JUMP] },
   "high-five": {
     name: "High five",
     joinsCells: true,
-    parts: mirrored(
-      {
-        hint: "Reach down to the middle",
-        at: [36, 32],
-        scale: 0.9,
-        tilt: 8,
-        gaze: [4, 3],
-        arms: "M54 66L76 72L92 92",
-        marks: "M88 72L85 62M97 76L98 65",
-      },
-      {
-        hint: "Reach up to the middle",
-        at: [36, 52],
-        scale: 0.9,
-        tilt: -8,
-        gaze: [4, -4],
-        arms: "M58 84L80 50L92 9",
-        marks: "M78 8L67 6M77 19L67 24",
-      },
-    ),
-  },
-  peek: {
-    name: "Peekaboo",
-    joinsCells: false,
-    parts: mirrored(
-      {
-        hint: "Lean in from the edge",
-        at: [32, 44],
-        tilt: 42,
-        gaze: [3, 0],
-        marks: "M62 28L72 22M65 41L77 40",
-      },
-      {
-        hint: "Peek over the bottom edge",
-        at: [50, 82],
-        scale: 1.15,
-        gaze: [0, -6],
-        frontArms: "M16 112V94M84 112V94",
-        marks: "M38 48L34 38M50 45V34M62 48L66 38",
-      },
-    ),
-  },
-  "no-evil": {
-    name: "See no evil",
-    joinsCells: false,
-    parts: [
-      {
-        hint: "Cover your eyes",
-        at: [50, 42],
-        frontArms: "M14 86L28 54L42 41M86 86L72 54L58 41",
-      },
-      {
-        hint: "Cover your ears",
-        at: [50, 42],
-        frontArms: "M26 84L9 66L28 43M74 84L91 66L72 43",
-      },
-      {
-        hint: "Cover your mouth",
-        at: [50, 42],
-        frontArms: "M84 96L68 66L46 54",
-      },
-      {
-        hint: "Shrug",
-        at: [50, 42],
-        tilt: 8,
-        gaze: [0, -4],
-        arms: "M28 80L15 88L8 62M70 84L85 90L92 64",
-      },
-    ],
+    parts: mirrored({
+      hint: "High-five your neighbour",
+      at: [38, 42],
+      tilt: 6,
+      gaze: [6, 0],
+      hand: { gesture: "open", at: [85, 48], turn: 10 },
+      marks: "M80 18L74 10M92 16V6",
+    }),
   },
   lift: {
     name: "Hold them up",
     joinsCells: true,
     parts: mirrored(
       {
-        hint: "Rest your chin on your arms",
-        at: [50, 60],
+        hint: "Rest your chin on your arm",
+        at: [50, 54],
         tilt: 8,
         gaze: [0, 5],
-        frontArms: "M10 93H56M90 93L44 88",
+        hand: { gesture: "flat", at: [58, 89], turn: 90 },
       },
       {
         hint: "Push up the ceiling",
-        at: [50, 52],
-        scale: 0.9,
-        gaze: [0, -6],
-        arms: "M32 86L14 52L18 8L27 6M68 86L86 52L82 8L73 6",
+        at: [58, 50],
+        gaze: [-2, -6],
+        hand: {
+          gesture: "flat",
+          at: [24, 12],
+          turn: 88,
+          arm: "M26 96L12 56L21 14",
+        },
       },
     ),
   },
@@ -185,34 +289,36 @@ export const POSES: Record<PoseId, Pose> = {
       {
         hint: "Point at your neighbour",
         at: [36, 42],
-        scale: 0.9,
         gaze: [6, 0],
-        arms: "M54 76L72 70L92 56",
+        hand: { gesture: "one", at: [70, 76], turn: 70 },
         marks: "M70 36H94M87 29L94 36L87 43",
       },
       {
         hint: "Point down",
-        at: [40, 36],
-        scale: 0.9,
+        at: [38, 42],
         gaze: [2, 6],
-        arms: "M58 70L82 66L84 92",
-        marks: "M84 24V48M77 41L84 48L91 41",
+        hand: {
+          gesture: "one",
+          at: [80, 62],
+          turn: 180,
+          arm: "M125 70L98 46L80 60",
+        },
+        marks: "M80 12V36M73 29L80 36L87 29",
       },
       {
         hint: "Point up",
-        at: [60, 48],
-        scale: 0.9,
-        gaze: [-2, -6],
-        arms: "M42 82L20 64L18 36",
-        marks: "M18 24V4M11 11L18 4L25 11",
+        at: [40, 44],
+        gaze: [2, -6],
+        hand: { gesture: "one", at: [84, 58] },
+        marks: "M80 24V4M73 11L80 4L87 11",
+        isMirrored: true,
       },
       {
         hint: "Point at your neighbour",
-        at: [36, 48],
-        scale: 0.9,
+        at: [36, 42],
         gaze: [6, 0],
-        arms: "M54 82L72 76L92 62",
-        marks: "M70 42H94M87 35L94 42L87 49",
+        hand: { gesture: "one", at: [70, 76], turn: 70 },
+        marks: "M70 36H94M87 29L94 36L87 43",
         isMirrored: true,
       },
     ],

@@ -4,6 +4,7 @@ import {
   isRefusal,
   pathOf,
   Refusal,
+  SELFIE_FOCUS,
   styleOf,
   type Booth,
   type CutSource,
@@ -84,19 +85,20 @@ export class CutService {
   }
 
   /** Adds a picture to the row and shows it. One from a shared round was not my own choice. */
-  setPicture(photo: Photo, source: CutSource, isShared = false): void {
+  setPicture(photo: Photo, source: CutSource, round?: number): void {
     const id = this.newId();
     const picture: PictureTake = {
       ...photo,
       kind: "picture",
       id,
       source,
-      focus: CENTRED,
+      focus: source === "camera" ? SELFIE_FOCUS : CENTRED,
+      round,
     };
     this.edit((draft) => ({
       pictures: rowWith(draft, picture),
       ...this.choiceOf(id),
-      keptId: (isShared && draft.keptId) || id,
+      keptId: (round !== undefined && draft.keptId) || id,
     }));
     this.upload();
   }
@@ -154,7 +156,7 @@ export class CutService {
   async lock(remakeBackdrop?: () => Promise<unknown>): Promise<Booth> {
     const { draft, picture } = this;
     if (!draft || !picture) throw new Refusal("take_missing");
-    const { id: pictureId, source, focus, bytes } = picture;
+    const { id: pictureId, source, focus, round, bytes } = picture;
     this.edit(() => this.choiceOf(pictureId));
     const params = { boothId: draft.boothId, takeId: pictureId };
     this.locking.emit(pathOf(boothApi.cutPicture, params), bytes);
@@ -172,6 +174,7 @@ export class CutService {
         voiceId,
         source,
         focus,
+        chosenRound: round,
         ...shown,
       });
     };

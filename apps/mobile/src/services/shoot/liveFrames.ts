@@ -25,8 +25,11 @@ export class LiveFrames {
   readonly link: LiveLink;
   /** The booth for which I chose to be seen. It outlasts an archived booth, for `keepChoice`. */
   private chosenIn: string | null = null;
-  /** Who watched each shot. Nobody sees a library photo, or a shot while hidden, before the lock. */
-  private readonly liveShots = new WeakMap<Uint8Array, string[]>();
+  /** Who was there at each shot, and whether they may see it. A library photo is never among these. */
+  private readonly shots = new WeakMap<
+    Uint8Array,
+    { viewerIds: string[]; isShared: boolean }
+  >();
   private isWarned = false;
   private warning: ReturnType<typeof setTimeout> | undefined;
 
@@ -53,7 +56,11 @@ export class LiveFrames {
     };
   }
 
+  /** In review it also reveals the shot on show, and no other that I took while hidden. */
   readonly show = (): void => {
+    const { picture } = this.client.cuts;
+    const shot = picture && this.shots.get(picture.bytes);
+    if (shot && this.shoot().stage === "review") shot.isShared = true;
     this.isWarned = true;
     this.choose(this.client.tracker.booth?.id);
   };
@@ -66,8 +73,8 @@ export class LiveFrames {
 
   /** Call it before the snapshot moves on from the shutter. */
   noteShot({ bytes }: Photo): void {
-    if (friendsSee(this.shoot()) === "camera")
-      this.liveShots.set(bytes, this.friendIds);
+    const isShared = friendsSee(this.shoot()) === "camera";
+    this.shots.set(bytes, { viewerIds: this.friendIds, isShared });
   }
 
   /** Call it after each new snapshot. */
@@ -109,9 +116,10 @@ export class LiveFrames {
 
   private get sharedShot(): Shot | null {
     const { picture } = this.client.cuts;
-    const viewerIds = picture && this.liveShots.get(picture.bytes);
-    const isWatched = viewerIds?.some((id) => this.friendIds.includes(id));
-    if (!picture || !viewerIds || !isWatched) return null;
+    const shot = picture && this.shots.get(picture.bytes);
+    if (!picture || !shot?.isShared) return null;
+    const { viewerIds } = shot;
+    if (!viewerIds.some((id) => this.friendIds.includes(id))) return null;
     return { picture: this.backdrops.shownFor(picture) ?? picture, viewerIds };
   }
 

@@ -55,6 +55,7 @@ export class LockedTakes {
       id,
       source,
       focus,
+      round: this.client.tracker.mySeat?.chosenRound ?? undefined,
       width,
       height,
       bytes,

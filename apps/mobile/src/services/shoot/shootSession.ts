@@ -87,11 +87,11 @@ export class ShootSession<Preview = unknown> {
     this.draft = shownDraft(cuts.draft, drafts, backdrops);
     this.snapshot = this.read();
 
-    let isShared = false;
+    let round: number | undefined;
     shutter.fired.on((kind, moment) => {
       camera.shoot(moment);
-      isShared = kind === "shared";
-      if (isShared) this.firedRound = tracker.booth?.round;
+      round = kind === "shared" ? tracker.booth?.round : undefined;
+      this.firedRound = round ?? this.firedRound;
     });
     shutter.changed.on((state) => {
       const isDigit = state.phase === "counting" && state.digit !== null;
@@ -101,7 +101,7 @@ export class ShootSession<Preview = unknown> {
     });
     camera.taken.on((photo) => {
       live.noteShot(photo);
-      cuts.setPicture(photo, "camera", isShared);
+      cuts.setPicture(photo, "camera", round);
     });
     // No camera says when it exposes, and Android's does so late: a buzz any sooner would shake it.
     camera.taken.on(() => {
@@ -354,11 +354,13 @@ export class ShootSession<Preview = unknown> {
       this.changed.emit();
     }
     this.live.follow();
-    const { camera } = this.snapshot;
+    const { camera, picture } = this.snapshot;
+    const progress = progressOf(this.snapshot);
     status.set({
       ready: camera === "live" || isCameraProblem(camera),
       attention: this.attention,
-      progress: progressOf(this.snapshot),
+      progress,
+      chosenRound: progress === "posing" ? undefined : picture?.round,
     });
   }
 

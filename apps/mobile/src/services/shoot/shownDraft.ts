@@ -18,9 +18,9 @@ export function shownDraft(
     }
   }
   const pictures = (draft?.pictures ?? []).map((take) => {
-    const { id, width, height, focus } = take;
+    const { id, width, height, focus, round } = take;
     const uri = backdrops.shownFor(take)?.uri ?? uriOf(take);
-    return { id, width, height, focus, uri };
+    return { id, width, height, focus, round, uri };
   });
   return {
     pictures,

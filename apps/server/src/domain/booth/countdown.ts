@@ -31,6 +31,7 @@ export interface SeatStatus {
   ready: boolean;
   attention: Attention;
   progress: SeatProgress;
+  chosenRound?: number;
 }
 
 /** A request about the countdown that the person saw. A repeat of it names one that is over. */
@@ -52,7 +53,7 @@ export function callRound(booth: BoothRecord, now: number): void {
 
 export function reportStatus(
   booth: BoothRecord,
-  { userId, connectionId, ready, attention, progress }: SeatStatus,
+  { userId, connectionId, ready, attention, progress, chosenRound }: SeatStatus,
   now: number,
 ): void {
   const seat = requireSeat(booth, userId);
@@ -62,6 +63,9 @@ export function reportStatus(
   const wasReady = isReady(seat);
   connection.ready = ready;
   connection.attention = attention;
+  // To immer, a new key is a change even if its value is undefined.
+  if (connection.chosenRound !== chosenRound)
+    connection.chosenRound = chosenRound;
   if (connection !== cameraOf(seat)) return;
 
   seat.progress = progress;

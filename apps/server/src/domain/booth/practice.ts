@@ -109,6 +109,8 @@ export function practiceSeatOf(booth: BoothRecord, guest: PracticeGuest): Seat {
     sitsOut: false,
     heldUntil: null,
     holdsLeft: 0,
+    // They cannot choose, so there is nothing to match.
+    chosenRound: null,
     // The people may all have locked a library photo before any shutter.
     cut: guest.hasShot || booth.shotOn !== null ? cut : null,
   };

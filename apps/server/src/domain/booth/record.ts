@@ -26,6 +26,8 @@ export interface SeatConnection extends Connection {
   ready: boolean;
   /** Absent until the device has said. */
   attention?: Attention;
+  /** Of the picture that the device shows. */
+  chosenRound?: number;
 }
 
 interface StoredTake {
@@ -56,6 +58,7 @@ export interface CutRecord {
   focus: Focus;
   /** Absent from a cut that was locked before there were backdrops. */
   hasBackdrop?: boolean;
+  chosenRound?: number;
 }
 
 export interface SeatRecord {

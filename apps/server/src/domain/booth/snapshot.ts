@@ -62,8 +62,15 @@ const seatViewOf = (booth: BoothRecord, seat: SeatRecord): Seat => ({
   sitsOut: seat.sitsOut,
   heldUntil: seat.heldUntil,
   holdsLeft: HOLDS_A_ROUND - seat.holds,
+  chosenRound: chosenRoundOf(booth, seat),
   cut: cutOf(booth, seat),
 });
+
+/** It is the device's own word, so a round that the booth never had counts as none. */
+function chosenRoundOf(booth: BoothRecord, seat: SeatRecord): number | null {
+  const round = (seat.cut ?? cameraOf(seat))?.chosenRound;
+  return round !== undefined && round <= booth.round ? round : null;
+}
 
 /** Names all that decides a preview's pixels, besides its take. */
 export const versionOf = (

@@ -13,6 +13,7 @@ const Picture = z.object({
   id: Id,
   source: CutSource,
   focus: Focus,
+  round: z.number().optional(),
   wantsBackdrop: z.boolean().optional(),
   width: z.number(),
   height: z.number(),
@@ -23,6 +24,7 @@ const Index = z.object({
   pictures: z.array(Picture),
   chosenId: Id.nullable(),
   keptId: Id.nullable(),
+  chosenInRound: z.number().optional(),
   voice: z
     .object({ kind: z.literal("voice"), id: Id, ms: z.number() })
     .nullable(),
