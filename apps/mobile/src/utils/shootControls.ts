@@ -16,6 +16,16 @@ const offer = (isOffered: boolean, isOn = true) =>
 const isStopped = (camera: CameraState) =>
   isCameraProblem(camera) || camera === "muted";
 
+/** From the 3 until the shot. */
+export const isShutterNear = ({ stage }: Shoot): boolean =>
+  stage === "counting" || stage === "taking";
+
+/** From the call of a round that I am in, or my own 3, until the shot. */
+export const isInRound = (shoot: Shoot): boolean =>
+  shoot.stage === "gathering" ||
+  shoot.stage === "posing" ||
+  isShutterNear(shoot);
+
 /** Nothing is still on its way into my cut, which a lock would leave out. */
 export const isComplete = (shoot: Shoot): boolean =>
   !shoot.isRecording &&
@@ -38,13 +48,12 @@ export function controlsOf(
   const hasProblem = isCameraProblem(camera);
   const mayShow = !hasProblem && stage !== "locked" && stage !== "elsewhere";
   const mayStyle = booth.hostId === mySeat.person.id && !booth.isStyleFixed;
-  const isShutterNear = stage === "counting" || stage === "taking";
   const backdrop = stage === "review" ? shoot.backdrop : null;
   const hidesRoom = backdrop === "on" || backdrop === "making";
   return {
     changeStyle: offer(
       mayStyle,
-      isOnline && !isShutterNear && !isAnyoneLocked(booth),
+      isOnline && !isShutterNear(shoot) && !isAnyoneLocked(booth),
     ),
     keepRoom: offer(hidesRoom),
     addBackdrop: offer(backdrop !== null && !hidesRoom),
@@ -53,7 +62,7 @@ export function controlsOf(
     cancelVoice: offer(stage === "review" && shoot.voiceSave !== null),
     unlock: offer(stage === "locked", isOnline && mySeat.cut !== null),
     shootHere: offer(stage === "elsewhere", isOnline),
-    showLive: offer(hasLive && !isLiveChosen && mayShow),
+    showLive: offer(hasLive && !isLiveChosen && mayShow, !isShutterNear(shoot)),
     // A locked cut is there for all to see.
     hideLive: offer(hasLive && isLiveChosen && stage !== "locked"),
     ...(booth.state === "shooting"
@@ -75,19 +84,19 @@ function whileShooting(
   { isOnline, help }: Surroundings,
 ): Controls {
   const { stage, camera, countdown } = shoot;
-  const isCounting = stage === "counting" || stage === "taking";
+  const mayDecide = isOnline && !isShutterNear(shoot);
   const isChoosing = stage === "review" || stage === "empty";
-  const isFree = isOnline && !shoot.isRecording && !isCounting;
+  const isFree = mayDecide && !shoot.isRecording;
   const mayPick = stage !== "locked" && stage !== "elsewhere";
   const mayCount = isFree && camera === "live" && !countdown;
   const needsRetry =
     isStopped(camera) || (stage === "review" && camera === "unasked");
   return {
     sitOut: offer(shoot.canSitOut, isOnline),
-    joinIn: offer(shoot.canJoinIn, isOnline),
-    wait: offer(shoot.canWait, isOnline),
-    startNow: offer(shoot.canStartNow, isOnline),
-    ready: offer(shoot.isHolding, isOnline),
+    joinIn: offer(shoot.canJoinIn, mayDecide),
+    wait: offer(shoot.canWait, mayDecide),
+    startNow: offer(shoot.canStartNow, mayDecide),
+    ready: offer(shoot.isHolding, mayDecide),
     shootAgain: offer(
       isChoosing || stage === "locked",
       isFree && shoot.canShootAgain,

@@ -7,6 +7,7 @@ import {
   type Seat,
 } from "@booth/protocol";
 import type { BoothRoom } from "../types/booth";
+import type { ShootParts } from "../types/shoot";
 
 /** This device can take a picture for its seat, in a round or alone. */
 export const mayShoot = (
@@ -29,6 +30,17 @@ export const isCalledBack = (room: BoothRoom | null): boolean =>
 /** The other seats that have yet to lock a cut. */
 export const othersShooting = ({ booth, mySeat }: BoothRoom): Seat[] =>
   booth.seats.filter((seat) => seat.index !== mySeat.index && !seat.cut);
+
+/** The round that a friend has chosen, while I choose too and there is more than one to choose from. */
+export function markedRoundOf({ room, shoot }: ShootParts, seat: Seat) {
+  const isChoosing = shoot.stage === "review" || shoot.stage === "locked";
+  if (!isChoosing || seat.index === room.mySeat.index) return null;
+  const rounds = new Set([
+    ...shoot.pictures.flatMap(({ round }) => round ?? []),
+    ...room.booth.seats.flatMap(({ chosenRound }) => chosenRound ?? []),
+  ]);
+  return rounds.size > 1 ? seat.chosenRound : null;
+}
 
 /** The seats that I may free for taking too long. */
 export function stalledSeats(room: BoothRoom, now: number): Seat[] {

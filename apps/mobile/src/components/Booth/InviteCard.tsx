@@ -1,10 +1,9 @@
 import { useWindowDimensions, View } from "react-native";
-import QRCode from "react-native-qrcode-svg";
-import { COLORS } from "../../config/tokens";
 import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
 import IconButton from "../IconButton";
+import InviteQr from "./InviteQr";
 
 const LABEL = "Invite code";
 /** Under this height the QR code shrinks, so that the seats and the buttons stay in view. */
@@ -13,6 +12,8 @@ const TALL_WINDOW = 760;
 interface InviteCardProps {
   code: string;
   link: string;
+  /** For a guest, who has less need to invite. */
+  isCompact?: boolean;
   onShare: () => void;
   onCopy: () => void;
 }
@@ -20,29 +21,18 @@ interface InviteCardProps {
 export default function InviteCard({
   code,
   link,
+  isCompact = false,
   onShare,
   onCopy,
 }: InviteCardProps) {
-  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const isTall = useWindowDimensions().height >= TALL_WINDOW && !isCompact;
+  const hostsSize = isTall ? 132 : 104;
   return (
     <Card
       padded={false}
       className="flex-row flex-wrap items-center justify-center gap-3 p-3"
     >
-      {/* Its own white margin, for when forced colours turn the card black. */}
-      <View
-        accessible
-        role="img"
-        aria-label="QR code of the invite link"
-        className="-m-3 rounded-card bg-white p-3"
-      >
-        <QRCode
-          value={link}
-          size={isTall ? 132 : 104}
-          color={COLORS.black}
-          backgroundColor={COLORS.white}
-        />
-      </View>
+      <InviteQr link={link} code={code} size={isCompact ? 72 : hostsSize} />
       <View className="flex-1 basis-[176px] gap-2">
         <View className="flex-row items-center justify-between">
           <View>
@@ -70,6 +60,7 @@ export default function InviteCard({
         <Button
           label="Share invite"
           icon="share-outline"
+          variant={isCompact ? "soft" : "accent"}
           compact
           onPress={onShare}
         />

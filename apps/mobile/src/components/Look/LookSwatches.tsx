@@ -52,7 +52,7 @@ export default function LookSwatches({
   disabled,
 }: LookSwatchesProps) {
   const [strong, faint] = isOnBlack
-    ? (["white", "line"] as const)
+    ? (["white", "fieldLine"] as const)
     : (["ink", "muted"] as const);
   return (
     <ScrollView
@@ -81,7 +81,11 @@ export default function LookSwatches({
               >
                 <Sample look={LOOKS[id]} />
               </View>
-              <AppText variant="caption" tone={isChosen ? strong : faint}>
+              <AppText
+                variant="caption"
+                tone={isChosen ? strong : faint}
+                style={{ lineHeight: 14 }}
+              >
                 {LOOKS[id].name}
               </AppText>
             </Radio>

@@ -32,24 +32,24 @@ export default function CountdownDigit({
 
   const lit = DIGITS.map((each) => each <= digit);
   return (
-    <View className="flex-row items-center justify-center gap-3 overflow-hidden">
-      <Lamps lit={lit} size={10} />
+    <View className="flex-1 flex-row items-center justify-center gap-3 overflow-hidden">
+      <Lamps lit={lit} size={10} isOnWhite />
       <Animated.View
         role="timer"
         aria-label="Countdown"
         style={{ width: height * 0.8, transform: [{ scale }] }}
       >
         <AppText
-          tone="white"
+          tone="ink"
           weight="bold"
           center
           allowFontScaling={false}
-          style={{ fontSize: height * 0.92, lineHeight: height }}
+          style={{ fontSize: height, lineHeight: height }}
         >
           {digit}
         </AppText>
       </Animated.View>
-      <Lamps lit={[...lit].reverse()} size={10} />
+      <Lamps lit={[...lit].reverse()} size={10} isOnWhite />
     </View>
   );
 }

@@ -5,14 +5,24 @@ import FrameArt from "../Strip/FrameArt";
 import { frameOf } from "../Strip/frames";
 import { placeAt } from "../Strip/placeAt";
 
+/** A label is a little taller than the frame's edge, and stands out from the cover by this much. */
+export const LABEL_OVERHANG = 6;
+
 interface CoverProps {
   frameStyleId: string;
   side: number;
   renderCell: (index: number, side: number) => ReactNode;
+  /** Goes on the frame, above a top cell and below a bottom one. */
+  renderLabel: (index: number) => ReactNode;
 }
 
 /** The booth's frame around four cells, laid out as the finished cover will be. */
-export default function Cover({ frameStyleId, side, renderCell }: CoverProps) {
+export default function Cover({
+  frameStyleId,
+  side,
+  renderCell,
+  renderLabel,
+}: CoverProps) {
   const { paper } = frameOf(frameStyleId);
   const scale = side / COVER.width;
   return (
@@ -39,6 +49,20 @@ export default function Cover({ frameStyleId, side, renderCell }: CoverProps) {
           </View>
         ))}
       </View>
+      {COVER.cells.map((cell, index) => (
+        <View
+          key={index}
+          className="absolute flex-row justify-center"
+          style={{
+            left: cell.x * scale,
+            width: cell.width * scale,
+            [cell.y < COVER.height / 2 ? "top" : "bottom"]: -LABEL_OVERHANG,
+            pointerEvents: "none",
+          }}
+        >
+          {renderLabel(index)}
+        </View>
+      ))}
     </View>
   );
 }

@@ -6,10 +6,12 @@ interface LampsProps {
   size: number;
   /** What they count. Without it they are decoration. */
   label?: string;
+  isOnWhite?: boolean;
 }
 
 /** A row of a booth's bulbs. */
-export default function Lamps({ lit, size, label }: LampsProps) {
+export default function Lamps({ lit, size, label, isOnWhite }: LampsProps) {
+  const unlit = isOnWhite ? COLORS.line : COLORS.inkSoft;
   return (
     <View
       {...(label
@@ -25,7 +27,7 @@ export default function Lamps({ lit, size, label }: LampsProps) {
             width: size,
             height: size,
             borderRadius: size,
-            backgroundColor: isLit ? COLORS.lamp : COLORS.inkSoft,
+            backgroundColor: isLit ? COLORS.lamp : unlit,
             boxShadow: isLit ? `0 0 ${size}px ${COLORS.lamp}` : undefined,
           }}
         />

@@ -1,6 +1,5 @@
-import { CENTRED, cropFor, PRINT } from "@booth/protocol";
+import { cropFor, PRINT, SELFIE_FOCUS } from "@booth/protocol";
 import { View } from "react-native";
-import { placeAt } from "../Strip/placeAt";
 
 const CORNERS = [
   "left-0 top-0 border-l-2 border-t-2",
@@ -9,19 +8,22 @@ const CORNERS = [
   "bottom-0 right-0 border-b-2 border-r-2",
 ];
 
-/** Corner marks around what the print strip will keep of the square. */
+/** Marks what the print strip will keep of the square, and dims the rest. */
 export default function ViewfinderMarks({ side }: { side: number }) {
-  const print = cropFor({ width: side, height: side }, PRINT.cells[0], CENTRED);
+  const square = { width: side, height: side };
+  const { y, height } = cropFor(square, PRINT.cells[0], SELFIE_FOCUS);
   return (
-    <View style={placeAt(print, 1)}>
-      <View className="mx-1.5 flex-1">
+    <View testID="print-crop" className="absolute inset-0">
+      <View className="bg-black/30" style={{ height: y }} />
+      <View style={{ height }}>
         {CORNERS.map((corner) => (
           <View
             key={corner}
-            className={`absolute size-3 border-white/80 ${corner}`}
+            className={`absolute size-3 border-white ${corner}`}
           />
         ))}
       </View>
+      <View className="flex-1 bg-black/30" />
     </View>
   );
 }

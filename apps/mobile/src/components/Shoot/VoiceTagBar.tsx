@@ -23,6 +23,8 @@ interface VoiceTagBarProps {
 
 interface MainAction {
   label: string;
+  /** Shown in place of the label, where other controls need the room. */
+  shortLabel?: string;
   /** Without one, it is busy. */
   icon?: IconName;
   note?: string;
@@ -41,11 +43,17 @@ function mainActionOf(props: VoiceTagBarProps): MainAction {
     return { label: "Voice tag kept. Waiting for the connection" };
   }
   if (state.phase === "recording") {
-    return { label: "Stop", icon: "stop-circle", onPress: onStop };
+    return {
+      label: "Stop recording",
+      shortLabel: "Stop",
+      icon: "stop-circle",
+      onPress: onStop,
+    };
   }
   if (ms !== null) {
     return {
       label: isPlaying ? "Stop voice tag" : "Play voice tag",
+      shortLabel: isPlaying ? "Stop" : "Play",
       icon: isPlaying ? "stop-circle" : "play-circle",
       note: `${Math.max(1, Math.round(ms / 1000))} s`,
       onPress: onPlay,
@@ -64,45 +72,48 @@ function mainActionOf(props: VoiceTagBarProps): MainAction {
 /** One button goes from recording to playing, so the keyboard's focus stays where it is. */
 export default function VoiceTagBar(props: VoiceTagBarProps) {
   const { state, ms, isOffline, onRecord, onRemove } = props;
-  const { label, icon, note, disabled, onPress } = mainActionOf(props);
+  const { label, shortLabel, icon, note, disabled, onPress } =
+    mainActionOf(props);
   const isRecording = state.phase === "recording";
   const hasTag = ms !== null && icon && !isRecording;
   const tone = disabled ? "fieldLine" : "white";
 
   return (
     <View
-      className={`flex-row items-center rounded-control ${disabled ? "bg-white/10" : "bg-white/20"}`}
+      className={`flex-row items-center max-w-full rounded-full bg-white/10 ${isRecording ? "flex-1" : ""}`}
     >
       <Touchable
-        aria-label={isRecording ? "Stop recording" : undefined}
+        aria-label={label}
+        accessibilityHint={note}
         aria-busy={!icon}
         disabled={disabled}
         onPress={() => onPress?.()}
-        className={`min-h-touch flex-row items-center gap-2 rounded-control px-3 ${isRecording ? "" : "flex-1"}`}
+        className={`min-h-touch shrink flex-row items-center gap-1.5 rounded-full pl-3 ${hasTag ? "pr-1" : "pr-4"}`}
       >
         {icon ? (
-          <Icon name={icon} tone={isRecording ? "accentBright" : tone} />
+          <Icon
+            name={icon}
+            size={20}
+            tone={isRecording ? "accentBright" : tone}
+          />
         ) : (
           <Spinner tone="white" />
         )}
-        <AppText
-          variant="small"
-          weight="semibold"
-          tone={tone}
-          className="shrink grow"
-        >
-          {label}
-        </AppText>
+        <View className="shrink">
+          <AppText variant="caption" weight="semibold" tone={tone}>
+            {shortLabel ?? label}
+          </AppText>
+          {note && (
+            <AppText
+              variant="caption"
+              tone={disabled ? "fieldLine" : "line"}
+              weight="regular"
+            >
+              {note}
+            </AppText>
+          )}
+        </View>
       </Touchable>
-      {note && (
-        <AppText
-          className="px-3"
-          variant="small"
-          tone={disabled ? "fieldLine" : "line"}
-        >
-          {note}
-        </AppText>
-      )}
       {isRecording && (
         <>
           <LevelMeter level={state.level} />

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
-import Button from "../../../components/Button";
+import Touchable from "../../../components/Touchable";
 import { useShootSession } from "../../../hooks/shoot/useShoot";
 import type { ShootParts } from "../../../types/shoot";
 import { backdropWords } from "../../../utils/words/backdropWords";
@@ -12,25 +12,33 @@ export default function BackdropNotice(parts: ShootParts) {
   if (!words) return null;
   const isOnBlack = parts.room.booth.state === "shooting";
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+    <View className="flex-row items-center justify-center gap-x-2">
       <AppText
         variant="caption"
+        weight="regular"
         tone={isOnBlack ? "line" : "muted"}
         center={!words.action}
         aria-live="polite"
-        className="min-w-24 flex-1"
+        className="shrink py-1"
       >
         {words.message}
       </AppText>
       {words.action && (
-        <Button
+        <Touchable
           // A button whose meaning changes ignores presses for a moment, as a new one does.
           key={words.action}
-          label={words.action}
-          variant={isOnBlack ? "glass" : "outline"}
-          compact
-          onPress={parts.controls.keepRoom ? keepRoom : addBackdrop}
-        />
+          onPress={() => (parts.controls.keepRoom ? keepRoom() : addBackdrop())}
+          className="min-h-touch max-w-[50%] justify-center rounded-control px-1"
+        >
+          <AppText
+            variant="caption"
+            weight="semibold"
+            tone={isOnBlack ? "white" : "ink"}
+            className="underline"
+          >
+            {words.action}
+          </AppText>
+        </Touchable>
       )}
     </View>
   );

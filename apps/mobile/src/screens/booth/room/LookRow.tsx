@@ -18,8 +18,9 @@ function HostChoices({ room: { booth }, shoot, controls }: ShootParts) {
   const isOff = controls.changeStyle !== "on";
   return (
     <>
-      {controls.changeStyle && (
-        <View className="flex-row items-center gap-1">
+      {controls.changeStyle && !isAnyoneLocked(booth) && (
+        // Seven swatches and the button need more than lies between the gutters.
+        <View className="-mx-3 flex-row items-center">
           <LookSwatches
             chosenId={look.value}
             onChoose={look.choose}
@@ -29,7 +30,7 @@ function HostChoices({ room: { booth }, shoot, controls }: ShootParts) {
           <IconButton
             icon="text-outline"
             label="Frame and title"
-            variant={isOnBlack ? "glass" : "fill"}
+            tone={isOnBlack ? "white" : "ink"}
             disabled={isOff}
             onPress={() => setSheet("open")}
           />
@@ -53,14 +54,14 @@ function HostChoices({ room: { booth }, shoot, controls }: ShootParts) {
 export default function LookRow(parts: ShootParts) {
   const { booth, isHost } = parts.room;
   const { lookId, title } = booth;
-  const isLookNamed = !parts.controls.changeStyle && lookId !== DEFAULT_LOOK_ID;
+  const isHeld = parts.controls.changeStyle && isAnyoneLocked(booth);
+  const isLookNamed =
+    isHeld || (!parts.controls.changeStyle && lookId !== DEFAULT_LOOK_ID);
   // The marks around the title keep one in a right-to-left script from turning the line.
   const words = [
     isLookNamed && `${LOOKS[lookId].name} look`,
     title && `“\u2068${title}\u2069”`,
-    parts.controls.changeStyle &&
-      isAnyoneLocked(booth) &&
-      "The look stays while a cut is locked",
+    isHeld && "Fixed while a cut is locked",
   ].filter(Boolean);
   return (
     <>
@@ -71,6 +72,7 @@ export default function LookRow(parts: ShootParts) {
           tone={booth.state === "shooting" ? "line" : "muted"}
           center
           aria-live="polite"
+          className={isLookNamed ? "pt-1" : ""}
         >
           {words.join(" · ")}
         </AppText>

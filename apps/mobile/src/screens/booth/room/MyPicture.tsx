@@ -39,8 +39,12 @@ export default function MyPicture({ room, shoot, side, part }: CellParts) {
       );
     }
     if (camera !== "live") return null;
-    if (part) return <PoseArt part={part} look="outline" />;
-    return room.booth.state === "shooting" && <ViewfinderMarks side={side} />;
+    return (
+      <>
+        {room.booth.state === "shooting" && <ViewfinderMarks side={side} />}
+        {part && <PoseArt part={part} look="outline" />}
+      </>
+    );
   }
 
   return (

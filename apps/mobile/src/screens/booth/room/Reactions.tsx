@@ -13,9 +13,9 @@ const handleError = (error: unknown) =>
   void (isRefusal(error, "busy") || showError(error));
 
 /** One tap floats one over my cell, on all four screens. */
-export default function Reactions({ disabled = false }) {
+export default function Reactions() {
   const { react } = useShootSession();
-  const isOff = !useOnline() || disabled;
+  const isOff = !useOnline();
   return (
     <View
       role="group"
@@ -30,7 +30,7 @@ export default function Reactions({ disabled = false }) {
           repeatable
           disabled={isOff}
           onPress={() => void react(reaction).catch(handleError)}
-          className="h-touch w-12 items-center justify-center rounded-full"
+          className="size-touch items-center justify-center rounded-full"
         >
           <ReactionMark reaction={reaction} size={32} />
         </Touchable>

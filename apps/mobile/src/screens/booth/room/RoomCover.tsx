@@ -9,6 +9,7 @@ import { useShootSession } from "../../../hooks/shoot/useShoot";
 import { useOnline } from "../../../hooks/useOnline";
 import type { ShootParts } from "../../../types/shoot";
 import SeatCell from "./SeatCell";
+import SeatLabel from "./SeatLabel";
 
 /** The cover as it stands: everyone in their own cell. */
 export default function RoomCover({
@@ -23,8 +24,16 @@ export default function RoomCover({
   const showsShots = shoot.stage === "review" || shoot.stage === "locked";
   const pose = poseId && !showsShots ? POSES[poseId] : undefined;
 
+  const seatAt = (index: number) =>
+    booth.seats.find((each) => each.index === index);
+
+  function renderLabel(index: number) {
+    const seat = seatAt(index);
+    return seat && <SeatLabel {...parts} seat={seat} />;
+  }
+
   function renderCell(index: number, cellSide: number) {
-    const seat = booth.seats.find((each) => each.index === index);
+    const seat = seatAt(index);
     return (
       <SitDown personId={seat?.person.id}>
         {seat ? (
@@ -49,6 +58,7 @@ export default function RoomCover({
         frameStyleId={booth.frameStyleId}
         side={side}
         renderCell={renderCell}
+        renderLabel={renderLabel}
       />
       {showsShots && !mySeat.cut && (
         <UploadStatus

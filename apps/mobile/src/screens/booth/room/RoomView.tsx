@@ -11,11 +11,13 @@ import Later from "../../../components/Later";
 import { LookContext } from "../../../components/Look/LookContext";
 import PictureRetry from "../../../components/PictureRetry";
 import PressArea from "../../../components/PressArea";
-import Flash from "../../../components/Shoot/Flash";
+import Concealed from "../../../components/Shoot/Concealed";
+import { LABEL_OVERHANG } from "../../../components/Shoot/Cover";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
 import { useControls } from "../../../hooks/shoot/useControls";
 import { useShoot } from "../../../hooks/shoot/useShoot";
 import type { BoothRoom } from "../../../types/booth";
+import { isShutterNear } from "../../../utils/shootControls";
 import ReconnectingBanner from "../ReconnectingBanner";
 import BackdropNotice from "./BackdropNotice";
 import CameraDock from "./CameraDock";
@@ -30,7 +32,9 @@ import WaitingPanel from "./WaitingPanel";
 
 const GUTTER = 16;
 /** The cover gives way to the controls down to this. After that the page scrolls. */
-const SMALLEST_COVER = 232;
+const SMALLEST_COVER = 216;
+/** What the waiting room needs besides the cover, to show the invite without scrolling. */
+const AROUND_WAITING_COVER = 340;
 
 interface RoomViewProps {
   room: BoothRoom;
@@ -48,8 +52,14 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
   const parts = { room, shoot, controls: useControls(room, shoot) };
   const isShooting = room.booth.state === "shooting";
   const insets = useSafeAreaInsets();
-  const widest =
-    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
+  const { width, height } = useWindowDimensions();
+  const widest = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER;
+  const leftWhileWaiting =
+    height - insets.top - insets.bottom - AROUND_WAITING_COVER;
+  const smallest = Math.max(SMALLEST_COVER, isShooting ? 0 : leftWhileWaiting);
+  // The page is the only lamp that a front camera has.
+  const isLit = isShooting && isShutterNear(shoot);
+  const shootGround = isLit ? COLORS.white : COLORS.black;
   const [coverRoom, setCoverRoom] = useState(widest);
 
   const page = useRef<ScrollViewInstance>(null);
@@ -60,10 +70,11 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
 
   return (
     <View
+      testID="room"
       collapsable={false}
       style={{
         flex: 1,
-        backgroundColor: isShooting ? COLORS.black : COLORS.page,
+        backgroundColor: isShooting ? shootGround : COLORS.page,
       }}
     >
       {isShooting ? (
@@ -84,9 +95,10 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
             alwaysBounceVertical={false}
             contentContainerStyle={{
               flexGrow: 1,
-              gap: 4,
+              gap: LABEL_OVERHANG + (isShooting ? 0 : 4),
               paddingHorizontal: GUTTER,
-              paddingVertical: isShooting ? 0 : 10,
+              paddingTop: isShooting ? LABEL_OVERHANG : 12,
+              paddingBottom: isShooting ? 0 : 12,
             }}
           >
             <View
@@ -97,29 +109,28 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
               }
               style={{
                 flexGrow: 100,
-                minHeight: isShooting
-                  ? Math.min(widest, SMALLEST_COVER)
-                  : widest,
+                minHeight: Math.min(widest, smallest),
                 maxHeight: widest,
               }}
             >
               <RoomCover {...parts} side={Math.floor(coverRoom)} />
             </View>
-            <Later>
-              <LookRow {...parts} />
-              <BackdropNotice {...parts} />
-              {isShooting ? (
-                <ShootControls {...parts} />
-              ) : (
-                <WaitingPanel {...parts} />
-              )}
-            </Later>
+            <Concealed when={isLit} className="grow justify-between">
+              <Later>
+                <View>
+                  <LookRow {...parts} />
+                  <BackdropNotice {...parts} />
+                  {!isShooting && <WaitingPanel {...parts} />}
+                </View>
+                {isShooting && <ShootControls {...parts} />}
+              </Later>
+            </Concealed>
           </ScrollView>
         </PictureRetry>
       </LookContext>
       <View
-        className={`px-4 ${isShooting ? "pt-2" : "border-t border-line bg-surface pt-3"}`}
-        style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+        className={`px-4 ${isShooting ? "pt-1" : "border-t border-line bg-surface pt-3"}`}
+        style={{ paddingBottom: Math.max(insets.bottom, isShooting ? 8 : 12) }}
       >
         {/* A press of "Lock cut" that crosses a change was meant for what was on show before. */}
         <PressArea
@@ -127,17 +138,9 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
             shoot.stage === "review" && JSON.stringify(styleOf(room.booth))
           }
         >
-          {isShooting ? (
-            // Through a round it keeps its height, so the cover stays put.
-            <View className="min-h-[52px]">
-              <ShootActions {...parts} />
-            </View>
-          ) : (
-            <CameraDock {...parts} />
-          )}
+          {isShooting ? <ShootActions {...parts} /> : <CameraDock {...parts} />}
         </PressArea>
       </View>
-      {isShooting && <Flash isTaking={shoot.stage === "taking"} />}
     </View>
   );
 }

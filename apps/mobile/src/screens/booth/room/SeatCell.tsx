@@ -5,17 +5,17 @@ import { useCutUri } from "../../../components/MediaContext";
 import CutThumbnail from "../../../components/Shoot/CutThumbnail";
 import FloatingReaction from "../../../components/Shoot/FloatingReaction";
 import LiveTile from "../../../components/Shoot/LiveTile";
-import PoseArt from "../../../components/Shoot/PoseArt";
 import SeatPortrait from "../../../components/Shoot/SeatPortrait";
 import { useReactions } from "../../../hooks/shoot/useReactions";
 import { useTile } from "../../../hooks/shoot/useTile";
+import { isShutterNear } from "../../../utils/shootControls";
 import type { CellParts } from "./cellParts";
 import GuestActions from "./GuestActions";
 import MyPicture from "./MyPicture";
 import SeatTags from "./SeatTags";
 
 /** On its own, since a tile changes ten times a second. */
-function FriendPicture({ seat: { cut, person }, part }: CellParts) {
+function FriendPicture({ seat: { cut, person } }: CellParts) {
   const tile = useTile(person.id);
   const uri = useCutUri(cut);
   if (cut && uri) {
@@ -24,14 +24,9 @@ function FriendPicture({ seat: { cut, person }, part }: CellParts) {
   }
   if (!tile) return null;
   return (
-    <>
-      <Toned subject="liveTile">
-        <LiveTile name={person.displayName} tile={tile} />
-      </Toned>
-      {part && !tile.isStill && (
-        <PoseArt part={part} look="outline" opacity={0.55} />
-      )}
-    </>
+    <Toned subject="liveTile">
+      <LiveTile name={person.displayName} tile={tile} />
+    </Toned>
   );
 }
 
@@ -51,8 +46,6 @@ function Floating({ seat, side }: { seat: Seat; side: number }) {
 export default function SeatCell(parts: CellParts) {
   const { room, shoot, seat, side, part } = parts;
   const isMine = seat.index === room.mySeat.index;
-  // Nothing may move or be drawn near the shutter's moment.
-  const isShutterNear = shoot.stage === "counting" || shoot.stage === "taking";
   return (
     <View collapsable={false} className="flex-1">
       <SeatPortrait
@@ -63,7 +56,8 @@ export default function SeatCell(parts: CellParts) {
       />
       {isMine ? <MyPicture {...parts} /> : <FriendPicture {...parts} />}
       <SeatTags {...parts} />
-      {!isShutterNear && <Floating seat={seat} side={side} />}
+      {/* Nothing may move or be drawn near the shutter's moment. */}
+      {!isShutterNear(shoot) && <Floating seat={seat} side={side} />}
       {!isMine && room.booth.state === "waiting" && (
         <GuestActions person={seat.person} mayRemove={room.isHost} />
       )}

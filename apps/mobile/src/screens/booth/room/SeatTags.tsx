@@ -4,11 +4,8 @@ import type { IconName } from "../../../components/Icon";
 import CellTag from "../../../components/Shoot/CellTag";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { useOnline } from "../../../hooks/useOnline";
-import type { Stage } from "../../../types/shoot";
-import { friendsSee } from "../../../utils/friendsSee";
-import { secondsUntilFreed } from "../../../utils/shootSeats";
+import { markedRoundOf, secondsUntilFreed } from "../../../utils/shootSeats";
 import {
-  LIVE_LABELS,
   SEAT_STATES,
   seatStateOf,
   type SeatState,
@@ -35,32 +32,30 @@ const IN_WORDS: SeatState[] = [
   "sitting_out",
 ];
 
-/** From the 3 until the lock, the cover is a photograph. */
-const UNLABELLED: Stage[] = ["counting", "taking", "review"];
-
 function AwayTag({ booth, seat }: { booth: Booth; seat: Seat }) {
   const seconds = secondsUntilFreed(booth, seat, useServerTime(1000));
   return <CellTag icon="moon" text={`Away, ${seconds} s`} />;
 }
 
-/** Whose cell it is, what they are doing, and whether I am seen. */
-export default function SeatTags({ room, shoot, seat }: CellParts) {
+/** What a cell's person is doing, where that is news, and all about the cell for a screen reader. */
+export default function SeatTags(parts: CellParts) {
+  const { room, seat } = parts;
   const { booth } = room;
   const name = seat.person.displayName;
   const isMine = seat.index === room.mySeat.index;
   const isHost = seat.person.id === booth.hostId;
-  const liveLabel = isMine && LIVE_LABELS[friendsSee(shoot)];
+  const round = markedRoundOf(parts, seat);
   const isWaiting = booth.state === "waiting";
   const state = seatStateOf(booth, seat);
   // Offline, what is known of the seats is stale.
   const icon = useOnline() ? ICONS[state] : undefined;
   const hasNews = icon && !isMine && IN_WORDS.includes(state);
-  const hidesName = UNLABELLED.includes(shoot.stage) && !isWaiting;
   const summary = [
     name,
     isMine && "you",
     isHost && "host",
     SEAT_STATES[state].toLowerCase(),
+    round && `chose round ${round}`,
   ];
 
   function news() {
@@ -80,15 +75,8 @@ export default function SeatTags({ room, shoot, seat }: CellParts) {
         accessible
         role="group"
         aria-label={`Seat ${seat.index + 1}: ${summary.filter(Boolean).join(", ")}`}
-        className="min-h-5 flex-row justify-between gap-1"
+        className="min-h-5 flex-row justify-end gap-1"
       >
-        <View className="shrink">
-          {liveLabel ? (
-            <CellTag accent icon="radio" text={liveLabel} />
-          ) : (
-            !hidesName && <CellTag text={isMine ? "You" : name} />
-          )}
-        </View>
         {isWaiting && isHost && !isMine && !icon && <CellTag text="Host" />}
         {icon && !hasNews && <CellTag icon={icon} />}
       </View>

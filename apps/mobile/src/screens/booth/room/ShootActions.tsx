@@ -1,128 +1,108 @@
 import { View } from "react-native";
+import AppText from "../../../components/AppText";
 import Button from "../../../components/Button";
-import type { IconName } from "../../../components/Icon";
+import Icon from "../../../components/Icon";
 import PressArea from "../../../components/PressArea";
-import { useCamera, useShootSession } from "../../../hooks/shoot/useShoot";
+import Concealed from "../../../components/Shoot/Concealed";
+import Touchable from "../../../components/Touchable";
+import { useLiveChoice } from "../../../hooks/shoot/useLiveChoice";
+import {
+  useShootActions,
+  type ShootAction,
+} from "../../../hooks/shoot/useShootActions";
 import { useTask } from "../../../hooks/useTask";
-import type { Control, Controls, ShootParts } from "../../../types/shoot";
-import { mainPickerOf } from "../../../utils/shootControls";
+import type { Control, Shoot, ShootParts } from "../../../types/shoot";
+import { isInRound, isShutterNear } from "../../../utils/shootControls";
 
-interface Action {
-  label: string;
-  icon?: IconName;
-  act: () => unknown;
-  /** The step that leads on to the strip. */
+/** The ways out of a shot, which stay through the 3-2-1. */
+const WAYS_OUT: Control[] = ["sitOut", "cancelCountdown"];
+/** These do not lead on to the strip, so they never take the accent. */
+const STEPS_BACK: Control[] = ["wait", "cancelCountdown", "unlock"];
+
+interface SlotProps {
+  action: ShootAction | undefined;
+  shoot: Shoot;
   isMain?: boolean;
-  isBusy?: boolean;
-  isOff?: boolean;
-}
-
-const main = (label: string, icon: IconName, act: Action["act"]): Action => ({
-  label,
-  icon,
-  act,
-  isMain: true,
-});
-
-function offered(
-  controls: Controls,
-  actions: Partial<Record<Control, Action | false>>,
-) {
-  return Object.entries(actions).flatMap(([key, action]) => {
-    const state = controls[key as Control];
-    if (!action || !state) return [];
-    return { key, action: { ...action, isOff: state === "off" } };
-  });
 }
 
 function ActionButton({
-  action,
-  compact,
-}: {
-  action: Action;
-  compact?: boolean;
-}) {
-  const { label, icon, act, isMain, isBusy, isOff } = action;
+  action: { name, label, icon, act, isOff },
+  shoot,
+  isMain,
+}: SlotProps & { action: ShootAction }) {
   const task = useTask(async () => await act());
+  const isAccent = isMain && !isOff && !STEPS_BACK.includes(name);
+  const plain = isShutterNear(shoot) ? "outline" : "glass";
   return (
     <Button
       label={label}
-      icon={icon}
-      variant={isMain && !isOff ? "accent" : "glass"}
-      busy={task.busy || isBusy}
+      icon={isMain ? icon : undefined}
+      variant={isAccent ? "accent" : plain}
+      busy={task.busy || (name === "askForCamera" && shoot.camera === "asking")}
       disabled={isOff}
-      compact={compact}
-      className="max-w-full grow"
+      compact={!isMain}
+      className="grow"
       onPress={() => void task.run()}
     />
   );
 }
 
-/** Pinned to the bottom: what I can decide just now. */
-export default function ShootActions({ shoot, controls }: ShootParts) {
-  const session = useShootSession();
-  const { chooseFromLibrary, takeWithCameraApp } = useCamera();
-  const mainPicker = mainPickerOf(shoot, controls);
+/** Keeps its size when its button goes, so that a neighbour neither moves nor misses a press. */
+function Slot({ action, shoot, isMain }: SlotProps) {
+  return (
+    <Concealed
+      when={isShutterNear(shoot) && !(action && WAYS_OUT.includes(action.name))}
+      className={`flex-1 ${isMain ? "min-h-[52px]" : "min-h-touch"}`}
+    >
+      {action && (
+        <ActionButton key={action.name} {...{ action, shoot, isMain }} />
+      )}
+    </Concealed>
+  );
+}
 
-  const [myPart] = offered(controls, {
-    sitOut: { label: "Sit this one out", act: session.sitOut },
-    joinIn: { label: "Join in", act: session.joinIn },
-  });
-  const [pace] = offered(controls, {
-    wait: { label: "Wait", icon: "pause", act: session.wait },
-    startNow: {
-      label: "Start now",
-      act: session.startNow,
-      isMain: shoot.stage === "gathering",
-    },
-    ready: main("Ready", "checkmark", session.ready),
-  });
-  const aboutMyCut = offered(controls, {
-    cancelCountdown: { label: "Cancel", act: session.cancelOwnCountdown },
-    askForCamera: {
-      ...main("Get camera ready", "camera-outline", session.askForCamera),
-      isBusy: shoot.camera === "asking",
-    },
-    cameraApp:
-      mainPicker === "cameraApp" &&
-      main("Take a photo", "camera-outline", takeWithCameraApp),
-    library:
-      mainPicker === "library" &&
-      main("Choose from library", "images-outline", chooseFromLibrary),
-    ownCountdown: main(
-      "Start my 3-2-1",
-      "timer-outline",
-      session.startOwnCountdown,
-    ),
-    shootHere: main("Shoot here", "camera-outline", session.takeCamera),
-    lock: main("Lock cut", "lock-closed-outline", session.lock),
-    unlock: { label: "Unlock", icon: "lock-open-outline", act: session.unlock },
-  });
-  // "Wait" leaves its half empty at the 3, so that its neighbour neither moves nor misses a press.
-  const slots = myPart ? [myPart, pace] : [pace];
+function LiveButton({ shoot, controls }: ShootParts) {
+  const choice = useLiveChoice(controls);
+  if (!choice) return null;
+  const [box, tone] = isShutterNear(shoot)
+    ? (["border-fieldLine", "inkSoft"] as const)
+    : (["border-transparent bg-white/20", "white"] as const);
+  return (
+    <Touchable
+      key={choice.label}
+      onPress={() => choice.onPress()}
+      className={`min-h-[52px] w-24 max-w-[40%] items-center justify-center rounded-control border ${box}`}
+    >
+      <Icon name={choice.icon} size={20} tone={tone} />
+      <AppText variant="caption" weight="semibold" tone={tone} center>
+        {choice.label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Pinned to the bottom: the main step and who sees me, and above them my choices in a round. */
+export default function ShootActions(parts: ShootParts) {
+  const { shoot, controls } = parts;
+  const { myPart, pace, main } = useShootActions(parts);
+  const isIn = isInRound(shoot);
+  // With a picture I may sit out. The pace takes the main place when nothing else needs it.
+  const above = [...(shoot.picture ? [myPart] : []), ...(main ? [pace] : [])];
   return (
     <View className="gap-2">
-      {(myPart ?? pace) && (
-        <PressArea place={`${slots.length} ${aboutMyCut.length}`}>
-          <View className="flex-row flex-wrap gap-2">
-            {slots.map((slot, index) => (
-              <View key={index} className="min-h-touch min-w-32 flex-1">
-                {slot && (
-                  <ActionButton
-                    key={slot.key}
-                    action={slot.action}
-                    compact={slots.length > 1 || aboutMyCut.length > 0}
-                  />
-                )}
-              </View>
+      {isIn && above.length > 0 && (
+        <PressArea place={above.length}>
+          <View className="flex-row gap-2">
+            {above.map((action, index) => (
+              <Slot key={index} action={action} shoot={shoot} />
             ))}
           </View>
         </PressArea>
       )}
-      {/* On a row of its own, so that it never moves as the others come and go. */}
-      {aboutMyCut.map(({ key, action }) => (
-        <ActionButton key={key} action={action} />
-      ))}
+      <View className="flex-row gap-2">
+        <Slot isMain action={isIn ? (main ?? pace) : main} shoot={shoot} />
+        {!(isIn && controls.showLive) && <LiveButton {...parts} />}
+      </View>
     </View>
   );
 }

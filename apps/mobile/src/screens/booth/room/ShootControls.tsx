@@ -31,19 +31,19 @@ function Notice({ title, message }: { title: string; message: string }) {
 
 /** What lies between the cover and the footer during the shoot. */
 export default function ShootControls(parts: ShootParts) {
-  const { stage, camera, pictures, picture } = parts.shoot;
+  const { stage, camera, pictures, picture, isRecording, voiceSave } =
+    parts.shoot;
   const { choosePicture } = useShootSession();
   const { help } = useCamera();
-  const isReview = stage === "review";
+  // A recording needs the whole row.
+  const showsTakes = pictures.length > 1 && !isRecording && !voiceSave;
   return (
-    <View className="grow justify-evenly gap-1">
-      {stage === "empty" && isCameraProblem(camera) ? (
-        <View className="gap-2 py-1">
+    <View className="grow justify-evenly">
+      {stage === "empty" && isCameraProblem(camera) && (
+        <View className="gap-2 py-2">
           <Notice {...explain(camera, help)} />
           <ContinueInBrowser />
         </View>
-      ) : (
-        <Reactions disabled={stage === "counting" || stage === "taking"} />
       )}
       {stage === "elsewhere" && (
         <Notice
@@ -51,15 +51,22 @@ export default function ShootControls(parts: ShootParts) {
           message="One device shoots for your seat."
         />
       )}
-      {isReview && pictures.length > 1 && (
-        <TakeRow
-          takes={pictures}
-          chosenId={picture?.id}
-          onChoose={choosePicture}
-        />
+      {stage === "locked" && <Reactions />}
+      {stage === "review" && (
+        <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+          {showsTakes && (
+            <View className="min-w-24 flex-1">
+              <TakeRow
+                takes={pictures}
+                chosenId={picture?.id}
+                onChoose={choosePicture}
+              />
+            </View>
+          )}
+          <MyVoiceTag shoot={parts.shoot} />
+        </View>
       )}
       <ShootTools {...parts} />
-      {isReview && <MyVoiceTag shoot={parts.shoot} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { isGathering } from "@booth/protocol";
+import { isGathering, type Booth } from "@booth/protocol";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -6,12 +6,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Announcement from "../../../components/Announcement";
 import AppText from "../../../components/AppText";
 import IconButton from "../../../components/IconButton";
+import Concealed from "../../../components/Shoot/Concealed";
 import CountdownDigit from "../../../components/Shoot/CountdownDigit";
 import Lamps from "../../../components/Shoot/Lamps";
 import { POSES } from "../../../components/Shoot/poses";
+import type { TypeName } from "../../../config/tokens";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { usePose } from "../../../hooks/shoot/usePose";
 import type { ShootParts } from "../../../types/shoot";
+import { isShutterNear } from "../../../utils/shootControls";
 import { isReady } from "../../../utils/shootSeats";
 import { headlineOf } from "../../../utils/words/shootWords";
 import LeaveBoothDialog from "../LeaveBoothDialog";
@@ -20,13 +23,17 @@ import GuestsSheet from "./GuestsSheet";
 const TALL_WINDOW = 760;
 const ALL_LIT = Array<boolean>(7).fill(true);
 
-function SecondsLeft({ until }: { until: number }) {
-  const seconds = Math.max(0, Math.ceil((until - useServerTime(1000)) / 1000));
+function SecondsLeft({ booth, variant }: { booth: Booth; variant: TypeName }) {
+  const now = useServerTime(1000);
+  const holds = booth.seats.flatMap((seat) => seat.heldUntil ?? []);
+  const until = holds.length > 0 ? Math.max(...holds) : booth.waitsUntil;
+  if (until === null) return null;
+  const seconds = Math.max(0, Math.ceil((until - now) / 1000));
   return (
     <AppText
       role="timer"
       aria-label={`The booth waits ${seconds} more seconds`}
-      variant="caption"
+      variant={variant}
       tone="lamp"
       maxFontSizeMultiplier={1.3}
       style={{ fontVariant: ["tabular-nums"] }}
@@ -38,20 +45,12 @@ function SecondsLeft({ until }: { until: number }) {
 
 /** A lamp for each seat that is ready, and after the shot for each that has locked. */
 function SeatLamps({ room: { booth }, shoot: { stage } }: ShootParts) {
-  if (stage === "posing" || stage === "taking")
-    return <Lamps lit={ALL_LIT} size={8} />;
+  if (stage === "posing") return <Lamps lit={ALL_LIT} size={6} />;
   const [word, lit] = isGathering(booth)
     ? ["ready", booth.seats.map(isReady)]
     : ["locked", booth.seats.map((seat) => seat.cut !== null)];
   const label = `${lit.filter(Boolean).length} of ${lit.length} ${word}`;
-  const holds = booth.seats.flatMap((seat) => seat.heldUntil ?? []);
-  const until = holds.length > 0 ? Math.max(...holds) : booth.waitsUntil;
-  return (
-    <>
-      <Lamps lit={lit} size={8} label={label} />
-      {isGathering(booth) && until !== null && <SecondsLeft until={until} />}
-    </>
-  );
+  return <Lamps lit={lit} size={6} label={label} />;
 }
 
 /** Pinned to the top, so that the digit is by the lens and on screen whatever scrolls. */
@@ -61,61 +60,76 @@ export default function ShootHeader(parts: ShootParts) {
   const handleClose = () => setOpened(null);
   const { top } = useSafeAreaInsets();
   const isTall = useWindowDimensions().height >= TALL_WINDOW;
-  const height = isTall ? 136 : 88;
+  const height = isTall ? 104 : 52;
+  const hintType = isTall ? "small" : "caption";
+  const isLit = isShutterNear(shoot);
   const { poseId } = usePose(room.booth);
   const myPart = poseId && POSES[poseId].parts[room.mySeat.index];
   const [title, hint] = headlineOf(parts, myPart?.hint);
   const digit = shoot.stage === "counting" ? shoot.countdown?.digit : null;
 
-  // Nothing may cover a countdown.
-  if (digit && opened) setOpened(null);
+  // What is open at the 3 would cover the countdown. After that, only Leave can be opened.
+  const [wasLit, setWasLit] = useState(isLit);
+  if (isLit !== wasLit) {
+    setWasLit(isLit);
+    if (isLit) setOpened(null);
+  }
 
   return (
     <View style={{ paddingTop: top }}>
-      <StatusBar style="light" />
+      <StatusBar style={isLit ? "dark" : "light"} />
       <Announcement text={digit ? `${digit}` : `${title}. ${hint}.`} />
-      <View className="justify-center px-2" style={{ minHeight: height }}>
+      <View
+        className="flex-row items-center gap-1 px-2"
+        style={{ minHeight: height }}
+      >
+        <IconButton
+          icon="close"
+          label="Leave booth"
+          tone={isLit ? "ink" : "white"}
+          onPress={() => setOpened("leave")}
+        />
         {digit ? (
           <CountdownDigit digit={digit} height={height} />
         ) : (
-          <View className="flex-row items-center gap-1 px-2 py-1">
-            <IconButton
-              icon="close"
-              label="Leave booth"
-              variant="glass"
-              onPress={() => setOpened("leave")}
-            />
-            <View className="flex-1 gap-0.5">
-              <View className="min-h-4 flex-row flex-wrap items-center justify-center gap-x-2">
-                <SeatLamps {...parts} />
+          <View className="flex-1">
+            {!isLit && <SeatLamps {...parts} />}
+            <AppText
+              role="heading"
+              variant={isTall ? "title" : "section"}
+              tone={isLit ? "ink" : "white"}
+              center
+              numberOfLines={2}
+              className={isTall ? "mt-2" : "mt-0.5"}
+            >
+              {title}
+            </AppText>
+            {!isLit && (
+              <View className="flex-row justify-center gap-1.5">
+                <AppText
+                  variant={hintType}
+                  tone="line"
+                  center
+                  numberOfLines={3}
+                  className="shrink"
+                >
+                  {hint}
+                </AppText>
+                {isGathering(room.booth) && (
+                  <SecondsLeft booth={room.booth} variant={hintType} />
+                )}
               </View>
-              <AppText
-                role="heading"
-                variant={isTall ? "title" : "section"}
-                tone="white"
-                center
-                numberOfLines={2}
-                className={isTall ? "mt-1" : ""}
-              >
-                {title}
-              </AppText>
-              <AppText
-                variant={isTall ? "small" : "caption"}
-                tone="line"
-                center
-                numberOfLines={3}
-              >
-                {hint}
-              </AppText>
-            </View>
-            <IconButton
-              icon="people-outline"
-              label={room.isHost ? "Guests" : "People"}
-              variant="glass"
-              onPress={() => setOpened("guests")}
-            />
+            )}
           </View>
         )}
+        <Concealed when={isLit}>
+          <IconButton
+            icon="people-outline"
+            label={room.isHost ? "Guests" : "People"}
+            tone="white"
+            onPress={() => setOpened("guests")}
+          />
+        </Concealed>
       </View>
       <LeaveBoothDialog
         room={room}

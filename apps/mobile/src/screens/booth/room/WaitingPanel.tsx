@@ -59,33 +59,34 @@ function PoseRow({ booth, mySeat, isHost }: BoothRoom) {
 
 /** What lies under the cover while the booth waits. */
 export default function WaitingPanel({ room }: ShootParts) {
-  const { booth } = room;
+  const { booth, isHost } = room;
+  const reactions = booth.seats.length > 1 && <Reactions />;
   const { link, shareInvite, copyCode } = useInviteSharing(booth.code);
   const missing = SEAT_COUNT - booth.seats.length;
   return (
-    <>
-      {booth.seats.length > 1 ? <Reactions /> : <View className="h-1" />}
-      <View className="gap-3">
-        <InviteCard
-          code={booth.code}
-          link={link}
-          onShare={() => void shareInvite()}
-          onCopy={() => void copyCode()}
+    <View className="gap-2 pt-1">
+      {!isHost && reactions}
+      <InviteCard
+        code={booth.code}
+        link={link}
+        isCompact={!isHost}
+        onShare={() => void shareInvite()}
+        onCopy={() => void copyCode()}
+      />
+      {isHost && reactions}
+      <PracticeGuestsButton {...room} />
+      {isHost && isLoopback(new URL(link).hostname) && (
+        <Banner
+          tone="info"
+          message="This invite works only on this computer. For phones on your Wi-Fi, start the server with “npm run party” or “shared-photo-booth party”."
         />
-        <PracticeGuestsButton {...room} />
-        {isLoopback(new URL(link).hostname) && (
-          <Banner
-            tone="info"
-            message="This invite works only on this computer. For phones on your Wi-Fi, start the server with “npm run party” or “shared-photo-booth party”."
-          />
-        )}
-        <PoseRow {...room} />
-        <AppText variant="small" tone="muted" center>
-          {missing === 1
-            ? "One more friend and the countdown starts."
-            : `${missing} more friends and the countdown starts.`}
-        </AppText>
-      </View>
-    </>
+      )}
+      <PoseRow {...room} />
+      <AppText variant="small" tone="muted" center>
+        {missing === 1
+          ? "One more friend and the countdown starts."
+          : `${missing} more friends and the countdown starts.`}
+      </AppText>
+    </View>
   );
 }
