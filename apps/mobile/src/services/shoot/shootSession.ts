@@ -127,13 +127,16 @@ export class ShootSession<Preview = unknown> {
       this.draft = shownDraft(cuts.draft, drafts, backdrops);
       this.update();
     });
+    let lastSeat: string | undefined;
     tracker.changed.on((booth, previous) => {
       if (booth?.id !== previous?.id) {
         this.hasLeftRoom = false;
         this.firedRound = undefined;
       }
-      // What was begun for one booth never lands in another.
-      if (booth && booth.id !== previous?.id) {
+      // What was begun never lands in another booth or with another person. My return keeps it.
+      const seat = booth && `${booth.id} ${client.credentials.userId}`;
+      if (seat && seat !== lastSeat) {
+        lastSeat = seat;
         recorder.discard();
         picks.cancel();
       }
