@@ -45,14 +45,21 @@ export function gridOf({ pixels, width, height }: Bitmap, side = SIDE): Grid {
   return grid;
 }
 
-export function mirrored({ values, side, channels }: Grid): Grid {
-  const result = new Grid(side, channels);
-  for (let point = 0, to = 0; point < side * side; point++) {
-    const opposite = point + side - 1 - 2 * (point % side);
-    for (let channel = 0; channel < channels; channel++)
-      result.values[to++] = values[opposite * channels + channel]!;
+/** Swaps left and right. */
+export function mirror(grid: Grid): Grid {
+  const { values, side, channels } = grid;
+  for (let y = 0; y < side; y++) {
+    let left = y * side * channels;
+    let right = left + (side - 1) * channels;
+    for (; left < right; left += channels, right -= channels) {
+      for (let channel = 0; channel < channels; channel++) {
+        const value = values[left + channel]!;
+        values[left + channel] = values[right + channel]!;
+        values[right + channel] = value;
+      }
+    }
   }
-  return result;
+  return grid;
 }
 
 /** Replaces each value with the mean of the square around it. Running sums make any radius cost the same. */

@@ -4,9 +4,15 @@ import { blur, Grid, Sampler, SIDE } from "./grid";
 
 const LEAST_PERSON = 0.03;
 const UNSURE = { from: 0.1, to: 0.9, mostOfPerson: 0.15 };
+/** A pass keeps its grids from cut to cut, since fresh memory costs as much as the sums do. */
+const passAt = (side: number, radius: number) => ({
+  radius,
+  moments: new Grid(side, 13),
+  fitted: new Grid(side, 4),
+});
 /** The wide pass finds hair that the model rounded off, and the narrow one sharpens the edge. */
-const WIDE = { moments: new Grid(SIDE / 2, 13), radius: 3 };
-const NARROW = { moments: new Grid(SIDE, 13), radius: 2 };
+const WIDE = passAt(SIDE / 2, 3);
+const NARROW = passAt(SIDE, 2);
 /** Colour that varies less than this is noise, and no edge. */
 const NOISE = 0.0003;
 
@@ -14,7 +20,8 @@ const NOISE = 0.0003;
 export function doubtOf({ values }: Grid): Doubt | null {
   let person = 0;
   let unsure = 0;
-  for (const chance of values) {
+  for (let at = 0; at < SIDE * SIDE; at++) {
+    const chance = values[at]!;
     if (chance > 0.5) person++;
     if (chance > UNSURE.from && chance < UNSURE.to) unsure++;
   }
@@ -70,14 +77,13 @@ function measure(colours: Grid, mask: Grid, moments: Grid): Grid {
 function fitToColours(
   colours: Grid,
   mask: Grid,
-  { moments, radius }: typeof WIDE,
+  { moments, fitted, radius }: typeof WIDE,
 ): Grid {
   const {
     values: means,
     side,
     channels,
   } = blur(measure(colours, mask, moments), radius);
-  const fitted = new Grid(side, 4);
   const weights = fitted.values;
   for (let point = 0; point < side * side; point++) {
     let at = point * channels;
@@ -85,8 +91,11 @@ function fitToColours(
     const g = means[at++]!;
     const b = means[at++]!;
     const m = means[at++]!;
-    weights[point * 4 + 3] = m;
-    if (isUniform(m)) continue;
+    if (isUniform(m)) {
+      weights[point * 4] = weights[point * 4 + 1] = weights[point * 4 + 2] = 0;
+      weights[point * 4 + 3] = m;
+      continue;
+    }
     const rm = means[at++]! - r * m;
     const gm = means[at++]! - g * m;
     const bm = means[at++]! - b * m;
@@ -128,6 +137,10 @@ const weigh = (
   weights.at(x, y, 2) * b +
   weights.at(x, y, 3);
 
+/** How far a pass's two blurs carry the mask. Where it is uniform that far around, the pass changes nothing. */
+const reachOf = ({ radius, fitted }: typeof WIDE) =>
+  ((2 * radius + 1) * SIDE) / fitted.side;
+
 function maskOf(colours: Grid, chances: Grid): Grid {
   const mask = new Grid(SIDE, 1);
   const { values } = mask;
@@ -137,8 +150,10 @@ function maskOf(colours: Grid, chances: Grid): Grid {
   const size = { width: SIDE, height: SIDE };
   const weights = new Sampler(fitToColours(colours, mask, WIDE), size);
   const rgb = colours.values;
+  blur(mask, reachOf(WIDE));
   for (let y = 0, at = 0; y < SIDE; y++) {
     for (let x = 0; x < SIDE; x++, at += 3) {
+      if (isUniform(values[y * SIDE + x]!)) continue;
       const fitted = weigh(weights, x, y, rgb[at]!, rgb[at + 1]!, rgb[at + 2]!);
       values[y * SIDE + x] = steepen(fitted, 0.2);
     }
@@ -155,8 +170,7 @@ export function matteOf(
   const { pixels, width, height } = picture;
   const mask = maskOf(colours, chances);
   const weights = new Sampler(fitToColours(colours, mask, NARROW), picture);
-  // This is as far as the mask can reach through the filter's two blurs.
-  const around = new Sampler(blur(mask, 2 * NARROW.radius + 1), picture);
+  const around = new Sampler(blur(mask, reachOf(NARROW)), picture);
 
   const matte = new Uint8Array(width * height);
   for (let y = 0, at = 0; y < height; y++) {

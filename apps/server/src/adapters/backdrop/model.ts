@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { dirname, join } from "node:path";
 import { compileFunction } from "node:vm";
 import { loadAndCompile, loadLiteRt, Tensor } from "@litertjs/core";
-import { Grid, mirrored, SIDE } from "./grid";
+import { Grid, mirror, SIDE } from "./grid";
 
 const MODEL = "@mediapipe/selfie_segmentation/selfie_segmentation.tflite";
 const packages = createRequire(import.meta.url);
@@ -40,7 +40,8 @@ export async function loadModel(): Promise<(colours: Grid) => Promise<Grid>> {
   // Where the model disagrees with itself in a mirror, the average shows that it is unsure.
   return async (colours) => {
     const chances = await run(colours);
-    const other = mirrored(await run(mirrored(colours)));
+    const other = mirror(await run(mirror(colours)));
+    mirror(colours);
     for (let at = 0; at < SIDE * SIDE; at++)
       chances.values[at] = (chances.values[at]! + other.values[at]!) / 2;
     return chances;
