@@ -17,6 +17,7 @@ import {
   seat,
   uploadPicture,
 } from "./factories";
+import { hostParty, KNOWS, screenSecretOf } from "./partyFactories";
 import { silence } from "./silence";
 import { confirmStrip } from "./stripFactories";
 import { useServer } from "./useServer";
@@ -25,10 +26,33 @@ const t = useServer({
   settings: { webRoot: `${import.meta.dirname}/../../mobile/public` },
 });
 const STAGES = ["waiting", "shooting", "lab", "archived"];
-const SECRET_FIELDS = /authSubject|pushToken|passwordHash|tokenHash|mediaKey/;
+const SECRET_FIELDS =
+  /authSubject|pushToken|passwordHash|tokenHash|secretHash|mediaKey/;
 
-/** Four people's private booth, taken as far as `stage`. The last seat's cut has a voice tag. */
-async function setScene(stage) {
+/** In the order of a row's `atParty`. */
+async function partyRoles({ organiser, partyId, code }) {
+  const guests = [];
+  for (const each of [code, (await hostParty(t.server)).code]) {
+    const guest = await t.server.phone("Gus");
+    await guest.booths.join({ code: each }, KNOWS);
+    await guest.booths.leave();
+    guests.push(guest);
+  }
+  return [
+    organiser,
+    { token: await screenSecretOf(organiser, partyId) },
+    ...guests,
+  ];
+}
+
+async function seatAtParty(phones, code) {
+  let booth;
+  for (const phone of phones) booth = await phone.booths.join({ code }, KNOWS);
+  return booth;
+}
+
+/** Four people's booth, at a party or beside one, taken as far as `stage`. The last seat's cut has a voice tag. */
+async function setScene(stage, isAtParty = false) {
   const users = await Promise.all(
     NAMES.map((name) => t.server.createUser(name)),
   );
@@ -44,8 +68,14 @@ async function setScene(stage) {
     body: await drawPicture("red", 64, 64),
   });
   const emails = phones.map(({ userId }) => `${userId}@example.test`);
+  const party = await hostParty(t.server);
   const scene = {
-    askers: [{}, stranger, nameOnly, member, host],
+    askers: isAtParty
+      ? await partyRoles(party)
+      : [{}, stranger, nameOnly, member, host],
+    hostId: host.userId,
+    partyId: party.partyId,
+    partyCode: party.code,
     last,
     outsiderId,
     portrait,
@@ -54,9 +84,10 @@ async function setScene(stage) {
 
   const reaches = (name) => STAGES.indexOf(stage) >= STAGES.indexOf(name);
   if (!reaches("waiting")) return scene;
-  const { id: boothId, code } = await seat(
-    reaches("shooting") ? phones : [host, member, nameOnly],
-  );
+  const seated = reaches("shooting") ? phones : [host, member, nameOnly];
+  const { id: boothId, code } = await (isAtParty
+    ? seatAtParty(seated, party.code)
+    : seat(seated));
   Object.assign(scene, { boothId, code });
   if (!reaches("shooting")) return scene;
 
@@ -71,7 +102,8 @@ async function setScene(stage) {
     for (const phone of phones.slice(0, 3)) await lockCut(phone);
     await expect.poll(() => last.tracker.booth.state).toBe("lab");
   }
-  if (reaches("archived")) scene.strip = await confirmStrip(host);
+  if (reaches("archived"))
+    scene.strip = await confirmStrip(host, isAtParty ? "shown" : "private");
   return scene;
 }
 
@@ -102,7 +134,9 @@ async function sendCommand(name, { token }, input) {
     forceNew: true,
     auth,
   });
-  onTestFinished(() => socket.disconnect());
+
+  const hangUp = () => void socket.disconnect();
+  onTestFinished(hangUp);
   const events = [];
   socket.onAny((...event) => events.push(event));
   const answer = await Promise.race([
@@ -112,42 +146,85 @@ async function sendCommand(name, { token }, input) {
     ),
   ]);
   return {
+    hangUp,
     outcome: answer.error?.code ?? "ok",
     heard: JSON.stringify([answer, events]),
   };
 }
 
-async function checkRow(attempt, name, { at, send = () => ({}), outcomes }) {
-  const scene = await setScene(at);
-  const { booths, strips } = t.server.app.deps.store;
+/** Outsiders ask first. They may learn nothing of the booth, and change nothing. */
+async function outcomesOf(scene, name, { send = () => ({}) }, insiders) {
+  const attempt = name in ROUTES ? callRoute : sendCommand;
+  const { booths, strips, parties } = t.server.app.deps.store;
+  const { boothId = "", partyId } = scene;
   const stored = () =>
-    at && Promise.all([booths.find(scene.boothId), strips.find(scene.boothId)]);
-  const results = [];
+    Promise.all([
+      booths.find(boothId),
+      strips.find(boothId),
+      parties.find(partyId),
+    ]);
+  const outsiders = scene.askers.filter((asker) => !insiders.includes(asker));
+  const results = new Map();
 
-  for (const [n, asker] of scene.askers.entries()) {
+  for (const asker of [...outsiders, ...insiders]) {
     const before = await stored();
-    const { outcome, heard } = await attempt(name, asker, await send(scene));
-    results.push(outcome);
+    const isOutside = outsiders.includes(asker);
+    const { outcome, heard, hangUp } = await attempt(
+      name,
+      asker,
+      await send(scene),
+    );
+    results.set(asker, outcome);
 
     expect(heard).not.toMatch(SECRET_FIELDS);
     for (const email of scene.emails) {
       if (!email.startsWith(asker.userId)) expect(heard).not.toContain(email);
     }
-    const isOutside = n < 2;
-    if (at && isOutside)
+    if (boothId && isOutside)
       expect(heard).not.toMatch(
         new RegExp(`${scene.code}|${scene.last.userId}|"Ada"`),
       );
     if (isOutside || outcome !== "ok") expect(await stored()).toEqual(before);
+    // A member's socket stays, since its going would change the booth.
+    if (isOutside) hangUp?.();
   }
-  expect(results).toEqual(outcomes);
+  return scene.askers.map((asker) => results.get(asker));
 }
 
-test.each(Object.entries(ROUTES))("%s", (name, row) =>
-  checkRow(callRoute, name, row),
+const ROWS = Object.entries({ ...ROUTES, ...COMMANDS });
+
+test.each(ROWS)("%s", async (name, row) => {
+  const scene = await setScene(row.at);
+  const members = scene.askers.slice(2);
+  expect(await outcomesOf(scene, name, row, members)).toEqual(row.outcomes);
+});
+
+test.each(ROWS.filter(([, row]) => row.atParty))(
+  "%s at a party",
+  async (name, row) => {
+    const scene = await setScene(row.at, true);
+    const [organiser] = scene.askers;
+    expect(await outcomesOf(scene, name, row, [organiser])).toEqual(
+      row.atParty,
+    );
+  },
 );
-test.each(Object.entries(COMMANDS))("%s", (name, row) =>
-  checkRow(sendCommand, name, row),
+
+test.each(STAGES)(
+  "nothing else opens to anyone at a party, for a booth that is %s",
+  async (stage) => {
+    const scene = await setScene(stage, true);
+    for (const [name, row] of ROWS) {
+      if (row.atParty || (row.at ?? "waiting") !== stage) continue;
+      const [signedOut, stranger] = row.outcomes;
+      expect(await outcomesOf(scene, name, row, []), name).toEqual([
+        stranger,
+        signedOut,
+        stranger,
+        stranger,
+      ]);
+    }
+  },
 );
 
 test("the table holds every route and every command", () => {

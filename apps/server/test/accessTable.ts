@@ -8,6 +8,10 @@ import { renderStrip } from "./stripFactories";
 // and the host, tried in that order on a private booth or strip. `at` is the stage that they find it
 // in, and `send` makes the request from the scene.
 
+// `atParty` gives it for a party's organiser, its screen's link, a guest of that party and a guest of
+// another, on a booth or shown strip of the party that none of them is in. Without it, the screen's
+// link must fare as a signed-out person does, and the other three as the stranger.
+
 const OK = "ok";
 const ALL = (outcome) => Array(5).fill(outcome);
 const SIGNED_IN = ["unauthorized", OK, OK, OK, OK];
@@ -28,6 +32,25 @@ const PASSWORD = "a long password";
 const take = ({ boothId }) => ({ boothId, takeId: randomUUID() });
 const strip = ({ boothId }) => ({ params: { stripId: boothId } });
 const outsider = (scene) => ({ params: { personId: scene.outsiderId } });
+
+const party = ({ partyId }) => ({ params: { partyId } });
+const NO_PARTY = ALL("no_such_party").with(0, "unauthorized");
+const FOR_ORGANISER = {
+  at: "waiting",
+  outcomes: NO_PARTY,
+  atParty: [OK, "unauthorized", "no_such_party", "no_such_party"],
+  send: party,
+};
+const BARRING = {
+  ...FOR_ORGANISER,
+  send: ({ partyId, hostId }) => ({ params: { partyId, personId: hostId } }),
+};
+const FOR_SCREEN = {
+  at: "archived",
+  outcomes: ALL("screen_revoked"),
+  atParty: ["screen_revoked", OK, "screen_revoked", "screen_revoked"],
+};
+const ON_WALL = [OK, "unauthorized", "no_such_strip", "no_such_strip"];
 
 export const ROUTES = {
   "GET /*": { outcomes: ALL(OK), send: () => ({ path: "/" }) },
@@ -54,6 +77,11 @@ export const ROUTES = {
   "GET /api/invites/:code": {
     at: "waiting",
     outcomes: ALL(OK),
+    send: ({ code }) => ({ params: { code } }),
+  },
+  "GET /api/invites/:code/strip": {
+    at: "archived",
+    outcomes: SIGNED_IN,
     send: ({ code }) => ({ params: { code } }),
   },
   "POST /api/invites/:code/seats": {
@@ -123,7 +151,11 @@ export const ROUTES = {
     send: () => ({ body: { code: "unknown", codeVerifier: "unknown" } }),
   },
   "GET /api/me": { outcomes: SIGNED_IN },
-  "DELETE /api/me": { at: "archived", outcomes: SIGNED_IN },
+  "DELETE /api/me": {
+    at: "archived",
+    outcomes: SIGNED_IN,
+    atParty: [OK, "unauthorized", OK, OK],
+  },
   "PUT /api/me/password": {
     outcomes: NEEDS_PASSWORD,
     send: () => ({ body: { currentPassword: PASSWORD, password: PASSWORD } }),
@@ -222,21 +254,25 @@ export const ROUTES = {
   "GET /api/rolls": { at: "archived", outcomes: SIGNED_IN },
   "GET /api/archive": { at: "archived", outcomes: registered(SIGNED_IN) },
   "GET /api/strips/:stripId": {
+    atParty: ON_WALL,
     at: "archived",
     outcomes: members("no_such_strip"),
     send: strip,
   },
   "GET /api/strips/:stripId/pictures/:edition/:picture": {
+    atParty: ON_WALL,
     at: "archived",
     outcomes: members("no_such_strip"),
     send: (scene) => ({ path: scene.strip.print }),
   },
   "GET /api/strips/:stripId/voices/:voiceId": {
+    atParty: ON_WALL,
     at: "archived",
     outcomes: members("no_such_strip"),
     send: (scene) => ({ path: scene.strip.members[3].voice.path }),
   },
   "PUT /api/strips/:stripId/visibility": {
+    atParty: ON_WALL.with(0, "members_only"),
     at: "archived",
     outcomes: members("no_such_strip"),
     send: (scene) => ({ ...strip(scene), body: { visibility: "shown" } }),
@@ -247,7 +283,61 @@ export const ROUTES = {
     send: strip,
   },
 
+  "POST /api/parties": {
+    outcomes: registered(SIGNED_IN),
+    send: () => ({
+      body: {
+        title: "Ours",
+        frameStyleId: "paper",
+        lookId: "natural",
+        requestId: randomUUID(),
+        timeZone: "UTC",
+      },
+    }),
+  },
+  "GET /api/parties": { at: "waiting", outcomes: SIGNED_IN },
+  "GET /api/parties/:partyId": FOR_ORGANISER,
+  // It does nothing for anyone but the organiser.
+  "DELETE /api/parties/:partyId": {
+    ...FOR_ORGANISER,
+    outcomes: SIGNED_IN,
+    atParty: [OK, "unauthorized", OK, OK],
+  },
+  "GET /api/parties/:partyId/seats": {
+    ...FOR_ORGANISER,
+    atParty: FOR_ORGANISER.atParty.with(2, OK),
+  },
+  "POST /api/parties/:partyId/codes": {
+    ...FOR_ORGANISER,
+    send: (scene) => ({ ...party(scene), body: { oldCode: scene.partyCode } }),
+  },
+  "PUT /api/parties/:partyId/end": FOR_ORGANISER,
+  "GET /api/parties/:partyId/guests": FOR_ORGANISER,
+  "PUT /api/parties/:partyId/bars/:personId": BARRING,
+  "DELETE /api/parties/:partyId/bars/:personId": BARRING,
+  "GET /api/parties/:partyId/strips": { ...FOR_ORGANISER, at: "archived" },
+  "DELETE /api/parties/:partyId/strips/:stripId": {
+    ...FOR_ORGANISER,
+    at: "archived",
+    send: ({ partyId, boothId }) => ({ params: { partyId, stripId: boothId } }),
+  },
+  "POST /api/parties/:partyId/downloads": FOR_ORGANISER,
+  "GET /api/party-downloads/:ticket": {
+    outcomes: ALL("link_expired"),
+    send: ({ partyId }) => ({ params: { ticket: partyId } }),
+  },
+  "POST /api/parties/:partyId/screens": FOR_ORGANISER,
+  "DELETE /api/parties/:partyId/screens": FOR_ORGANISER,
+  "GET /api/screen": FOR_SCREEN,
+  "GET /api/screen/:stripId/:edition/:picture": {
+    ...FOR_SCREEN,
+    send: ({ boothId }) => ({
+      params: { stripId: boothId, edition: 1, picture: "print" },
+    }),
+  },
+
   "POST /api/reports": {
+    atParty: ON_WALL,
     at: "archived",
     outcomes: members("no_such_strip"),
     send: ({ boothId }) => ({
@@ -311,6 +401,16 @@ export const COMMANDS = {
     at: "waiting",
     outcomes: HOST_ONLY,
     send: ({ boothId, code }) => ({ boothId, oldCode: code }),
+  },
+  "booth:dealing": {
+    at: "waiting",
+    outcomes: HOST_ONLY.with(4, "no_such_party"),
+    send: inBooth({ isDealt: false }),
+  },
+  "booth:combine": {
+    at: "waiting",
+    outcomes: ALL("no_such_booth").with(0, "unauthorized"),
+    send: ({ boothId }) => ({ boothId, otherId: boothId, movesAlone: false }),
   },
   "booth:resume": {
     at: "lab",

@@ -139,6 +139,7 @@ export async function storeStrips(
       title: "",
       shotOn: new Date(at).toISOString().slice(0, 10),
       archivedAt: at,
+      party: null,
       shownAt: at,
       members: [{ seatIndex: 0, person, voice: null }],
       practiceSeats: [],

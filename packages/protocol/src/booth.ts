@@ -133,6 +133,7 @@ export const EndReason = z.enum([
   "stalled",
   // A merge showed them to be someone whom a member has blocked.
   "barred",
+  "party_barred",
 ]);
 export type EndReason = z.infer<typeof EndReason>;
 
@@ -152,6 +153,26 @@ export type LeaveEffect = z.infer<typeof LeaveEffect>;
 export const WayBack = z.enum(["rejoin", "reopen"]).nullable().catch(null);
 export type WayBack = z.infer<typeof WayBack>;
 
+export const BoothParty = z.object({
+  id: Id,
+  /** The party's guests are dealt into it. Otherwise it is its host's own, and takes its own code. */
+  isDealt: z.boolean(),
+  /** The party is gone, so the strip can only be private. */
+  isDeleted: z.boolean(),
+  /** The booths from which people were moved into this one, with their takes. */
+  formerIds: z.array(Id),
+});
+export type BoothParty = z.infer<typeof BoothParty>;
+
+/** What someone has pressed on the way into a party's booth. */
+export const PartyEntry = z.object({
+  /** They were told that strips start as shown at the party, and pressed. */
+  knowsParty: z.boolean().optional(),
+  /** "Our own booth", in place of being dealt a seat. */
+  ownBooth: z.boolean().optional(),
+});
+export type PartyEntry = z.infer<typeof PartyEntry>;
+
 /** A whole booth at one revision, the same for all its members. */
 export const Booth = z.object({
   id: Id,
@@ -165,6 +186,8 @@ export const Booth = z.object({
   title: z.string().default(""),
   /** The look, the frame and the title were set for this booth, and its host cannot change them. */
   isStyleFixed: z.boolean().default(false),
+  /** With one, "shown" means shown at that party, and never in the Archive. */
+  party: BoothParty.nullable().default(null),
   visibilityDraft: Visibility.catch("shown"),
   stickers: Stickers,
   /** The booth whose members this one was opened for. */

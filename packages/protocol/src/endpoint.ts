@@ -6,8 +6,11 @@ export interface Endpoint {
   /** `:name` marks a member of `params`. */
   path: string;
   summary: string;
-  /** `account` admits someone who has yet to choose a display name; `person` does not. `registered` also refuses someone with only a name. */
-  access: "anyone" | "account" | "person" | "registered";
+  /**
+   * `account` admits someone who has yet to choose a display name; `person` does not. `registered`
+   * also refuses someone with only a name. `screen` takes a party screen's secret as its token.
+   */
+  access: "anyone" | "screen" | "account" | "person" | "registered";
   params?: z.ZodType;
   query?: z.ZodType;
   /** JSON, or `Bytes` for a file. */
@@ -16,6 +19,8 @@ export interface Endpoint {
   maxBytes?: number;
   /** A second try would be refused, unless it carries the first one's `REQUEST_KEY_HEADER`. */
   takesRequestKey?: true;
+  /** The type of a `Bytes` reply that is no picture or voice tag. */
+  produces?: string;
   /** JSON, or `Bytes` for a file. */
   reply: z.ZodType;
 }

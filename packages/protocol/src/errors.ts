@@ -72,6 +72,29 @@ const FROM_SERVER = {
   ],
   not_owned: [403, "You don't own that addition. Find it in Print Lab."],
 
+  // Parties
+  no_such_party: [404, "This party is no longer here."],
+  party_ended: [410, "This party has ended."],
+  // Only an app that knows nothing of parties shows these words.
+  party_notice: [
+    409,
+    "This is a party's invite, and its strips start as shown at the party. Open its link in a browser, or update the app.",
+  ],
+  party_barred: [403, "The organiser has barred you from this party."],
+  party_deleted: [409, "Its party was deleted, so this strip stays private."],
+  strip_hidden: [
+    403,
+    "The organiser has taken this strip off the party's wall. It stays with its members.",
+  ],
+  others_waiting: [
+    409,
+    "Other guests are waiting for seats, so practice guests can't join.",
+  ],
+  screen_revoked: [
+    403,
+    "This screen's link no longer works. Ask the organiser for a new one.",
+  ],
+
   // Pictures and voice tags
   picture_type: [
     415,

@@ -8,6 +8,7 @@ import {
   LeaveEffect,
   LobbyPage,
   Offer,
+  PartyEntry,
   PoseId,
   Reaction,
   SeatIndex,
@@ -72,6 +73,8 @@ export const serverEvents = {
   /** To my own devices: a block or a removed cut has changed which strips I see. */
   "strips:changed": Done,
   "wallet:changed": Done,
+  /** To its organiser: a party, its wall or its bars have changed, or it is gone. */
+  "party:changed": z.object({ partyId: Id }),
 };
 export type ServerEvent = keyof typeof serverEvents;
 export type ServerPayload<E extends ServerEvent> = z.output<
@@ -133,9 +136,26 @@ export const commands = {
   "booth:wayBack": { input: InBooth, reply: z.object({ way: WayBack }) },
   "booth:join": {
     input: Seating.extend({
-      /** A code in any form that `readInviteCode` takes, or the id of a Lobby booth or one to rejoin. */
-      to: z.union([z.object({ code: z.string().max(2000) }), InBooth]),
+      ...PartyEntry.shape,
+      to: z.union([
+        /** A booth's or a party's, in any form that `readInviteCode` takes. */
+        z.object({ code: z.string().max(2000) }),
+        /** A Lobby booth, or one to rejoin. */
+        InBooth,
+        /** A party that the caller hosts or has sat down at. */
+        z.object({ partyId: Id }),
+      ]),
     }),
+    reply: Snapshot,
+  },
+  /** The host of a party's booth asks for guests to be dealt into it, or makes it their own. */
+  "booth:dealing": {
+    input: InBooth.extend({ isDealt: z.boolean() }),
+    reply: Snapshot,
+  },
+  /** Any member takes up the match that a party's waiting booth was offered. */
+  "booth:combine": {
+    input: InBooth.extend({ otherId: Id, movesAlone: z.boolean() }),
     reply: Snapshot,
   },
   /** Steps back into the Strip Lab of an unfinished roll. */

@@ -16,6 +16,7 @@ export * from "./live";
 export * from "./look";
 export * from "./loopback";
 export * from "./pacer";
+export * from "./party";
 export * from "./person";
 export * from "./pictureFormat";
 export * from "./practice";

@@ -24,6 +24,12 @@ export const codeReplaced = (): Refusal =>
     "This booth has a new code. Ask your friend for it.",
   );
 
+export const partyCodeReplaced = (): Refusal =>
+  new Refusal(
+    "party_ended",
+    "This party has a new code. Ask the organiser for it.",
+  );
+
 /** The words that "Share invite" sends. */
 export const inviteMessage = (code: string, link: string): string =>
   `Take a seat in my photo booth! The code is ${code}\n${link}`;

@@ -1,5 +1,6 @@
 const SECOND = 1000;
 const MINUTE = 60 * SECOND;
+const DAY = 24 * 60 * MINUTE;
 
 export const SEAT_COUNT = 4;
 
@@ -21,7 +22,17 @@ export const HOLD_LIMIT_MS = 30 * SECOND;
 export const HOLDS_A_ROUND = 2;
 export const REACTIONS_A_MINUTE = 60;
 /** A closed booth's code rests this long, so an old invite never reaches strangers. */
-export const CODE_REST_MS = 24 * 60 * MINUTE;
+export const CODE_REST_MS = DAY;
+
+/** A party that nobody ends lasts this long. */
+export const PARTY_LIMIT_MS = 30 * DAY;
+/** A party's code is printed on cards, so it rests for longer than a booth's. */
+export const PARTY_CODE_REST_MS = 30 * DAY;
+/** How often a guest's app asks who is waiting, while it shows that. */
+export const PARTY_SEATS_POLL_MS = 3 * SECOND;
+/** The pause between a party screen's requests. */
+export const SCREEN_POLL_MS = 300;
+export const SCREEN_STRIPS = 12;
 
 /** Both ends treat a socket as dead once a ping is this late. */
 export const PING_INTERVAL_MS = 10 * SECOND;

@@ -13,6 +13,8 @@ export const Site = z.object({
   hasLiveFrames: z.boolean(),
   /** Whether it can mail a reset link. */
   sendsMail: z.boolean(),
+  /** It runs on a local network with its own certificate, so nobody can reach it from home. */
+  isLocalHttps: z.boolean().default(false),
 });
 export type Site = z.infer<typeof Site>;
 

@@ -26,6 +26,13 @@ export const StripMember = z.object({
 });
 export type StripMember = z.infer<typeof StripMember>;
 
+export const StripParty = z.object({
+  id: Id,
+  /** Why it can never be shown again: the organiser hid it, or the party was deleted. */
+  keptOff: z.enum(["hidden", "deleted"]).nullable().catch("hidden"),
+});
+export type StripParty = z.infer<typeof StripParty>;
+
 export const Strip = z.object({
   id: Id,
   revision: z.int(),
@@ -33,6 +40,8 @@ export const Strip = z.object({
   print: MediaPath,
   thumbnail: MediaPath,
   visibility: Visibility.catch("shown"),
+  /** With one, "shown" means shown at that party, and never in the Archive. */
+  party: StripParty.nullable().default(null),
   frameStyleId: AdditionId,
   /** The line above the print's date. Empty for none. */
   title: z.string().default(""),
@@ -138,7 +147,8 @@ export const stripApi = {
   setVisibility: {
     method: "PUT",
     path: "/api/strips/:stripId/visibility",
-    summary: "A member shows a strip in the Archive, or makes it private",
+    summary:
+      "A member shows a strip, in the Archive or at its party, or makes it private",
     access: "person",
     params: StripParams,
     body: z.object({

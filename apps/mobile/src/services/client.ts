@@ -10,6 +10,7 @@ import { deviceClock, type DeviceClock } from "./shoot/deviceClock";
 import { EmulsionService } from "./account/emulsionService";
 import { Http, type Uploader } from "./transport/http";
 import { InviteService } from "./booth/inviteService";
+import { PartyService } from "./party/partyService";
 import { Realtime } from "./transport/realtime";
 import { SafetyService } from "./account/safetyService";
 import { StripService } from "./strips/stripService";
@@ -57,6 +58,7 @@ export function createClient({
     emulsion: new EmulsionService(http),
     http,
     invites: new InviteService(http),
+    parties: new PartyService(http),
     realtime,
     shutter,
     safety,

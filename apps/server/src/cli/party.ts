@@ -71,6 +71,9 @@ export async function party(write: (line: string) => void): Promise<void> {
       ? "Only this computer can reach it, because of HOST. Unset HOST to let phones in."
       : "Friends on the same Wi-Fi can scan this, or the code in your booth.",
   );
+  write(
+    'For more than four, sign in and press "Host a party" on Booths: everyone then scans one code.',
+  );
   for (const line of WARNING) write(line);
   if (isEveryInterface(host))
     write(`On this computer, http://localhost:${port} opens with no warning.`);

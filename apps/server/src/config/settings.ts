@@ -109,6 +109,7 @@ export function readSettings(environment: Variables = process.env) {
     demandsHttps: env.PUBLIC_URL?.startsWith("https:") ?? false,
     isLocalRun:
       isLoopback(env.HOST) && !env.PUBLIC_URL && env.TRUST_PROXY.length === 0,
+    isLocalHttps: false,
     trustedProxies: env.TRUST_PROXY,
     databaseUrl: env.DATABASE_URL ?? null,
     s3: s3 && {
@@ -152,6 +153,7 @@ export const readLocalHttpsSettings = (
     PUBLIC_URL: "https://localhost",
     TRUST_PROXY: "",
   }),
+  isLocalHttps: true,
   // HSTS would leave browsers no way past their warning.
   demandsHttps: false,
 });

@@ -23,8 +23,10 @@ export const createHandlers = (
     removals,
     booths,
     lockedCuts,
+    practice,
     presence,
     reactions,
+    regroups,
   }: Services,
   lobbyFeed: LobbyFeed,
 ): Handlers => ({
@@ -37,6 +39,9 @@ export const createHandlers = (
   }),
   "booth:newCode": (caller, request) => codes.renew(caller, request),
   "booth:join": (caller, request) => seating.join(caller, request),
+  "booth:dealing": ({ userId }, { boothId, isDealt }) =>
+    booths.act(boothId, { type: "setDealing", userId, isDealt }),
+  "booth:combine": (caller, request) => regroups.combine(caller, request),
   "booth:resume": (caller, request) => seating.resume(caller, request),
   "booth:leave": (caller, { boothId, leaveEffect }) =>
     booths.leave(caller, boothId, leaveEffect).then(done),
@@ -49,8 +54,7 @@ export const createHandlers = (
       connectionId: connection.id,
       ...status,
     }),
-  "booth:practise": ({ userId }, { boothId }) =>
-    booths.act(boothId, { type: "practise", userId }),
+  "booth:practise": (caller, { boothId }) => practice.add(caller, boothId),
   "seat:remove": (caller, request) => removals.remove(caller, request),
   "seat:free": ({ userId }, { boothId, userId: targetId }) =>
     booths.act(boothId, { type: "freeStalled", userId, targetId }),

@@ -66,6 +66,17 @@ export const selectIdsOfUser = compiledOnce(
       .orderBy("joinedAt", "desc"),
 );
 
+export const selectDealt = compiledOnce(
+  (db, { partyId, now }: { partyId: string; now: number }) =>
+    db
+      .selectFrom("booths")
+      .select(["id", "seatsFilled"])
+      .where("openAtPartyId", "=", partyId)
+      .where("dealsUntil", ">", now)
+      .orderBy("seatsFilled", "desc")
+      .orderBy("waitingSince"),
+);
+
 export const insertBooth = compiledOnce((db, row: BoothRow) =>
   db.insertInto("booths").values(row),
 );

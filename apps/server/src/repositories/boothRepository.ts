@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import type { Db } from "../db/tables";
 import type { BoothRow, SeatRow } from "../db/tables/booths";
 import type { BoothRecord } from "../domain/booth/record";
+import { isSeated } from "../domain/booth/seats";
 import * as queries from "./boothQueries";
 import { toBoothRecord, toBoothRow, toSeatRow, toTakeRows } from "./boothRows";
 import { readCursor, toPage } from "./cursor";
@@ -23,6 +24,29 @@ export class BoothRepository {
   async lock(id: string): Promise<BoothRecord | undefined> {
     const [row] = await queries.lockBooth(this.db, { id });
     return row && this.complete(row);
+  }
+
+  /** Locks the booth that a user sits in. At a party they can be moved on while we wait for it. */
+  async lockSeatedIn(userId: string): Promise<BoothRecord | undefined> {
+    for (;;) {
+      const [id] = await this.idsOf(userId, ["seated"]);
+      const booth = id ? await this.lock(id) : undefined;
+      if (!booth || isSeated(booth, userId)) return booth;
+    }
+  }
+
+  /** A party's booths that guests are dealt into: the fullest first, and then the longest waiting. */
+  dealtAt(partyId: string, now: number) {
+    return queries.selectDealt(this.db, { partyId, now });
+  }
+
+  async idsOpenAt(partyId: string): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("openAtPartyId", "=", partyId)
+      .execute();
+    return rows.map((row) => row.id).sort();
   }
 
   /** The booth that holds a code: its own, or one that it gave up after `closedAfter`. */

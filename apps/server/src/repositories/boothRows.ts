@@ -1,5 +1,6 @@
 import type { BoothRow, SeatRow, TakeRow } from "../db/tables/booths";
 import { nextDeadline } from "../domain/booth/deadlines";
+import { dealsUntil } from "../domain/booth/party";
 import type {
   BoothRecord,
   Gathering,
@@ -15,6 +16,7 @@ import { toPerson, type PersonRow } from "./personRow";
 
 export function toBoothRow({ seats, phase, ...booth }: BoothRecord): BoothRow {
   const whole = { ...booth, seats, phase };
+  const { party } = booth;
   return {
     ...booth,
     ...toPhaseColumns(phase),
@@ -25,6 +27,10 @@ export function toBoothRow({ seats, phase, ...booth }: BoothRecord): BoothRow {
     isStyleFixed: booth.isStyleFixed ? 1 : 0,
     seatsFilled: seatsFilled(whole),
     deadlineAt: nextDeadline(whole),
+    party: party && JSON.stringify(party),
+    openAtPartyId:
+      party && !party.isDeleted && booth.state !== "closed" ? party.id : null,
+    dealsUntil: dealsUntil(whole),
   };
 }
 
@@ -102,6 +108,7 @@ export function toBoothRecord(
     lookId: row.lookId,
     title: row.title,
     isStyleFixed: row.isStyleFixed === 1,
+    party: JSON.parse(row.party ?? "null") as BoothRecord["party"],
     visibilityDraft: row.visibilityDraft,
     stickers: JSON.parse(row.stickers) as BoothRecord["stickers"],
     againOf: row.againOf,

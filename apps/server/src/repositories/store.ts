@@ -11,6 +11,8 @@ import { MergeRepository } from "./mergeRepository";
 import { OfferRepository } from "./offerRepository";
 import { OwnershipRepository } from "./ownershipRepository";
 import { OutboxRepository } from "./outboxRepository";
+import { PartyGuestRepository } from "./partyGuestRepository";
+import { PartyRepository } from "./partyRepository";
 import { ReportRepository } from "./reportRepository";
 import { SessionRepository } from "./sessionRepository";
 import { StripRepository } from "./stripRepository";
@@ -31,6 +33,8 @@ const repositoriesOn = (db: Db) => ({
   offers: new OfferRepository(db),
   ownerships: new OwnershipRepository(db),
   outbox: new OutboxRepository(db),
+  parties: new PartyRepository(db),
+  partyGuests: new PartyGuestRepository(db),
   reports: new ReportRepository(db),
   sessions: new SessionRepository(db),
   strips: new StripRepository(db),

@@ -6,8 +6,18 @@ import type { StripRecord } from "../domain/strip/record";
 import { readCursor, toPage } from "./cursor";
 import { PERSON_COLUMNS, toPerson } from "./personRow";
 
-const toRow = ({ keys, members: _, ...strip }: StripRecord): StripRow => ({
+const toRow = ({
+  keys,
+  members: _,
+  party,
+  shownAt,
+  ...strip
+}: StripRecord): StripRow => ({
   ...strip,
+  shownAt: party ? null : shownAt,
+  onWallAt: party ? shownAt : null,
+  partyId: party?.id ?? null,
+  keptOff: party?.keptOff ?? null,
   practiceSeats: JSON.stringify(strip.practiceSeats),
   lostSeats: JSON.stringify(strip.lostSeats),
   coverKey: keys.cover,
@@ -141,6 +151,80 @@ export class StripRepository {
     );
   }
 
+  async wall(
+    partyId: string,
+    { cursor, limit }: StripQuery,
+  ): Promise<Page<StripRecord>> {
+    let query = this.onWall(partyId)
+      .selectAll()
+      .orderBy("onWallAt", "desc")
+      .orderBy("id", "desc")
+      .limit(limit + 1);
+    if (cursor !== undefined) {
+      const { at, id } = readCursor(cursor);
+      query = query.where((eb) =>
+        eb(eb.refTuple("onWallAt", "id"), "<", eb.tuple(at, id)),
+      );
+    }
+    const strips = await this.complete(await query.execute());
+    return toPage(
+      strips,
+      ({ id, shownAt }) => ({ id, at: shownAt ?? 0 }),
+      limit,
+    );
+  }
+
+  /** In the order in which they were made. */
+  wholeWall(partyId: string) {
+    return this.onWall(partyId)
+      .select(["id", "archivedAt"])
+      .orderBy("archivedAt")
+      .execute();
+  }
+
+  /** Makes all of a party's strips private for good, and gives their members' ids. */
+  async loseParty(partyId: string): Promise<string[]> {
+    await this.db
+      .updateTable("strips")
+      .set((eb) => ({
+        onWallAt: null,
+        keptOff: "deleted",
+        revision: eb("revision", "+", 1),
+      }))
+      .where("partyId", "=", partyId)
+      .execute();
+    const members = await this.db
+      .selectFrom("strips")
+      .innerJoin("stripMembers", "stripMembers.stripId", "strips.id")
+      .select("userId")
+      .distinct()
+      .where("partyId", "=", partyId)
+      .execute();
+    return members.map((row) => row.userId);
+  }
+
+  /** The user's strip from a booth that has had this code. */
+  async idByCode(userId: string, code: string): Promise<string | undefined> {
+    const { db } = this;
+    const boothIds = db
+      .selectFrom("booths")
+      .select("id")
+      .where("code", "=", code)
+      .unionAll(
+        db
+          .selectFrom("replacedCodes")
+          .select("boothId as id")
+          .where("code", "=", code),
+      );
+    const row = await db
+      .selectFrom("stripMembers")
+      .select("stripId")
+      .where("stripId", "in", boothIds)
+      .where("userId", "=", userId)
+      .executeTakeFirst();
+    return row?.stripId;
+  }
+
   /** A place above every shown strip, even where instances' clocks differ. */
   async topOfArchive(now: number): Promise<number> {
     const top = await this.db
@@ -198,22 +282,41 @@ export class StripRepository {
     await this.db.deleteFrom("strips").where("id", "=", id).execute();
   }
 
+  private onWall(partyId: string) {
+    return this.db
+      .selectFrom("strips")
+      .where("partyId", "=", partyId)
+      .where("onWallAt", "is not", null);
+  }
+
   private async complete(rows: StripRow[]): Promise<StripRecord[]> {
     if (rows.length === 0) return [];
     const ids = rows.map((row) => row.id);
     const members = await selectMembers(this.db, { ids });
-    return rows.map(({ coverKey, printKey, thumbnailKey, ...strip }) => ({
-      ...strip,
-      practiceSeats: JSON.parse(strip.practiceSeats) as number[],
-      lostSeats: JSON.parse(strip.lostSeats) as number[],
-      keys: { cover: coverKey, print: printKey, thumbnail: thumbnailKey },
-      members: members
-        .filter((member) => member.stripId === strip.id)
-        .map(({ seatIndex, voiceId, voiceMs, ...person }) => ({
-          seatIndex,
-          person: toPerson(person),
-          voice: voiceId === null ? null : { id: voiceId, ms: voiceMs ?? 0 },
-        })),
-    }));
+    return rows.map(
+      ({
+        coverKey,
+        printKey,
+        thumbnailKey,
+        partyId,
+        onWallAt,
+        keptOff,
+        ...strip
+      }) => ({
+        ...strip,
+        party: partyId === null ? null : { id: partyId, keptOff },
+        shownAt: strip.shownAt ?? onWallAt,
+        practiceSeats: JSON.parse(strip.practiceSeats) as number[],
+        lostSeats: JSON.parse(strip.lostSeats) as number[],
+        keys: { cover: coverKey, print: printKey, thumbnail: thumbnailKey },
+        members: members
+          .filter((member) => member.stripId === strip.id)
+          .map(({ seatIndex, voiceId, voiceMs, ...person }) => ({
+            seatIndex,
+            person: toPerson(person),
+            voice: voiceId === null ? null : { id: voiceId, ms: voiceMs ?? 0 },
+          })),
+      }),
+    );
   }
 }

@@ -15,6 +15,7 @@ import { addSecurityHeaders } from "./headers";
 import { addRequestHooks } from "./hooks";
 import { inviteRoutes } from "./inviteRoutes";
 import { operationRoutes } from "./operations";
+import { partyRoutes } from "./partyRoutes";
 import { createRouter } from "./router";
 import { socialRoutes } from "./socialRoutes";
 import { walletRoutes } from "./walletRoutes";
@@ -52,7 +53,10 @@ export async function registerRoutes(
       openapi: "3.1.0",
       info: { title: "Shared Photo Booth", version: "1" },
       components: {
-        securitySchemes: { sessionToken: { type: "http", scheme: "bearer" } },
+        securitySchemes: {
+          sessionToken: { type: "http", scheme: "bearer" },
+          screenSecret: { type: "http", scheme: "bearer" },
+        },
       },
     },
     transform: jsonSchemaTransform,
@@ -68,5 +72,6 @@ export async function registerRoutes(
   inviteRoutes(app, route, settings);
   walletRoutes(route, services);
   stripRoutes(route, services);
+  partyRoutes(route, services);
   safetyRoutes(route, services);
 }

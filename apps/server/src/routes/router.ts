@@ -1,3 +1,4 @@
+import type { Readable } from "node:stream";
 import {
   Bytes,
   Id,
@@ -29,14 +30,16 @@ type Call<E extends Endpoint> = EndpointRequest<E> &
   Secrets & {
     /** For cookies. */
     reply: FastifyReply;
-    caller: E["access"] extends "anyone" ? null : Caller & { address: string };
+    caller: E["access"] extends "anyone" | "screen"
+      ? null
+      : Caller & { address: string };
     address: string;
     isLocal: boolean;
     /** Fires if the caller hangs up before the answer. */
     gone: AbortSignal;
   };
 type Result<E extends Endpoint> = E["reply"] extends typeof Bytes
-  ? MediaFile
+  ? MediaFile | { bytes: Readable; contentType: string }
   : EndpointReply<E>;
 
 /** For a request that ends its own session: answers its repeat, or throws `refusal` again. */
@@ -73,7 +76,8 @@ export function createRouter(
       schema: schemaOf(endpoint),
       // Before the body is read, so that a stranger cannot make us hold one.
       async onRequest(request, reply) {
-        if (access === "anyone") return;
+        // A screen's handler finds its party by the secret, or refuses.
+        if (access === "anyone" || access === "screen") return;
         const secrets = secretsOf(request);
         let caller: Caller;
         try {
@@ -143,16 +147,20 @@ function schemaOf({
   body,
   reply,
   takesRequestKey,
+  produces,
 }: Endpoint) {
+  const scheme = access === "screen" ? "screenSecret" : "sessionToken";
   return {
     summary,
-    security: access === "anyone" ? [] : [{ sessionToken: [] }],
+    security: access === "anyone" ? [] : [{ [scheme]: [] }],
     ...(takesRequestKey && { headers: KeyHeaders }),
     ...(params && { params }),
     ...(query && { querystring: query }),
     ...(body && { body }),
     ...(body === Bytes && { consumes: ["application/octet-stream"] }),
-    ...(reply === Bytes && { produces: ["image/jpeg", "audio/mp4"] }),
+    ...(reply === Bytes && {
+      produces: produces ? [produces] : ["image/jpeg", "audio/mp4"],
+    }),
     response: { 200: reply, default: RefusalBody },
   };
 }

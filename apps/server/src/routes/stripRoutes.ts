@@ -1,4 +1,4 @@
-import { stripApi } from "@booth/protocol";
+import { inviteApi, stripApi } from "@booth/protocol";
 import type { Services } from "../services";
 import type { Route } from "./router";
 
@@ -13,6 +13,9 @@ export function stripRoutes(
   route(stripApi.archive, ({ caller, query }) => strips.archive(caller, query));
   route(stripApi.find, ({ caller, params }) =>
     strips.find(caller, params.stripId),
+  );
+  route(inviteApi.strip, ({ caller, params }) =>
+    strips.idByCode(caller, params.code),
   );
   route(stripApi.picture, ({ caller, params }) =>
     strips.picture(caller, params),

@@ -21,6 +21,12 @@ import { MergeService } from "./account/mergeService";
 import { NameOnlyService } from "./account/nameOnlyService";
 import { MetricsService } from "./runtime/metricsService";
 import { OrphanService } from "./media/orphanService";
+import { DealingService } from "./party/dealingService";
+import { DownloadService } from "./party/downloadService";
+import { GuestService } from "./party/guestService";
+import { PartyService } from "./party/partyService";
+import { RegroupService } from "./party/regroupService";
+import { WallService } from "./party/wallService";
 import { PasswordService } from "./account/passwordService";
 import { PracticeService } from "./booth/practiceService";
 import { PresenceService } from "./booth/presenceService";
@@ -61,8 +67,11 @@ export function createServices(deps: Dependencies) {
   const offers = new OfferService(deps, changes);
   const moves = new MoveService(deps, changes, codes);
   const removals = new RemovalService(deps, changes, codes, offers);
-  const seating = new SeatingService(deps, moves, codes, offers);
-  const practice = new PracticeService(changes, codes);
+  const dealing = new DealingService(deps, moves);
+  const seating = new SeatingService(deps, moves, codes, offers, dealing);
+  const parties = new PartyService(deps, changes, codes);
+  const partyGuests = new GuestService(deps, changes, codes, offers);
+  const practice = new PracticeService(deps, changes, codes);
   const takes = new TakeService(deps, changes, files);
   const lobby = new LobbyService(deps);
   const limits = new LimitService(deps);
@@ -95,12 +104,14 @@ export function createServices(deps: Dependencies) {
     booths,
     cutRemovals,
     files,
+    parties,
   );
   const nameOnly = new NameOnlyService(
     deps,
     changes,
     codes,
     seating,
+    dealing,
     sessions,
     accountStatus,
     tries,
@@ -109,6 +120,7 @@ export function createServices(deps: Dependencies) {
     deps,
     changes,
     removals,
+    partyGuests,
     sessions,
     strips,
     files,
@@ -140,6 +152,11 @@ export function createServices(deps: Dependencies) {
     nameOnly,
     offers,
     orphans,
+    parties,
+    partyGuests,
+    regroups: new RegroupService(deps, changes, codes),
+    walls: new WallService(deps, strips),
+    downloads: new DownloadService(deps, strips),
     passwords,
     practice,
     presence,

@@ -4,12 +4,14 @@ import {
   Refusal,
   type Booth,
   type BoothKind,
+  type BoothMatch,
   type BoothStyle,
   type Command,
   type CommandInput,
   type CommandReply,
   type Ending,
   type Offer,
+  type PartyEntry,
   type PoseId,
   type Reaction,
   type ServerPayload,
@@ -34,7 +36,7 @@ type SnapshotCommand = {
   [C in Command]: CommandReply<C> extends { booth: Booth } ? C : never;
 }[Command];
 
-export interface SeatingOptions {
+export interface SeatingOptions extends PartyEntry {
   /** Give up the seat that I hold, if and only if I get the new one. */
   leaveCurrent?: boolean;
 }
@@ -70,6 +72,7 @@ export class BoothService {
       if (userId === tracker.mySeat?.person.id && !this.holdsCamera)
         void this.sync();
     });
+    tracker.changed.on((booth, previous) => this.followMove(booth, previous));
     realtime.on("seat:left", ({ booth, reason }) => this.accept(booth, reason));
     realtime.on("cut:locked", ({ booth, seatIndex, preview }) => {
       const cut = booth.seats.find(({ index }) => index === seatIndex)?.cut;
@@ -105,12 +108,31 @@ export class BoothService {
   }
 
   join(to: CommandInput<"booth:join">["to"], options: SeatingOptions = {}) {
+    const heldId = this.tracker.booth?.id ?? "";
     return this.askForSeat(
       "booth:join",
       { to, ...this.seating(options) },
-      ({ id, code }) =>
-        "code" in to ? to.code.toUpperCase().includes(code) : to.boothId === id,
+      ({ id, code, party }) => {
+        if ("boothId" in to) return to.boothId === id;
+        // A party chooses the booth, so any new seat there is the one.
+        const isNewAtParty =
+          !!party && id !== heldId && !party.formerIds.includes(heldId);
+        if ("partyId" in to) return isNewAtParty && party.id === to.partyId;
+        return (
+          to.code.toUpperCase().includes(code) ||
+          (isNewAtParty && !!options.knowsParty)
+        );
+      },
     );
+  }
+
+  /** The host asks for a party's guests to be dealt in, or makes the booth their own. */
+  setDealing(isDealt: boolean) {
+    return this.send("booth:dealing", { ...this.here(), isDealt });
+  }
+
+  combine({ otherId, movesAlone }: BoothMatch) {
+    return this.send("booth:combine", { ...this.here(), otherId, movesAlone });
   }
 
   sameFourAgain(stripId: string, options: SeatingOptions = {}) {
@@ -231,6 +253,21 @@ export class BoothService {
   private get leaveEffect() {
     const { booth, mySeat } = this.tracker;
     return booth && mySeat ? leaveEffectOf(booth, mySeat.person.id) : undefined;
+  }
+
+  /** The server has moved me to another of a party's booths, where this device has yet to count as present. */
+  private followMove(booth: Booth | null, previous: Booth | null): void {
+    if (
+      !previous ||
+      booth?.id === previous.id ||
+      !booth?.party?.formerIds.includes(previous.id)
+    )
+      return;
+    const { deviceId } = this.realtime;
+    this.wantsCamera ||= previous.seats.some(
+      (seat) => seat.cameraDeviceId === deviceId,
+    );
+    void this.sync();
   }
 
   private seating(options: SeatingOptions) {

@@ -1,4 +1,4 @@
-import { inviteApi, type InviteStatus } from "@booth/protocol";
+import { inviteApi, type InviteStatus, type PartyEntry } from "@booth/protocol";
 import type { Http } from "../transport/http";
 import { deviceTimeZone } from "./boothService";
 
@@ -13,11 +13,22 @@ export class InviteService {
   }
 
   /** Needs no session, and answers with one. Requests with the same `secret` are one person. */
-  sitDown(code: string, displayName: string, secret: string) {
+  sitDown(
+    code: string,
+    displayName: string,
+    secret: string,
+    entry: PartyEntry = {},
+  ) {
     return this.http.call(inviteApi.sitDown, {
       params: { code },
-      body: { displayName, secret, timeZone: deviceTimeZone() },
+      body: { ...entry, displayName, secret, timeZone: deviceTimeZone() },
     });
+  }
+
+  /** The strip of mine that this code's booth made, if any. */
+  async stripId(code: string): Promise<string | null> {
+    return (await this.http.call(inviteApi.strip, { params: { code } }))
+      .stripId;
   }
 
   /** Where invite links point: the server's public address, or else the one that this device uses. */

@@ -220,7 +220,18 @@ export class CutService {
 
   private followBooth(): void {
     const { booth } = this.tracker;
-    // A picture taken for one booth is never offered to another.
+    const { draft } = this;
+    if (
+      draft &&
+      draft.boothId !== booth?.id &&
+      booth?.party?.formerIds.includes(draft.boothId)
+    ) {
+      // I was moved with my takes. An upload that crossed the move is sent again.
+      this.uploads.keepOnly([]);
+      this.couldUpload = false;
+      this.keep({ ...draft, boothId: booth.id, chosenInRound: undefined });
+    }
+    // Otherwise, a picture taken for one booth is never offered to another.
     const isSpent =
       booth && (booth.id !== this.draft?.boothId || booth.state === "lab");
     if (this.draft && isSpent) this.discard();

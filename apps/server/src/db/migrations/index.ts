@@ -2,6 +2,7 @@ import type { Migration } from "kysely";
 import * as accounts from "./accounts";
 import * as booths from "./booths";
 import * as looks from "./looks";
+import * as parties from "./parties";
 import * as practiceGuests from "./practiceGuests";
 import * as replacedCodes from "./replacedCodes";
 import * as rounds from "./rounds";
@@ -26,4 +27,5 @@ export const migrations: Record<string, Migration> = {
   "0010-strip-poses": stripPoses,
   "0011-looks": looks,
   "0012-replaced-codes": replacedCodes,
+  "0013-parties": parties,
 };

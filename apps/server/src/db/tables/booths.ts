@@ -20,6 +20,7 @@ export interface BoothRow {
   lookId: LookId;
   title: string;
   isStyleFixed: 0 | 1;
+  party: string | null;
   visibilityDraft: Visibility;
   stickers: string;
   againOf: string | null;
@@ -36,9 +37,12 @@ export interface BoothRow {
   shotOn: string | null;
   closedAt: number | null;
   endReason: EndReason | null;
-  /** Copied out of the rest, for the Lobby's query and the deadline sweep. */
+  /** Copied out of the rest, for the Lobby's query, dealing and the deadline sweep. */
   seatsFilled: number;
   deadlineAt: number | null;
+  /** Null once the booth has closed, or its party is deleted. */
+  openAtPartyId: string | null;
+  dealsUntil: number | null;
 }
 
 export interface SeatRow {

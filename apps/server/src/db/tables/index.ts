@@ -1,6 +1,7 @@
 import type { Kysely } from "kysely";
 import type { AccountTables } from "./accounts";
 import type { BoothTables } from "./booths";
+import type { PartyTables } from "./parties";
 import type { SafetyTables } from "./safety";
 import type { StripTables } from "./strips";
 import type { RuntimeTables } from "./runtime";
@@ -10,6 +11,7 @@ import type { WalletTables } from "./wallet";
 // 0 or 1, and lists are JSON text.
 export type Tables = AccountTables &
   BoothTables &
+  PartyTables &
   SafetyTables &
   StripTables &
   RuntimeTables &

@@ -1,4 +1,4 @@
-import type { PoseId } from "@booth/protocol";
+import type { PoseId, StripParty } from "@booth/protocol";
 
 export interface StripRow {
   id: string;
@@ -12,7 +12,12 @@ export interface StripRow {
   poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;
+  /** Its place in the Archive. A party's strip has `onWallAt` instead. */
   shownAt: number | null;
+  /** Stays when the party is deleted. */
+  partyId: string | null;
+  onWallAt: number | null;
+  keptOff: StripParty["keptOff"];
   practiceSeats: string;
   lostSeats: string;
 }

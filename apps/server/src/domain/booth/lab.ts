@@ -4,6 +4,7 @@ import {
   type Stickers,
   type Visibility,
 } from "@booth/protocol";
+import { isoFormatIn } from "../localTime";
 import { timesOf } from "./phase";
 import { attend } from "./presence";
 import type { Joiner, BoothRecord } from "./record";
@@ -20,8 +21,7 @@ import {
 
 export function enterLab(booth: BoothRecord): void {
   booth.state = "lab";
-  booth.shotOn = dayIn(
-    seatOf(booth, booth.hostId)?.timeZone,
+  booth.shotOn = isoFormatIn(seatOf(booth, booth.hostId)?.timeZone).format(
     timesOf(booth).shutterAt ?? booth.filledAt ?? booth.createdAt,
   );
 }
@@ -42,6 +42,8 @@ export function choose(
   }
   requireSeat(booth, userId);
   requireState(booth, "lab");
+  if (visibility === "shown" && booth.party?.isDeleted)
+    throw new Refusal("party_deleted");
   booth.visibilityDraft = visibility;
 }
 
@@ -131,13 +133,3 @@ export function passHosting(booth: BoothRecord, userId: string): void {
 
 export const needsHost = (booth: BoothRecord): boolean =>
   booth.state === "lab" && !isSeated(booth, booth.hostId);
-
-function dayIn(timeZone: string | undefined, moment: number): string {
-  try {
-    // Swedish dates are ISO dates.
-    return new Intl.DateTimeFormat("sv-SE", { timeZone }).format(moment);
-  } catch {
-    // A phone can name a zone that is newer than this runtime's list.
-    return dayIn("UTC", moment);
-  }
-}

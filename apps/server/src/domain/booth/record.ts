@@ -2,6 +2,7 @@ import type {
   Animal,
   Attention,
   BoothKind,
+  BoothParty,
   BoothState,
   CutSource,
   Doubt,
@@ -128,6 +129,7 @@ export interface BoothRecord {
   lookId: LookId;
   title: string;
   isStyleFixed: boolean;
+  party: BoothParty | null;
   visibilityDraft: Visibility;
   stickers: Stickers;
   /** The strip whose four this booth was opened for. */

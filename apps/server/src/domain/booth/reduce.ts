@@ -40,6 +40,15 @@ import {
   type Confirmation,
   type Decoration,
 } from "./lab";
+import {
+  barFromParty,
+  loseParty,
+  moveIn,
+  moveOut,
+  setDealing,
+  type Arrival,
+  type Dealing,
+} from "./party";
 import { practise, seatPracticeGuests } from "./practice";
 import {
   attend,
@@ -92,19 +101,23 @@ export type BoothAction =
   | { type: "seatPracticeGuests"; count: number }
   | ({ type: "decorate" } & Decoration)
   | ({ type: "confirm" } & Confirmation)
-  | { type: "tick" };
+  | ({ type: "setDealing" } & Dealing)
+  | { type: "barFromParty"; userId: string }
+  | { type: "moveOut"; userIds: string[] }
+  | ({ type: "moveIn" } & Arrival)
+  | { type: "tick" | "loseParty" };
 
 export type BoothPlan = Pick<
   BoothRecord,
   "id" | "code" | "kind" | "frameStyleId" | "againOf"
 > &
-  Partial<Pick<BoothRecord, "lookId" | "title" | "isStyleFixed">> & {
+  Partial<Pick<BoothRecord, "lookId" | "title" | "isStyleFixed" | "party">> & {
     /** Those who were removed from the booth that this one follows. */
     removedIds?: string[];
   };
 
 export function openBooth(
-  { removedIds = [], ...plan }: BoothPlan,
+  { removedIds = [], party = null, ...plan }: BoothPlan,
   host: Joiner,
   now: number,
 ): BoothRecord {
@@ -116,7 +129,8 @@ export function openBooth(
     revision: 0,
     state: "waiting",
     hostId: host.person.id,
-    visibilityDraft: "private",
+    party,
+    visibilityDraft: party && !party.isDeleted ? "shown" : "private",
     stickers: Array.from({ length: STICKER_PLACES }, () => null),
     seats: [],
     practiceGuests: [],
@@ -237,6 +251,16 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
       return decorate(booth, action);
     case "confirm":
       return confirm(booth, action, now);
+    case "setDealing":
+      return setDealing(booth, action);
+    case "barFromParty":
+      return barFromParty(booth, action.userId, now);
+    case "moveOut":
+      return moveOut(booth, action.userIds, now);
+    case "moveIn":
+      return moveIn(booth, action, now);
+    case "loseParty":
+      return loseParty(booth);
     case "tick":
       return expire(booth, now);
   }

@@ -25,9 +25,13 @@ export function remove(
     return vacate(booth, [], "removed", now);
   }
   const target = seatOf(booth, targetId);
+  if (isRemoved(booth, targetId) || !(target || booth.departures[targetId]))
+    return;
+  // Under a new name, they would be dealt straight back in.
+  if (booth.party) booth.party.isDealt = false;
   if (target) vacate(booth, [target], "removed", now);
   // A guest who left a moment before must not come back either.
-  else if (booth.departures[targetId]) booth.departures[targetId] = "removed";
+  else booth.departures[targetId] = "removed";
 }
 
 /** A host's block removes the guest. Anyone else chooses for themselves whether to leave. */

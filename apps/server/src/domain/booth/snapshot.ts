@@ -34,6 +34,7 @@ export function snapshotOf(booth: BoothRecord): Booth {
     lookId: booth.lookId,
     title: booth.title,
     isStyleFixed: booth.isStyleFixed,
+    party: booth.party,
     visibilityDraft: booth.visibilityDraft,
     stickers: booth.stickers,
     againOf: booth.againOf,

@@ -6,6 +6,7 @@ import {
   type PoseId,
   type PrintCopy,
   type Strip,
+  type StripParty,
   type StripPicture,
 } from "@booth/protocol";
 import type { BoothRecord } from "../booth/record";
@@ -31,7 +32,8 @@ export interface StripRecord {
   poseId: PoseId | null;
   shotOn: string;
   archivedAt: number;
-  /** Its place in the Archive. Null while it is private. */
+  party: StripParty | null;
+  /** Its place on its party's wall, or in the Archive if it has no party. Null while it is private. */
   shownAt: number | null;
   /** Those whose cuts are still in it. */
   members: MemberRecord[];
@@ -46,6 +48,9 @@ export const memberOf = (strip: StripRecord, userId: string) =>
 
 export const memberIdsOf = (strip: StripRecord): string[] =>
   strip.members.map(({ person }) => person.id);
+
+export const isOnWallOf = (strip: StripRecord, partyId: string): boolean =>
+  strip.party?.id === partyId && strip.shownAt !== null;
 
 export const membersFrom = (booth: BoothRecord): MemberRecord[] =>
   booth.seats.map((seat) => {
@@ -69,6 +74,7 @@ export function viewOf(strip: StripRecord): Strip {
     print: addressOf("print"),
     thumbnail: addressOf("thumbnail"),
     visibility: strip.shownAt === null ? "private" : "shown",
+    party: strip.party,
     frameStyleId: strip.frameStyleId,
     title: strip.title,
     poseId: strip.poseId,

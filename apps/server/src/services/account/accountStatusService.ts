@@ -4,6 +4,7 @@ import type { BoothService } from "../booth/boothService";
 import type { CutRemovalService } from "../strip/cutRemovalService";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
+import type { PartyService } from "../party/partyService";
 import { RepeatableRequest } from "./repeatableRequest";
 import type { SessionService } from "./sessionService";
 
@@ -21,6 +22,7 @@ export class AccountStatusService {
     private readonly booths: BoothService,
     private readonly cutRemovals: CutRemovalService,
     private readonly files: MediaService,
+    private readonly parties: PartyService,
   ) {}
 
   /** For the operator, who knows an email from a person and an id from a report. */
@@ -34,7 +36,7 @@ export class AccountStatusService {
     throw new Refusal("not_found", "No account has this email or id.");
   }
 
-  /** Signs the person out everywhere, frees their seat and keeps them out. Their strips stay. */
+  /** Signs the person out everywhere, frees their seat, ends their parties and keeps them out. Their strips stay. */
   async suspend(userId: string): Promise<void> {
     const { store, publisher } = this.deps;
     await store.transaction(async (tx) => {
@@ -45,6 +47,7 @@ export class AccountStatusService {
     for (const boothId of await store.booths.idsOf(userId, ["seated"])) {
       await this.booths.leave({ userId }, boothId);
     }
+    await this.parties.stopAllOf(userId);
   }
 
   unsuspend(userId: string): Promise<void> {
@@ -91,6 +94,7 @@ export class AccountStatusService {
   private async erase(userId: string): Promise<boolean> {
     const { store, log } = this.deps;
     try {
+      await this.parties.removeAllOf(userId);
       await this.cutRemovals.removeEverywhere(userId);
       await store.reports.close(userId);
       const portraitKey = await store.users.remove(userId);

@@ -28,3 +28,13 @@ export async function additionsOf(
     ? ownerships.additionsOf(buyer.userId)
     : ADDITIONS;
 }
+
+export async function ownsFrame(
+  deps: Dependencies,
+  buyer: Buyer,
+  tx: Repositories,
+  frameStyleId: string,
+): Promise<boolean> {
+  const owned = await additionsOf(deps, buyer, tx);
+  return owned.some(({ id, kind }) => kind === "frame" && id === frameStyleId);
+}

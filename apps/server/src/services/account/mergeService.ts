@@ -5,6 +5,7 @@ import type { BoothChanges, BoothTransaction } from "../booth/boothChanges";
 import type { RemovalService } from "../booth/removalService";
 import type { Dependencies } from "../dependencies";
 import type { MediaService } from "../media/mediaService";
+import type { GuestService } from "../party/guestService";
 import type { StripService } from "../strip/stripService";
 import type { SessionService } from "./sessionService";
 
@@ -17,6 +18,7 @@ export class MergeService {
     private readonly deps: Dependencies,
     private readonly changes: BoothChanges,
     private readonly removals: RemovalService,
+    private readonly partyGuests: GuestService,
     private readonly sessions: SessionService,
     private readonly strips: StripService,
     private readonly files: MediaService,
@@ -55,7 +57,7 @@ export class MergeService {
     publisher.toUsers([ownerId], "strips:changed", {});
     for (const id of merged.stripIds) {
       const strip = await store.strips.find(id);
-      if (strip) this.strips.announce(strip);
+      if (strip) await this.strips.announce(strip);
     }
     await this.deps.scrub();
     return toAccount(merged.user);
@@ -71,7 +73,7 @@ export class MergeService {
     return { user: { ...nameOnly, ...changes }, stripIds: [], unusedKey };
   }
 
-  /** An account in use keeps its profile, and gains the seats, removals, strips, blocks and reports. */
+  /** An account in use keeps its profile, and gains the seats, removals, bars, strips, blocks and reports. */
   private async absorb(tx: BoothTransaction, nameOnly: User, owner: User) {
     if (
       (await sitsInTheWayOf(tx, nameOnly, owner)) ||
@@ -84,6 +86,7 @@ export class MergeService {
     const offer = await tx.offers.findOpen(userId);
     if (offer) await tx.offers.make(owner.id, offer.boothId);
     await this.removals.followMerge(tx, userId, person);
+    await this.partyGuests.followMerge(tx, userId, owner.id);
 
     const stripIds = await tx.merges.moveStrips(userId, owner.id);
     await tx.merges.copyBlocks(userId, owner.id);

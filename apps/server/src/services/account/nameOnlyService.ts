@@ -1,4 +1,3 @@
-import { createHash } from "node:crypto";
 import {
   Refusal,
   type Booth,
@@ -6,24 +5,19 @@ import {
   type Session,
   type SitDown,
 } from "@booth/protocol";
+import { idFrom } from "../../adapters/secrets";
 import { seatsFilled } from "../../domain/booth/seating";
 import type { BoothChanges } from "../booth/boothChanges";
 import type { CodeService } from "../booth/codeService";
 import type { SeatingService } from "../booth/seatingService";
 import type { Dependencies } from "../dependencies";
+import type { DealingService } from "../party/dealingService";
 import type { TryLimiter } from "../runtime/tryLimiter";
 import type { AccountStatusService } from "./accountStatusService";
 import { signUpsFrom } from "./passwordService";
 import type { SessionService } from "./sessionService";
 
 const UNUSED_LIFE_MS = 24 * 60 * 60 * 1000;
-
-/** The same for every repeat of a request, and no clue to the secret that it comes from. */
-const userIdOf = (boothId: string, secret: string): string =>
-  createHash("sha256")
-    .update(`${boothId} ${secret}`)
-    .digest("hex")
-    .replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, "$1-$2-4$3-8$4-$5");
 
 /** People who come by an invite and give only a name. */
 export class NameOnlyService {
@@ -32,6 +26,7 @@ export class NameOnlyService {
     private readonly changes: BoothChanges,
     private readonly codes: CodeService,
     private readonly seating: SeatingService,
+    private readonly dealing: DealingService,
     private readonly sessions: SessionService,
     private readonly accountStatus: AccountStatusService,
     private readonly tries: TryLimiter,
@@ -39,6 +34,7 @@ export class NameOnlyService {
 
   async status(code: string, address: string): Promise<InviteStatus> {
     const invite = await this.codes.lookUp({ address }, code);
+    if ("partyId" in invite) return this.dealing.status(invite);
     const booth = await this.deps.store.booths.find(invite.boothId);
     if (!booth || booth.state === "closed") {
       return { state: "ended", seatsFilled: 0 };
@@ -47,18 +43,26 @@ export class NameOnlyService {
       return { state: "ended", seatsFilled: 0, isReplaced: true };
     }
     const state = booth.state === "waiting" ? "open" : "full";
-    return { state, seatsFilled: seatsFilled(booth) };
+    const isAtParty = booth.party && !booth.party.isDeleted;
+    return {
+      state,
+      seatsFilled: seatsFilled(booth),
+      ...(isAtParty && { party: { title: booth.title, isBooth: true } }),
+    };
   }
 
   /** Makes the user and seats them in one transaction, so a refusal leaves nobody behind. */
   async sitDown(
     code: string,
-    { displayName, secret, timeZone }: SitDown,
+    { displayName, secret, ...entry }: SitDown,
     address: string,
   ): Promise<Session & { booth: Booth }> {
     const invite = await this.codes.lookUp({ address }, code);
     await this.tries.spend([signUpsFrom(address)]);
-    const id = userIdOf(invite.boothId, secret);
+    const id = idFrom(
+      "partyId" in invite ? invite.partyId : invite.boothId,
+      secret,
+    );
 
     return this.changes.transact(async (tx) => {
       const createdAt = this.deps.clock.now();
@@ -68,7 +72,7 @@ export class NameOnlyService {
       const session = await this.sessions.open(tx, user);
       const booth = await this.seating.seatNewcomer(tx, invite, {
         userId: id,
-        timeZone,
+        ...entry,
       });
       return { ...session, booth };
     });

@@ -13,6 +13,7 @@ export class SiteService {
       providers: providers.map(({ id, label }) => ({ id, label })),
       hasLiveFrames: this.deps.settings.liveFrames,
       sendsMail: mail !== null,
+      isLocalHttps: this.deps.settings.isLocalHttps,
     };
   }
 }

@@ -18,6 +18,12 @@ export interface BoothTransaction extends Repositories {
   attachPreview(preview: Uint8Array): void;
 }
 
+type Extension = (
+  tx: BoothTransaction,
+  before: BoothRecord,
+  after: BoothRecord,
+) => Promise<void>;
+
 const mediaKeysOf = (booth: BoothRecord | null) =>
   booth?.seats.flatMap(({ takes }) => takes.map((take) => take.mediaKey)) ?? [];
 
@@ -25,6 +31,7 @@ const mediaKeysOf = (booth: BoothRecord | null) =>
 export class BoothChanges {
   private readonly announcer: BoothAnnouncer;
   private readonly observers: ((change: BoothChange) => void)[] = [];
+  private readonly extensions: Extension[] = [];
 
   constructor(
     private readonly deps: Dependencies,
@@ -36,6 +43,11 @@ export class BoothChanges {
   /** Hears of each change that this instance commits. */
   observe(observer: (change: BoothChange) => void): void {
     this.observers.push(observer);
+  }
+
+  /** Adds to each change inside its transaction, whichever service makes it. */
+  extend(extension: Extension): void {
+    this.extensions.push(extension);
   }
 
   dispatch(boothId: string, action: BoothAction): Promise<BoothRecord> {
@@ -81,7 +93,7 @@ export class BoothChanges {
         await repositories.booths.save(before, after);
         changes.push({ before, after });
       };
-      return work({
+      const tx: BoothTransaction = {
         ...repositories,
         insert: (booth) => save(null, booth),
         attachPreview(preview) {
@@ -89,27 +101,36 @@ export class BoothChanges {
           if (change) change.preview = preview;
         },
         afterCommit: (publish) => void publications.push(publish),
-        async apply(booth, action) {
+        apply: async (booth, action) => {
           const next = reduce(booth, action, clock.now());
-          if (next !== booth) await save(booth, next);
+          if (next === booth) return booth;
+          await save(booth, next);
+          for (const extension of this.extensions)
+            await extension(tx, booth, next);
           return next;
         },
-      });
+      };
+      return work(tx);
     });
 
     for (const publish of publications) publish();
+    // A take can go with its seat from one booth to another.
+    const latest = new Map(changes.map(({ after }) => [after.id, after]));
+    const kept = [...latest.values()].flatMap(mediaKeysOf);
     // Last first: someone who moves hears of the new seat before the old one ends.
     for (const change of changes.toReversed()) {
       this.announcer.announce(change);
       for (const observer of this.observers) observer(change);
-      await this.discardTakes(change);
+      await this.discardTakes(change, kept);
     }
     return result;
   }
 
   /** Whoever withdraws is answered once their files are gone. A lock does not wait for its spare takes. */
-  private async discardTakes({ before, after }: BoothChange): Promise<void> {
-    const kept = mediaKeysOf(after);
+  private async discardTakes(
+    { before, after }: BoothChange,
+    kept: string[],
+  ): Promise<void> {
     const spare = mediaKeysOf(before).filter((key) => !kept.includes(key));
     const discarded = this.files.discard(spare);
     if (after.state === "closed" || after.seats.length !== before?.seats.length)

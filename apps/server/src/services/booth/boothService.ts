@@ -7,7 +7,7 @@ import {
   type Stickers,
 } from "@booth/protocol";
 import type { BoothAction } from "../../domain/booth/reduce";
-import { seatOf } from "../../domain/booth/seats";
+import { isSeated, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import type { BoothChanges } from "./boothChanges";
 import type { Dependencies } from "../dependencies";
@@ -39,7 +39,12 @@ export class BoothService {
     leaveEffect?: LeaveEffect,
   ): Promise<void> {
     await this.changes.transact(async (tx) => {
-      const booth = await tx.booths.lock(boothId);
+      let booth = await tx.booths.lock(boothId);
+      if (booth?.party && !isSeated(booth, userId)) {
+        // The press may have crossed their move to another of the party's booths.
+        const next = await tx.booths.lockSeatedIn(userId);
+        if (next?.party?.formerIds.includes(boothId)) booth = next;
+      }
       if (booth) await tx.apply(booth, { type: "leave", userId, leaveEffect });
     });
   }

@@ -17,7 +17,7 @@ import type { Dependencies } from "../dependencies";
 import type { TryLimit, TryLimiter } from "../runtime/tryLimiter";
 import type { BoothChanges, BoothTransaction } from "./boothChanges";
 
-const WRONG_CODE_WINDOW_MS = 10 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
 
 /** Someone signed out has only their address. */
 interface Asker {
@@ -25,17 +25,23 @@ interface Asker {
   address: string;
 }
 
-/** Looser for an address, since a whole party shares one. */
+/** Looser for an address, since 500 guests may share one and each mistype once. */
 const wrongCodeLimits = ({ userId, address }: Asker): TryLimit[] => [
   ...(userId
-    ? [{ key: `code:${userId}`, max: 10, windowMs: WRONG_CODE_WINDOW_MS }]
+    ? [{ key: `code:${userId}`, max: 10, windowMs: 10 * MINUTE_MS }]
     : []),
-  { key: `code:${address}`, max: 100, windowMs: WRONG_CODE_WINDOW_MS },
+  { key: `code:${address}`, max: 600, windowMs: 60 * MINUTE_MS },
 ];
 
 /** A code, and the booth that has it or has had it. */
 export interface Invite {
   boothId: string;
+  code: string;
+}
+
+/** The same for a party, which may have been deleted. */
+export interface PartyInvite {
+  partyId: string;
   code: string;
 }
 
@@ -52,19 +58,19 @@ export class CodeService {
     private readonly tries: TryLimiter,
   ) {}
 
-  async lookUp(caller: Asker, text: string): Promise<Invite> {
+  async lookUp(caller: Asker, text: string): Promise<Invite | PartyInvite> {
     const code = readInviteCode(text);
     const limits = wrongCodeLimits(caller);
     await this.tries.check(limits);
-    const boothId = await this.holderOf(this.deps.store, code);
-    if (boothId) return { boothId, code };
+    const invite = await this.inviteOf(this.deps.store, code);
+    if (invite) return invite;
     await this.tries.spend(limits);
     throw new Refusal("no_such_code");
   }
 
   async freeCode(tx: Repositories): Promise<string> {
     let code = randomCode();
-    while (await this.holderOf(tx, code)) code = randomCode();
+    while (await this.inviteOf(tx, code)) code = randomCode();
     return code;
   }
 
@@ -95,8 +101,15 @@ export class CodeService {
     return { booth: snapshotOf(booth) };
   }
 
-  private holderOf({ booths }: Repositories, code: string) {
-    return booths.idByCode(code, this.deps.clock.now() - CODE_REST_MS);
+  private async inviteOf(
+    { booths, parties }: Repositories,
+    code: string,
+  ): Promise<Invite | PartyInvite | undefined> {
+    const now = this.deps.clock.now();
+    const boothId = await booths.idByCode(code, now - CODE_REST_MS);
+    if (boothId) return { boothId, code };
+    const partyId = await parties.idByCode(code, now);
+    return partyId ? { partyId, code } : undefined;
   }
 }
 

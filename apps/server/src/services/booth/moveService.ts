@@ -4,6 +4,7 @@ import { openBooth, reduce, type BoothPlan } from "../../domain/booth/reduce";
 import { isSeated, othersIn, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import type { Dependencies } from "../dependencies";
+import { admit } from "../party/access";
 import type { BoothChanges, BoothTransaction } from "./boothChanges";
 import type { CodeService } from "./codeService";
 import type { ConnectedCaller } from "./presenceService";
@@ -14,6 +15,7 @@ export type MoveOptions = Omit<CommandRequest<"booth:join">, "to">;
 export interface Move {
   tx: BoothTransaction;
   joiner: Joiner;
+  options: MoveOptions;
   holdsSeat: boolean;
   /** Locks the booth that they are heading for, along with the one that they sit in. */
   lock: (boothId: string) => Promise<BoothRecord | undefined>;
@@ -51,9 +53,10 @@ export class MoveService {
       const strangerIds = type === "join" ? othersIn(booth, userId) : [];
       const isBarred = (await tx.blocks.among(userId, strangerIds)).length > 0;
       // The booth's own refusal comes first, so nobody is asked to leave a seat for a full one.
-      if (isBarred || move.holdsSeat)
+      if (isBarred || move.holdsSeat || booth.party)
         reduce(booth, action, this.deps.clock.now());
       if (isBarred) throw new Refusal("barred");
+      if (type === "join") await this.admit(move, booth);
       await move.standUp();
       if (booth.againOf) await tx.offers.remove(userId, booth.id);
     }
@@ -71,19 +74,34 @@ export class MoveService {
       throw new Refusal("no_such_booth");
     }
 
+    await this.admit(move, plan);
     await move.standUp();
     const code = await this.codes.freeCode(tx);
     const booth = openBooth({ ...plan, code }, joiner, this.deps.clock.now());
     await tx.insert(booth);
     return booth;
   }
+
+  private admit(
+    { tx, joiner, options }: Move,
+    { party }: Pick<BoothPlan, "party">,
+  ): Promise<void> {
+    const { knowsParty = false } = options;
+    return admit(
+      tx,
+      party,
+      { userId: joiner.person.id, knowsParty },
+      this.deps.clock.now(),
+    );
+  }
 }
 
 export async function beginMove(
   tx: BoothTransaction,
   { userId, connection }: { userId: string } & Pick<Joiner, "connection">,
-  { timeZone, leaveCurrent, leaveEffect }: MoveOptions,
+  options: MoveOptions,
 ): Promise<Move> {
+  const { timeZone, leaveCurrent, leaveEffect } = options;
   const person = await tx.users.lock(userId);
   if (!person) throw new Refusal("unauthorized");
   const [currentId] = await tx.booths.idsOf(userId, ["seated"]);
@@ -92,6 +110,7 @@ export async function beginMove(
   return {
     tx,
     joiner: { person, timeZone, connection },
+    options,
     holdsSeat: currentId !== undefined,
     async lock(boothId) {
       // Always in one order, so that two people who swap booths cannot deadlock.
@@ -101,8 +120,8 @@ export async function beginMove(
       return locked.get(boothId);
     },
     async standUp() {
-      const current = currentId && locked.get(currentId);
-      if (!current || !isSeated(current, userId)) return;
+      const current = currentId && (await tx.booths.lockSeatedIn(userId));
+      if (!current) return;
       if (!leaveCurrent) throw new Refusal("in_another_booth");
       await tx.apply(current, { type: "leave", userId, leaveEffect });
     },

@@ -2,6 +2,7 @@ import type { BoothRecord } from "../../domain/booth/record";
 import { isRemoved, requireSeat } from "../../domain/booth/seats";
 import type { Caller } from "../account/sessionService";
 import type { Dependencies } from "../dependencies";
+import { isBarredFrom } from "../party/access";
 import type { BoothChanges, BoothTransaction } from "./boothChanges";
 
 /** Seats that are offered to the members of an earlier booth. */
@@ -28,9 +29,14 @@ export class OfferService {
   ): Promise<void> {
     const { id: boothId, code, hostId } = booth;
     const blockedIds = await tx.blocks.among(hostId, friendIds);
-    const userIds = friendIds.filter(
-      (id) => !blockedIds.includes(id) && !isRemoved(booth, id),
-    );
+    const userIds: string[] = [];
+    for (const id of friendIds) {
+      const isKeptOut =
+        blockedIds.includes(id) ||
+        isRemoved(booth, id) ||
+        (await isBarredFrom(tx, booth.party, id));
+      if (!isKeptOut) userIds.push(id);
+    }
     for (const id of userIds) await tx.offers.make(id, boothId);
     const host = requireSeat(booth, hostId).person;
     const offer = { boothId, code, host, isReopened };

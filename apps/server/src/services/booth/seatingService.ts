@@ -3,6 +3,7 @@ import {
   Refusal,
   type Booth,
   type CommandRequest,
+  type PartyEntry,
   type WayBack,
 } from "@booth/protocol";
 import type { BoothRecord } from "../../domain/booth/record";
@@ -10,15 +11,18 @@ import { removedIdsOf } from "../../domain/booth/removals";
 import { mayRejoin, mayReopen } from "../../domain/booth/seating";
 import { isRemoved, othersIn, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
-import type { Repositories } from "../../repositories/store";
-import { additionsOf, type Buyer } from "../account/additions";
+import { boothPlanOf, hasEnded } from "../../domain/party/record";
+import { ownsFrame, type Buyer } from "../account/additions";
 import { requireAccount } from "../account/sessionService";
 import type { Dependencies } from "../dependencies";
+import { isBarredFrom } from "../party/access";
+import type { DealingService } from "../party/dealingService";
 import type { BoothTransaction } from "./boothChanges";
 import {
   requireCurrentCode,
   type CodeService,
   type Invite,
+  type PartyInvite,
 } from "./codeService";
 import {
   beginMove,
@@ -36,6 +40,7 @@ export class SeatingService {
     private readonly moves: MoveService,
     private readonly codes: CodeService,
     private readonly offers: OfferService,
+    private readonly dealing: DealingService,
   ) {}
 
   open(caller: ConnectedCaller, request: CommandRequest<"booth:open">) {
@@ -61,6 +66,11 @@ export class SeatingService {
         this.follow(move, invite),
       );
     }
+    if ("partyId" in to) {
+      return this.moves.run(caller, request, (move) =>
+        this.dealing.byId(move, to.partyId),
+      );
+    }
     return this.moves.run(caller, request, async (move) => {
       const booth = await move.lock(to.boothId);
       const isInvited = booth && mayRejoin(booth, caller.userId);
@@ -74,10 +84,11 @@ export class SeatingService {
   /** Seats someone whom `tx` has just made, and who has no socket yet. */
   async seatNewcomer(
     tx: BoothTransaction,
-    invite: Invite,
-    { userId, timeZone }: { userId: string; timeZone: string },
+    invite: Invite | PartyInvite,
+    { userId, ...entry }: { userId: string; timeZone: string } & PartyEntry,
   ): Promise<Booth> {
-    const options = { timeZone, leaveCurrent: false };
+    // After a lost reply to "Sit down", they may press "Our own booth".
+    const options = { ...entry, leaveCurrent: entry.ownBooth ?? false };
     const move = await beginMove(tx, { userId, connection: null }, options);
     return snapshotOf(await this.follow(move, invite));
   }
@@ -116,6 +127,8 @@ export class SeatingService {
   ): Promise<WayBack> {
     const { booths, blocks } = this.deps.store;
     const booth = await booths.find(boothId);
+    if (booth && (await isBarredFrom(this.deps.store, booth.party, userId)))
+      return null;
     if (booth && mayReopen(booth, userId)) return "reopen";
     if (booth?.state !== "waiting" || !mayRejoin(booth, userId)) return null;
     const blockedIds = await blocks.among(userId, othersIn(booth, userId));
@@ -124,8 +137,10 @@ export class SeatingService {
 
   private async follow(
     move: Move,
-    { boothId, code }: Invite,
+    invite: Invite | PartyInvite,
   ): Promise<BoothRecord> {
+    if ("partyId" in invite) return this.dealing.byCode(move, invite);
+    const { boothId, code } = invite;
     const booth = await move.lock(boothId);
     if (!booth) throw new Refusal("no_such_booth");
     const userId = move.joiner.person.id;
@@ -152,6 +167,8 @@ export class SeatingService {
       const finished = await tx.booths.lock(finishedId);
       if (!finished || !isAllowed(finished)) throw new Refusal("not_found");
       const isReopened = finished.endReason === "expired";
+      const party =
+        finished.party && (await tx.parties.lock(finished.party.id));
       const waitingId = await tx.booths.idWaitingAgain(finished.id);
       const waiting = waitingId && (await move.lock(waitingId));
       if (waiting) return this.moves.sit(move, waiting);
@@ -162,6 +179,8 @@ export class SeatingService {
         tx,
         finished.frameStyleId,
       );
+      const staysAtParty = party && !hasEnded(party, this.deps.clock.now());
+      const isDealt = isReopened && finished.party?.isDealt === true;
       const booth = await this.moves.openOnce(move, {
         id: request.boothId,
         kind: isReopened ? finished.kind : "private",
@@ -170,20 +189,11 @@ export class SeatingService {
         title: finished.title,
         againOf: finished.id,
         removedIds: removedIdsOf(finished),
+        ...(staysAtParty && boothPlanOf(party, isDealt)),
       });
       const friendIds = othersIn(finished, userId);
       await this.offers.make(tx, booth, { friendIds, isReopened });
       return booth;
     });
   }
-}
-
-async function ownsFrame(
-  deps: Dependencies,
-  buyer: Buyer,
-  tx: Repositories,
-  frameStyleId: string,
-): Promise<boolean> {
-  const owned = await additionsOf(deps, buyer, tx);
-  return owned.some(({ id, kind }) => kind === "frame" && id === frameStyleId);
 }

@@ -6,7 +6,7 @@ import type { BoothChanges } from "../booth/boothChanges";
 import type { Dependencies } from "../dependencies";
 import type { Uploader } from "../media/storageQuota";
 import type { StripPictureService } from "./stripPictureService";
-import type { StripService } from "./stripService";
+import { placeToShow, type StripService } from "./stripService";
 
 /** Turns a booth in Strip Lab into a strip. */
 export class ConfirmService {
@@ -42,6 +42,7 @@ export class ConfirmService {
       await this.pictures.keepIf(made.keys, () =>
         this.archive(booth, action, made),
       );
+      if (visibility === "shown") await this.strips.announceToOrganiser(booth);
       if (made.lostSeats.length > 0)
         this.deps.log.warn(
           { boothId },
@@ -63,6 +64,10 @@ export class ConfirmService {
       const { id, poseId, title, shotOn, closedAt, visibilityDraft } = booth;
       if (shotOn === null || closedAt === null)
         throw new Error("An archived booth has its dates.");
+      const party: StripRecord["party"] = booth.party && {
+        id: booth.party.id,
+        keptOff: booth.party.isDeleted ? "deleted" : null,
+      };
       await tx.strips.insert({
         id,
         revision: 1,
@@ -72,9 +77,10 @@ export class ConfirmService {
         title,
         shotOn,
         archivedAt: closedAt,
+        party,
         shownAt:
           visibilityDraft === "shown"
-            ? await tx.strips.topOfArchive(closedAt)
+            ? await placeToShow(tx, { party }, booth.hostId, closedAt)
             : null,
         members: membersFrom(booth),
         practiceSeats: booth.practiceGuests.map(({ index }) => index),

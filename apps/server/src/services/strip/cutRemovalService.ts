@@ -48,7 +48,7 @@ export class CutRemovalService {
 
   /** For the operator: deletes a strip with its cuts, voice tags and reports. */
   async takeDown(stripId: string): Promise<void> {
-    const keys = await this.changes.transact(async (tx) => {
+    const deleted = await this.changes.transact(async (tx) => {
       let booth = await tx.booths.lock(stripId);
       const strip = await tx.strips.lock(stripId);
       if (!strip) throw new Refusal("not_found", "No strip has this id.");
@@ -57,9 +57,10 @@ export class CutRemovalService {
       }
       await tx.strips.delete(stripId);
       await tx.reports.close(stripId);
-      return strip.keys;
+      return strip;
     });
-    await this.pictures.discard(keys);
+    await this.strips.announceToOrganiser(deleted);
+    await this.pictures.discard(deleted.keys);
   }
 
   private async blank(stripId: string, userId: string): Promise<void> {
@@ -101,7 +102,7 @@ export class CutRemovalService {
       },
     );
     if (!after) return false;
-    this.strips.announce(after);
+    await this.strips.announce(after);
     await this.pictures.discard(drawn.keys);
     return after.members.length > 0;
   }
