@@ -10,7 +10,8 @@ export interface CameraProbe {
   digits: string[];
   announced: string[];
   ticks: number;
-  flashed: boolean;
+  /** Each colour that the room's page has had. */
+  grounds: string[];
   /** "asks" leaves the permission open until the camera is first started. */
   mood: "well" | "asks" | "busy" | "throws" | "slow";
   /** Hands over the picture that a slow camera is holding back. */
@@ -29,7 +30,7 @@ export function installProbe(mood: CameraProbe["mood"]) {
     digits: [],
     announced: [],
     ticks: 0,
-    flashed: false,
+    grounds: [],
     mood,
   };
 
@@ -87,7 +88,7 @@ export function installProbe(mood: CameraProbe["mood"]) {
       if (/^\d$/.test(region.textContent))
         note(probe.announced, region.textContent);
     }
-    probe.flashed ||= Number(find("[data-testid=flash]")?.style.opacity) > 0;
+    note(probe.grounds, find("[data-testid=room]")?.style.backgroundColor);
   }).observe(document, {
     subtree: true,
     childList: true,

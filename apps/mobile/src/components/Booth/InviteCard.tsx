@@ -3,11 +3,12 @@ import AppText from "../AppText";
 import Button from "../Button";
 import Card from "../Card";
 import IconButton from "../IconButton";
+import { useIsTallWindow } from "../useIsTallWindow";
 import InviteQr from "./InviteQr";
 
 const LABEL = "Invite code";
-/** Under this height the QR code shrinks, so that the seats and the buttons stay in view. */
-const TALL_WINDOW = 760;
+/** Under this width the QR code shrinks, so that the code and its buttons stay beside it. */
+const NARROW_WINDOW = 350;
 
 interface InviteCardProps {
   code: string;
@@ -25,15 +26,16 @@ export default function InviteCard({
   onShare,
   onCopy,
 }: InviteCardProps) {
-  const isTall = useWindowDimensions().height >= TALL_WINDOW && !isCompact;
-  const hostsSize = isTall ? 132 : 104;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW;
+  const isTall = useIsTallWindow() && !isCompact && !isNarrow;
+  const hostsSize = isTall ? 132 : isNarrow ? 88 : 104;
   return (
     <Card
       padded={false}
       className="flex-row flex-wrap items-center justify-center gap-3 p-3"
     >
       <InviteQr link={link} code={code} size={isCompact ? 72 : hostsSize} />
-      <View className="flex-1 basis-[176px] gap-2">
+      <View className="flex-1 basis-40 gap-2">
         <View className="flex-row items-center justify-between">
           <View>
             <AppText aria-hidden variant="caption" tone="muted">
@@ -41,7 +43,7 @@ export default function InviteCard({
             </AppText>
             <View role="group" aria-label={LABEL}>
               <AppText
-                variant={isTall ? "hero" : "title"}
+                variant={isTall ? "hero" : isNarrow ? "heading" : "title"}
                 selectable
                 maxFontSizeMultiplier={1.2}
                 style={{ letterSpacing: 2 }}

@@ -9,34 +9,34 @@ interface PoseArtProps {
   part: PosePart;
   /** An outline lies over a picture and hides none of it. The others are solid, and a card is for drawing small. */
   look: "outline" | "figure" | "card";
-  /** Of the figure. Its marks keep their strength, since they join up across cells. */
-  opacity?: number;
 }
 
-/** Only its lines let the white through, over a shadow that keeps them in sight on a bright wall. */
+/** A white line inside a dark one, so that it shows on any wall. */
+const OUTLINE = [
+  { width: 2.6, fill: COLORS.black, fillOpacity: 0.4 },
+  { width: 1.1, fill: COLORS.white, fillOpacity: 1 },
+];
+
+/** The figure is a mask, so that only its lines hide anything. */
 function Outline({ part }: { part: PosePart }) {
   const id = useId();
-  const whole = { width: 100, height: 100, mask: `url(#${id})` };
-  return (
-    <>
-      <Mask id={id}>
+  return OUTLINE.map(({ width, ...paint }, index) => (
+    <G key={index}>
+      <Mask id={id + index}>
         <PoseFigure
           part={part}
           edge={COLORS.white}
-          edgeWidth={1}
+          edgeWidth={width}
           fill={COLORS.black}
         />
       </Mask>
-      <G transform="translate(0 0.7)">
-        <Rect {...whole} fill={COLORS.black} fillOpacity={0.45} />
-      </G>
-      <Rect {...whole} fill={COLORS.white} />
-    </>
-  );
+      <Rect width={100} height={100} mask={`url(#${id + index})`} {...paint} />
+    </G>
+  ));
 }
 
 /** One cell of a pose. It fills its parent. */
-function PoseArt({ part, look, opacity }: PoseArtProps) {
+function PoseArt({ part, look }: PoseArtProps) {
   return (
     <View
       aria-hidden
@@ -44,19 +44,17 @@ function PoseArt({ part, look, opacity }: PoseArtProps) {
     >
       <Svg width="100%" height="100%" viewBox="0 0 100 100">
         <G transform={part.isMirrored ? "matrix(-1 0 0 1 100 0)" : undefined}>
-          <G opacity={opacity}>
-            {look === "outline" ? (
-              <Outline part={part} />
-            ) : (
-              <PoseFigure
-                part={part}
-                edge={COLORS.ink}
-                edgeWidth={look === "card" ? 2.5 : 1.3}
-                fill={COLORS.white}
-                eyes={COLORS.ink}
-              />
-            )}
-          </G>
+          {look === "outline" ? (
+            <Outline part={part} />
+          ) : (
+            <PoseFigure
+              part={part}
+              edge={COLORS.ink}
+              edgeWidth={look === "card" ? 2.5 : 1.3}
+              fill={COLORS.white}
+              eyes={COLORS.ink}
+            />
+          )}
           {part.marks && (
             <Path
               d={part.marks}

@@ -14,7 +14,7 @@ export default function ViewfinderMarks({ side }: { side: number }) {
   const { y, height } = cropFor(square, PRINT.cells[0], SELFIE_FOCUS);
   return (
     <View testID="print-crop" className="absolute inset-0">
-      <View className="bg-black/30" style={{ height: y }} />
+      <View className="bg-black/40" style={{ height: y }} />
       <View style={{ height }}>
         {CORNERS.map((corner) => (
           <View
@@ -23,7 +23,7 @@ export default function ViewfinderMarks({ side }: { side: number }) {
           />
         ))}
       </View>
-      <View className="flex-1 bg-black/30" />
+      <View className="flex-1 bg-black/40" />
     </View>
   );
 }

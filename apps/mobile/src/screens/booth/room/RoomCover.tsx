@@ -45,7 +45,7 @@ export default function RoomCover({
             part={pose?.parts[index]}
           />
         ) : (
-          <EmptySeat index={index} part={pose?.parts[index]} />
+          <EmptySeat index={index} />
         )}
       </SitDown>
     );

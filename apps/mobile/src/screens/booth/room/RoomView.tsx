@@ -13,6 +13,7 @@ import PictureRetry from "../../../components/PictureRetry";
 import PressArea from "../../../components/PressArea";
 import Concealed from "../../../components/Shoot/Concealed";
 import { LABEL_OVERHANG } from "../../../components/Shoot/Cover";
+import { useIsTallWindow } from "../../../components/useIsTallWindow";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
 import { useControls } from "../../../hooks/shoot/useControls";
 import { useShoot } from "../../../hooks/shoot/useShoot";
@@ -53,6 +54,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
   const isShooting = room.booth.state === "shooting";
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const isTall = useIsTallWindow();
   const widest = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER;
   const leftWhileWaiting =
     height - insets.top - insets.bottom - AROUND_WAITING_COVER;
@@ -83,10 +85,12 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
         <WaitingHeader room={room} onBack={onBack} />
       )}
       <ReconnectingBanner className="mx-4 my-2" />
-      <RoomNotice
-        room={room}
-        hasPicture={Boolean(room.mySeat.cut ?? shoot.picture)}
-      />
+      <Concealed when={isLit}>
+        <RoomNotice
+          room={room}
+          hasPicture={Boolean(room.mySeat.cut ?? shoot.picture)}
+        />
+      </Concealed>
       <LookContext value={room.booth.lookId}>
         <PictureRetry>
           <ScrollView
@@ -95,10 +99,10 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
             alwaysBounceVertical={false}
             contentContainerStyle={{
               flexGrow: 1,
-              gap: LABEL_OVERHANG + (isShooting ? 0 : 4),
+              gap: LABEL_OVERHANG + (isTall ? 10 : 0),
               paddingHorizontal: GUTTER,
               paddingTop: isShooting ? LABEL_OVERHANG : 12,
-              paddingBottom: isShooting ? 0 : 12,
+              paddingBottom: isShooting && !isTall ? 0 : 12,
             }}
           >
             <View
@@ -115,10 +119,10 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
             >
               <RoomCover {...parts} side={Math.floor(coverRoom)} />
             </View>
-            <Concealed when={isLit} className="grow justify-between">
+            <Concealed when={isLit} className="grow">
               <Later>
                 <View>
-                  <LookRow {...parts} />
+                  <LookRow {...parts} gutter={GUTTER} />
                   <BackdropNotice {...parts} />
                   {!isShooting && <WaitingPanel {...parts} />}
                 </View>
@@ -130,7 +134,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
       </LookContext>
       <View
         className={`px-4 ${isShooting ? "pt-1" : "border-t border-line bg-surface pt-3"}`}
-        style={{ paddingBottom: Math.max(insets.bottom, isShooting ? 8 : 12) }}
+        style={{ paddingBottom: Math.max(insets.bottom, isTall ? 12 : 8) }}
       >
         {/* A press of "Lock cut" that crosses a change was meant for what was on show before. */}
         <PressArea

@@ -18,6 +18,10 @@ export default function SeatLabel(parts: ShootParts & { seat: Seat }) {
   const hidesName =
     room.booth.state === "shooting" &&
     (isShutterNear(shoot) || shoot.stage === "review");
+  const showsHost =
+    room.booth.state === "waiting" &&
+    !isMine &&
+    seat.person.id === room.booth.hostId;
   const round = markedRoundOf(parts, seat);
   return (
     // The cell says the same to a screen reader.
@@ -25,6 +29,7 @@ export default function SeatLabel(parts: ShootParts & { seat: Seat }) {
       {!hidesName && (
         <EdgeLabel shrinks text={isMine ? "You" : seat.person.displayName} />
       )}
+      {showsHost && <EdgeLabel text="Host" />}
       {round !== null && (
         <EdgeLabel
           look={round === shoot.picture?.round ? "match" : "plain"}

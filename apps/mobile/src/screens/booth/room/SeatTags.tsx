@@ -77,7 +77,6 @@ export default function SeatTags(parts: CellParts) {
         aria-label={`Seat ${seat.index + 1}: ${summary.filter(Boolean).join(", ")}`}
         className="min-h-5 flex-row justify-end gap-1"
       >
-        {isWaiting && isHost && !isMine && !icon && <CellTag text="Host" />}
         {icon && !hasNews && <CellTag icon={icon} />}
       </View>
     </View>

@@ -38,35 +38,37 @@ export default function ShootControls(parts: ShootParts) {
   // A recording needs the whole row.
   const showsTakes = pictures.length > 1 && !isRecording && !voiceSave;
   return (
-    <View className="grow justify-evenly">
-      {stage === "empty" && isCameraProblem(camera) && (
-        <View className="gap-2 py-2">
-          <Notice {...explain(camera, help)} />
-          <ContinueInBrowser />
-        </View>
-      )}
-      {stage === "elsewhere" && (
-        <Notice
-          title="The camera is on your other device"
-          message="One device shoots for your seat."
-        />
-      )}
-      {stage === "locked" && <Reactions />}
-      {stage === "review" && (
-        <View className="flex-row flex-wrap items-center justify-center gap-x-2">
-          {showsTakes && (
-            <View className="min-w-24 flex-1">
-              <TakeRow
-                takes={pictures}
-                chosenId={picture?.id}
-                onChoose={choosePicture}
-              />
-            </View>
-          )}
-          <MyVoiceTag shoot={parts.shoot} />
-        </View>
-      )}
+    <>
+      <View className="grow justify-center">
+        {stage === "empty" && isCameraProblem(camera) && (
+          <View className="gap-2 py-2">
+            <Notice {...explain(camera, help)} />
+            <ContinueInBrowser />
+          </View>
+        )}
+        {stage === "elsewhere" && (
+          <Notice
+            title="The camera is on your other device"
+            message="One device shoots for your seat."
+          />
+        )}
+        {stage === "locked" && <Reactions />}
+        {stage === "review" && (
+          <View className="flex-row flex-wrap items-center justify-center gap-x-2">
+            {showsTakes && (
+              <View className="min-w-24 flex-1">
+                <TakeRow
+                  takes={pictures}
+                  chosenId={picture?.id}
+                  onChoose={choosePicture}
+                />
+              </View>
+            )}
+            <MyVoiceTag shoot={parts.shoot} />
+          </View>
+        )}
+      </View>
       <ShootTools {...parts} />
-    </View>
+    </>
   );
 }

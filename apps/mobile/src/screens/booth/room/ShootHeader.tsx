@@ -1,7 +1,7 @@
 import { isGathering, type Booth } from "@booth/protocol";
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Announcement from "../../../components/Announcement";
 import AppText from "../../../components/AppText";
@@ -10,6 +10,7 @@ import Concealed from "../../../components/Shoot/Concealed";
 import CountdownDigit from "../../../components/Shoot/CountdownDigit";
 import Lamps from "../../../components/Shoot/Lamps";
 import { POSES } from "../../../components/Shoot/poses";
+import { useIsTallWindow } from "../../../components/useIsTallWindow";
 import type { TypeName } from "../../../config/tokens";
 import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { usePose } from "../../../hooks/shoot/usePose";
@@ -20,7 +21,6 @@ import { headlineOf } from "../../../utils/words/shootWords";
 import LeaveBoothDialog from "../LeaveBoothDialog";
 import GuestsSheet from "./GuestsSheet";
 
-const TALL_WINDOW = 760;
 const ALL_LIT = Array<boolean>(7).fill(true);
 
 function SecondsLeft({ booth, variant }: { booth: Booth; variant: TypeName }) {
@@ -59,8 +59,8 @@ export default function ShootHeader(parts: ShootParts) {
   const [opened, setOpened] = useState<"leave" | "guests" | null>(null);
   const handleClose = () => setOpened(null);
   const { top } = useSafeAreaInsets();
-  const isTall = useWindowDimensions().height >= TALL_WINDOW;
-  const height = isTall ? 104 : 52;
+  const isTall = useIsTallWindow();
+  const height = isTall ? 104 : 56;
   const hintType = isTall ? "small" : "caption";
   const isLit = isShutterNear(shoot);
   const { poseId } = usePose(room.booth);
@@ -80,7 +80,7 @@ export default function ShootHeader(parts: ShootParts) {
       <StatusBar style={isLit ? "dark" : "light"} />
       <Announcement text={digit ? `${digit}` : `${title}. ${hint}.`} />
       <View
-        className="flex-row items-center gap-1 px-2"
+        className="flex-row items-center px-1"
         style={{ minHeight: height }}
       >
         <IconButton
