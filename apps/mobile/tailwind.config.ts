@@ -28,8 +28,11 @@ export default {
     ),
     elevation: mapValues(SHADOWS, ({ elevation }) => `${elevation}`),
     extend: {
-      keyframes: { rise: { from: { transform: "translateY(32px)" } } },
-      animation: { rise: "rise 180ms ease-out" },
+      keyframes: {
+        drop: { from: { transform: "translateY(-120%)" } },
+        rise: { from: { transform: "translateY(32px)" } },
+      },
+      animation: { drop: "drop 700ms ease-out", rise: "rise 180ms ease-out" },
       borderRadius: mapValues(RADII, (radius) => `${radius}px`),
       maxWidth: { column: `${COLUMN_WIDTH}px` },
       spacing: { touch: `${TOUCH_TARGET}px` },

@@ -12,6 +12,7 @@ export const VIEWPORTS = {
   small: { width: 360, height: 640 },
   phone: { width: 402, height: 874 },
   desktop: { width: 1280, height: 800 },
+  tv: { width: 1920, height: 1080 },
 };
 
 export interface PhoneOptions {
@@ -39,7 +40,7 @@ const TIMEOUT_MS = 30_000;
 /** One person's browser, with its own storage, camera and connection. */
 export async function openPhone(
   browser: Browser,
-  server: TestServer,
+  server: Pick<TestServer, "url" | "createUser">,
   report: (offence: string) => void,
   {
     name = "Ada",

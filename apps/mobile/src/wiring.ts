@@ -6,6 +6,7 @@ import {
   notifyOf,
 } from "./services/appNotifications";
 import { shootSession } from "./services/appShoot";
+import { screenSecret } from "./services/device/sharing/screenLink";
 import {
   isInForeground,
   onForegroundChange,
@@ -100,8 +101,11 @@ useBoothStore.subscribe(({ room }, before) => {
     callBackTo(room.booth.id);
 });
 
-void booth.restoreLastBooth();
-void restoreInvite();
-void watchStripLinks();
-void restoreArchiveView();
-void resumeSession();
+// A party's screen is left unattended, so it opens no session and asks for nothing.
+if (screenSecret === null) {
+  void booth.restoreLastBooth();
+  void restoreInvite();
+  void watchStripLinks();
+  void restoreArchiveView();
+  void resumeSession();
+}

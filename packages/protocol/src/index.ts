@@ -3,6 +3,7 @@ export * from "./booth";
 export * from "./boothRules";
 export * from "./boothStyle";
 export * from "./catalogue";
+export * from "./certificateWarning";
 export * from "./clockEstimate";
 export * from "./displayName";
 export * from "./endpoint";

@@ -7,7 +7,7 @@ const PRIVACY = [
       "Your email, a scrambled form of your password, your display name and your portrait. With social sign-in: your id at that provider, and your email if the provider has verified it. If you sat down with only a name, there is no email or password, and you are deleted after a day unless you have a strip or a seat.",
       "The booths that you sit in, with your locked cuts, your voice tags and the strips made from them. Each photo is uploaded as soon as you take or choose it, so that locking is quick; those that you don't lock are deleted. Location and other camera data are removed from every picture.",
       "When the booth's look has a backdrop, the operator's own server cuts you out of each photo. It finds only your outline, and sends the photo to no other service.",
-      "Your Emulsion, additions and purchases, the people that you block and the reports that you send. Card details never reach this service.",
+      "Your Emulsion, additions and purchases, the parties that you host, sit down at or are barred from, the people that you block and the reports that you send. Card details never reach this service.",
     ],
   },
   {
@@ -17,6 +17,8 @@ const PRIVACY = [
       "In a Private booth you can press “Show me live”. Small, silent pictures from your camera, and then your shot, go through the server to whoever sits in that booth, also to friends who sit down later. They stop when you press “Hide me”, leave the booth or switch to another app. Neither the server nor the app stores them.",
       "Live pictures show your room, even in a booth with a backdrop. A cut that you lock with a backdrop does not.",
       "A private strip is for its members only. Any member can show it in the Archive, where everyone signed in can see it with its members' names, portraits and voice tags. Whoever can see a strip can save a copy, and a copy can't be called back.",
+      "At a party you may be seated with guests whom you don't know. They see what anyone in your booth sees, live pictures too if you press “Show me live”. The party's organiser sees your name, your portrait and when you came.",
+      "A party's strip starts as shown at the party, and never goes to the Archive. Its pictures are on the party's screen, for anyone in the room or with the screen's link. The organiser sees it with its names and voice tags, and can download it. Any member can make it private, which takes it off the screen and out of later downloads.",
       "Other users never see your email. The operator has access to everything that the server stores.",
     ],
   },
@@ -40,7 +42,7 @@ const PRIVACY = [
     heading: "Removing it",
     paragraphs: [
       "Your account and strips are kept until you remove them. “Remove my cut” on a strip blanks your picture and deletes your voice tag there.",
-      "“Delete my account” in Atelier does that in every strip, and deletes everything listed above. Your friends keep their own cuts. Only marks that name nobody remain: the random id in booths that you hosted, and one for each payment, so that it can't be used twice. One more is kept for a week, so that the app can learn that the deletion worked. The operator's backups hold older copies until the operator deletes them.",
+      "“Delete my account” in Atelier does that in every strip, and deletes everything listed above. Your friends keep their own cuts, and the guests of your parties keep their strips, private. Only marks that name nobody remain: the random id in booths that you hosted, and one for each payment, so that it can't be used twice. One more is kept for a week, so that the app can learn that the deletion worked. The operator's backups hold older copies until the operator deletes them.",
     ],
   },
 ];
@@ -50,7 +52,7 @@ const TERMS = [
     heading: "Your pictures",
     paragraphs: [
       "Your cuts and voice tags stay yours. By locking a cut you let the operator store it, put it in the strip and show it as Privacy describes.",
-      "A strip is shared by its members. Each can save it, share it and change whether it is in the Archive, and each can take their own cut out.",
+      "A strip is shared by its members. Each can save it, share it and change whether it is shown, in the Archive or at its party, and each can take their own cut out.",
     ],
   },
   {

@@ -7,6 +7,7 @@ import BlockedMemberDialog from "../screens/booth/BlockedMemberDialog";
 import MemberForms from "../screens/booth/MemberForms";
 import OfferSheet from "../screens/booth/OfferSheet";
 import SeatConflictDialog from "../screens/booth/SeatConflictDialog";
+import PartyNoticeSheet from "../screens/party/PartyNoticeSheet";
 import type { Destination } from "../types/booth";
 import { isShallowEqual } from "../utils/isShallowEqual";
 import { navigationRef } from "./navigationRef";
@@ -14,7 +15,13 @@ import { navigationRef } from "./navigationRef";
 /** Screens that only lead to a seat, so Back from the room skips them. */
 const WAYS_IN = ["JoinByCode", "StripDetail"];
 /** Whoever opened one of these by its link stays on it, whatever the server says at launch. */
-const LINKED = ["ResetPassword", "Handover", "KeepRolls", "StripDetail"];
+const LINKED = [
+  "ResetPassword",
+  "Handover",
+  "KeepRolls",
+  "StripDetail",
+  "Party",
+];
 
 function routesTo(destination: Destination, { routes }: NavigationState) {
   const room = routes.find(({ name }) => name === "BoothRoom");
@@ -63,6 +70,7 @@ function BoothGuide() {
       <OfferSheet />
       <BlockedMemberDialog />
       <SeatConflictDialog />
+      <PartyNoticeSheet />
     </>
   );
 }

@@ -1,8 +1,15 @@
 import { useEffect } from "react";
 import { useSession } from "../hooks/account/useSession";
 import { useShownInvite } from "../hooks/booth/useInvitePage";
+import { screenSecret } from "../hooks/party/screenSecret";
 import InviteScreen from "../screens/InviteScreen";
-import { BoothRoomScreen, LegalView, loadTheRest, Navigation } from "./chunks";
+import {
+  BoothRoomScreen,
+  LegalView,
+  loadTheRest,
+  Navigation,
+  ScreenPage,
+} from "./chunks";
 
 /** An invite's page stands outside the navigator, so that a browser can show it before that has loaded. */
 export default function Root() {
@@ -12,6 +19,7 @@ export default function Root() {
     if (stage === "signedIn") loadTheRest();
   }, [stage]);
 
+  if (screenSecret !== null) return <ScreenPage secret={screenSecret} />;
   if (code && stage === "restoring") return null;
   if (code && stage === "signedOut") {
     return (

@@ -11,6 +11,10 @@ import PrintLabScreen from "../screens/atelier/PrintLabScreen";
 import JoinByCodeScreen from "../screens/booth/JoinByCodeScreen";
 import HandoverScreen from "../screens/HandoverScreen";
 import KeepRollsScreen from "../screens/KeepRollsScreen";
+import HostPartyScreen from "../screens/party/HostPartyScreen";
+import OrganiserScreen from "../screens/party/OrganiserScreen";
+import PartyGuestsScreen from "../screens/party/PartyGuestsScreen";
+import TableCardScreen from "../screens/party/TableCardScreen";
 import ProfileSetupScreen from "../screens/ProfileSetupScreen";
 import ResetPasswordScreen from "../screens/ResetPasswordScreen";
 import SignInScreen from "../screens/SignInScreen";
@@ -66,8 +70,15 @@ export default function RootStack({ BoothRoomScreen }: LateScreens) {
               />
             </>
           )}
-          {account?.isNameOnly && (
+          {account?.isNameOnly ? (
             <Stack.Screen name="KeepRolls" component={KeepRollsScreen} />
+          ) : (
+            <>
+              <Stack.Screen name="HostParty" component={HostPartyScreen} />
+              <Stack.Screen name="Party" component={OrganiserScreen} />
+              <Stack.Screen name="PartyGuests" component={PartyGuestsScreen} />
+              <Stack.Screen name="TableCard" component={TableCardScreen} />
+            </>
           )}
         </Stack.Group>
       )}

@@ -51,6 +51,9 @@ export const Navigation = chunk(() => import("./Navigation"));
 export const BoothRoomScreen = chunk(
   () => import("../screens/booth/BoothRoomScreen"),
 );
+export const ScreenPage = chunk(
+  () => import("../screens/party/screen/ScreenPage"),
+);
 export const LegalView = chunk(() => import("../screens/atelier/LegalView"));
 
 export function loadTheRest(): void {

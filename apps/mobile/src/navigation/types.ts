@@ -23,6 +23,10 @@ export type RootParams = {
   JoinByCode: undefined;
   BoothRoom: undefined;
   StripDetail: { stripId: string };
+  HostParty: undefined;
+  Party: { partyId: string };
+  PartyGuests: { partyId: string };
+  TableCard: { partyId: string };
   BlockedPeople: undefined;
   EditProfile: undefined;
   ChangeEmail: undefined;

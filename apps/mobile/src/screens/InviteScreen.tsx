@@ -6,6 +6,7 @@ import Banner from "../components/Banner";
 import SeatDots from "../components/Booth/SeatDots";
 import Button from "../components/Button";
 import PanelTitle from "../components/PanelTitle";
+import PartyNotice from "../components/Party/PartyNotice";
 import NameField from "../components/Profile/NameField";
 import LegalLinks from "../components/Session/LegalLinks";
 import WelcomePage from "../components/Session/WelcomePage";
@@ -28,8 +29,41 @@ const SHUT = {
   },
 };
 
-function SeatCount({ state, seatsFilled }: InviteStatus) {
-  if (state === "ended") return null;
+const PARTY_SHUT = {
+  ...SHUT,
+  ended: {
+    title: "This party has ended",
+    message: "Its strips are in Rolls, on the devices that made them.",
+  },
+  replaced: {
+    title: "This party has a new code",
+    message: "Ask its organiser for the new one.",
+  },
+};
+
+function headingOf(code: string, status?: InviteStatus) {
+  if (!status?.party)
+    return {
+      title: "Take a seat",
+      subtitle: status
+        ? `You're invited to booth ${code}.`
+        : `Your code is ${code}.`,
+    };
+  const { title, isBooth } = status.party;
+  const place = isBooth
+    ? "Your friends have kept you a seat."
+    : "Make a photo strip with three others.";
+  return {
+    title: title || "Take a seat",
+    subtitle: status.state === "open" ? place : `Your code is ${code}.`,
+    // The notice needs the logo's room on a small phone.
+    picture: null,
+  };
+}
+
+function SeatCount({ state, seatsFilled, party }: InviteStatus) {
+  // At a party, the booth is chosen only at the press.
+  if (state === "ended" || party?.isBooth === false) return null;
   return (
     <View
       aria-live="polite"
@@ -57,8 +91,18 @@ export default function InviteScreen({
   onReady,
   LegalView,
 }: InviteScreenProps) {
-  const { status, control, failure, refusal, busy, submit, signIn, dismiss } =
-    useInvitePage(code);
+  const {
+    status,
+    control,
+    failure,
+    refusal,
+    busy,
+    isOwn,
+    submit,
+    takeOwnBooth,
+    signIn,
+    dismiss,
+  } = useInvitePage(code);
   const [legalPage, setLegalPage] = useState<string | null>(null);
   const isReady = Boolean(status ?? failure);
   useEffect(() => {
@@ -69,23 +113,37 @@ export default function InviteScreen({
     return <LegalView page={legalPage} onBack={() => setLegalPage(null)} />;
   }
   const isOpen = status?.state === "open";
+  const isWholeParty = status?.party?.isBooth === false;
+  const shut = isWholeParty ? PARTY_SHUT : SHUT;
   const problem = (isOpen && refusal) || failure;
   return (
     <WelcomePage
-      title="Take a seat"
-      subtitle={`You're invited to booth ${code}.`}
+      {...headingOf(code, status)}
       links={<LegalLinks onOpen={setLegalPage} />}
     >
       {!isReady && <Spinner size="large" label="Finding the booth" />}
       {status && status.state !== "open" && (
-        <PanelTitle {...SHUT[status.isReplaced ? "replaced" : status.state]} />
+        <PanelTitle {...shut[status.isReplaced ? "replaced" : status.state]} />
       )}
       {status && <SeatCount {...status} />}
       {isOpen && (
         <NameField control={control} readOnly={busy} onSubmit={submit} />
       )}
+      {isOpen && status.party && <PartyNotice />}
       {problem && <Banner tone="danger" message={problem} />}
-      {isOpen && <Button label="Sit down" busy={busy} onPress={submit} />}
+      {isOpen && (
+        <Button label="Sit down" busy={busy && !isOwn} onPress={submit} />
+      )}
+      {isOpen && isWholeParty && (
+        <Button
+          label="Our own booth"
+          variant="outline"
+          compact
+          className="-my-2"
+          busy={busy && isOwn}
+          onPress={takeOwnBooth}
+        />
+      )}
       {isReady && !isOpen && (
         <Button label="Use another code" variant="outline" onPress={dismiss} />
       )}
@@ -94,7 +152,10 @@ export default function InviteScreen({
           label="I have an account"
           variant="quiet"
           compact
-          onPress={status?.state === "ended" ? dismiss : signIn}
+          // A finished booth's code is kept, since it leads its members to their strip.
+          onPress={
+            status?.isReplaced || (isWholeParty && !isOpen) ? dismiss : signIn
+          }
         />
       )}
     </WelcomePage>

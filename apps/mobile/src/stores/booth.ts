@@ -11,6 +11,7 @@ import type {
   SeatChoice,
   SeatRequest,
 } from "../types/booth";
+import type { PartyChoice, PartyQuestion } from "../types/party";
 import { tellNamesakesApart } from "../utils/namesakes";
 import { newsAfter } from "../utils/roomNews";
 
@@ -31,6 +32,7 @@ interface BoothStore {
     request: SeatRequest;
     choose: (choice: SeatChoice) => void;
   } | null;
+  partyQuestion: PartyQuestion | null;
   /** Kept until the navigator has gone there. */
   destination: Destination | null;
   /** The strip that my booth has just made, until its screen has opened. */
@@ -45,6 +47,7 @@ export const useBoothStore = create<BoothStore>(() => ({
   news: null,
   memberForm: null,
   conflict: null,
+  partyQuestion: null,
   destination: null,
   unrevealedId: null,
 }));
@@ -64,7 +67,7 @@ export function showRoom(booth: Booth | null): void {
     booth && mySeat
       ? { booth: tellNamesakesApart(booth), mySeat, isHost, holdsCamera }
       : null;
-  const { room: shown, news, offer, conflict } = useBoothStore.getState();
+  const { room: shown, news, offer } = useBoothStore.getState();
   const before = shown?.booth;
   useBoothStore.setState({ room, news: newsAfter(news, before, room?.booth) });
   if (!room) return;
@@ -79,8 +82,8 @@ export function showRoom(booth: Booth | null): void {
     id !== before?.id ||
     (state !== "waiting" && (state !== before.state || round !== before.round));
   if (!isCalled) return;
-  // The question would lie over the countdown.
-  conflict?.choose("cancel");
+  // A question would lie over the countdown.
+  cancelQuestions();
   goTo({ to: "room" });
 }
 
@@ -101,7 +104,7 @@ export function dismissEnding(): void {
 }
 
 export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {
-  useBoothStore.getState().conflict?.choose("cancel");
+  cancelQuestions();
   return new Promise((resolve) => {
     const choose = (choice: SeatChoice) => {
       useBoothStore.setState({ conflict: null });
@@ -109,6 +112,25 @@ export function askAboutConflict(request: SeatRequest): Promise<SeatChoice> {
     };
     useBoothStore.setState({ conflict: { request, choose } });
   });
+}
+
+export function askAboutParty(
+  party: PartyQuestion["party"],
+): Promise<PartyChoice | null> {
+  cancelQuestions();
+  return new Promise((resolve) => {
+    const choose = (choice: PartyChoice | null) => {
+      useBoothStore.setState({ partyQuestion: null });
+      resolve(choice);
+    };
+    useBoothStore.setState({ partyQuestion: { party, choose } });
+  });
+}
+
+function cancelQuestions(): void {
+  const { conflict, partyQuestion } = useBoothStore.getState();
+  conflict?.choose("cancel");
+  partyQuestion?.choose(null);
 }
 
 /** With it, the server can say how a booth ended while the app was not running. */
@@ -121,6 +143,6 @@ export async function restoreLastBooth(): Promise<void> {
 }
 
 export function resetBooth(): void {
-  useBoothStore.getState().conflict?.choose("cancel");
+  cancelQuestions();
   useBoothStore.setState(useBoothStore.getInitialState());
 }

@@ -22,6 +22,8 @@ export interface RoomNews {
   hasStopped: boolean;
   hasNewHost: boolean;
   hasNewCode: boolean;
+  /** A party has seated me in another of its booths. */
+  hasMoved?: true;
 }
 
 /** An open form about someone who is, or just was, in my booth. */
@@ -34,7 +36,13 @@ export interface MemberForm {
 /** The ways to get a seat. */
 export type SeatRequest =
   | { type: "open"; kind: BoothKind; frameStyleId: string }
-  | { type: "join"; to: CommandInput<"booth:join">["to"]; isOffer?: boolean }
+  | {
+      type: "join";
+      to: CommandInput<"booth:join">["to"];
+      isOffer?: boolean;
+      /** At a party: a new booth, into which nobody is dealt. */
+      ownBooth?: boolean;
+    }
   | { type: "resume" | "reopen"; boothId: string }
   | { type: "again"; stripId: string };
 

@@ -1,13 +1,23 @@
 import type { Booth, Seat } from "@booth/protocol";
 import type { RoomNews } from "../types/booth";
 
+const MOVED: RoomNews = {
+  gone: [],
+  hasStopped: false,
+  hasNewHost: true,
+  hasNewCode: false,
+  hasMoved: true,
+};
+
 /** The news after the booth's next revision. It lasts while the booth waits. */
 export function newsAfter(
   news: RoomNews | null,
   before?: Booth,
   booth?: Booth,
 ): RoomNews | null {
-  if (booth?.state !== "waiting" || booth.id !== before?.id) return null;
+  if (booth?.state !== "waiting" || !before) return null;
+  if (booth.id !== before.id)
+    return booth.party?.formerIds.includes(before.id) ? MOVED : null;
   const isStillGone = ({ index, person }: Seat) =>
     booth.seats.every(
       (seat) => seat.index !== index && seat.person.id !== person.id,
@@ -20,7 +30,7 @@ export function newsAfter(
     hostSeatOf(booth) !== hostSeatOf(before) || !!news?.hasNewHost;
   const hasNewCode = booth.code !== before.code || !!news?.hasNewCode;
   return gone.length > 0 || hasNewHost || hasNewCode
-    ? { gone, hasStopped, hasNewHost, hasNewCode }
+    ? { ...news, gone, hasStopped, hasNewHost, hasNewCode }
     : null;
 }
 

@@ -1,4 +1,4 @@
-import { isLoopback } from "@booth/protocol";
+import { isLoopback, WAYS_PAST_WARNING } from "@booth/protocol";
 import { renderUnicodeCompact } from "uqr";
 import type { App } from "../app";
 import { blameSetting } from "../config/operatorError";
@@ -17,9 +17,10 @@ const ADDRESS_CHECK_MS = 2000;
 
 const WARNING = [
   "Each browser warns once, because this computer made its own certificate. To go on:",
-  '  Safari   "This Connection Is Not Private": Show Details, visit this website, Visit Website',
-  '  Chrome   "Your connection is not private": Advanced, Proceed',
-  '  Firefox  "Potential Security Risk Ahead": Advanced, Accept the Risk and Continue',
+  ...WAYS_PAST_WARNING.map(
+    ({ browser, warning, steps }) =>
+      `  ${browser.padEnd(8)} "${warning}": ${steps}`,
+  ),
   "If the page does not load, let this program through the computer's firewall.",
 ];
 

@@ -1,8 +1,10 @@
-import type { Visibility } from "@booth/protocol";
+import { Visibility } from "@booth/protocol";
+import type { VisibilityWords } from "../../utils/words/visibilityWords";
 import ChoiceGroup from "../ChoiceGroup";
 import ChoiceRow from "../ChoiceRow";
 
 interface VisibilityChoiceProps {
+  words: VisibilityWords;
   visibility: Visibility;
   onChoose: (visibility: Visibility) => void;
   /** The server has yet to take the choice. */
@@ -11,6 +13,7 @@ interface VisibilityChoiceProps {
 }
 
 export default function VisibilityChoice({
+  words,
   visibility,
   onChoose,
   pending,
@@ -18,24 +21,18 @@ export default function VisibilityChoice({
 }: VisibilityChoiceProps) {
   return (
     <ChoiceGroup label="Who can see this strip" className="gap-2">
-      <ChoiceRow
-        label="Show in Archive"
-        description="Anyone signed in can see it."
-        icon="earth-outline"
-        selected={visibility === "shown"}
-        pending={pending && visibility === "shown"}
-        onSelect={() => onChoose("shown")}
-        disabled={disabled}
-      />
-      <ChoiceRow
-        label="Keep Private"
-        description="Only those in it can see it."
-        icon="lock-closed-outline"
-        selected={visibility === "private"}
-        pending={pending && visibility === "private"}
-        onSelect={() => onChoose("private")}
-        disabled={disabled}
-      />
+      {Visibility.options.map((option) => (
+        <ChoiceRow
+          key={option}
+          label={words[option].label}
+          description={words[option].meaning}
+          icon={words[option].icon}
+          selected={visibility === option}
+          pending={pending && visibility === option}
+          onSelect={() => onChoose(option)}
+          disabled={disabled}
+        />
+      ))}
     </ChoiceGroup>
   );
 }

@@ -1,14 +1,9 @@
 import type { Visibility } from "@booth/protocol";
 import { View } from "react-native";
+import type { VisibilityWords } from "../../utils/words/visibilityWords";
 import Icon from "../Icon";
 import RowText from "../RowText";
 import Touchable from "../Touchable";
-
-const LABEL = "Show in Archive";
-const MEANINGS = {
-  shown: "Anyone signed in can see it.",
-  private: "Only those in it can see it.",
-};
 
 /** React Native for the web gives Space only to buttons. */
 function handleKeyDown(event: KeyboardEvent) {
@@ -18,6 +13,7 @@ function handleKeyDown(event: KeyboardEvent) {
 }
 
 interface VisibilityToggleProps {
+  words: VisibilityWords;
   visibility: Visibility;
   onChoose: (visibility: Visibility) => void;
   /** The server has yet to take the choice. */
@@ -26,6 +22,7 @@ interface VisibilityToggleProps {
 }
 
 export default function VisibilityToggle({
+  words,
   visibility,
   onChoose,
   pending,
@@ -36,7 +33,7 @@ export default function VisibilityToggle({
     <Touchable
       role="switch"
       repeatable
-      aria-label={LABEL}
+      aria-label={words.shown.label}
       aria-checked={isShown}
       disabled={disabled}
       onPress={() => onChoose(isShown ? "private" : "shown")}
@@ -46,16 +43,16 @@ export default function VisibilityToggle({
       <RowText
         weight="medium"
         tone={disabled ? "muted" : "ink"}
-        description={pending ? "Saving…" : MEANINGS[visibility]}
+        description={pending ? "Saving…" : words[visibility].meaning}
       >
-        {LABEL}
+        {words.shown.label}
       </RowText>
       <View
         className={`w-[52px] rounded-full p-0.5 web:forced-color-adjust-none ${isShown ? "items-end bg-accent" : "items-start bg-fieldLine"} ${disabled ? "opacity-50" : ""}`}
       >
         <View className="size-7 items-center justify-center rounded-full bg-white">
           <Icon
-            name={isShown ? "earth-outline" : "lock-closed-outline"}
+            name={words[visibility].icon}
             size={16}
             tone={isShown ? "accent" : "muted"}
           />

@@ -9,3 +9,6 @@ export const useSite = () =>
 
 /** True unless the operator is known to have switched them off. */
 export const useAllowsLiveFrames = () => useSite()?.hasLiveFrames !== false;
+
+/** The server is a computer on the local network, with a certificate of its own. */
+export const useIsLocalHttps = () => useSite()?.isLocalHttps === true;

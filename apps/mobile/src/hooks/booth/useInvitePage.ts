@@ -6,6 +6,7 @@ import { hideInvite, settleInvite, useInviteStore } from "../../stores/invite";
 import { askForNotifications } from "../../services/appNotifications";
 import { isUnanswered } from "../../stores/repeatSafely";
 import { checkInvite, sitDown } from "../../stores/sitDown";
+import type { PartyChoice } from "../../types/party";
 import { wordsOf } from "../../utils/words/wordsOf";
 import { watchInvite } from "./watchInvite";
 
@@ -47,11 +48,16 @@ export function useInvitePage(code: string) {
   }
   const outlook = isUnanswered(refusal) ? " This page keeps trying." : "";
 
-  const submit = form.handleSubmit(async ({ displayName }) => {
-    askForNotifications();
-    setRefusal(null);
-    await sitDown(code, displayName).catch(setRefusal);
-  });
+  const [isOwn, setIsOwn] = useState(false);
+  const submit = (choice: PartyChoice) =>
+    form.handleSubmit(async ({ displayName }) => {
+      askForNotifications();
+      setRefusal(null);
+      setIsOwn(choice === "ownBooth");
+      await sitDown(code, displayName, status?.party && choice).catch(
+        setRefusal,
+      );
+    })();
 
   return {
     status,
@@ -59,7 +65,9 @@ export function useInvitePage(code: string) {
     failure: error ? wordsOf(error) : undefined,
     refusal: refusal ? wordsOf(refusal) + outlook : undefined,
     busy,
-    submit: () => void (busy || submit()),
+    isOwn,
+    submit: () => void (busy || submit("sitDown")),
+    takeOwnBooth: () => void (busy || submit("ownBooth")),
     signIn: () => void (busy || hideInvite()),
     dismiss: () => settleInvite(code),
   };

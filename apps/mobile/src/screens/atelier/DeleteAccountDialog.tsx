@@ -4,7 +4,7 @@ import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
 import { costOfDeletion } from "../../utils/words/boothWords";
 
 const LOSSES =
-  "Your cut and voice tag are blanked in every strip, and your friends keep theirs. Your profile, Emulsion and additions go too. This can't be undone.";
+  "Your cut and voice tag are blanked in every strip, and your friends keep theirs. Your profile, Emulsion and additions go too, and any party that you host. This can't be undone.";
 
 export default function DeleteAccountDialog({
   onClose,

@@ -6,6 +6,7 @@ import AppText from "../../components/AppText";
 import ActionTile from "../../components/Booth/ActionTile";
 import LobbyCard from "../../components/Booth/LobbyCard";
 import EmptyState from "../../components/EmptyState";
+import Button from "../../components/Button";
 import OfflineBanner from "../../components/OfflineBanner";
 import PagedList from "../../components/PagedList";
 import Screen from "../../components/Screen";
@@ -18,6 +19,7 @@ import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
 import type { TabScreenProps } from "../../navigation/types";
 import AccountNeeded from "../AccountNeeded";
+import MyParties from "../party/MyParties";
 import PersonSheet from "../strips/PersonSheet";
 import InviteNotice from "./InviteNotice";
 import OpenBoothSheet from "./OpenBoothSheet";
@@ -43,6 +45,9 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
     void takeSeat({ type: "join", to: { boothId } });
   }
 
+  const handleHostParty = () =>
+    navigation.navigate(isNameOnly ? "KeepRolls" : "HostParty");
+
   const header = (
     <View className="gap-4">
       <InviteNotice />
@@ -63,6 +68,16 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
           onPress={() => navigation.navigate("JoinByCode")}
         />
       </View>
+      <Button
+        label="Host a party"
+        icon="balloon-outline"
+        variant="outline"
+        disabled={!isOnline}
+        onPress={handleHostParty}
+      />
+      <MyParties
+        onOpen={(partyId) => navigation.navigate("Party", { partyId })}
+      />
       {isOnline ? (
         <AppText
           role="heading"
@@ -119,7 +134,7 @@ export default function BoothsScreen({ navigation }: TabScreenProps<"Booths">) {
         }
       />
       {panel === "open" ? (
-        <OpenBoothSheet onClose={closePanel} />
+        <OpenBoothSheet onHostParty={handleHostParty} onClose={closePanel} />
       ) : (
         panel && <PersonSheet person={panel} onClose={closePanel} />
       )}

@@ -13,7 +13,15 @@ import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { wordsOf } from "../../utils/words/wordsOf";
 
-export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
+interface OpenBoothSheetProps {
+  onHostParty: () => void;
+  onClose: () => void;
+}
+
+export default function OpenBoothSheet({
+  onHostParty,
+  onClose,
+}: OpenBoothSheetProps) {
   // Strangers get a seat only where the host has asked for them.
   const [kind, setKind] = useState<BoothKind>("private");
   const [frameStyleId, setFrameStyleId] = useState<string>(DEFAULT_FRAME_ID);
@@ -52,6 +60,14 @@ export default function OpenBoothSheet({ onClose }: { onClose: () => void }) {
         </>
       }
     >
+      <Button
+        label="More than four? Make it a party"
+        variant="quiet"
+        compact
+        className="-my-3"
+        disabled={busy}
+        onPress={onHostParty}
+      />
       <ChoiceGroup label="Who can join" className="gap-2">
         <ChoiceRow
           label="Lobby"

@@ -15,7 +15,9 @@ export default function SeatConflictDialog() {
       title="You are in another booth"
       message={room ? costOfLeaving(room) : undefined}
       confirmLabel={
-        request.type === "open" || request.type === "reopen"
+        request.type === "open" ||
+        request.type === "reopen" ||
+        (request.type === "join" && request.ownBooth)
           ? "Leave it and open"
           : "Leave it and join"
       }

@@ -6,17 +6,13 @@ import Button from "../../components/Button";
 import type { useStripLab } from "../../hooks/strips/useStripLab";
 import { useOnline } from "../../hooks/useOnline";
 import type { BoothRoom } from "../../types/booth";
+import { visibilityWordsOf } from "../../utils/words/visibilityWords";
 import { wordsOf } from "../../utils/words/wordsOf";
 
 interface StripLabFooterProps {
   room: BoothRoom;
   lab: ReturnType<typeof useStripLab>;
 }
-
-const OUTCOMES = {
-  shown: "It will be shown in the Archive.",
-  private: "It will be kept private.",
-};
 
 /** Confirm, or who is waited for. A small phone scrolls the choice out of view, so it is repeated here. */
 export default function StripLabFooter({
@@ -25,7 +21,9 @@ export default function StripLabFooter({
 }: StripLabFooterProps) {
   const online = useOnline();
   const isSaving = visibility.isPending || stickers.isPending;
-  const outcome = isSaving ? "Saving your choice…" : OUTCOMES[visibility.value];
+  const outcome = isSaving
+    ? "Saving your choice…"
+    : visibilityWordsOf(booth)[visibility.value].outcome;
   const host = booth.seats.find(({ person }) => person.id === booth.hostId);
   const name = host?.person.displayName ?? "";
   const cannotRender = isRefusal(failure, "render_failed");

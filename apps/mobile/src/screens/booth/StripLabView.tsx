@@ -1,4 +1,5 @@
 import { useState } from "react";
+import Banner from "../../components/Banner";
 import IconButton from "../../components/IconButton";
 import MenuList from "../../components/MenuList";
 import PushedHeader from "../../components/PushedHeader";
@@ -12,6 +13,10 @@ import { useOnline } from "../../hooks/useOnline";
 import { useStripLab } from "../../hooks/strips/useStripLab";
 import type { BoothRoom } from "../../types/booth";
 import { leaveLabelOf } from "../../utils/words/boothWords";
+import {
+  KEPT_OFF_WORDS,
+  visibilityWordsOf,
+} from "../../utils/words/visibilityWords";
 import RemoveCutDialog from "../strips/RemoveCutDialog";
 import LeaveBoothDialog from "./LeaveBoothDialog";
 import ReconnectingBanner from "./ReconnectingBanner";
@@ -56,12 +61,17 @@ export default function StripLabView({
       >
         <ReconnectingBanner />
         <StripPreviews content={{ ...booth, stickers: stickers.value }} />
-        <VisibilityChoice
-          visibility={visibility.value}
-          pending={visibility.isPending}
-          onChoose={visibility.choose}
-          disabled={!online}
-        />
+        {booth.party?.isDeleted ? (
+          <Banner tone="info" message={KEPT_OFF_WORDS.deleted} />
+        ) : (
+          <VisibilityChoice
+            words={visibilityWordsOf(booth)}
+            visibility={visibility.value}
+            pending={visibility.isPending}
+            onChoose={visibility.choose}
+            disabled={!online}
+          />
+        )}
         {isHost && (
           <StickerPicker
             stickers={stickers.value}

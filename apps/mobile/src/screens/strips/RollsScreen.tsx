@@ -1,3 +1,4 @@
+import type { Strip } from "@booth/protocol";
 import { View } from "react-native";
 import Button from "../../components/Button";
 import EmptyState from "../../components/EmptyState";
@@ -14,12 +15,19 @@ import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useRolls } from "../../hooks/strips/useStripList";
 import type { TabScreenProps } from "../../navigation/types";
 import { namesOf } from "../../utils/words/stripWords";
+import { visibilityWordsOf } from "../../utils/words/visibilityWords";
 import KeepRollsNotice from "../KeepRollsNotice";
 
-const PILLS = {
-  shown: { label: "Shown", icon: "earth-outline", tone: "success" },
-  private: { label: "Private", icon: "lock-closed-outline" },
-} as const;
+function VisibilityPill({ strip }: { strip: Strip }) {
+  const { pill, icon } = visibilityWordsOf(strip)[strip.visibility];
+  return (
+    <Pill
+      label={pill}
+      icon={icon}
+      tone={strip.visibility === "shown" ? "success" : "neutral"}
+    />
+  );
+}
 
 export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
   const { list, unfinished } = useRolls();
@@ -91,7 +99,7 @@ export default function RollsScreen({ navigation }: TabScreenProps<"Rolls">) {
             title={strip.title}
             shotOn={strip.shotOn}
             names={namesOf(strip.members)}
-            pill={<Pill {...PILLS[strip.visibility]} />}
+            pill={<VisibilityPill strip={strip} />}
             onPress={() =>
               navigation.navigate("StripDetail", { stripId: strip.id })
             }

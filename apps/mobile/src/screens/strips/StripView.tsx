@@ -22,6 +22,7 @@ import VisibilityToggle from "../../components/Strip/VisibilityToggle";
 import { useOnline } from "../../hooks/useOnline";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { useServerTime } from "../../hooks/booth/useServerTime";
+import { useIsLocalHttps } from "../../hooks/account/useSite";
 import { useSession } from "../../hooks/account/useSession";
 import {
   useStripVisibility,
@@ -29,7 +30,12 @@ import {
 } from "../../hooks/strips/useStrip";
 import { shootDay } from "../../utils/words/shootDay";
 import { flawsOf } from "../../utils/words/stripWords";
+import {
+  KEPT_OFF_WORDS,
+  visibilityWordsOf,
+} from "../../utils/words/visibilityWords";
 import KeepRollsNotice from "../KeepRollsNotice";
+import AnotherStrip from "../party/AnotherStrip";
 import ExportButtons from "./ExportButtons";
 import PersonSheet from "./PersonSheet";
 import StripMenu from "./StripMenu";
@@ -37,8 +43,10 @@ import StripMenu from "./StripMenu";
 /** For this long after a strip is made, its four are likely to be around still. */
 const FRESH_MS = 30 * 60_000;
 /** What shares the first screenful with the picture: the header, footer and formats, a button, a banner. */
-const HEIGHTS = { bars: 214, button: 60, banner: 84 };
+const HEIGHTS = { bars: 214, button: 60, banner: 84, partySeats: 36 };
 const MIN_STAGE_HEIGHT = 200;
+const SAVE_NOW =
+  "Save it now. This booth is only on this Wi-Fi, so you can't come back from home.";
 
 interface StripViewProps {
   strip: Strip;
@@ -61,12 +69,20 @@ export default function StripView({ strip, onBack }: StripViewProps) {
   const offersAgain = isMember && isFresh && people.length === SEAT_COUNT;
   const day = shootDay(strip.shotOn);
   const flaws = isMember ? flawsOf(strip) : [];
+  const mustSave = useIsLocalHttps() && isMember;
+  const warnings = mustSave ? [SAVE_NOW, ...flaws] : flaws;
+  const party = isMember ? strip.party : null;
 
   const { top, bottom } = useSafeAreaInsets();
-  const banners = flaws.length + Number(!online);
+  const banners = warnings.length + Number(!online);
   // With no button, the same room shows the top of the next row, so that the page is seen to scroll.
   const taken =
-    top + bottom + HEIGHTS.bars + HEIGHTS.button + banners * HEIGHTS.banner;
+    top +
+    bottom +
+    HEIGHTS.bars +
+    HEIGHTS.button +
+    banners * HEIGHTS.banner +
+    (party ? HEIGHTS.partySeats : 0);
   const stageHeight = Math.max(
     MIN_STAGE_HEIGHT,
     useWindowDimensions().height - taken,
@@ -97,7 +113,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
       footer={<ExportButtons strip={strip} format={format} />}
     >
       {!online && <OfflineBanner />}
-      {flaws.map((message) => (
+      {warnings.map((message) => (
         <Banner key={message} message={message} />
       ))}
       <View className={banners > 0 ? "" : "-mt-4"}>
@@ -108,6 +124,9 @@ export default function StripView({ strip, onBack }: StripViewProps) {
           onChooseFormat={setFormat}
         />
       </View>
+      {party && party.keptOff !== "deleted" && (
+        <AnotherStrip partyId={party.id} />
+      )}
       {offersAgain && (
         <Button
           label="Same four again"
@@ -118,9 +137,14 @@ export default function StripView({ strip, onBack }: StripViewProps) {
           onPress={() => void takeSeat({ type: "again", stripId: strip.id })}
         />
       )}
-      <KeepRollsNotice />
-      {isMember && (
+      {/* An account would be out of reach from home too. */}
+      {!mustSave && <KeepRollsNotice />}
+      {party?.keptOff && (
+        <Banner tone="info" message={KEPT_OFF_WORDS[party.keptOff]} />
+      )}
+      {isMember && !party?.keptOff && (
         <VisibilityToggle
+          words={visibilityWordsOf(strip)}
           visibility={visibility.value}
           pending={visibility.isPending}
           onChoose={visibility.choose}

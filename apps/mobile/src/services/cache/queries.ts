@@ -1,4 +1,8 @@
-import { MAX_PAGE_SIZE, type Strip } from "@booth/protocol";
+import {
+  MAX_PAGE_SIZE,
+  PARTY_SEATS_POLL_MS,
+  type Strip,
+} from "@booth/protocol";
 import type { QueryClient } from "@tanstack/query-core";
 import type { Client } from "../client";
 import { lobbyQuery } from "./lobbyQuery";
@@ -9,9 +13,12 @@ import {
   type ReadPage,
 } from "./pages";
 
+/** No event tells an organiser of a new guest. */
+const GUESTS_REFRESH_MS = 10_000;
+
 /** All that the app reads from the server, but for the session, the booth and the wallet. */
 export function createQueries(client: Client, queryClient: QueryClient) {
-  const { accounts, credentials, safety, strips } = client;
+  const { accounts, credentials, parties, safety, strips } = client;
   const mine = (...parts: string[]) => [credentials.userId, ...parts];
 
   /** `HeldStrips` keeps the rows of every such list true. */
@@ -64,6 +71,32 @@ export function createQueries(client: Client, queryClient: QueryClient) {
       staleTime: Infinity,
     }),
     archive: () => stripList("archive", strips.archive.bind(strips)),
+    parties: () => ({
+      queryKey: mine("parties"),
+      queryFn: () => parties.mine(),
+    }),
+    party: (id: string) => ({
+      queryKey: mine("party", id),
+      queryFn: () => parties.find(id),
+      refetchInterval: GUESTS_REFRESH_MS,
+    }),
+    partyGuests: (id: string) =>
+      pagedQuery(mine("party", id, "guests"), (cursor) =>
+        parties.guests(id, cursor),
+      ),
+    partyWall: (id: string) => ({
+      ...stripList(`wall ${id}`, (cursor, limit) =>
+        parties.wall(id, cursor, limit),
+      ),
+      // Other people's strips leave the device with the party's page.
+      gcTime: 0,
+    }),
+    /** The answer depends on the booth that I sit in. */
+    partySeats: (id: string, myBoothId: string) => ({
+      queryKey: mine("partySeats", id, myBoothId),
+      queryFn: () => parties.seats(id),
+      refetchInterval: PARTY_SEATS_POLL_MS,
+    }),
     unfinishedRolls: () =>
       pagedQuery(mine("unfinishedRolls"), (cursor) =>
         strips.unfinishedRolls(cursor),

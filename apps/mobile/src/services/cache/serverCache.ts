@@ -82,6 +82,21 @@ export class ServerCache {
     return this.queryClient.invalidateQueries({ predicate });
   }
 
+  /** All that its organiser sees of a party. */
+  async refreshParty(id: string): Promise<void> {
+    const { queries } = this;
+    const openStrips = { queryKey: [this.userId, "strip"] };
+    const changed = [
+      queries.parties(),
+      queries.party(id),
+      queries.partyWall(id),
+      openStrips,
+    ];
+    await Promise.all(
+      changed.map(({ queryKey }) => this.refresh({ queryKey })),
+    );
+  }
+
   private follow({ realtime, strips }: Client): void {
     const { queries, queryClient } = this;
     const restart = (kind: "strip" | "strips") =>
@@ -94,6 +109,10 @@ export class ServerCache {
       (isConnected) => void (isConnected && this.refresh()),
     );
     realtime.on("strips:changed", () => void this.refresh());
+    realtime.on(
+      "party:changed",
+      ({ partyId }) => void this.refreshParty(partyId),
+    );
     realtime.on("booth:closed", ({ booth }) => {
       void this.refresh(queries.unfinishedRolls());
       if (booth.endReason === "archived") void this.refresh(queries.rolls());

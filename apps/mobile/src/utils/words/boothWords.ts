@@ -12,6 +12,7 @@ const ENDING_WORDS: Partial<Record<EndReason, string>> = {
   expired: `The booth closed because it didn't fill in ${WAITING_LIMIT_MS / 60_000} minutes.`,
   host_left: "The host closed the booth.",
   emptied: "The booth closed because everyone had left.",
+  party_barred: "The organiser has barred you from the party.",
   removed: "The host removed you from the booth.",
   away: `You were away for over ${AWAY_LIMIT_MS / 1000} seconds, so your seat was freed.`,
   stalled: "Your cut wasn't locked in time, so your seat was freed.",
@@ -37,12 +38,14 @@ export function roomNewsWordsOf(
   const { gone, hasStopped, hasNewHost, hasNewCode } = news;
   const host = booth.seats.find(({ person }) => person.id === booth.hostId);
   return [
+    news.hasMoved &&
+      "You are in another booth of the party now, with its own code.",
     gone.length > 0 && goneWordsOf(news),
     hasNewHost &&
       (isHost
         ? "You are the host now."
         : `${host?.person.displayName} is the host now.`),
-    hasStopped && hasPicture && "Your picture is kept.",
+    (hasStopped || news.hasMoved) && hasPicture && "Your picture is kept.",
     hasNewCode &&
       "The booth has a new code, so share it with anyone still to come.",
   ]
@@ -50,8 +53,13 @@ export function roomNewsWordsOf(
     .join(" ");
 }
 
-const closesBooth = ({ booth, mySeat }: BoothRoom) =>
-  leaveEffectOf(booth, mySeat.person.id) === "close_booth";
+/** If its host leaves, a party seats the others again together. */
+const outlastsHost = ({ party, seats }: Booth) =>
+  party !== null && seats.filter(({ person }) => !person.isPractice).length > 1;
+
+export const closesBooth = ({ booth, mySeat }: BoothRoom): boolean =>
+  leaveEffectOf(booth, mySeat.person.id) === "close_booth" &&
+  !outlastsHost(booth);
 
 export const leaveLabelOf = (room: BoothRoom): string =>
   closesBooth(room) ? "Close booth" : "Leave booth";

@@ -23,6 +23,12 @@ const MIRROR_HINTS: Partial<Record<FriendsView, string>> = {
   camera: "Your friends can see you.",
 };
 
+/** A party may seat anyone beside me. */
+const PARTY_MIRROR_HINTS: typeof MIRROR_HINTS = {
+  soon: "Whoever sits down here will see you.",
+  camera: "Whoever sits down here can see you.",
+};
+
 const VOICE_SAVE_HINTS = {
   saving: "Then you can lock your cut.",
   waiting: "It is kept, and waits for the connection.",
@@ -151,7 +157,8 @@ export default function CameraDock({ room, shoot, controls }: ShootParts) {
       camera === "live" ? "Your camera is ready" : "Starting your camera";
     if (shoot.isLiveChosen && shoot.liveLink === "blocked")
       return { title, hint: LIVE_BLOCKED };
-    const hint = MIRROR_HINTS[friendsSee(shoot)] ?? "Only you see this mirror.";
+    const hints = room.booth.party ? PARTY_MIRROR_HINTS : MIRROR_HINTS;
+    const hint = hints[friendsSee(shoot)] ?? "Only you see this mirror.";
     return { title, hint };
   }
 

@@ -6,7 +6,11 @@ import PushedHeader from "../../../components/PushedHeader";
 import Touchable from "../../../components/Touchable";
 import { useSeatNews } from "../../../hooks/booth/useSeatNews";
 import type { BoothRoom } from "../../../types/booth";
-import { leaveLabelOf, waitingStatusOf } from "../../../utils/words/boothWords";
+import {
+  closesBooth,
+  leaveLabelOf,
+  waitingStatusOf,
+} from "../../../utils/words/boothWords";
 import LeaveBoothDialog from "../LeaveBoothDialog";
 import TimeLeft from "./TimeLeft";
 
@@ -18,7 +22,7 @@ interface WaitingHeaderProps {
 }
 
 export default function WaitingHeader({ room, onBack }: WaitingHeaderProps) {
-  const { booth, isHost } = room;
+  const { booth } = room;
   const [isLeaving, setIsLeaving] = useState(false);
   const news = useSeatNews(booth);
   return (
@@ -29,7 +33,7 @@ export default function WaitingHeader({ room, onBack }: WaitingHeaderProps) {
         subtitle={
           <View className="flex-row flex-wrap justify-center gap-x-2">
             <AppText variant="caption" tone="muted">
-              {KINDS[booth.kind]}
+              {booth.party ? "Party booth" : KINDS[booth.kind]}
             </AppText>
             {booth.closesAt !== null && <TimeLeft closesAt={booth.closesAt} />}
           </View>
@@ -41,7 +45,7 @@ export default function WaitingHeader({ room, onBack }: WaitingHeaderProps) {
             className="min-h-touch justify-center pr-2"
           >
             <AppText variant="small" weight="semibold" tone="accent">
-              {isHost ? "Close" : "Leave"}
+              {closesBooth(room) ? "Close" : "Leave"}
             </AppText>
           </Touchable>
         }

@@ -1,9 +1,9 @@
-import { isLoopback, SEAT_COUNT } from "@booth/protocol";
+import { SEAT_COUNT } from "@booth/protocol";
 import { useState } from "react";
 import { View } from "react-native";
 import AppText from "../../../components/AppText";
-import Banner from "../../../components/Banner";
 import InviteCard from "../../../components/Booth/InviteCard";
+import LoopbackBanner from "../../../components/Booth/LoopbackBanner";
 import Card from "../../../components/Card";
 import IconButton from "../../../components/IconButton";
 import PoseCard from "../../../components/Shoot/PoseCard";
@@ -13,6 +13,7 @@ import { usePose } from "../../../hooks/shoot/usePose";
 import { useOnline } from "../../../hooks/useOnline";
 import type { BoothRoom } from "../../../types/booth";
 import type { ShootParts } from "../../../types/shoot";
+import PartySeating from "../../party/PartySeating";
 import PoseSheet from "./PoseSheet";
 import PracticeGuestsButton from "./PracticeGuestsButton";
 import Reactions from "./Reactions";
@@ -66,6 +67,7 @@ export default function WaitingPanel({ room }: ShootParts) {
   return (
     <View className="gap-2 pt-1">
       {!isHost && reactions}
+      <PartySeating {...room} />
       <InviteCard
         code={booth.code}
         link={link}
@@ -75,12 +77,7 @@ export default function WaitingPanel({ room }: ShootParts) {
       />
       {isHost && reactions}
       <PracticeGuestsButton {...room} />
-      {isHost && isLoopback(new URL(link).hostname) && (
-        <Banner
-          tone="info"
-          message="This invite works only on this computer. For phones on your Wi-Fi, start the server with “npm run party” or “shared-photo-booth party”."
-        />
-      )}
+      {isHost && <LoopbackBanner link={link} />}
       <PoseRow {...room} />
       <AppText variant="small" tone="muted" center>
         {missing === 1

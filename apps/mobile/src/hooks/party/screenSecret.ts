@@ -1,0 +1,1 @@
+export { screenSecret } from "../../services/device/sharing/screenLink";

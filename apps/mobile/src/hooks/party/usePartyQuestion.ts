@@ -1,0 +1,4 @@
+import { useBoothStore } from "../../stores/booth";
+
+export const usePartyQuestion = () =>
+  useBoothStore((state) => state.partyQuestion);

@@ -1,0 +1,23 @@
+import type { BoothMatch } from "@booth/protocol";
+import { client } from "../../services/appClient";
+import type { BoothRoom } from "../../types/booth";
+import { partyOffersOf } from "../../utils/partyOffers";
+import { takeSeat } from "../booth/useSeatTaking";
+import { useTask } from "../useTask";
+import { usePartySeats } from "./usePartySeats";
+
+const { booths } = client;
+
+/** The host keeps the booth. Anyone else leaves it for a new one. */
+const takeOwnBooth = ({ booth: { party }, isHost }: BoothRoom) =>
+  party && !isHost
+    ? takeSeat({ type: "join", to: { partyId: party.id }, ownBooth: true })
+    : booths.setDealing(false);
+
+/** The ways to fill my waiting booth. */
+export const usePartySeating = (room: BoothRoom) => ({
+  offers: partyOffersOf(room, usePartySeats(room.booth.party?.id)),
+  owning: useTask(() => takeOwnBooth(room)),
+  asking: useTask(() => booths.setDealing(true)),
+  combining: useTask((match: BoothMatch) => booths.combine(match)),
+});
