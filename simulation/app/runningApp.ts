@@ -1,4 +1,5 @@
 import type { Account, Ending, Offer, Session } from "@booth/protocol";
+import type { ServerCache } from "../../apps/mobile/src/services/cache/serverCache";
 import type { Client } from "../../apps/mobile/src/services/client";
 import type { ShootSession } from "../../apps/mobile/src/services/shoot/shootSession";
 import type {
@@ -19,6 +20,7 @@ import type {
  * lead to React Native's, which clash with Node's.
  */
 export interface RunningApp {
+  cache: ServerCache;
   client: Client;
   shootSession: ShootSession<never>;
   useBoothStore: {

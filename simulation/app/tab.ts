@@ -1,5 +1,9 @@
 import type { Duplex } from "node:stream";
-import { hasLiveFrames } from "@booth/protocol";
+import { hasLiveFrames, type Strip } from "@booth/protocol";
+import {
+  itemsOf,
+  type Pages,
+} from "../../apps/mobile/src/services/cache/pages";
 import type { BoothRoom } from "../../apps/mobile/src/types/booth";
 import type { Shoot, ShootParts } from "../../apps/mobile/src/types/shoot";
 import { controlsOf } from "../../apps/mobile/src/utils/shootControls";
@@ -88,6 +92,14 @@ export class Tab {
       this.timers.working > 0 ||
       Date.now() <= this.person.link.troubledUntil ||
       (this.userId !== null && !this.app.client.realtime.isConnected)
+    );
+  }
+
+  /** The rows that this list would show. */
+  listed(list: "rolls" | "archive"): Strip[] {
+    const { queries, queryClient } = this.app.cache;
+    return itemsOf(
+      queryClient.getQueryData<Pages<Strip>>(queries[list]().queryKey),
     );
   }
 

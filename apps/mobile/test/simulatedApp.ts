@@ -1,6 +1,6 @@
 // The app without its views, which each tab of the simulation loads.
 import "../src/wiring";
-import "../src/stores/cache";
+import { cache } from "../src/stores/cache";
 import type { RunningApp } from "../../../simulation/app/runningApp";
 import { takeSeat } from "../src/hooks/booth/useSeatTaking";
 import { client } from "../src/services/appClient";
@@ -13,6 +13,7 @@ import { sendErrorsTo } from "../src/utils/reportError";
 import { presentToastsWith, showError } from "../src/utils/toast";
 
 export const app: RunningApp = {
+  cache,
   client,
   shootSession,
   useBoothStore,
