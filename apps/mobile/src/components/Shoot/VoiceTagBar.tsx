@@ -63,7 +63,7 @@ function mainActionOf(props: VoiceTagBarProps): MainAction {
   return {
     label: "Add voice tag",
     icon: isDenied ? "mic-off-outline" : "mic-outline",
-    note: isDenied ? "Microphone is off" : "Up to 10 s",
+    note: isDenied ? "Microphone is off" : undefined,
     disabled: isDenied || isOffline,
     onPress: onRecord,
   };
@@ -84,11 +84,10 @@ export default function VoiceTagBar(props: VoiceTagBarProps) {
     >
       <Touchable
         aria-label={label}
-        accessibilityHint={note}
         aria-busy={!icon}
         disabled={disabled}
         onPress={() => onPress?.()}
-        className={`min-h-touch shrink flex-row items-center gap-1.5 rounded-full pl-3 ${hasTag ? "pr-1" : "pr-4"}`}
+        className={`min-h-touch shrink flex-row items-center gap-1.5 rounded-full pl-3 ${note ? "pr-2" : "pr-4"}`}
       >
         {icon ? (
           <Icon
@@ -99,21 +98,24 @@ export default function VoiceTagBar(props: VoiceTagBarProps) {
         ) : (
           <Spinner tone="white" />
         )}
-        <View className="shrink">
-          <AppText variant="caption" weight="semibold" tone={tone}>
-            {shortLabel ?? label}
-          </AppText>
-          {note && (
-            <AppText
-              variant="caption"
-              tone={disabled ? "fieldLine" : "line"}
-              weight="regular"
-            >
-              {note}
-            </AppText>
-          )}
-        </View>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          tone={tone}
+          className="shrink"
+        >
+          {shortLabel ?? label}
+        </AppText>
       </Touchable>
+      {note && (
+        <AppText
+          variant="caption"
+          tone={disabled ? "fieldLine" : "line"}
+          className={hasTag ? "" : "max-w-20 pr-2"}
+        >
+          {note}
+        </AppText>
+      )}
       {isRecording && (
         <>
           <LevelMeter level={state.level} />
