@@ -14,7 +14,7 @@ const PRIVACY = [
     heading: "Who sees it",
     paragraphs: [
       "People in your booth see your name, portrait and locked cut, and hear your voice tag. While a Lobby booth waits, everyone signed in sees its host, and can take a seat.",
-      "In a Private booth you can press “Show me live”. Small, silent pictures from your camera, and then your shot, go through the server to whoever sits in that booth, also to friends who sit down later. They stop when you press “Hide me”, leave the booth or switch to another app. Neither the server nor the app stores them.",
+      "In a Private booth you can press “Show me live”. Small, silent pictures from your camera, and then your shot, go through the server to whoever sits in that booth, also to friends who sit down later. Pressed after a shot, it shows that shot to those who were there for it. The pictures stop when you press “Hide me”, leave the booth or switch to another app. Neither the server nor the app stores them.",
       "Live pictures show your room, even in a booth with a backdrop. A cut that you lock with a backdrop does not.",
       "A private strip is for its members only. Any member can show it in the Archive, where everyone signed in can see it with its members' names, portraits and voice tags. Whoever can see a strip can save a copy, and a copy can't be called back.",
       "At a party you may be seated with guests whom you don't know. They see what anyone in your booth sees, live pictures too if you press “Show me live”. The party's organiser sees your name, your portrait and when you came.",

@@ -70,15 +70,13 @@ function HostChoices({
 export default function LookRow(parts: LookRowProps) {
   const { booth, isHost } = parts.room;
   const { lookId, title } = booth;
+  const isTall = useIsTallWindow();
   const isHeld = parts.controls.changeStyle && isAnyoneLocked(booth);
   const isLookNamed =
     isHeld || (!parts.controls.changeStyle && lookId !== DEFAULT_LOOK_ID);
   // On a short screen the cover needs that line more than the host does, who wrote the title.
   const isCrowded =
-    !useIsTallWindow() &&
-    parts.controls.changeStyle &&
-    !isHeld &&
-    parts.shoot.backdrop;
+    !isTall && parts.controls.changeStyle && !isHeld && parts.shoot.backdrop;
   // The marks around the title keep one in a right-to-left script from turning the line.
   const words = [
     isLookNamed && `${LOOKS[lookId].name} look`,
@@ -94,7 +92,7 @@ export default function LookRow(parts: LookRowProps) {
           tone={booth.state === "shooting" ? "line" : "muted"}
           center
           aria-live="polite"
-          className={isLookNamed ? "pt-1" : ""}
+          className={isTall && !isLookNamed ? "pt-3" : "pt-1"}
         >
           {words.join(" · ")}
         </AppText>

@@ -56,7 +56,7 @@ export default function ShootControls(parts: ShootParts) {
         {stage === "review" && (
           <View className="flex-row flex-wrap items-center justify-center gap-x-2">
             {showsTakes && (
-              <View className="min-w-24 flex-1">
+              <View className="min-w-20 flex-1">
                 <TakeRow
                   takes={pictures}
                   chosenId={picture?.id}

@@ -61,12 +61,10 @@ function PoseRow({ booth, mySeat, isHost }: BoothRoom) {
 /** What lies under the cover while the booth waits. */
 export default function WaitingPanel({ room }: ShootParts) {
   const { booth, isHost } = room;
-  const reactions = booth.seats.length > 1 && <Reactions />;
   const { link, shareInvite, copyCode } = useInviteSharing(booth.code);
   const missing = SEAT_COUNT - booth.seats.length;
   return (
-    <View className="gap-2 pt-1">
-      {!isHost && reactions}
+    <View className="gap-2 pt-2">
       <PartySeating {...room} />
       <InviteCard
         code={booth.code}
@@ -75,7 +73,7 @@ export default function WaitingPanel({ room }: ShootParts) {
         onShare={() => void shareInvite()}
         onCopy={() => void copyCode()}
       />
-      {isHost && reactions}
+      {booth.seats.length > 1 && <Reactions />}
       <PracticeGuestsButton {...room} />
       {isHost && <LoopbackBanner link={link} />}
       <PoseRow {...room} />
