@@ -184,15 +184,15 @@ test("a freed seat keeps its picture for that booth, and for no other", async ()
 
 test("a draft is dropped when its guest is removed, and when the roll reaches Strip Lab", async () => {
   const { server } = context;
-  const { phones, booth } = await shootingBooth(server);
+  const { phones } = await shootingBooth(server);
   const [ada, ben, cleo, dev] = phones;
   for (const phone of [ada, dev])
     phone.cuts.setPicture(await photo(), "camera");
-  await ada.booths.removeGuest(dev.userId);
+  const { code } = await ada.booths.removeGuest(dev.userId);
   await expect.poll(() => dev.cuts.draft).toBeNull();
 
   const eve = await server.phone("Eve");
-  await eve.booths.join({ code: booth.code });
+  await eve.booths.join({ code });
   for (const phone of [ben, cleo, eve]) await lockCut(phone);
   expect((await ada.cuts.lock()).state).toBe("lab");
   expect(ada.cuts.draft).toBeNull();

@@ -17,9 +17,12 @@ export interface MediaFile {
 /** Files in the media store. Whoever calls has checked access. */
 export class MediaService {
   /** By the cut's key. An upload leaves its own here; any other is made when it is first fetched. */
-  readonly previews = new LRUCache<string, Preview>({
+  readonly previews = new LRUCache<string, Preview, { crop: Focus | null }>({
     maxSize: PREVIEW_CACHE_BYTES,
     sizeCalculation: ({ bytes }) => bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (key, _stale, { context }) =>
+      previewOf((await this.read(key)).bytes, context.crop),
   });
 
   constructor(
@@ -56,11 +59,11 @@ export class MediaService {
   }
 
   async preview(key: string, crop: Focus | null): Promise<MediaFile> {
-    let preview = this.previews.get(key);
-    if (!preview || !isDeepStrictEqual(preview.crop, crop)) {
-      preview = await previewOf((await this.read(key)).bytes, crop);
-      this.previews.set(key, preview);
-    }
+    // Those who ask at once share one making. A cut that is locked again can have another crop.
+    const make = (forceRefresh: boolean) =>
+      this.previews.forceFetch(key, { context: { crop }, forceRefresh });
+    let preview = await make(false);
+    while (!isDeepStrictEqual(preview.crop, crop)) preview = await make(true);
     return { bytes: preview.bytes, contentType: contentTypeOf(key) };
   }
 
