@@ -144,6 +144,16 @@ test("the screen needs no sign-in, holds only what it shows, outlasts an outage 
   await tv.sees("3 seats free");
   await expect.poll(shownAndHeld).toEqual([5, 5]);
 
+  // An upgraded server's answer, which this page can't read.
+  const reloaded = page.waitForEvent("load");
+  await page.route("**/api/screen", (route) => route.fulfill({ json: {} }), {
+    times: 1,
+  });
+  await reloaded;
+  await tv.sees("3 seats free");
+  for (const offence of stage.offences.splice(0))
+    expect(offence).toContain("Unreadable answer");
+
   await organiser.parties.revokeScreens(partyId);
   await tv.sees("This link no longer works.");
   await expect.poll(shownAndHeld).toEqual([0, 0]);

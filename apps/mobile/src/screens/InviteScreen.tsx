@@ -21,7 +21,8 @@ const SHUT = {
   },
   ended: {
     title: "This booth has ended",
-    message: "Ask your friend for a new code.",
+    message:
+      "Ask your friend for a new code. If you were in it, sign in to see your strip.",
   },
   replaced: {
     title: "This booth has a new code",

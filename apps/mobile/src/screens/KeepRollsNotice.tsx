@@ -11,7 +11,7 @@ export default function KeepRollsNotice({ className }: { className?: string }) {
     <Banner
       tone="info"
       icon="film-outline"
-      message="Only this device can open your strips."
+      message="You can reach your rolls only on this device."
       action={{
         label: "Keep your rolls",
         onPress: () => navigation.navigate("KeepRolls"),

@@ -80,7 +80,7 @@ export default function OpenBoothSheet({
           label="Private"
           description={
             allowsLiveFrames
-              ? "Only friends with the code. Only here can you see each other live."
+              ? "Only friends with the code. You can see each other live."
               : "Only friends with the code."
           }
           icon="lock-closed-outline"

@@ -12,7 +12,7 @@ export default function AnotherStrip({ partyId }: { partyId: string }) {
   const dealing = useSeatTaking();
   const owning = useSeatTaking();
   const isOffline = !useOnline();
-  if (seats?.hasEnded) return null;
+  if (!seats || seats.hasEnded) return null;
   const request = { type: "join", to: { partyId } } as const;
   return (
     <View className="-mb-2">
@@ -30,7 +30,7 @@ export default function AnotherStrip({ partyId }: { partyId: string }) {
           tone="muted"
           className="flex-1"
         >
-          {seats && seatsFreeWords(seats.seatsFree)}
+          {seatsFreeWords(seats.seatsFree)}
         </AppText>
         <Button
           label="Our own booth"

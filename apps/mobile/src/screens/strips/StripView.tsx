@@ -43,10 +43,10 @@ import StripMenu from "./StripMenu";
 /** For this long after a strip is made, its four are likely to be around still. */
 const FRESH_MS = 30 * 60_000;
 /** What shares the first screenful with the picture: the header, footer and formats, a button, a banner. */
-const HEIGHTS = { bars: 214, button: 60, banner: 84, partySeats: 36 };
+const HEIGHTS = { bars: 214, button: 60, banner: 84, partySeats: 48 };
 const MIN_STAGE_HEIGHT = 200;
 const SAVE_NOW =
-  "Save it now. This booth is only on this Wi-Fi, so you can't come back from home.";
+  "Save it now. You can't come back for it once you leave this Wi-Fi.";
 
 interface StripViewProps {
   strip: Strip;

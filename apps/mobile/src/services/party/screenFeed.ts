@@ -27,13 +27,14 @@ export class ScreenFeed {
   /** The same object until something differs. */
   state: ScreenState = { status: "loading", screen: null };
   readonly changed = new Signal<[ScreenState]>();
+  readonly answers = new Answers();
   private readonly http: Http;
 
   constructor(baseUrl: string, secret: string) {
     const credentials = new Credentials();
     // A damaged link may hold what no header can.
     credentials.token = encodeURIComponent(secret);
-    this.http = new Http(baseUrl, credentials, new Answers());
+    this.http = new Http(baseUrl, credentials, this.answers);
   }
 
   /** Returns how to stop. */

@@ -62,10 +62,12 @@ function PoseRow({ booth, mySeat, isHost }: BoothRoom) {
 export default function WaitingPanel({ room }: ShootParts) {
   const { booth, isHost } = room;
   const { link, shareInvite, copyCode } = useInviteSharing(booth.code);
+  // A party fills such a booth, so its own code matters less.
+  const isDealt = booth.party?.isDealt;
   const missing = SEAT_COUNT - booth.seats.length;
   return (
     <View className="gap-2 pt-2">
-      <PartySeating {...room} />
+      {isDealt && <PartySeating {...room} />}
       <InviteCard
         code={booth.code}
         link={link}

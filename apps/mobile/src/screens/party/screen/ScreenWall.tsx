@@ -13,7 +13,8 @@ function Print({ pictures, path }: { pictures: ScreenPictures; path: string }) {
   const uri = useScreenPicture(pictures, path);
   if (!uri) return null;
   return (
-    <View className="flex-1 web:motion-safe:animate-drop">
+    // The edge keeps a dark frame apart from the page.
+    <View className="flex-1 border border-white/30 web:motion-safe:animate-drop">
       <Image
         source={{ uri }}
         aria-label="Print strip"
