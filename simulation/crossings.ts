@@ -13,6 +13,7 @@ const SITUATIONS: Record<string, (tab: Tab) => unknown> = {
   locked: ({ room }) => room?.booth.state !== "lab" && room?.mySeat.cut,
   lab: ({ room }) => room?.booth.state === "lab",
   live: ({ shoot }) => shoot.isLiveChosen,
+  party: ({ room }) => room?.booth.party,
   "name only": ({ isNameOnly }) => isNameOnly,
 };
 

@@ -24,7 +24,7 @@ export const onScreen = (
 ): Actions =>
   forEveryone((tab, world) => {
     const isCovered =
-      tab.store.conflict || [...tab.pending].some(({ isModal }) => isModal);
+      tab.isAsked || [...tab.pending].some(({ isModal }) => isModal);
     return tab.isInForeground && !isCovered ? offersTo(tab, world) : [];
   });
 

@@ -22,6 +22,9 @@ export interface Offer {
   crossing?: string;
   target?: Person;
   code?: string;
+  stripId?: string;
+  /** It is pressed beside the words that say that a party's strips start as shown. */
+  showsPartyNotice?: boolean;
   /** Absent for what happens to everyone. */
   tab?: Tab;
   run: () => unknown;
@@ -70,6 +73,15 @@ export type Watcher = {
 
 /** The default export of each file in checks/. It calls `world.broke`. */
 export type Check = (world: World) => Watcher;
+
+/** A party as its organiser has set it up. Everyone can read its code from a table card. */
+export interface HostedParty {
+  id: string;
+  title: string;
+  organiserId: string;
+  code: string;
+  screenSecret: string;
+}
 
 export interface Fault {
   promise: "Seen" | "Kept out" | "Kept" | "True" | "Free";

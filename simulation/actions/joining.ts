@@ -29,13 +29,21 @@ export default onScreen((tab, { history }) => {
     isModal: true,
     run: () => app.takeSeat(request),
   });
+  // The invite's page says what a party does with strips.
+  const isAtParty = (code: string) =>
+    booths.some((booth) => booth.code === code && booth.party);
   const byCode = (code: string) => ({
     code,
+    showsPartyNotice: !userId && isAtParty(code),
     isModal: true,
     run: () =>
       userId
         ? app.takeSeat({ type: "join", to: { code } })
-        : app.sitDown(code, person.newName()),
+        : app.sitDown(
+            code,
+            person.newName(),
+            isAtParty(code) ? "sitDown" : undefined,
+          ),
   });
 
   return [

@@ -23,7 +23,7 @@ export default onScreen(({ app, room, showsRoom, isOnline, pending }) => {
     room.booth.visibilityDraft === "shown"
       ? { name: "Keep Private", weight: 3, run: () => booths.choose("private") }
       : {
-          name: "Show in Archive",
+          name: room.booth.party ? "Show at the party" : "Show in Archive",
           weight: 4,
           run: () => booths.choose("shown"),
         },

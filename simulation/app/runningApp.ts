@@ -9,6 +9,10 @@ import type {
   SeatChoice,
   SeatRequest,
 } from "../../apps/mobile/src/types/booth";
+import type {
+  PartyChoice,
+  PartyQuestion,
+} from "../../apps/mobile/src/types/party";
 import type { sendErrorsTo } from "../../apps/mobile/src/utils/reportError";
 import type {
   presentToastsWith,
@@ -30,6 +34,7 @@ export interface RunningApp {
       ending: Ending | null;
       news: RoomNews | null;
       conflict: { choose: (choice: SeatChoice) => void } | null;
+      partyQuestion: PartyQuestion | null;
       destination: Destination | null;
     };
     setState(change: { destination: null }): void;
@@ -38,7 +43,7 @@ export interface RunningApp {
   useSessionStore: { getState(): { stage: string; account: Account | null } };
   goTo: (destination: Destination) => void;
   takeSeat: (request: SeatRequest) => Promise<void>;
-  sitDown: (code: string, name: string) => Promise<void>;
+  sitDown: (code: string, name: string, choice?: PartyChoice) => Promise<void>;
   signIn: (session: Session) => Promise<void>;
   signOut: () => Promise<void>;
   sendErrorsTo: typeof sendErrorsTo;

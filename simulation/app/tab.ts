@@ -85,10 +85,15 @@ export class Tab {
     return { room, shoot, controls: controlsOf(room, shoot, around) };
   }
 
+  /** A press waits for the answer to a question. */
+  get isAsked(): boolean {
+    return (this.store.conflict ?? this.store.partyQuestion) !== null;
+  }
+
   /** Something is under way that will end by itself. */
   get isBusy(): boolean {
     return (
-      this.pending.size > (this.store.conflict ? 1 : 0) ||
+      this.pending.size > (this.isAsked ? 1 : 0) ||
       this.timers.working > 0 ||
       Date.now() <= this.person.link.troubledUntil ||
       (this.userId !== null && !this.app.client.realtime.isConnected)

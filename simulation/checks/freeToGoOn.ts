@@ -19,10 +19,10 @@ const check: Check = (world) => {
     },
 
     calm() {
-      for (const { person, pending, store } of world.tabs) {
+      for (const { person, pending, isAsked } of world.tabs) {
         const hanging = [...pending].find(
           ({ at, code, isModal }) =>
-            Date.now() - at > 170_000 && !(store.conflict && (code ?? isModal)),
+            Date.now() - at > 170_000 && !(isAsked && (code ?? isModal)),
         );
         if (hanging)
           world.broke(

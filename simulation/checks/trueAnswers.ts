@@ -1,4 +1,4 @@
-import { isRefusal } from "@booth/protocol";
+import { isRefusal, type Booth } from "@booth/protocol";
 import { costOfLeaving } from "../../apps/mobile/src/utils/words/boothWords";
 import type { Tab } from "../app/tab";
 import type { Check, Press } from "../types";
@@ -10,6 +10,27 @@ const check: Check = (world) => {
   /** When each wish to show a strip was known to have arrived. */
   const showings = new Map<Press, number>();
   const unansweredMoves = new Map<Tab, number>();
+
+  /** A party seats those who were present again, but none beside a block. */
+  function hasUnseatedOthers(closed: Booth): boolean {
+    if (!closed.party) return peopleIn(closed).length > 1;
+    const next = history.booths
+      .flatMap(({ id }) => history.between(id, 0))
+      .find(({ party }) => party?.formerIds.at(-1) === closed.id);
+    return peopleIn(
+      history
+        .between(closed.id, 0)
+        .findLast(({ state }) => state !== "closed") ?? closed,
+    ).some(
+      ({ person: { id }, awaySince }) =>
+        id !== closed.hostId &&
+        awaySince === null &&
+        !next?.seats.some(
+          ({ person }) =>
+            person.id === id || world.relations.isBlockBetween(person.id, id),
+        ),
+    );
+  }
 
   function checkLeaving({ name, room, userId, tab, at }: Press): void {
     const booth = room && history.now(room.booth.id);
@@ -29,7 +50,7 @@ const check: Check = (world) => {
       name === "Leave booth" &&
       booth.endReason === "host_left" &&
       booth.hostId === userId &&
-      peopleIn(booth).length > 1
+      hasUnseatedOthers(booth)
     )
       broke("Leave booth does not close it for the others unsaid");
     if (

@@ -1,6 +1,14 @@
 import type { Booth } from "@booth/protocol";
 import type { Tab } from "../app/tab";
-import type { Check, Events, Fault, Offer, Press, Watcher } from "../types";
+import type {
+  Check,
+  Events,
+  Fault,
+  HostedParty,
+  Offer,
+  Press,
+  Watcher,
+} from "../types";
 import { History } from "./history";
 import { Marks } from "./marks";
 import { Person } from "./person";
@@ -32,6 +40,7 @@ export class World {
   readonly marks = new Marks();
   readonly relations = new Relations();
   readonly people: Person[] = [];
+  readonly parties: HostedParty[] = [];
   /** The first breach of each rule. */
   readonly faults: Fault[] = [];
   /** The token of an account that never sits down. */
