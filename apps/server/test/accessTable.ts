@@ -10,7 +10,8 @@ import { renderStrip } from "./stripFactories";
 
 // `atParty` gives it for a party's organiser, its screen's link, a guest of that party and a guest of
 // another, on a booth or shown strip of the party that none of them is in. Without it, the screen's
-// link must fare as a signed-out person does, and the other three as the stranger.
+// link must fare as a signed-out person does, and the other three as the stranger, in a scene that
+// the row shares with others.
 
 const OK = "ok";
 const ALL = (outcome) => Array(5).fill(outcome);
@@ -182,6 +183,7 @@ export const ROUTES = {
 
   "GET /api/wallet": { outcomes: SIGNED_IN },
   "POST /api/wallet/receipts": {
+    atParty: [OK, "unauthorized", OK, OK],
     outcomes: registered(SIGNED_IN),
     send: () => ({
       body: { store: TEST_STORE, packId: "emulsion_50", proof: randomUUID() },

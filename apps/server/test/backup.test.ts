@@ -18,6 +18,7 @@ import {
   shootingBooth,
   uploadPicture,
 } from "./factories";
+import { hostParty, screenSecretOf } from "./partyFactories";
 import type { TestUser } from "./harness";
 import { createFolderPlace } from "./place";
 import { signIn, signUp } from "./signUp";
@@ -80,11 +81,13 @@ test("a backup made beside the server restores people, strips, wallets and a boo
   expect((await confirmStrip(back[0])).id).toBe(shooting.booth.id);
 });
 
-test("a restore revives no account's session or reset link, and keeps a name-only guest's session", async () => {
+test("a restore revives no account's session, reset link or screen link, and keeps a name-only guest's session", async () => {
   const { server } = context;
   const { dev, strip } = await stripWithNameOnly(server);
   const ann = await signUp(server, "ann@example.test");
   await server.operate("reset-password", "ann@example.test");
+  const { organiser, partyId, code } = await hostParty(server);
+  const screenSecret = await screenSecretOf(organiser, partyId);
   const folder = await newFolder();
   await server.operate("backup", folder);
 
@@ -97,6 +100,8 @@ test("a restore revives no account's session or reset link, and keeps a name-onl
     "unauthorized",
   );
   expect(await db.selectFrom("tickets").selectAll().execute()).toEqual([]);
+  await expectRefusal(services.walls.screen(screenSecret), "screen_revoked");
+  expect((await restored.client().invites.status(code)).state).toBe("open");
   expect((await signIn(restored, "ann@example.test")).account.id).toBe(
     ann.userId,
   );

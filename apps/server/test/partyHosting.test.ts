@@ -40,7 +40,7 @@ test("only the organiser need own the frame, and a repeat makes no second party"
   await expectRefusal(olga.parties.host(form, requestId), "not_owned");
   const body = {
     store: TEST_STORE,
-    packId: "emulsion_50",
+    packId: "emulsion_120",
     proof: randomUUID(),
   };
   await olga.http.call(walletApi.redeemReceipt, { body });

@@ -61,6 +61,7 @@ async function signAccountsOut(db: Db): Promise<void> {
     .where("kind", "=", "account");
   await db.deleteFrom("sessions").where("userId", "in", accounts).execute();
   await db.deleteFrom("tickets").execute();
+  await db.deleteFrom("partyScreens").execute();
 }
 
 async function requireUnused({ db, clock }: Storage): Promise<void> {
