@@ -7,10 +7,10 @@ import { notifications } from "../test/native/notifications";
 import { permissions } from "../test/native/permissions";
 import {
   fill,
+  find,
   launchApp,
   press,
   seatOf,
-  sees,
   withFriends,
 } from "../test/wholeApp";
 
@@ -25,7 +25,7 @@ test("a link starts the app and seats Ada by her name, and the booth waits while
   await fill("Display name", "Ada");
   expect(permissions.notifications.prompts).toBe(0);
   await press("Sit down");
-  await sees("Ben");
+  await find("group", /^Seat 1: Ben/);
   await press("Get camera ready");
   await seatOf(friends, "Ada", { ready: true });
 

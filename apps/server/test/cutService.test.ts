@@ -149,11 +149,11 @@ test("however many shared rounds follow, the picture that I chose stays in the r
   const { phones } = await shootingBooth(context.server);
   const [{ cuts }] = phones;
   for (const width of [100, 101, 102])
-    cuts.setPicture(await photo(width), "camera", true);
+    cuts.setPicture(await photo(width), "camera", width - 99);
   const chosen = cuts.draft.pictures[1];
   cuts.choosePicture(chosen.id);
   for (let round = 0; round < MAX_PICTURES; round += 1)
-    cuts.setPicture(await photo(200 + round), "camera", true);
+    cuts.setPicture(await photo(200 + round), "camera", round + 4);
 
   const widths = cuts.draft.pictures.map(({ width }) => width);
   expect(widths).toHaveLength(MAX_PICTURES);

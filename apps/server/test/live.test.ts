@@ -138,7 +138,7 @@ test("a guest's block ends the frames both ways at once, and only between the tw
   expect([ben.sees(cleo), cleo.sees(ben)]).toEqual([null, null]);
 });
 
-test("at the shutter a live cell freezes on its shot, a hidden one shows nothing, and a library photo is never sent", async () => {
+test("at the shutter a live cell freezes on its shot, a hidden one waits to be shown, and a library photo is never sent", async () => {
   const { server, seats, code } = await threeLive();
   const [ada, ben] = seats;
   const dan = goLive(await server.phone("Dan"), ada.jpeg);
@@ -147,9 +147,10 @@ test("at the shutter a live cell freezes on its shot, a hidden one shows nothing
     .poll(() => ben.live.tiles.of(ada.userId), { timeout: 30_000 })
     .toEqual({ jpeg: await drawFrame("gold"), isStill: true, isStale: false });
   await expect.poll(() => dan.shoot.snapshot.stage).toBe("review");
-  dan.live.show();
   await sleep(A_WHILE_MS);
   expect([boothOf(ada).seats[0].cut, ada.sees(dan)]).toEqual([null, null]);
+  dan.live.show();
+  await expect.poll(() => ada.live.tiles.of(dan.userId)?.isStill).toBe(true);
 
   for (const isInForeground of [false, true])
     dan.shoot.setInForeground(isInForeground);

@@ -105,14 +105,14 @@ export function createRouter(
         const isLocal = isLocalRequest(request.raw);
         // Fastify has parsed each part with the endpoint's own shapes.
         const call = {
+          ...secretsOf(request),
           params,
           query,
           body,
-          caller: caller && { ...caller, address },
+          caller: (caller && { ...caller, address }) as Call<E>["caller"],
           address,
           isLocal,
           reply,
-          ...secretsOf(request),
           get gone() {
             return hangUpOf(reply);
           },

@@ -11,7 +11,7 @@ import type { Client } from "../client";
 import { ownerOf, type MediaService } from "../strips/mediaService";
 import { HeldStrips } from "./heldStrips";
 import { withFirstPage } from "./lobbyQuery";
-import { itemsOf, type PagedQuery, type Pages } from "./pages";
+import type { PagedQuery, Pages } from "./pages";
 import { persist, restoreLists, type CacheStorage } from "./persistence";
 import { createQueries, type Queries } from "./queries";
 

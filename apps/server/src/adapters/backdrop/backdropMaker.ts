@@ -73,7 +73,7 @@ export class BackdropMaker {
     worker.postMessage(job, [job.picture.pixels.buffer as ArrayBuffer]);
     try {
       const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
-      const [result] = await once(worker, "message", { signal });
+      const [result]: unknown[] = await once(worker, "message", { signal });
       return result as BackdropResult;
     } catch (error) {
       // Its late answer would be taken for the next person's.

@@ -13,7 +13,7 @@ function importScripts(file: string): void {
   const script = compileFunction(
     `${readFileSync(file, "utf8")}\nself.ModuleFactory = ModuleFactory;`,
     ["require", "__dirname", "__filename"],
-  );
+  ) as (require: NodeJS.Require, folder: string, file: string) => void;
   script(packages, dirname(file), file);
 }
 

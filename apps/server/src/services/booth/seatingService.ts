@@ -12,7 +12,7 @@ import { mayRejoin, mayReopen } from "../../domain/booth/seating";
 import { isRemoved, othersIn, seatOf } from "../../domain/booth/seats";
 import { snapshotOf } from "../../domain/booth/snapshot";
 import { boothPlanOf, hasEnded } from "../../domain/party/record";
-import { ownsFrame, type Buyer } from "../account/additions";
+import { ownsFrame } from "../account/additions";
 import { requireAccount } from "../account/sessionService";
 import type { Dependencies } from "../dependencies";
 import { isBarredFrom } from "../party/access";

@@ -43,6 +43,9 @@ function viewOf(state, names = ["Ada", "Ben", "Cleo", "Dev"]) {
     kind: "lobby",
     hostId: "Ada",
     frameStyleId: "paper",
+    lookId: "natural",
+    title: "",
+    party: null,
     poseId: "heart",
   };
   act(() => client.tracker.accept(booth));
