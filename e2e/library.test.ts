@@ -16,13 +16,17 @@ const UPRIGHT = ["red", "green", "blue", "yellow"];
 
 async function openLibrary() {
   const { ada, ben } = await adaInFullBooth(stage, { camera: "denied" });
+  // Only its owner is served all of a cut. This client stays unconnected, so the browser keeps the seat.
+  const owner = stage.server.client();
+  owner.credentials.set(ada.user);
   return {
-    /** Takes a file through the picker and the lock, and gives the picture that the others get. */
+    /** Takes a file through the picker and the lock, and gives the picture that the server keeps. */
     async cutOf(name: string, file: Buffer) {
       const uploading = ada.page.waitForRequest("**/pictures/*");
       await chooseFromLibrary(ada, name, file);
       const upload = (await uploading).postDataBuffer() ?? Buffer.of();
-      const { bytes, width, height } = await lockAndFetch(ada, ben);
+      const { picture, width, height } = await lockAndFetch(ada, ben);
+      const bytes = await owner.http.download(picture);
       await ada.button("Unlock").click();
 
       // Nothing but a JPEG of the final size, without its place or date, leaves the device.

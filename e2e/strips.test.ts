@@ -5,6 +5,7 @@ import {
   COVER,
   PAGE_SIZE,
   PRINT,
+  SELFIE_FOCUS,
   TEST_STORE,
 } from "@booth/protocol";
 import sharp from "sharp";
@@ -103,8 +104,10 @@ async function expectSeatsUnstretched(picture, layout) {
     expect(
       Math.abs(disc.width / 2 - disc.trimOffsetLeft - inside.width / 2),
     ).toBeLessThanOrEqual(3);
+    // A wide cell keeps the upper part of a square take, so the take's middle lies below its own.
+    const drop = (cell.width - cell.height) * (0.5 - SELFIE_FOCUS.y);
     expect(
-      Math.abs(disc.height / 2 - disc.trimOffsetTop - inside.height / 2),
+      Math.abs(disc.height / 2 - disc.trimOffsetTop - inside.height / 2 - drop),
     ).toBeLessThanOrEqual(3);
   }
 }
