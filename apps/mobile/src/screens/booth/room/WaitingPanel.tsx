@@ -75,6 +75,7 @@ export default function WaitingPanel({ room }: ShootParts) {
         onShare={() => void shareInvite()}
         onCopy={() => void copyCode()}
       />
+      {!isDealt && <PartySeating {...room} />}
       {booth.seats.length > 1 && <Reactions />}
       <PracticeGuestsButton {...room} />
       {isHost && <LoopbackBanner link={link} />}
