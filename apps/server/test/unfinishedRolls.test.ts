@@ -6,7 +6,7 @@ import { useServer } from "./useServer";
 
 const the = useServer();
 
-test("unfinished rolls come a page at a time, newest first, and a removed cut's file goes", async () => {
+test("unfinished rolls come a page at a time, newest first, and a removed cut's file goes unasked", async () => {
   const phones = await fourPhones(the.server);
   const picture = await drawPicture("teal", 64, 64);
   const ids = [];
@@ -34,6 +34,6 @@ test("unfinished rolls come a page at a time, newest first, and a removed cut's 
   const { preview } = rolls.items()[0].seats[1].cut;
   await media.uriOf(preview);
   await phones[1].strips.removeCut(ids[0]);
-  await rolls.refresh();
-  expect(files.has(preview)).toBe(false);
+  await expect.poll(() => files.has(preview)).toBe(false);
+  expect(rolls.items()[0].seats).toHaveLength(3);
 });

@@ -64,6 +64,13 @@ export class BoothAnnouncer {
     if (after.state === "lab" && before.state !== "lab") {
       tell("lab:ready", { booth });
     }
+    if (after.state === "lab" && after.seats.length < before.seats.length) {
+      // Whoever has left Strip Lab still sees its cuts, in Rolls.
+      const away = after.seats.flatMap((seat) =>
+        seat.left ? seat.person.id : [],
+      );
+      publisher.toUsers(away, "strips:changed", {});
+    }
     if (after.visibilityDraft !== before.visibilityDraft) {
       tell("visibility:changed", { booth });
     }

@@ -1,6 +1,7 @@
 import { Refusal } from "@booth/protocol";
 import { seatOf } from "../../domain/booth/seats";
 import {
+  memberIdsOf,
   memberOf,
   type PictureKeys,
   type StripRecord,
@@ -59,6 +60,7 @@ export class CutRemovalService {
       await tx.reports.close(stripId);
       return strip;
     });
+    this.deps.publisher.toUsers(memberIdsOf(deleted), "strips:changed", {});
     await this.strips.announceToOrganiser(deleted);
     await this.pictures.discard(deleted.keys);
   }
