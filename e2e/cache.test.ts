@@ -102,14 +102,18 @@ test("offline I have my rolls without having opened them, and not the cut that w
   expect(await ada.button(/Ben/).count()).toBe(0);
 });
 
-test("on a link that hangs, my own rolls show and save from the cache, and the app stays online", async () => {
+test("on a link that hangs, my own rolls show and save though I never opened them, and the app stays online", async () => {
   const { phones } = await archivedStrip(stage.server);
-  const ada = await stage.openPhone({ user: phones[0], path: "/rolls" });
-  await ada.button(FOUR).click();
-  await ada.page.getByRole("img", { name: "Print strip" }).waitFor();
+  const ada = await stage.openPhone({ user: phones[0], path: null });
+  const print = ada.page.waitForResponse("**/print");
+  await ada.page.goto("/rolls");
+  await (await print).finished();
+  await ada.button(FOUR).waitFor();
+  await ada.tab("Booths").click();
+  await ada.sees("No open booths");
 
   await ada.page.route("**/api/**", () => {});
-  await ada.button("Back").click();
+  await ada.tab("Rolls").click();
   await ada.page.getByRole("heading", { name: "Rolls" }).waitFor();
   expect(await ada.button(FOUR).count()).toBe(1);
   // Back from another app, it may have missed a withdrawal, so it asks first.

@@ -357,8 +357,10 @@ test("acceptance: Offline Rolls", async () => {
     await ada.button(FOUR).waitFor();
     await expect.poll(() => loadedPictures(ada)).toBe(1);
   }
-  // It was never opened, so its thumbnail stands in for the print.
+  // It was never opened. Its print is here, and its thumbnail stands in for the other pictures.
   await ada.button(FOUR).click();
+  await image(ada, "Print strip").waitFor();
+  await ada.page.getByRole("radio", { name: "Story" }).click();
   await image(ada, "Cover").waitFor();
   await ada.button("Back").click();
 

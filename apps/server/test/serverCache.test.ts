@@ -1,4 +1,9 @@
-import { MAX_PAGE_SIZE, PAGE_SIZE, pathOfPicture } from "@booth/protocol";
+import {
+  DEFAULT_FRAME_ID,
+  MAX_PAGE_SIZE,
+  PAGE_SIZE,
+  pathOfPicture,
+} from "@booth/protocol";
 import { describe, expect, test, vi } from "vitest";
 import { cachedDevice } from "./cachedDevice";
 import { spokenStrip, storeStrips } from "./stripFactories";
@@ -108,8 +113,47 @@ describe("a list", () => {
     expect(rolls.map(({ id }) => id)).toEqual(ids);
     await expect
       .poll(() => [...files.keys()])
-      .toEqual(rolls.map(({ thumbnail }) => thumbnail));
+      .toEqual([
+        ...rolls.map(({ thumbnail }) => thumbnail),
+        ...rolls.map(({ print }) => print),
+      ]);
     expect(stored.has("private:archive")).toBe(false);
+  });
+
+  test("from before parties and titles opens with its files, and other strips' files go", async () => {
+    const { ada, ids } = await withStrips(1);
+    const [strip] = (await ada.strips.rolls()).items;
+    const stored = { ...strip };
+    for (const key of ["party", "title", "poseId"])
+      Reflect.deleteProperty(stored, key);
+    const { id } = await ada.booths.open("private", DEFAULT_FRAME_ID);
+    const kept = [
+      strip.cover,
+      `/api/booths/${id}/previews/1`,
+      "/api/people/1/portraits/1",
+    ];
+    const others = [
+      "/api/strips/1/pictures/1/print",
+      "/api/booths/1/previews/1",
+    ];
+    vi.spyOn(ada.http, "call").mockRejectedValue(new Error("No network"));
+    vi.spyOn(ada.http, "download").mockRejectedValue(new Error("No network"));
+
+    const { rolls, files } = await browse(ada, {
+      stored: new Map([["private:rolls", [stored]]]),
+      files: new Map([...kept, ...others].map((path) => [path, path])),
+    });
+    expect(idsOf(rolls)).toEqual(ids);
+    expect([...files.keys()]).toEqual(kept);
+  });
+
+  test("of my rolls loses a strip that the operator takes down", async () => {
+    const { ada, ids } = await withStrips(1);
+    const { stored, files } = await launch(ada);
+    await expect.poll(() => files.size).toBe(2);
+    await the.server.app.services.cutRemovals.takeDown(ids[0]);
+    await expect.poll(() => stored.get("private:rolls")).toEqual([]);
+    expect(files.size).toBe(0);
   });
 
   test("is neither shown nor stored after signing out, even by an answer that was on its way", async () => {
@@ -143,17 +187,17 @@ describe("a removed cut", () => {
     return { ...device, phone, phones, strip, voices };
   }
 
-  test("takes its files off a friend's device, and the new thumbnail comes", async () => {
+  test("takes its files off a friend's device, and the new pictures come", async () => {
     const { phones, strip, voices, files, media, cache } = await openStrip();
     media.prime(`/api/booths/${strip.id}/cuts/1/preview`, Uint8Array.of(1));
     const stopped = [];
     media.removed.on((isRemoved) => stopped.push(...voices.filter(isRemoved)));
 
     await phones[2].strips.removeCut(strip.id);
-    const { thumbnail } = await phones[1].strips.find(strip.id);
+    const { thumbnail, print } = await phones[1].strips.find(strip.id);
     await expect
       .poll(() => [...files.keys()].sort())
-      .toEqual([thumbnail, voices[0], voices[1], voices[3]].sort());
+      .toEqual([thumbnail, print, voices[0], voices[1], voices[3]].sort());
     expect(stopped).toEqual([voices[2]]);
     expect(cache.strips.find(strip.id).members[2].person).toBeNull();
   });

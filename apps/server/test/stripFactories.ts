@@ -128,7 +128,9 @@ export async function storeStrips(
       print: newMediaKey("jpg"),
       thumbnail: newMediaKey("jpg"),
     };
-    await media.put(keys.thumbnail, picture);
+    await Promise.all(
+      [keys.thumbnail, keys.print].map((key) => media.put(key, picture)),
+    );
     const person = { id: userId, displayName: "", portrait: null };
     await store.strips.insert({
       id,

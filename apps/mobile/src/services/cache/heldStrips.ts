@@ -1,31 +1,40 @@
-import { pathOfPicture, StripPicture, type Strip } from "@booth/protocol";
+import {
+  pathOfPicture,
+  StripPicture,
+  type Booth,
+  type Strip,
+} from "@booth/protocol";
 import {
   replaceEqualDeep,
   type Query,
-  type QueryClient,
+  type QueryCache,
 } from "@tanstack/query-core";
-import type { MediaService } from "../strips/mediaService";
+import { ownerOf, type MediaService } from "../strips/mediaService";
 import { itemsOf, type Pages } from "./pages";
 
-const filesOf = (strip: Strip): string[] => [
-  ...StripPicture.options.map((picture) => pathOfPicture(strip, picture)),
-  ...strip.members.flatMap(({ voice }) => voice?.path ?? []),
-];
-
-const portraitsOf = (strip: Strip | undefined): string[] =>
-  strip?.members.flatMap(({ person }) => person?.portrait ?? []) ?? [];
+const KINDS_WITH_FILES: unknown[] = ["strip", "strips", "unfinishedRolls"];
 
 function stripsIn({ queryKey: [, kind], state: { data } }: Query): Strip[] {
   if (kind === "strip" && data) return [data as Strip];
   return kind === "strips" ? itemsOf(data as Pages<Strip> | undefined) : [];
 }
 
+function filesIn(query: Query): string[] {
+  if (query.queryKey[1] === "unfinishedRolls")
+    return itemsOf(query.state.data as Pages<Booth> | undefined)
+      .flatMap(({ seats }) => seats)
+      .flatMap(({ cut }) => (cut ? [cut.picture, cut.preview] : []));
+  return stripsIn(query).flatMap((strip) => [
+    ...StripPicture.options.map((picture) => pathOfPicture(strip, picture)),
+    ...strip.members.flatMap(({ voice }) => voice?.path ?? []),
+    ...strip.members.flatMap(({ person }) => person?.portrait ?? []),
+  ]);
+}
+
 /** A query's data, with each strip as in `newest` and without those that it lacks. */
-function revised(
-  { queryKey: [, kind], state }: Query,
-  newest: Map<string, Strip>,
-) {
-  if (kind === "strip") return newest.get((state.data as Strip).id) ?? null;
+function revised({ queryKey, state }: Query, newest: Map<string, Strip>) {
+  if (queryKey[1] === "strip")
+    return newest.get((state.data as Strip).id) ?? null;
   const list = state.data as Pages<Strip>;
   const pages = list.pages.map((page) => ({
     ...page,
@@ -40,15 +49,16 @@ function revised(
  */
 export class HeldStrips {
   private held = new Map<string, Strip>();
+  private files = new Set<string>();
 
   constructor(
-    private readonly queryClient: QueryClient,
+    private readonly queries: QueryCache,
     private readonly media: MediaService,
+    private readonly tracker: { booth: Booth | null },
   ) {
-    queryClient.getQueryCache().subscribe((event) => {
+    queries.subscribe((event) => {
       const query = event.query as Query;
-      if (query.queryKey[1] !== "strip" && query.queryKey[1] !== "strips")
-        return;
+      if (!KINDS_WITH_FILES.includes(query.queryKey[1])) return;
       if (event.type === "removed") this.settle([]);
       if (event.type === "updated" && event.action.type === "success")
         this.settle(stripsIn(query));
@@ -60,49 +70,35 @@ export class HeldStrips {
   }
 
   remove(id: string): void {
-    this.settle([], id);
-    this.media.keepOnly([id], []);
+    this.held.delete(id);
+    this.settle([]);
   }
 
-  private settle(news: Strip[], removedId = ""): void {
-    const before = this.held;
-    const newest = new Map(before);
-    newest.delete(removedId);
+  /** Deletes what no query names: of `before`, and of any strip or booth but the one that I sit in. */
+  dropOtherFiles(before?: Set<string>): void {
+    this.media.remove((path) => {
+      if (this.files.has(path)) return false;
+      const owner = ownerOf(path);
+      return owner ? owner !== this.tracker.booth?.id : !!before?.has(path);
+    });
+  }
+
+  private settle(news: Strip[]): void {
+    const { held: newest, files: before } = this;
     for (const strip of news) {
-      if (strip.revision >= (before.get(strip.id)?.revision ?? 0))
+      if (strip.revision >= (newest.get(strip.id)?.revision ?? 0))
         newest.set(strip.id, strip);
     }
 
-    const queries = this.queryClient
-      .getQueryCache()
-      .findAll({ predicate: (query) => stripsIn(query).length > 0 });
-    for (const query of queries) {
+    const all = this.queries.getAll();
+    for (const query of all.filter((query) => stripsIn(query).length > 0)) {
       const data = replaceEqualDeep(query.state.data, revised(query, newest));
       // Unlike `setQueryData`, this leaves a query as stale, or as failed, as it was.
       if (data !== query.state.data) query.setState({ data });
     }
-    this.held = new Map(
-      queries.flatMap(stripsIn).map((strip) => [strip.id, strip]),
-    );
-    this.dropOldFiles(before);
-  }
-
-  private dropOldFiles(before: Map<string, Strip>): void {
-    const strips = [...this.held.values()];
-    const redrawn = strips.filter(
-      ({ id, print }) => before.get(id)?.print !== print,
-    );
-    const goneIds = [...before.keys()].filter((id) => !this.held.has(id));
-    this.media.keepOnly(
-      [...goneIds, ...redrawn.map(({ id }) => id)],
-      redrawn.flatMap(filesOf),
-    );
-    this.media.drop(
-      strips.flatMap((strip) =>
-        portraitsOf(before.get(strip.id)).filter(
-          (path) => !portraitsOf(strip).includes(path),
-        ),
-      ),
-    );
+    this.held = new Map(all.flatMap(stripsIn).map((held) => [held.id, held]));
+    this.files = new Set(all.flatMap(filesIn));
+    if ([...before].some((path) => !this.files.has(path)))
+      this.dropOtherFiles(before);
   }
 }

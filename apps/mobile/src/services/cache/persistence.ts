@@ -1,4 +1,4 @@
-import { Site, Strip, type Booth } from "@booth/protocol";
+import { Site, Strip } from "@booth/protocol";
 import { noop, type QueryKey } from "@tanstack/query-core";
 import type { ZodType } from "zod";
 import { PRIVATE } from "../../config/storage";
@@ -7,28 +7,25 @@ import type { ServerCache } from "./serverCache";
 
 const STORED_LISTS = ["rolls", "archive"] as const;
 const STORED_STRIPS = 100;
+/** This many of the newest can be saved with no network, though they were never opened. */
+const STORED_PRINTS = { rolls: 20, archive: 0 };
 
 export interface CacheStorage {
   read<Value>(key: string, shape: ZodType<Value>): Promise<Value | null>;
   write(key: string, value: unknown): Promise<void>;
 }
 
-const cutsOf = (rolls?: Pages<Booth>): string[] =>
-  itemsOf(rolls)
-    .flatMap(({ seats }) => seats.flatMap(({ cut }) => cut ?? []))
-    .flatMap(({ picture, preview }) => [picture, preview]);
-
 /** Keeps what is on the device in step with the cache, for a launch with no network. */
 export function persist({ queries, queryClient, media, storage }: ServerCache) {
   function watch<Data>(
     query: () => { queryKey: QueryKey },
-    listener: (data: Data, before?: Data) => unknown,
+    listener: (data: Data) => unknown,
   ) {
     let last: Data | undefined;
     queryClient.getQueryCache().subscribe(() => {
       const before = last;
       last = queryClient.getQueryData<Data>(query().queryKey);
-      if (last && last !== before) listener(last, before);
+      if (last && last !== before) listener(last);
     });
   }
 
@@ -37,18 +34,18 @@ export function persist({ queries, queryClient, media, storage }: ServerCache) {
       queryClient.setQueryData<Site>(["site"], (now) => now ?? stored);
   });
   watch(queries.site, (site) => storage.write("site", site));
-  watch<Pages<Booth>>(queries.unfinishedRolls, (rolls, before) => {
-    const kept = cutsOf(rolls);
-    media.drop(cutsOf(before).filter((path) => !kept.includes(path)));
-  });
   for (const name of STORED_LISTS) {
     watch<Pages<Strip>>(queries[name], async (list) => {
       const strips = itemsOf(list).slice(0, STORED_STRIPS);
       await storage.write(PRIVATE + name, strips);
+      const paths = [
+        ...strips.map(({ thumbnail }) => thumbnail),
+        ...strips.slice(0, STORED_PRINTS[name]).map(({ print }) => print),
+      ];
       // One at a time, so that they never hold up what is on the screen.
-      for (const { thumbnail } of strips) {
+      for (const path of paths) {
         if (queryClient.getQueryData(queries[name]().queryKey) !== list) return;
-        await media.uriOf(thumbnail).catch(noop);
+        await media.uriOf(path).catch(noop);
       }
     });
   }

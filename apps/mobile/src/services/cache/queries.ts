@@ -22,8 +22,8 @@ export function createQueries(client: Client, queryClient: QueryClient) {
   const mine = (...parts: string[]) => [credentials.userId, ...parts];
 
   /** `HeldStrips` keeps the rows of every such list true. */
-  function stripList(name: string, read: ReadPage<Strip>) {
-    const key = mine("strips", name);
+  function stripList(name: string[], read: ReadPage<Strip>) {
+    const key = mine("strips", ...name);
     const firstPage = () =>
       queryClient.getQueryData<Pages<Strip>>(key)?.pages[0];
     return {
@@ -66,11 +66,11 @@ export function createQueries(client: Client, queryClient: QueryClient) {
       queryFn: (): Promise<Strip | null> => strips.find(id),
     }),
     rolls: () => ({
-      ...stripList("rolls", strips.rolls.bind(strips)),
+      ...stripList(["rolls"], strips.rolls.bind(strips)),
       // The socket tells a member of every withdrawal. Nothing tells a stranger, so the Archive is always stale.
       staleTime: Infinity,
     }),
-    archive: () => stripList("archive", strips.archive.bind(strips)),
+    archive: () => stripList(["archive"], strips.archive.bind(strips)),
     parties: () => ({
       queryKey: mine("parties"),
       queryFn: () => parties.mine(),
@@ -85,7 +85,7 @@ export function createQueries(client: Client, queryClient: QueryClient) {
         parties.guests(id, cursor),
       ),
     partyWall: (id: string) => ({
-      ...stripList(`wall ${id}`, (cursor, limit) =>
+      ...stripList(["wall", id], (cursor, limit) =>
         parties.wall(id, cursor, limit),
       ),
       // Other people's strips leave the device with the party's page.

@@ -40,7 +40,8 @@ export class ServerCache {
     readonly storage: CacheStorage,
   ) {
     this.queries = createQueries(client, this.queryClient);
-    this.strips = new HeldStrips(this.queryClient, media);
+    const queryCache = this.queryClient.getQueryCache();
+    this.strips = new HeldStrips(queryCache, media, client.tracker);
     persist(this);
     this.follow(client);
   }
@@ -51,6 +52,8 @@ export class ServerCache {
     const userId = (this.userId = client.credentials.userId);
     await restoreLists(this);
     if (userId !== client.credentials.userId) return;
+    // Nothing would tell us of a withdrawal from whatever else earlier launches saved.
+    this.strips.dropOtherFiles();
 
     const rolls = queries.rolls();
     const onceSeen = <Item>(list: PagedQuery<Item>) =>
@@ -82,19 +85,12 @@ export class ServerCache {
     return this.queryClient.invalidateQueries({ predicate });
   }
 
-  /** All that its organiser sees of a party. */
-  async refreshParty(id: string): Promise<void> {
-    const { queries } = this;
-    const openStrips = { queryKey: [this.userId, "strip"] };
-    const changed = [
-      queries.parties(),
-      queries.party(id),
-      queries.partyWall(id),
-      openStrips,
-    ];
-    await Promise.all(
-      changed.map(({ queryKey }) => this.refresh({ queryKey })),
-    );
+  /** All that its organiser sees of a party, with the list of parties and any open strip. */
+  refreshParty(id: string): Promise<void> {
+    const parts: unknown[] = [id, "parties", "strip"];
+    return this.refresh({
+      predicate: ({ queryKey }) => queryKey.some((key) => parts.includes(key)),
+    });
   }
 
   private follow({ realtime, strips }: Client): void {

@@ -49,7 +49,7 @@ test("a failed download is tried again when next asked for", async () => {
 test("a file that is removed while it downloads is not kept", async () => {
   const { media, download, kept } = setUp();
   download.mockImplementationOnce(async () => {
-    media.drop(["/a"]);
+    media.remove((path) => path === "/a");
     return Uint8Array.of(1);
   });
   await expect(media.uriOf("/a")).rejects.toBeInstanceOf(Refusal);

@@ -2,8 +2,9 @@ import { isRefusal, Refusal } from "@booth/protocol";
 import type { MediaCache, MediaSource, PathTest } from "../../types/media";
 import { Signal } from "../../utils/signal";
 
-/** The id in `/api/strips/ID/…` or `/api/booths/ID/…`. A strip has its booth's. */
-export const ownerOf = (path: string): string => path.split("/")[3] ?? "";
+/** The id of the strip or booth that a file belongs to, if any. A strip has its booth's. */
+export const ownerOf = (path: string): string =>
+  /^\/api\/(?:strips|booths)\/([^/]+)/.exec(path)?.[1] ?? "";
 
 /** Pictures and voice tags, downloaded once. The content of a path never changes. */
 export class MediaService implements MediaSource {
@@ -39,24 +40,13 @@ export class MediaService implements MediaSource {
     return this.cache.peek(path) ?? this.cache.write(path, bytes);
   }
 
-  /** Removes the files of these strips or booths, but for the paths given. */
-  keepOnly(ownerIds: string[], paths: string[]): void {
-    if (ownerIds.length === 0) return;
-    const [owners, kept] = [new Set(ownerIds), new Set(paths)];
-    this.remove((path) => owners.has(ownerOf(path)) && !kept.has(path));
-  }
-
-  drop(paths: string[]): void {
-    if (paths.length > 0) this.remove((path) => paths.includes(path));
-  }
-
   clear(): Promise<void> {
     this.loading.clear();
     return this.cache.clear();
   }
 
   /** Downloads under way are included. */
-  private remove(isUnwanted: PathTest): void {
+  remove(isUnwanted: PathTest): void {
     for (const path of this.loading.keys()) {
       if (isUnwanted(path)) this.loading.delete(path);
     }
