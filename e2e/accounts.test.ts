@@ -147,17 +147,22 @@ test("a forgotten password is reset by mail, which signs the other device out", 
   await secondTab.getByText("Waiting 1/4").first().waitFor();
 });
 
-test("a strip's link leads to the strip after signing in", async () => {
+test("a strip's link leads to the strip after signing in, also when a session has ended", async () => {
   const { strip } = await archivedStrip(stage.server, "shown");
-  await signUp(stage.server, "ann@example.com");
+  const { accounts } = await signUp(stage.server, "ann@example.com");
   const ann = await stage.openPhone({
     signedIn: false,
     path: `/strips/${strip.id}`,
   });
-  await ann.page.getByLabel("Email").fill("ann@example.com");
-  await ann.page.getByLabel("Password").fill(PASSWORD);
-  await ann.button("Sign in").click();
-  await ann.page.getByRole("img", { name: "Print strip" }).waitFor();
+  async function signInToStrip() {
+    await ann.page.getByLabel("Email").fill("ann@example.com");
+    await ann.page.getByLabel("Password").fill(PASSWORD);
+    await ann.button("Sign in").click();
+    await ann.page.getByRole("img", { name: "Print strip" }).waitFor();
+  }
+  await signInToStrip();
+  await accounts.signOut(await ann.page.evaluate("localStorage.sessionToken"));
+  await signInToStrip();
 
   await ann.button("Back").click();
   await ann.sees("No open booths — open one.");

@@ -16,6 +16,16 @@ export function useWantedStrip(
   }, [isIn, open]);
 }
 
+/** If the server ends the session while this strip is open, signing in leads back to it. */
+export function useStripAfterExpiry(stripId: string): void {
+  useEffect(
+    () => () => {
+      if (useSessionStore.getState().hasExpired) void keepWantedStrip(stripId);
+    },
+    [stripId],
+  );
+}
+
 /** If a visit to a provider unloads the page while this screen is open, the app comes back to the strip. */
 export function useReturnToStrip(stripId: string | undefined): void {
   useEffect(() => {

@@ -6,6 +6,7 @@ import Skeleton from "../../components/Skeleton";
 import StripReveal from "../../components/Strip/StripReveal";
 import { useReveal } from "../../hooks/strips/useReveal";
 import { useStrip } from "../../hooks/strips/useStrip";
+import { useStripAfterExpiry } from "../../hooks/strips/useWantedStrip";
 import type { RootScreenProps } from "../../navigation/types";
 import StripView from "./StripView";
 
@@ -16,6 +17,7 @@ export default function StripDetailScreen({
   const { strip, error, isGone, refresh } = useStrip(route.params.stripId);
   const handleBack = () => navigation.popTo("Tabs");
   const reveal = useReveal(route.params.stripId);
+  useStripAfterExpiry(route.params.stripId);
 
   function placeholder() {
     if (isGone) {
