@@ -18,6 +18,11 @@ test("a tab whose files an upgrade has removed makes its voice tag and its strip
     await ada.button("Reload").click();
   }
 
+  await removeFile("BoothRoomScreen");
+  await page.reload();
+  await ada.sees("The app has been updated.");
+  await reload();
+
   // The server is down while the tag is recorded, and comes back upgraded.
   await page.route("**/aacEncoder*", (route) => route.abort());
   await ada.button("Add voice tag").click();
