@@ -75,7 +75,10 @@ export class RegroupService {
   ): Promise<{ booth: Booth }> {
     const { boothId, otherId } = request;
     return this.changes.transact(async (tx) => {
-      // Always in one order, since the two booths may accept each other at once.
+      // Dealing locks booths fullest first, so the two would deadlock if they did not take turns.
+      const at = (await tx.booths.find(boothId))?.party;
+      if (at) await tx.parties.lock(at.id);
+      // In the order of any other move between two booths.
       for (const id of [boothId, otherId].sort()) await tx.booths.lock(id);
       let booth = await tx.booths.lockSeatedIn(userId);
       if (!booth?.party) throw new Refusal("no_such_booth");
