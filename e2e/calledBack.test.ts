@@ -130,7 +130,7 @@ test("Same four again offers a seat to take or decline, also to someone who open
   });
   await ben.button("Save to library").waitFor();
   await phones[0].booths.sameFourAgain(strip.id);
-  await ben.sees("Ada opened a private booth for another strip.");
+  await ben.sees("Ada opened a booth for another strip.");
   await ben.expectAccessible();
   await dialogButton(ben, "Take my seat").click();
   await seatNamed(ben, "Seat 2: Ben, you").waitFor();

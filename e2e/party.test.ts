@@ -175,6 +175,7 @@ test("someone signed in is seated only after the notice, can keep a booth for fr
   const others = await arrive(stage.server, code, ["Cleo", "Dev"]);
   await ada.button("Add practice guests").waitFor({ state: "detached" });
   await ada.sees("Waiting 2/4");
+  await ada.sees("Other guests are waiting.");
   await ada.button("Let others join").click();
   await ada.button("Join them together").click();
 
@@ -204,6 +205,8 @@ test("someone signed in is seated only after the notice, can keep a booth for fr
   await ada.button("Host a party").waitFor();
   await ada.button("Another strip").click();
   await ada.sees("The party's next guests sit down here.");
+  await organiser.parties.end(partyId);
+  await ada.sees("The party is over.");
 });
 
 test("the link of a finished booth takes a member to their strip", async () => {

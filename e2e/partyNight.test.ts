@@ -120,6 +120,7 @@ test(
       olga.context.waitForEvent("page"),
       olga.button("Show on a screen").click(),
     ]);
+    await screen.getByText("Join the Wi-Fi here").waitFor();
     await screen.getByText("Chrome: Advanced, Proceed").waitFor();
     await expect
       .poll(() => screen.getByRole("img", { name: "Print strip" }).count())

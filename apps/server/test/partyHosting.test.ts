@@ -73,6 +73,8 @@ test("a barred guest loses their seat, and every way back but a new name", async
   await expect.poll(() => boothOf(ben).code).not.toBe(old.code);
   for (const to of [{ code }, { partyId }, { code: boothOf(ben).code }])
     await expectRefusal(ada.booths.join(to, KNOWS), "party_barred");
+  // Before the notice, which would offer her a seat.
+  await expectRefusal(ada.booths.join({ code }), "party_barred");
   await expectRefusal(ada.booths.sameFourAgain(strip.id), "party_barred");
   await ada.strips.setVisibility(strip.id, "private");
   await expectRefusal(

@@ -15,9 +15,13 @@ const takeOwnBooth = ({ booth: { party }, isHost }: BoothRoom) =>
     : booths.setDealing(false);
 
 /** The ways to fill my waiting booth. */
-export const usePartySeating = (room: BoothRoom) => ({
-  offers: partyOffersOf(room, usePartySeats(room.booth.party?.id)),
-  owning: useTask(() => takeOwnBooth(room)),
-  asking: useTask(() => booths.setDealing(true)),
-  combining: useTask((match: BoothMatch) => booths.combine(match)),
-});
+export function usePartySeating(room: BoothRoom) {
+  const seats = usePartySeats(room.booth.party?.id);
+  return {
+    seats,
+    offers: partyOffersOf(room, seats),
+    owning: useTask(() => takeOwnBooth(room)),
+    asking: useTask(() => booths.setDealing(true)),
+    combining: useTask((match: BoothMatch) => booths.combine(match)),
+  };
+}

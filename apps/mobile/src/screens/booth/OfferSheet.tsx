@@ -14,7 +14,7 @@ export default function OfferSheet() {
       visible
       busy={offer.busy}
       title={offer.isReopened ? "Take your seat again?" : "Same four again?"}
-      subtitle={`${offer.host.displayName} ${offer.isReopened ? "opened the booth again." : "opened a private booth for another strip."}`}
+      subtitle={`${offer.host.displayName} ${offer.isReopened ? "opened the booth again." : "opened a booth for another strip."}`}
       cancelLabel="Not now"
       onClose={offer.decline}
       footer={

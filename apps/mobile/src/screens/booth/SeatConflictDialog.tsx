@@ -9,21 +9,33 @@ export default function SeatConflictDialog() {
   const room = useBoothRoom();
   if (!conflict) return null;
   const { request, choose } = conflict;
+  const question = {
+    visible: true,
+    message: room ? costOfLeaving(room) : undefined,
+    destructive: true,
+    onConfirm: () => choose("leave"),
+    onCancel: () => choose("cancel"),
+  };
+  // This is mostly asked inside the room, where there is nothing to return to.
+  if (request.type === "join" && request.ownBooth) {
+    return (
+      <ConfirmDialog
+        {...question}
+        title="Leave your booth for one of your own?"
+        confirmLabel="Leave it and open"
+        cancelLabel="Stay"
+      />
+    );
+  }
   return (
     <ConfirmDialog
-      visible
+      {...question}
       title="You are in another booth"
-      message={room ? costOfLeaving(room) : undefined}
       confirmLabel={
-        request.type === "open" ||
-        request.type === "reopen" ||
-        (request.type === "join" && request.ownBooth)
+        request.type === "open" || request.type === "reopen"
           ? "Leave it and open"
           : "Leave it and join"
       }
-      destructive
-      onConfirm={() => choose("leave")}
-      onCancel={() => choose("cancel")}
     >
       <Button
         label="Return to your booth"

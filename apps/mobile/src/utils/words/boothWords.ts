@@ -35,18 +35,19 @@ export function roomNewsWordsOf(
   { booth, isHost }: BoothRoom,
   hasPicture: boolean,
 ): string {
-  const { gone, hasStopped, hasNewHost, hasNewCode } = news;
+  const { gone, hasStopped, hasNewHost, hasNewCode, hasMoved } = news;
   const host = booth.seats.find(({ person }) => person.id === booth.hostId);
   return [
-    news.hasMoved &&
-      "You are in another booth of the party now, with its own code.",
+    hasMoved && "You are in another booth of the party.",
     gone.length > 0 && goneWordsOf(news),
     hasNewHost &&
       (isHost
         ? "You are the host now."
         : `${host?.person.displayName} is the host now.`),
-    (hasStopped || news.hasMoved) && hasPicture && "Your picture is kept.",
-    hasNewCode &&
+    (hasStopped || hasMoved) && hasPicture && "Your picture is kept.",
+    // A party fills a dealt booth, so nobody needs its code.
+    (hasNewCode || hasMoved) &&
+      !booth.party?.isDealt &&
       "The booth has a new code, so share it with anyone still to come.",
   ]
     .filter(Boolean)

@@ -1,4 +1,9 @@
-import { SEAT_COUNT, type Party } from "@booth/protocol";
+import {
+  SEAT_COUNT,
+  type BoothParty,
+  type Party,
+  type PartySeats,
+} from "@booth/protocol";
 
 /** Stands beside every first way into a party's booth. */
 export const PARTY_NOTICE =
@@ -11,6 +16,17 @@ export const seatsFreeWords = (seatsFree: number): string =>
   seatsFree === 0
     ? "Nobody is waiting right now."
     : `Others are waiting to fill ${countOf(seatsFree, "seat")}.`;
+
+/** Who gets the free seats of a party's waiting booth. */
+export function seatingWords(party: BoothParty, seats?: PartySeats): string {
+  const friendsOnly = "Only friends who scan this booth's code sit down here.";
+  if (party.isDeleted || seats?.hasEnded)
+    return `The party is over. ${friendsOnly}`;
+  if (party.isDealt) return "The party's next guests sit down here.";
+  return seats?.seatsFree
+    ? `${friendsOnly} Other guests are waiting.`
+    : friendsOnly;
+}
 
 export const screenSeatsWords = (seatsFree: number): string =>
   seatsFree === 0

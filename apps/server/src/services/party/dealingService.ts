@@ -9,7 +9,7 @@ import {
 import type { PartyInvite } from "../booth/codeService";
 import type { Move, MoveService } from "../booth/moveService";
 import type { Dependencies } from "../dependencies";
-import { requireAtParty } from "./access";
+import { isBarredFrom, requireAtParty } from "./access";
 import { wouldDeal } from "./waitingBooths";
 
 /**
@@ -49,9 +49,10 @@ export class DealingService {
     if (held) return held;
     this.requireGoingOn(party);
     if (party.code !== code) throw partyCodeReplaced();
-    // Also from a returning guest, so that opening the link never seats anyone by itself.
-    if (!move.options.knowsParty) throw new Refusal("party_notice");
-    return this.deal(move, party);
+    // Asked of a returning guest too, so that opening the link never seats anyone by itself.
+    if (move.options.knowsParty) return this.deal(move, party);
+    const isBarred = await isBarredFrom(move.tx, party, move.joiner.person.id);
+    throw new Refusal(isBarred ? "party_barred" : "party_notice");
   }
 
   /** "Another strip". It needs no code, so replacing that shuts no guest out. */

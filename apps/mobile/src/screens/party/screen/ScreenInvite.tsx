@@ -44,7 +44,7 @@ export default function ScreenInvite({
         >
           <QrCode
             link={link}
-            size={(isLocalHttps ? 480 : 528) * scale}
+            size={(isLocalHttps ? 440 : 528) * scale}
             margin={48 * scale}
           />
           <ScreenText size={24 * scale} tone="inkSoft">
