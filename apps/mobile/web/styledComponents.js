@@ -3,7 +3,6 @@
 export { default as ActivityIndicator } from "react-native-web/dist/exports/ActivityIndicator";
 export { default as AppState } from "react-native-web/dist/exports/AppState";
 export { default as Appearance } from "react-native-web/dist/exports/Appearance";
-export { default as FlatList } from "react-native-web/dist/exports/FlatList";
 export { default as Image } from "react-native-web/dist/exports/Image";
 export { default as ImageBackground } from "react-native-web/dist/exports/ImageBackground";
 export { default as KeyboardAvoidingView } from "react-native-web/dist/exports/KeyboardAvoidingView";
@@ -18,4 +17,7 @@ export { default as TouchableHighlight } from "react-native-web/dist/exports/Tou
 export { default as TouchableOpacity } from "react-native-web/dist/exports/TouchableOpacity";
 export { default as TouchableWithoutFeedback } from "react-native-web/dist/exports/TouchableWithoutFeedback";
 export { default as View } from "react-native-web/dist/exports/View";
-export { default as VirtualizedList } from "react-native-web/dist/exports/VirtualizedList";
+
+// NativeWind registers these two as well, but our lists are FlashList.
+const Unused = () => null;
+export { Unused as FlatList, Unused as VirtualizedList };

@@ -1,11 +1,7 @@
 import { lazy, Suspense, type PropsWithChildren } from "react";
 import { View } from "react-native";
-import { InteractionManager } from "react-native-web";
 import Column from "./Column";
 import OverlayHost from "./OverlayHost";
-
-// With no deadline, lists draw their next rows only when the browser is idle, which a busy one never is.
-InteractionManager.setDeadline(16);
 
 const PAUSE_MS = 1000;
 
