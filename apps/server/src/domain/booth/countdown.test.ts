@@ -96,7 +96,8 @@ describe("another round", () => {
 
     s.ask("ada", "sitOut", { sitsOut: false });
     expect(s.seat("ada")).toMatchObject({ cut: null, sitsOut: false });
-    s.pass(LEAD_MS).ask("ben", "shootAgain");
+    expect(leadOf(s)).toBeNull();
+    s.ready("ada").pass(LEAD_MS).ask("ben", "shootAgain");
     expect(s.seat("dev").sitsOut).toBe(false);
   });
 });

@@ -166,9 +166,19 @@ export function sitOut(
   now: number,
 ): void {
   const seat = shootingSeat(booth, userId);
-  if (!sitsOut && !isShooter(seat)) seat.hereSince = now;
+  if (!sitsOut && !isShooter(seat)) awaitCamera(booth, seat, now);
   seat.sitsOut = sitsOut;
   if (!sitsOut) seat.cut = null;
+}
+
+/** For a seat that comes into the round late. While it was locked, its camera was off. */
+export function awaitCamera(
+  booth: BoothRecord,
+  seat: SeatRecord,
+  now: number,
+): void {
+  seat.hereSince = now;
+  if (!isReady(seat)) waitForShooter(booth, now);
 }
 
 export function choosePose(

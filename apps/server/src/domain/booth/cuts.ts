@@ -4,6 +4,7 @@ import {
   type BoothStyle,
   type LookId,
 } from "@booth/protocol";
+import { awaitCamera } from "./countdown";
 import { enterLab } from "./lab";
 import type {
   BackdropTake,
@@ -112,6 +113,6 @@ export function lock(booth: BoothRecord, { userId, cut, seen }: Lock): void {
 export function unlock(booth: BoothRecord, userId: string, now: number): void {
   const seat = requireSeat(booth, userId);
   requireState(booth, "waiting", "shooting");
-  if (seat.cut) seat.hereSince = now;
+  if (seat.cut && !seat.sitsOut) awaitCamera(booth, seat, now);
   seat.cut = null;
 }

@@ -35,3 +35,14 @@ test("a later round waits for a camera as long as the first", () => {
   expect(s.view.shutterAt).toBeNull();
   expect(s.pass(1).view.shutterAt).toBe(s.now + LEAD_MS);
 });
+
+test.each(["sitOut", "unlock"])(
+  "a seat that comes in by %s in the time to pose is waited for",
+  (type) => {
+    const s = afterRoundOne().lock("dev").status("dev", { ready: false });
+    s.ask("ada", "shootAgain").pass(POSE_MS - 1);
+    s.ask("dev", type, { sitsOut: false }).pass(CAMERA_WAIT_MS - 1);
+    expect(s.view.shutterAt).toBeNull();
+    expect(s.ready("dev").view.shutterAt).toBe(s.now + LEAD_MS);
+  },
+);
