@@ -162,6 +162,17 @@ test("nobody is dealt beside a block, or among people who are all unheard", asyn
   await expectBooth(cleo, ["Cleo"]);
 });
 
+test("two guests with a block between them are not moved to another booth together", async () => {
+  const { partyId, code } = await hostParty(t.server);
+  const [ada, ben, cleo] = await arrive(t.server, code, ["Ada", "Ben", "Cleo"]);
+  const dev = await t.server.phone("Dev");
+  await dev.booths.join({ code }, { ...KNOWS, ownBooth: true });
+  await dev.booths.setDealing(true);
+  expect((await ada.parties.seats(partyId)).match).not.toBeNull();
+  await ben.safety.block(cleo.userId);
+  expect((await ada.parties.seats(partyId)).match).toBeNull();
+});
+
 test("a removal makes the booth its host's own, so a new name is not dealt back in", async () => {
   const { code } = await hostParty(t.server);
   const [ada, ben] = await arrive(t.server, code, ["Ada", "Ben"]);

@@ -28,6 +28,12 @@ export async function wouldCombine(
     return false;
   for (const { person } of booth.seats) {
     if (!(await wouldDeal(tx, person.id, other, now))) return false;
+    // Two who have stayed in one booth after a block are not seated together anew.
+    const blockedIds = await tx.blocks.among(
+      person.id,
+      othersIn(booth, person.id),
+    );
+    if (blockedIds.length > 0) return false;
   }
   return !other.seats.some(({ person }) => isRemoved(booth, person.id));
 }
