@@ -30,6 +30,7 @@ export default onScreen((tab) => {
       !isShown &&
       tab.pending.size === 0 && {
         name: "shows their strip",
+        stripId: strip.id,
         weight: 4,
         run: () =>
           client.strips.setVisibility(strip.id, "shown", strip.revision),

@@ -4,11 +4,16 @@ import type { Tab } from "../app/tab";
 import type { Check, Press } from "../types";
 import { peopleIn, seatOf } from "../world/history";
 
+const SHOWINGS = ["Show in Archive", "Show at the party", "shows their strip"];
+
 /** What a button promised and what its answer said, against what the server did. */
 const check: Check = (world) => {
   const { history, server } = world;
-  /** When each wish to show a strip was known to have arrived. */
-  const showings = new Map<Press, number>();
+  /** By booth: when someone last asked to show its strip, and when its choice last became private. */
+  const askedToShowAt = new Map<string | undefined, number>();
+  const madePrivateAt = new Map<string, number>();
+  const isAskedToShowSince = (id: string, at = 0) =>
+    (askedToShowAt.get(id) ?? 0) >= at;
   const unansweredMoves = new Map<Tab, number>();
 
   /** A party seats those who were present again, but none beside a block. */
@@ -63,8 +68,20 @@ const check: Check = (world) => {
   }
 
   return {
-    pressed(press) {
-      if (press.name === "Show in Archive") showings.set(press, Infinity);
+    pressed({ name, stripId, room, at }) {
+      if (SHOWINGS.includes(name))
+        askedToShowAt.set(stripId ?? room?.booth.id, at);
+    },
+
+    boothChanged({ id, visibilityDraft }, before) {
+      if (!before || visibilityDraft === before.visibilityDraft) return;
+      if (visibilityDraft === "private") madePrivateAt.set(id, Date.now());
+      else if (!isAskedToShowSince(id, madePrivateAt.get(id)))
+        world.broke(
+          "True",
+          "Only a later press undoes Keep Private",
+          "The strip is to be shown again.",
+        );
     },
 
     seatEnded({ id, displayName }, reason) {
@@ -84,7 +101,6 @@ const check: Check = (world) => {
       const { name, room, error, userId, tab, at } = press;
       const isHeard =
         !isRefusal(error, "offline") && !isRefusal(error, "cancelled");
-      if (showings.has(press) && isHeard) showings.set(press, Date.now());
       if (!room) return;
       const { id } = room.booth;
       if (!error && (name === "Close booth" || name === "Leave booth"))
@@ -111,13 +127,10 @@ const check: Check = (world) => {
           );
       }
 
-      const isOverruled = [...showings].some(
-        ([showing, until]) => showing.room?.booth.id === id && until >= at,
-      );
       if (
         name === "Keep Private" &&
         isHeard &&
-        !isOverruled &&
+        !isAskedToShowSince(id, at) &&
         (await server.strip(id, world.strangerToken))
       ) {
         world.broke(

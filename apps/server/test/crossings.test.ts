@@ -29,6 +29,17 @@ test("Show in Archive just after the host's Confirm shows nothing, and says why"
   expect((await ada.strips.find(booth.id)).visibility).toBe("private");
 });
 
+test("a Show in Archive that is sent again does not undo a friend's Keep Private, but a new one does", async () => {
+  const [, ben, cleo] = (await labBooth(t.server)).phones;
+  overtake(ben, async () => {
+    await ben.booths.choose("shown");
+    await cleo.booths.choose("private");
+  });
+  await expect(ben.booths.choose("shown")).rejects.toThrow("Keep Private");
+  await expect.poll(() => boothOf(ben).visibilityDraft).toBe("private");
+  expect((await ben.booths.choose("shown")).visibilityDraft).toBe("shown");
+});
+
 test.each([
   ["Close booth", (ada) => ada.booths.leave()],
   [

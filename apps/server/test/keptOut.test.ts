@@ -55,6 +55,23 @@ describe.each(WAYS)("a guest who is %s", (_, putOut) => {
     await expect(sitDown(t.server, code, "Tom")).rejects.toThrow(NEW_CODE);
   });
 
+  test.each(["stayed", "left"])(
+    "from a form that was opened before they %s and merged is kept out",
+    async (how) => {
+      const [ada, eve] = await fourPhones(t.server);
+      const { id, code } = await seat([ada]);
+      const sam = await sitDown(t.server, code, "Sam");
+      if (how === "left") await sam.booths.leave();
+      await merge(sam, eve);
+      await putOut(ada, sam);
+
+      expect(await namesIn(id)).toEqual(["Ada"]);
+      await expect(sitDown(t.server, code, "Tom")).rejects.toThrow(NEW_CODE);
+      const { code: next } = await stored(id);
+      await expectRefusal(eve.booths.join({ code: next }), "barred");
+    },
+  );
+
   test("stays out after merging into an account, also by Same four again", async () => {
     const { strip, ada, dev } = await stripWithNameOnly(t.server);
     const { id } = await ada.booths.sameFourAgain(strip.id);
@@ -163,4 +180,15 @@ test("a report by or about someone with only a name is kept while it is open", a
   await services.nameOnly.removeUnused();
   for (const { userId } of [ben, sam])
     expect(await deps.store.users.find(userId)).toBeUndefined();
+});
+
+test("a report of someone who has just merged names their account", async () => {
+  const [ada, eve] = await fourPhones(t.server);
+  const sam = await sitDown(t.server, (await seat([ada])).code, "Sam");
+  await merge(sam, eve);
+  const subject = { kind: "person", id: sam.userId };
+  await ada.safety.report({ subject, reason: "abuse", note: "" });
+  expect(await t.server.app.services.safety.openReports()).toMatchObject([
+    { subjectId: eve.userId },
+  ]);
 });

@@ -189,6 +189,8 @@ export const Booth = z.object({
   /** With one, "shown" means shown at that party, and never in the Archive. */
   party: BoothParty.nullable().default(null),
   visibilityDraft: Visibility.catch("shown"),
+  /** Counts each "Keep Private" in Strip Lab, so that no earlier "shown" can undo one. */
+  timesKeptPrivate: z.int().default(0),
   stickers: Stickers,
   /** The booth whose members this one was opened for. */
   againOf: Id.nullable(),

@@ -230,7 +230,11 @@ export const commands = {
   "cut:unlock": { input: InBooth, reply: Snapshot },
   /** A "private" that comes after the host's Confirm makes the strip private. */
   "lab:choose": {
-    input: InBooth.extend({ visibility: Visibility }),
+    input: InBooth.extend({
+      visibility: Visibility,
+      /** As the caller saw it. If the booth's has moved on, a "shown" is refused. */
+      timesKeptPrivate: z.int().optional(),
+    }),
     reply: Snapshot,
   },
   "lab:decorate": {

@@ -84,6 +84,16 @@ export class BoothRepository {
     return rows.map((row) => row.id);
   }
 
+  async openIdsLeftBy(userId: string): Promise<string[]> {
+    const rows = await this.db
+      .selectFrom("booths")
+      .select("id")
+      .where("closedAt", "is", null)
+      .where("departures", "like", `%"${userId}":%`)
+      .execute();
+    return rows.map((row) => row.id);
+  }
+
   async idWaitingAgain(stripId: string): Promise<string | undefined> {
     const row = await this.db
       .selectFrom("booths")

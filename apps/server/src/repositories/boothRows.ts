@@ -110,6 +110,7 @@ export function toBoothRecord(
     isStyleFixed: row.isStyleFixed === 1,
     party: JSON.parse(row.party ?? "null") as BoothRecord["party"],
     visibilityDraft: row.visibilityDraft,
+    timesKeptPrivate: row.timesKeptPrivate,
     stickers: JSON.parse(row.stickers) as BoothRecord["stickers"],
     againOf: row.againOf,
     seats: seats.map((seat) => toSeatRecord(seat, takes)),

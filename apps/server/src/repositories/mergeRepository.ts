@@ -9,6 +9,23 @@ const swapped = (column: string, fromId: string, toId: string) =>
 export class MergeRepository {
   constructor(private readonly db: Db) {}
 
+  async record(formerId: string, userId: string): Promise<void> {
+    await this.db
+      .insertInto("mergedUsers")
+      .values({ formerId, userId })
+      .execute();
+  }
+
+  /** The account that this user has merged into, or else the user. */
+  async currentId(id: string): Promise<string> {
+    const row = await this.db
+      .selectFrom("mergedUsers")
+      .select("userId")
+      .where("formerId", "=", id)
+      .executeTakeFirst();
+    return row?.userId ?? id;
+  }
+
   async moveSignIns(fromId: string, toId: string): Promise<void> {
     for (const table of ["sessions", "identities", "tickets"] as const) {
       await this.db

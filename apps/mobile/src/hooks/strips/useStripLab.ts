@@ -4,6 +4,7 @@ import {
   STRIP_LAYOUTS,
   type Booth,
   type StripFormat,
+  type Visibility,
 } from "@booth/protocol";
 import { createRef, useState } from "react";
 import { client } from "../../services/appClient";
@@ -16,10 +17,11 @@ import { useTask } from "../useTask";
 
 /** What can be done in Strip Lab. `booth` is what is on the screen, and so what Confirm stands for. */
 export function useStripLab(booth: Booth) {
-  const visibility = useLatestChoice(
+  const visibility = useLatestChoice<Visibility>(
     `visibility of ${booth.id}`,
     booth.visibilityDraft,
     (choice) => client.booths.choose(choice, booth.id),
+    "private",
   );
   const stickers = useLatestChoice(
     `stickers of ${booth.id}`,

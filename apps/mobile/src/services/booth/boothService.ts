@@ -238,7 +238,8 @@ export class BoothService {
 
   /** With the booth's id, it can still be sent once the host has confirmed. */
   choose(visibility: Visibility, boothId = this.here().boothId) {
-    return this.send("lab:choose", { boothId, visibility });
+    const timesKeptPrivate = this.tracker.booth?.timesKeptPrivate;
+    return this.send("lab:choose", { boothId, visibility, timesKeptPrivate });
   }
 
   decorate(stickers: Stickers) {

@@ -1,6 +1,7 @@
 import type { Migration } from "kysely";
 import * as accounts from "./accounts";
 import * as booths from "./booths";
+import * as crossedPresses from "./crossedPresses";
 import * as looks from "./looks";
 import * as parties from "./parties";
 import * as practiceGuests from "./practiceGuests";
@@ -28,4 +29,5 @@ export const migrations: Record<string, Migration> = {
   "0011-looks": looks,
   "0012-replaced-codes": replacedCodes,
   "0013-parties": parties,
+  "0014-crossed-presses": crossedPresses,
 };

@@ -18,6 +18,8 @@ export interface AccountTables {
     standing: Generated<"active" | "suspended" | "deleting">;
     createdAt: number;
   };
+  /** The ids that users had before a merge, which a friend's screen may still show. */
+  mergedUsers: { formerId: string; userId: string };
   sessions: {
     tokenHash: string;
     userId: string;

@@ -22,6 +22,7 @@ export interface BoothRow {
   isStyleFixed: 0 | 1;
   party: string | null;
   visibilityDraft: Visibility;
+  timesKeptPrivate: number;
   stickers: string;
   againOf: string | null;
   departures: string;

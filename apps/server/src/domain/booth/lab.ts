@@ -26,10 +26,16 @@ export function enterLab(booth: BoothRecord): void {
   );
 }
 
+export interface Choice {
+  userId: string;
+  visibility: Visibility;
+  /** As the member's screen had it. */
+  timesKeptPrivate?: number;
+}
+
 export function choose(
   booth: BoothRecord,
-  userId: string,
-  visibility: Visibility,
+  { userId, visibility, timesKeptPrivate = booth.timesKeptPrivate }: Choice,
 ): void {
   if (booth.endReason === "archived" && seatOf(booth, userId)) {
     // It crossed the host's Confirm. Only the careful choice may still be carried out.
@@ -42,8 +48,19 @@ export function choose(
   }
   requireSeat(booth, userId);
   requireState(booth, "lab");
-  if (visibility === "shown" && booth.party?.isDeleted)
+  if (visibility === "private") {
+    booth.timesKeptPrivate += 1;
+  } else if (booth.party?.isDeleted) {
     throw new Refusal("party_deleted");
+  } else if (
+    booth.visibilityDraft === "private" &&
+    timesKeptPrivate !== booth.timesKeptPrivate
+  ) {
+    throw new Refusal(
+      "choice_changed",
+      "One of you has just chosen Keep Private, so that stands.",
+    );
+  }
   booth.visibilityDraft = visibility;
 }
 

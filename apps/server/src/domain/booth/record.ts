@@ -131,6 +131,7 @@ export interface BoothRecord {
   isStyleFixed: boolean;
   party: BoothParty | null;
   visibilityDraft: Visibility;
+  timesKeptPrivate: number;
   stickers: Stickers;
   /** The strip whose four this booth was opened for. */
   againOf: string | null;

@@ -3,7 +3,6 @@ import {
   STICKER_PLACES,
   type Person,
   type PoseId,
-  type Visibility,
 } from "@booth/protocol";
 import { produce } from "immer";
 import {
@@ -37,6 +36,7 @@ import {
   needsHost,
   passHosting,
   resume,
+  type Choice,
   type Confirmation,
   type Decoration,
 } from "./lab";
@@ -96,7 +96,7 @@ export type BoothAction =
   | ({ type: "addBackdrop"; take: BackdropTake } & BackdropRequest)
   | ({ type: "lock" } & Lock)
   | ({ type: "changeStyle" } & StyleChange)
-  | { type: "choose"; userId: string; visibility: Visibility }
+  | ({ type: "choose" } & Choice)
   | { type: "passHosting" | "practise"; userId: string }
   | { type: "seatPracticeGuests"; count: number }
   | ({ type: "decorate" } & Decoration)
@@ -131,6 +131,7 @@ export function openBooth(
     hostId: host.person.id,
     party,
     visibilityDraft: party && !party.isDeleted ? "shown" : "private",
+    timesKeptPrivate: 0,
     stickers: Array.from({ length: STICKER_PLACES }, () => null),
     seats: [],
     practiceGuests: [],
@@ -244,7 +245,7 @@ function apply(booth: BoothRecord, action: BoothAction, now: number): void {
     case "unlock":
       return unlock(booth, action.userId, now);
     case "choose":
-      return choose(booth, action.userId, action.visibility);
+      return choose(booth, action);
     case "passHosting":
       return passHosting(booth, action.userId);
     case "decorate":

@@ -52,7 +52,7 @@ export function bar(booth: BoothRecord, userId: string, now: number): void {
     vacate(booth, [seat], "barred", now);
 }
 
-/** A seat passes to the account that its holder has become part of, and a removal of either holds. */
+/** A seat or a departure passes to the account that its holder has become part of, and a removal of either holds. */
 export function reassign(
   booth: BoothRecord,
   { userId, person }: { userId: string; person: Person },
@@ -61,12 +61,15 @@ export function reassign(
   const oldSeat = seatOf(booth, userId);
   if (oldSeat) oldSeat.person = person;
   if (booth.hostId === userId) booth.hostId = person.id;
-  if (!isRemoved(booth, userId) && !isRemoved(booth, person.id)) return;
+  const reason = isRemoved(booth, person.id)
+    ? "removed"
+    : booth.departures[userId];
+  if (!reason) return;
 
   for (const id of [userId, person.id])
     Reflect.deleteProperty(booth.departures, id);
-  if (booth.hostId === person.id) return;
   const seat = seatOf(booth, person.id);
-  if (seat && isBeforeLab(booth)) vacate(booth, [seat], "removed", now);
-  else booth.departures[person.id] = "removed";
+  if (booth.hostId === person.id || (seat && reason !== "removed")) return;
+  if (seat && isBeforeLab(booth)) vacate(booth, [seat], reason, now);
+  else booth.departures[person.id] = reason;
 }

@@ -36,6 +36,7 @@ export function snapshotOf(booth: BoothRecord): Booth {
     isStyleFixed: booth.isStyleFixed,
     party: booth.party,
     visibilityDraft: booth.visibilityDraft,
+    timesKeptPrivate: booth.timesKeptPrivate,
     stickers: booth.stickers,
     againOf: booth.againOf,
     seats: [

@@ -92,6 +92,7 @@ export class MergeService {
     await tx.merges.copyBlocks(userId, owner.id);
     await tx.merges.copyReports(userId, owner.id);
     await tx.reports.close(userId);
+    await tx.merges.record(userId, owner.id);
     return { user: owner, stripIds, unusedKey: await tx.users.remove(userId) };
   }
 }

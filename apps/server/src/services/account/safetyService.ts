@@ -26,15 +26,15 @@ export class SafetyService {
     { subject, reason, note }: Report,
   ): Promise<void> {
     const { store, clock } = this.deps;
-    if (subject.kind === "strip")
-      await this.strips.requireVisible(caller, subject.id);
-    else await requireOther(store, caller, subject.id);
+    const { id: subjectId } = await (subject.kind === "strip"
+      ? this.strips.requireVisible(caller, subject.id)
+      : requireOther(store, caller, subject.id));
 
     await this.tries.spend([{ key: `report:${caller.userId}`, ...REPORTS }]);
     await store.reports.file({
       reporterId: caller.userId,
       subjectKind: subject.kind,
-      subjectId: subject.id,
+      subjectId,
       reason,
       note,
       createdAt: clock.now(),
@@ -48,9 +48,9 @@ export class SafetyService {
   async block(caller: Caller, personId: string) {
     const { userId } = caller;
     await this.changes.transact(async (tx) => {
-      await requireOther(tx, caller, personId);
-      await tx.blocks.add(userId, personId, this.deps.clock.now());
-      await this.removals.followBlock(tx, userId, personId);
+      const { id } = await requireOther(tx, caller, personId);
+      await tx.blocks.add(userId, id, this.deps.clock.now());
+      await this.removals.followBlock(tx, userId, id);
     });
     return this.announceBlocks(caller);
   }
@@ -88,11 +88,14 @@ export class SafetyService {
 }
 
 async function requireOther(
-  { users }: Repositories,
+  { users, merges }: Repositories,
   { userId }: Caller,
   personId: string,
-): Promise<void> {
-  if (personId === userId)
+): Promise<Person> {
+  const id = await merges.currentId(personId);
+  if (id === userId)
     throw new Refusal("bad_request", "You can't do that to yourself.");
-  if (!(await users.lock(personId))) throw new Refusal("no_such_person");
+  const person = await users.lock(id);
+  if (!person) throw new Refusal("no_such_person");
+  return person;
 }

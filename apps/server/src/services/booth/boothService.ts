@@ -64,13 +64,14 @@ export class BoothService {
   /** "Keep Private" holds even if the host's Confirm came first. */
   async choose(
     caller: Caller,
-    { boothId, visibility }: CommandRequest<"lab:choose">,
+    { boothId, visibility, timesKeptPrivate }: CommandRequest<"lab:choose">,
   ) {
     const { userId } = caller;
     const reply = await this.act(boothId, {
       type: "choose",
       userId,
       visibility,
+      timesKeptPrivate,
     });
     if (reply.booth.endReason === "archived" && visibility === "private")
       await this.strips.setVisibility(caller, boothId, { visibility });

@@ -31,7 +31,7 @@ export class RemovalService {
       const after = await tx.apply(before, {
         type: "remove",
         userId,
-        targetId,
+        targetId: await tx.merges.currentId(targetId),
       });
       return this.keepOut(tx, before, after);
     });
@@ -55,7 +55,7 @@ export class RemovalService {
     else await this.keepOut(tx, before, after);
   }
 
-  /** Gives a user's seats and removals to the account that they merge into. Call it before their blocks move. */
+  /** Gives a user's seats and departures to the account that they merge into. Call it before their blocks move. */
   async followMerge(
     tx: BoothTransaction,
     userId: string,
@@ -64,6 +64,7 @@ export class RemovalService {
     const boothIds = new Set([
       ...(await tx.booths.idsOf(userId, ["seated", "out", "done"])),
       ...(await tx.booths.idsRemovedFrom(userId)),
+      ...(await tx.booths.openIdsLeftBy(userId)),
       ...(await tx.booths.idsOf(person.id, ["seated"])),
       ...(await tx.booths.idsRemovedFrom(person.id)),
     ]);

@@ -37,13 +37,14 @@ export class GuestService {
   ): Promise<void> {
     await this.changes.transact(async (tx) => {
       requireOrganiser(caller, await tx.parties.find(partyId));
-      if (personId === caller.userId)
+      const id = await tx.merges.currentId(personId);
+      if (id === caller.userId)
         throw new Refusal("bad_request", "You can't do that to yourself.");
       // Taking a seat holds this row too, so they sit down before the bar or not at all.
-      await tx.users.hold(personId);
-      if (!(await tx.partyGuests.setBarred(partyId, personId, isBarred)))
+      await tx.users.hold(id);
+      if (!(await tx.partyGuests.setBarred(partyId, id, isBarred)))
         throw new Refusal("no_such_person");
-      if (isBarred) await this.putOut(tx, partyId, personId);
+      if (isBarred) await this.putOut(tx, partyId, id);
     });
     this.deps.publisher.toUsers([caller.userId], "party:changed", { partyId });
   }
