@@ -179,8 +179,14 @@ const check: Check = (world) => {
     },
 
     screenChanged(tab) {
-      // Takes may go with the session.
-      if (tab.app.useSessionStore.getState().stage === "signedOut")
+      // Takes may go with the session. In a merge, only one that is still being made may.
+      const keepsTakes =
+        [...tab.pending].some(({ name }) => name === "Sign in") &&
+        tab.timers.working === 0;
+      if (
+        tab.app.useSessionStore.getState().stage === "signedOut" &&
+        !keepsTakes
+      )
         choices.delete(tab);
       if (!tab.room) return;
       const choice = choiceOf(tab);

@@ -40,7 +40,13 @@ async function adaBehindLink({ stallMs = 30_000 } = {}) {
   };
   const timing = { pausesMs: [5, 5, 5], stallMs };
   const uploads = new TakeUploads({ call }, timing);
-  const cuts = new CutService(uploads, ada.booths, ada.tracker, randomUUID);
+  const cuts = new CutService(
+    uploads,
+    ada.booths,
+    ada.tracker,
+    ada.clock,
+    randomUUID,
+  );
   const phase = () => uploads.of(cuts.picture)?.phase;
   return { ada, cuts, link, tries, phase, timing };
 }

@@ -43,7 +43,13 @@ export function createClient({
   const booths = new BoothService(realtime, tracker, newId);
   const status = new StatusReporter(realtime, booths, tracker, clock);
   const shutter = new Shutter({ realtime, booths, tracker, clock, device });
-  const cuts = new CutService(new TakeUploads(http), booths, tracker, newId);
+  const cuts = new CutService(
+    new TakeUploads(http),
+    booths,
+    tracker,
+    clock,
+    newId,
+  );
   const strips = new StripService(http, realtime, tracker);
   const safety = new SafetyService(http);
 

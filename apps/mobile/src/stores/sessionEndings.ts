@@ -10,18 +10,30 @@ import {
   endSession,
   leaveEndedSession,
   nameOnlyToken,
+  sessionBegan,
   useSessionStore,
 } from "./session";
 
-const { accounts, credentials, realtime } = client;
+const { accounts, credentials, cuts, realtime, tracker } = client;
 const CUTS_REMAIN =
   "Your account is closed, but some of your cuts are still in their strips. The server keeps trying to remove them.";
+
+/** It is the same person, so their takes stay, and they are told if the merge cost them their seat. */
+async function beginMergedSession(session: Session): Promise<void> {
+  const { draft } = cuts;
+  const { lastBoothId } = tracker;
+  const stopListening = sessionBegan.on(() => {
+    tracker.lastBoothId ??= lastBoothId;
+    if (draft) cuts.adopt(draft);
+  });
+  await beginSession(session).finally(stopListening);
+}
 
 const sendMerge = (token: string, accountToken: string) =>
   repeatSafely(
     () => accounts.merge(token, accountToken),
     async (account) => {
-      await beginSession({ token: accountToken, account });
+      await beginMergedSession({ token: accountToken, account });
       showSuccess("Your rolls are now in your account.");
     },
   );

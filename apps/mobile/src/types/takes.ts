@@ -41,7 +41,7 @@ export interface Draft {
   chosenId: string | null;
   /** The last that I chose myself. No number of shared rounds pushes it out of the row. */
   keptId: string | null;
-  /** The booth's round when the picture on show was shot or chosen. */
+  /** The last round that had fired when the picture on show was shot or chosen. */
   chosenInRound?: number;
   voice: VoiceTake | null;
   /** A browser's recording, until it is converted and replaces `voice`. */

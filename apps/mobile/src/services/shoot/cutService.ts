@@ -24,6 +24,7 @@ import { Signal } from "../../utils/signal";
 import { takesOf } from "../../utils/drafts";
 import type { BoothService } from "../booth/boothService";
 import type { BoothTracker } from "../booth/boothTracker";
+import type { ClockService } from "./clockService";
 import type { TakeUploads } from "./takeUploads";
 
 /** After these the booth goes on, and whoever comes back can lock their picture again. */
@@ -61,6 +62,7 @@ export class CutService {
     readonly uploads: TakeUploads,
     private readonly booths: BoothService,
     private readonly tracker: BoothTracker,
+    private readonly clock: ClockService,
     private readonly newId: () => string,
   ) {
     tracker.changed.on(() => this.followBooth());
@@ -97,7 +99,7 @@ export class CutService {
     };
     this.edit((draft) => ({
       pictures: rowWith(draft, picture),
-      ...this.choiceOf(id),
+      ...this.choiceOf(id, round),
       keptId: (round !== undefined && draft.keptId) || id,
     }));
     this.upload();
@@ -189,7 +191,10 @@ export class CutService {
 
   /** Takes up the draft of an earlier launch, unless something newer has happened. */
   restore(draft: Draft | null): void {
-    if (!draft || !this.isUntouched) return;
+    if (draft && this.isUntouched) this.adopt(draft);
+  }
+
+  adopt(draft: Draft): void {
     this.keep(draft);
     this.followBooth();
     this.upload();
@@ -199,12 +204,15 @@ export class CutService {
     this.keep(null);
   }
 
-  private choiceOf(id: string) {
-    return {
-      chosenId: id,
-      keptId: id,
-      chosenInRound: this.tracker.booth?.round,
-    };
+  private choiceOf(id: string, chosenInRound = this.lastFiredRound) {
+    return { chosenId: id, keptId: id, chosenInRound };
+  }
+
+  private get lastFiredRound(): number | undefined {
+    const { booth } = this.tracker;
+    if (!booth) return undefined;
+    const isCounting = this.clock.serverNow() < (booth.shutterAt ?? 0);
+    return isCounting ? booth.round - 1 : booth.round;
   }
 
   private get canUpload(): boolean {
