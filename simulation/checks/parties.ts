@@ -45,10 +45,10 @@ const check: Check = (world) => {
       broke("A party's strip is never public", "a stranger");
 
     for (const { app, person } of world.tabs) {
-      const { token } = app.client.credentials;
+      const { token, userId } = app.client.credentials;
       const mayFetch =
         strip.members.some((member) => nameOf(member.person) === person.name) ||
-        (isShown && person.accountId === organiserId);
+        (isShown && userId === organiserId);
       if (token && !mayFetch && (await server.strip(id, token)))
         broke(
           "Only its members and the organiser get a shown strip",

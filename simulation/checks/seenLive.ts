@@ -3,6 +3,9 @@ import type { Check } from "../types";
 import { nameOf, seatOf } from "../world/history";
 import { describe } from "../world/marks";
 
+const has = ({ seats }: Booth, name: string) =>
+  seats.some(({ person }) => nameOf(person) === name);
+
 /** Who gets a live frame or a still. */
 const check: Check = (world) => {
   const { history, marks, relations } = world;
@@ -29,8 +32,7 @@ const check: Check = (world) => {
       if (!mark || !from) return;
       const broke = (rule: string) =>
         world.broke("Seen", rule, `${name} got ${describe(mark)}.`);
-      const hasViewer = ({ seats }: Booth) =>
-        seats.some(({ person }) => nameOf(person) === name);
+      const hasViewer = (booth: Booth) => has(booth, name);
       const sinceSent = history.between(from.boothId, from.at);
 
       if (
@@ -46,9 +48,17 @@ const check: Check = (world) => {
           .some((booth) => hasViewer(booth) && seatOf(booth, from.userId)?.cut)
       )
         return;
+      // A party can move the two to another booth together.
+      const wasThere = history.booths
+        .flatMap(({ id }) => history.between(id, mark.at, mark.at))
+        .some(
+          (booth) =>
+            hasViewer(booth) &&
+            (booth.id === from.boothId || has(booth, mark.owner)),
+        );
       if (mark.kind === "library photo")
         broke("Nobody gets a library photo before it is locked");
-      else if (!history.between(from.boothId, mark.at, mark.at).some(hasViewer))
+      else if (!wasThere)
         broke("Nobody gets an unlocked shot from before they came");
     },
   };
