@@ -133,6 +133,19 @@ test("a code typed on the first screen says, before any form, that its booth is 
   await eve.button("Back").click();
   expect(await eve.page.getByLabel("Display name").inputValue()).toBe("Eve");
 
+  // Dev takes the seat back as her press is on its way, and leaves again.
+  await eve.page.route("**/api/invites/**", async (route) => {
+    if (route.request().method() === "POST")
+      await phones[3].booths.join({ code: booth.code });
+    await route.continue();
+  });
+  await eve.button("Sit down").click();
+  await eve.sees("If someone leaves, you can sit down here.");
+  await eve.page.unrouteAll({ behavior: "wait" });
+  await phones[3].booths.leave();
+  expect(await eve.page.getByLabel("Display name").inputValue()).toBe("Eve");
+  expect(await eve.page.getByText("Booth full").count()).toBe(0);
+
   await phones[0].booths.leave();
   await eve.sees("This booth has ended");
   expect(await eve.page.getByRole("textbox").count()).toBe(0);

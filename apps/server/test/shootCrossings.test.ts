@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { headlessShoot } from "../../mobile/src/services/shoot/headlessShoot";
 import { friendsSee } from "../../mobile/src/utils/friendsSee";
 import { controlsOf } from "../../mobile/src/utils/shootControls";
+import { waitEndsAt } from "../../mobile/src/utils/shootSeats";
 import { headlineOf } from "../../mobile/src/utils/words/shootWords";
 import { boothOf, drawPicture, fourPhones, getReady, seat } from "./factories";
 import { drawFrame, goLive } from "./liveSeat";
@@ -233,6 +234,7 @@ test("I am told of a later round that I missed, and a reload invents none", asyn
 
   session.setInForeground(false);
   await friends[0].booths.shootAgain();
+  await expect.poll(() => waitEndsAt(boothOf(ada))).not.toBeNull();
   await friends[0].booths.startNow();
   await reaches(session, { stage: "counting" });
   await reaches(session, { stage: "review" });
@@ -240,6 +242,20 @@ test("I am told of a later round that I missed, and a reload invents none", asyn
   expect(title(phone, session)).toBe("You missed the countdown");
   await session.chooseFrom(() => photo());
   expect(title(phone, session)).toBe("Keep this one?");
+});
+
+test.each([
+  ["in the background", (session) => session.setInForeground(false)],
+  ["with a muted camera", (session) => session.camera.reportMuted(true)],
+])("I am told of a retake that I missed %s", async (_, hinder) => {
+  const { ada, session } = await adaSeated();
+  await session.chooseFrom(() => photo());
+  session.startOwnCountdown();
+  hinder(session);
+  await reaches(session, { stage: "review" });
+  expect(title(ada, session)).toBe("You missed the countdown");
+  await session.chooseFrom(() => photo());
+  expect(title(ada, session)).toBe("Keep this one?");
 });
 
 test("round 2 asks for a camera that needs its prompt, and waits for it", async () => {
@@ -259,6 +275,7 @@ test("round 2 asks for a camera that needs its prompt, and waits for it", async 
 
   expect((await friends[0].booths.shootAgain()).shutterAt).toBeNull();
   await reaches(session, { camera: "asking" });
+  expect(waitEndsAt(boothOf(friends[0]))).toBeNull();
   prompt.resolve("starting");
   await reaches(session, { stage: "review" });
 });

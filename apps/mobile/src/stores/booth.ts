@@ -14,6 +14,7 @@ import type {
 import type { PartyChoice, PartyQuestion } from "../types/party";
 import { tellNamesakesApart } from "../utils/namesakes";
 import { newsAfter } from "../utils/roomNews";
+import { errorsOutdated } from "../utils/toast";
 
 /** Kept until I have dismissed its ending, so that the server can say again what that was. */
 const LAST_BOOTH_KEY = `${PRIVATE}lastBoothId`;
@@ -77,6 +78,8 @@ export function showRoom(booth: Booth | null): void {
   if (id !== before?.id) {
     useBoothStore.setState({ ending: null });
     void keyValue.write(LAST_BOOTH_KEY, id);
+    // A move whose answer never came has worked after all.
+    if (before) errorsOutdated.emit();
   }
   const isCalled =
     id !== before?.id ||

@@ -19,6 +19,15 @@ export const mayShoot = (
 export const isReady = (seat: Seat): boolean =>
   seat.heldUntil === null && (!isShooter(seat) || seat.ready);
 
+/** Null if the round waits only for cameras: that wait is far shorter than `waitsUntil`. */
+export function waitEndsAt({ seats, waitsUntil }: Booth): number | null {
+  const holds = seats.flatMap((seat) => seat.heldUntil ?? []);
+  if (holds.length > 0) return Math.max(...holds);
+  return seats.some((seat) => isShooter(seat) && seat.attention !== "booth")
+    ? waitsUntil
+    : null;
+}
+
 /** The booth waits for me to come back from another app. */
 export const isCalledBack = (room: BoothRoom | null): boolean =>
   room !== null &&

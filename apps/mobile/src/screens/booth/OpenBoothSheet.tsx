@@ -1,5 +1,5 @@
 import { DEFAULT_FRAME_ID, type BoothKind } from "@booth/protocol";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import Banner from "../../components/Banner";
 import FramePicker from "../../components/Booth/FramePicker";
 import Button from "../../components/Button";
@@ -10,6 +10,7 @@ import Sheet from "../../components/Sheet";
 import { useOwnedAdditions } from "../../hooks/account/useEmulsion";
 import { useAllowsLiveFrames } from "../../hooks/account/useSite";
 import { useOnline } from "../../hooks/useOnline";
+import { useBoothRoom } from "../../hooks/booth/useBoothRoom";
 import { useSeatTaking } from "../../hooks/booth/useSeatTaking";
 import { wordsOf } from "../../utils/words/wordsOf";
 
@@ -32,6 +33,13 @@ export default function OpenBoothSheet({
   const { takeSeat, busy } = useSeatTaking((error) =>
     setFailure(wordsOf(error)),
   );
+
+  // The seat can come after its request has failed for want of an answer.
+  const boothId = useBoothRoom()?.booth.id;
+  const [idAtFirst] = useState(boothId);
+  useEffect(() => {
+    if (boothId && boothId !== idAtFirst) onClose();
+  }, [boothId, idAtFirst, onClose]);
 
   async function handleOpen() {
     setFailure(null);

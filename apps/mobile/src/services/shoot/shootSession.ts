@@ -59,6 +59,8 @@ export class ShootSession<Preview = unknown> {
   private draft: ShownDraft;
   /** The last shared round of this booth in which my shutter fired, with a picture or without. */
   private firedRound: number | undefined;
+  /** My own 3-2-1 gave no picture, and I have done nothing since. */
+  private hasMissedOwn = false;
   private isOnShow = false;
   /** Not the same as not being on show: a new seat is on its way to the room. */
   private hasLeftRoom = false;
@@ -92,8 +94,12 @@ export class ShootSession<Preview = unknown> {
       camera.shoot(moment);
       round = kind === "shared" ? tracker.booth?.round : undefined;
       this.firedRound = round ?? this.firedRound;
+      this.hasMissedOwn = kind === "own" && !camera.isTaking;
     });
     shutter.changed.on((state) => {
+      if (state.phase === "counting") this.hasMissedOwn = false;
+      if (state.phase === "missed")
+        this.hasMissedOwn = this.snapshot.countdown?.kind === "own";
       const isDigit = state.phase === "counting" && state.digit !== null;
       if (!isDigit || this.read().stage !== "counting") return;
       audio.tick();
@@ -119,6 +125,7 @@ export class ShootSession<Preview = unknown> {
     // A picker can take the camera and leave its preview black, with no error.
     picks.closed.on(() => camera.pause());
     cuts.changed.on((draft) => {
+      this.hasMissedOwn = false;
       this.draft = shownDraft(draft, drafts, backdrops);
       drafts.save(draft).catch(withoutStorage);
       converter.follow(draft?.rawVoice ?? null);
@@ -314,6 +321,7 @@ export class ShootSession<Preview = unknown> {
     const { cuts, shutter, tracker } = this.client;
     const { booth } = tracker;
     const { phase } = shutter.state;
+    if (this.hasMissedOwn) return true;
     if (!booth?.shutterAt || phase === "counting") return false;
     // A seat that has turned to the library was not expecting a shot.
     if (

@@ -2,11 +2,17 @@ import { SEAT_COUNT, type Booth, type Seat } from "@booth/protocol";
 
 type Seating = Pick<Booth, "seats">;
 
-const seatIn = ({ seats }: Seating, { person }: Seat) =>
-  seats.find((seat) => seat.person.id === person.id);
+/** A merge gives a seat another person, though nobody has stood up. */
+const seatIn = ({ seats }: Seating, { person, index, joinedAt }: Seat) =>
+  seats.find(
+    (seat) =>
+      seat.person.id === person.id ||
+      (seat.index === index && seat.joinedAt === joinedAt),
+  );
 
 function changeOf(before: Seat | undefined, seat: Seat): string | null {
   if (!before) return "sat down";
+  if (before.person.id !== seat.person.id) return "has signed in";
   if ((before.awaySince === null) === (seat.awaySince === null)) return null;
   // A seat that was taken with only a name gets its first connection a moment later.
   if (before.awaySince === before.joinedAt) return null;

@@ -16,7 +16,7 @@ import { useServerTime } from "../../../hooks/booth/useServerTime";
 import { usePose } from "../../../hooks/shoot/usePose";
 import type { ShootParts } from "../../../types/shoot";
 import { isShutterNear } from "../../../utils/shootControls";
-import { isReady } from "../../../utils/shootSeats";
+import { isReady, waitEndsAt } from "../../../utils/shootSeats";
 import { headlineOf } from "../../../utils/words/shootWords";
 import LeaveBoothDialog from "../LeaveBoothDialog";
 import GuestsSheet from "./GuestsSheet";
@@ -25,8 +25,7 @@ const ALL_LIT = Array<boolean>(7).fill(true);
 
 function SecondsLeft({ booth, variant }: { booth: Booth; variant: TypeName }) {
   const now = useServerTime(1000);
-  const holds = booth.seats.flatMap((seat) => seat.heldUntil ?? []);
-  const until = holds.length > 0 ? Math.max(...holds) : booth.waitsUntil;
+  const until = waitEndsAt(booth);
   if (until === null) return null;
   const seconds = Math.max(0, Math.ceil((until - now) / 1000));
   return (
