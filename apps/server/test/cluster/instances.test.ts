@@ -43,7 +43,7 @@ test("a booth spread over two instances hears each event once, in order, and mak
   const phones = (await Promise.all(
     NAMES.map((name, index) => servers[index % 2].phone(name)),
   )) as Four;
-  const [ada, ben] = phones;
+  const [ada, ben, cleo, dev] = phones;
   const heard: string[] = [];
   for (const event of [
     "seat:joined",
@@ -62,8 +62,9 @@ test("a booth spread over two instances hears each event once, in order, and mak
   await lockCut(ben);
   await expect.poll(() => boothOf(ada).seats[1].cut).not.toBeNull();
   const path = boothOf(ada).seats[1].cut.picture;
-  expect(await ada.http.download(path)).toEqual(await ben.http.download(path));
-  for (const phone of [ada, phones[2], phones[3]]) await lockCut(phone);
+  // Dev is on Ben's instance. Ben himself would get the cut uncropped.
+  expect(await ada.http.download(path)).toEqual(await dev.http.download(path));
+  for (const phone of [ada, cleo, dev]) await lockCut(phone);
   await hasHeard("lab:ready");
   const strip = await confirmStrip(ada);
 
