@@ -71,8 +71,13 @@ test("library photos come out upright, unmirrored, on white and no larger than t
   expect(turned.size).toEqual([1080, 720]);
   expect(await quartersOf(turned.bytes)).toEqual(UPRIGHT);
 
-  const unended = await cutOf("panorama.jpg", sideways.subarray(0, -2));
-  expect(await quartersOf(unended.bytes)).toEqual(UPRIGHT);
+  const progressive = await sharp(upright)
+    .jpeg({ progressive: true })
+    .toBuffer();
+  for (const jpeg of [sideways, progressive]) {
+    const unended = await cutOf("panorama.jpg", jpeg.subarray(0, -2));
+    expect(await quartersOf(unended.bytes)).toEqual(UPRIGHT);
+  }
 
   const clear = { r: 0, g: 0, b: 0, alpha: 0 };
   const sticker = await sharp({

@@ -19,7 +19,7 @@ const wordAt = (jpeg: Uint8Array, at: number) =>
   (jpeg[at] ?? 0) * 256 + (jpeg[at + 1] ?? 0);
 
 /** What comes before the compressed pixels, down to the first scan's header. */
-export function jpegSegments(jpeg: Uint8Array) {
+function jpegSegments(jpeg: Uint8Array) {
   const segments: { marker: number; start: number; end: number }[] = [];
   let start = wordAt(jpeg, 0) === START ? 2 : jpeg.length;
   while (jpeg[start] === 0xff && segments.length < MAX_SEGMENTS) {
@@ -75,10 +75,24 @@ export function jpegPictureParts(jpeg: Uint8Array): Uint8Array[] | null {
   ];
 }
 
-/** Some phones save a panorama without this closing marker. A second one does no harm. */
-export function withJpegEnd(jpeg: Uint8Array): Uint8Array<ArrayBuffer> {
-  const ended = new Uint8Array(jpeg.length + 2);
+/** Some phones save a panorama without this closing marker, and a file that was cut short has none. */
+export function lacksJpegEnd(file: Uint8Array): boolean {
+  const scan = jpegSegments(file).at(-1);
+  if (scan?.marker !== SCAN) return false;
+  for (let at = file.length - 2; at >= scan.end; at--) {
+    if (wordAt(file, at) === END) return false;
+  }
+  return true;
+}
+
+/** A second end marker does no harm. */
+export function withJpegEnd(
+  jpeg: Uint8Array,
+  padding: Uint8Array = new Uint8Array(),
+): Uint8Array<ArrayBuffer> {
+  const ending = [...padding, END >> 8, END & 0xff];
+  const ended = new Uint8Array(jpeg.length + ending.length);
   ended.set(jpeg);
-  ended.set([END >> 8, END & 0xff], jpeg.length);
+  ended.set(ending, jpeg.length);
   return ended;
 }

@@ -18,6 +18,8 @@ const open = (uri: string) =>
     uri.startsWith("data:")
       ? Buffer.from(uri.split(",")[1], "base64")
       : Buffer.from(readFile(uri)),
+    // Neither library asks its decoder whether a picture was whole.
+    { failOn: "none" },
   );
 
 /** A decoded picture in native memory. */

@@ -41,14 +41,19 @@ test("a HEIC that the phone can't read is named, though it is labelled JPEG", as
   });
 });
 
-test("a JPEG that lacks only its last two bytes is taken, and one cut to 60% is not", async () => {
-  const jpeg = await blank(2000, 500, "red").jpeg().toBuffer();
-  const { photo } = await choose(".jpg", jpeg.subarray(0, -2));
-  expect(photo).toMatchObject({ width: 1080, height: 270 });
-  await expect(
-    choose(".jpg", jpeg.subarray(0, 0.6 * jpeg.length)),
-  ).rejects.toMatchObject({ code: "picture_damaged" });
-});
+test.each([false, true])(
+  "a JPEG (progressive: %s) that lacks only its last two bytes is taken, and one cut short is not",
+  async (progressive) => {
+    const raw = { width: 1200, height: 300, channels: 3 } as const;
+    const pixels = Buffer.alloc(1200 * 300 * 3).map((_, at) => (at * at) % 61);
+    const jpeg = await sharp(pixels, { raw }).jpeg({ progressive }).toBuffer();
+    const { photo } = await choose(".jpg", jpeg.subarray(0, -2));
+    expect(photo).toMatchObject({ width: 1080, height: 270 });
+    await expect(
+      choose(".jpg", jpeg.subarray(0, 0.6 * jpeg.length)),
+    ).rejects.toMatchObject({ code: "picture_damaged" });
+  },
+);
 
 test("closing the picker gives no photo, and a refused camera says so", async () => {
   library.choice = null;

@@ -3,7 +3,7 @@ import { File } from "expo-file-system";
 import { SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import type { Photo } from "../../../types/takes";
-import { openMended } from "../../../utils/mendPicture";
+import { openPicture } from "../../../utils/openPicture";
 import { readPhoto } from "./photoFile";
 
 const MAY_BE_TRANSPARENT = /\.(png|webp|gif)$/i;
@@ -37,16 +37,14 @@ export async function pickPhoto(
 
   // The picker makes a copy for the app; the library's own file is never touched.
   const copy = new File(uri);
+  // The manipulator turns transparency black in a JPEG. From a PNG, the server makes it white.
+  const format = MAY_BE_TRANSPARENT.test(uri)
+    ? SaveFormat.PNG
+    : SaveFormat.JPEG;
   try {
-    // The manipulator turns transparency black in a JPEG. From a PNG, the server makes it white.
-    const isPng = MAY_BE_TRANSPARENT.test(uri);
-    return await readPhoto(uri, {
-      format: isPng ? SaveFormat.PNG : SaveFormat.JPEG,
-    });
-  } catch {
-    return await openMended(await copy.bytes(), async (mended) => {
-      await copy.write(mended);
-      return readPhoto(uri, { format: SaveFormat.JPEG });
+    return await openPicture(await copy.bytes(), async (mended) => {
+      if (mended) await copy.write(mended);
+      return readPhoto(uri, { format });
     });
   } finally {
     copy.delete();

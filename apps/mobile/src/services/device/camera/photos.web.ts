@@ -1,6 +1,6 @@
 import type { Photo } from "../../../types/takes";
 import { cutSizeOf } from "../../../utils/cutSize";
-import { openMended } from "../../../utils/mendPicture";
+import { openPicture } from "../../../utils/openPicture";
 import { canReadCanvas, photoOf, whiteCanvas } from "./photoCanvas";
 
 /** expo-image-picker never answers for a file whose type the browser does not know, such as HEIC. */
@@ -29,19 +29,16 @@ export async function pickPhoto(
   if (!file) return null;
   onChosen?.();
 
-  // Decoding turns the picture upright, and drawing it converts its colours to sRGB.
-  const bitmap = await createImageBitmap(file).catch(async () =>
-    openMended(new Uint8Array(await file.arrayBuffer()), (mended) =>
-      createImageBitmap(new Blob([mended])),
-    ),
-  );
-  const { width, height } = bitmap;
-  const size = cutSizeOf(bitmap);
-  const context = whiteCanvas(size);
-  context.drawImage(bitmap, 0, 0, size.width, size.height);
-  bitmap.close();
-  // The server turns and shrinks a picture too, so the file itself will do.
-  return canReadCanvas()
-    ? photoOf(context.canvas)
-    : { bytes: new Uint8Array(await file.arrayBuffer()), width, height };
+  const bytes = new Uint8Array(await file.arrayBuffer());
+  return openPicture(bytes, async (mended) => {
+    // Decoding turns the picture upright, and drawing it converts its colours to sRGB.
+    const bitmap = await createImageBitmap(mended ? new Blob([mended]) : file);
+    const { width, height } = bitmap;
+    const size = cutSizeOf(bitmap);
+    const context = whiteCanvas(size);
+    context.drawImage(bitmap, 0, 0, size.width, size.height);
+    bitmap.close();
+    // The server turns, mends and shrinks a picture too, so the file itself will do.
+    return canReadCanvas() ? photoOf(context.canvas) : { bytes, width, height };
+  });
 }
