@@ -13,6 +13,8 @@ export const microphone = {
   sound: null as Uint8Array | null,
   decibels: -11,
   isBusy: false,
+  /** When the system paused the recorder, as iOS does for a call. */
+  pausedAt: null as number | null,
   /** The options of the last recorder. */
   options: null,
 };
@@ -48,11 +50,14 @@ class AudioRecorder extends SharedObject {
   }
 
   getStatus() {
-    const isRecording = this.startedAt !== null;
+    const hasStarted = this.startedAt !== null;
+    const isRecording = hasStarted && microphone.pausedAt === null;
     const isMetered = isRecording && microphone.options.isMeteringEnabled;
     return {
       isRecording,
-      durationMillis: isRecording ? Date.now() - this.startedAt : 0,
+      durationMillis: hasStarted
+        ? (microphone.pausedAt ?? Date.now()) - this.startedAt
+        : 0,
       ...(isMetered && { metering: microphone.decibels }),
     };
   }

@@ -17,7 +17,7 @@ async function recordFor(ms, onLevel = () => {}) {
 beforeEach(() => {
   jest.useFakeTimers();
   permissions.microphone.reset();
-  Object.assign(microphone, { sound: SOUND, isBusy: false });
+  Object.assign(microphone, { sound: SOUND, isBusy: false, pausedAt: null });
 });
 
 afterEach(() => {
@@ -68,6 +68,19 @@ test("a voice tag is AAC, metered, and as long as it was before stopping zeroed 
       android: { outputFormat: "mpeg4", audioEncoder: "aac" },
     }),
   });
+});
+
+test("a recording that the system pauses is reported lost, and keeps what it has", async () => {
+  const onLost = jest.fn();
+  const recording = await audio.record(() => {}, onLost);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(onLost).not.toHaveBeenCalled();
+  microphone.pausedAt = Date.now();
+  await jest.advanceTimersByTimeAsync(100);
+  expect(onLost).toHaveBeenCalled();
+  const finishing = recording.finish();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(await finishing).toEqual({ bytes: SOUND, ms: 1000 });
 });
 
 test("a recording that caught nothing gives nothing, and the next one works", async () => {

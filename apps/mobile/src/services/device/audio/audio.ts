@@ -106,7 +106,7 @@ export const audio: DeviceAudio = {
     return !granted && !canAskAgain;
   },
 
-  async record(onLevel) {
+  async record(onLevel, onLost) {
     const granted = await obtainPermission(
       getRecordingPermissionsAsync,
       requestRecordingPermissionsAsync,
@@ -129,10 +129,12 @@ export const audio: DeviceAudio = {
       await close();
       throw new Refusal("microphone_busy");
     }
-    const meter = setInterval(
-      () => onLevel(levelOf(recorder.getStatus().metering ?? -Infinity)),
-      METER_INTERVAL_MS,
-    );
+    const meter = setInterval(() => {
+      const { isRecording, metering } = recorder.getStatus();
+      // For a call or an alarm, iOS pauses the recorder and sends no event.
+      if (isRecording) onLevel(levelOf(metering ?? -Infinity));
+      else onLost();
+    }, METER_INTERVAL_MS);
 
     return {
       async finish() {

@@ -85,7 +85,9 @@ export const audio: DeviceAudio = {
     });
     recorder.start();
     const startedAt = performance.now();
-    for (const track of stream.getTracks()) track.onended = onLost;
+    // For a call, a phone's browser mutes the track and does not end it.
+    for (const track of stream.getTracks())
+      track.onended = track.onmute = onLost;
     const stopMeter = meter(stream, onLevel);
 
     return {
