@@ -45,3 +45,33 @@ test("a guest whose browser drops its storage is still themselves, but not after
   const { path, method } = accountApi.restoreFromCookie;
   expect(await page.evaluate(restore, { path, method })).toBe(401);
 });
+
+test("a guest whose cookie gets no answer comes back by itself, and keeps their strip if they make an account first", async () => {
+  const { dev: user } = await stripWithNameOnly(stage.server);
+  const dev = await stage.openPhone({ user });
+  const { page } = dev;
+  await page.waitForFunction(() => document.cookie !== "");
+  const restore = `**${accountApi.restoreFromCookie.path}`;
+  async function returnUnanswered() {
+    await dropStorage(dev);
+    await page.route(restore, (route) => route.abort());
+    await page.goto("/");
+    await dev.button("Create account").click();
+  }
+
+  await returnUnanswered();
+  await page.unroute(restore);
+  await dev.tab("Rolls").waitFor();
+
+  await returnUnanswered();
+  await page.getByRole("textbox", { name: "Email" }).fill("dev@example.test");
+  await page.getByLabel("Password", { exact: true }).fill("four friends");
+  // The app's next try hangs, and later requests get through.
+  let tries = 0;
+  await page.route(restore, (route) => tries++ > 0 && route.continue());
+  await expect.poll(() => tries).toBe(1);
+  await dev.button("Create account").click();
+  await dev.sees("Your rolls are now in your account.");
+  await dev.tab("Rolls").click();
+  await dev.sees("Ada, Ben, Cleo, Dev");
+});

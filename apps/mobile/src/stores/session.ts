@@ -10,6 +10,7 @@ import { pendingEnding } from "./pendingEnding";
 import { resumeRevocations, revoke } from "./revocations";
 
 const ACCOUNT_KEY = `${PRIVATE}account`;
+const COOKIE_RETRY_MS = 3000;
 const sessionToken = storedSecret("sessionToken");
 
 interface SessionState {
@@ -50,7 +51,7 @@ export async function restoreSession(): Promise<void> {
     await refreshAccount();
   } else {
     if (remembered) await clearDevice();
-    await Promise.allSettled([restoreFromCookie()]);
+    await restoreUntilAnswered();
   }
   if (useSessionStore.getState().stage === "restoring") {
     useSessionStore.setState({ stage: "signedOut" });
@@ -58,15 +59,27 @@ export async function restoreSession(): Promise<void> {
 }
 
 /** For someone with only a name, whose browser has dropped what the page stored. */
-async function restoreFromCookie(): Promise<void> {
-  if (!sessionCookie?.exists()) return;
+async function sessionInCookie(): Promise<Session | null> {
+  if (client.credentials.token || !sessionCookie?.exists()) return null;
   try {
-    await beginSession(await client.accounts.restoreFromCookie());
+    return await client.accounts.restoreFromCookie();
   } catch (error) {
     if (!isRefusal(error, "unauthorized")) throw error;
     sessionCookie.disable();
+    return null;
   }
 }
+
+async function restoreFromCookie(): Promise<void> {
+  const session = await sessionInCookie();
+  if (session && !client.credentials.token) await beginSession(session);
+}
+
+/** Resolves after the first try, so that Sign in shows while the server is out of reach. */
+const restoreUntilAnswered = (): Promise<unknown> =>
+  restoreFromCookie().catch(() =>
+    setTimeout(() => void restoreUntilAnswered(), COOKIE_RETRY_MS),
+  );
 
 async function renewCookie({ isNameOnly }: Account): Promise<void> {
   // A tab that has yet to hear of a sign-out in another must not undo it.
@@ -105,6 +118,7 @@ export async function joinBrowsersSession(): Promise<boolean> {
 export async function nameOnlyToken(): Promise<string | null> {
   // After a visit to a provider, the page has loaded anew and only the device remembers.
   const token = client.credentials.token ?? (await sessionToken.read());
+  if (!token) return (await sessionInCookie())?.token ?? null;
   const account =
     useSessionStore.getState().account ??
     (await keyValue.read(ACCOUNT_KEY, Account));
