@@ -94,10 +94,16 @@ test("a strip slides out once, opens on its pose's picture and enlarges, also in
     (await ada.button("Share").boundingBox()).y - 16,
   );
   await ada.button("Same four again").click();
-  const code = await ada.page
-    .getByRole("img", { name: /QR code/ })
-    .screenshot();
-  expect((await colourIn(code, CORNER))[0]).toBeGreaterThan(250);
+  const code = ada.page.getByRole("img", { name: /QR code/ });
+  const margin = async () =>
+    (await colourIn(await code.screenshot(), CORNER))[0];
+  expect(await margin()).toBeGreaterThan(250);
+
+  // The same where a browser darkens every page, whatever the page asks.
+  await ada.page.emulateMedia({ forcedColors: "none", colorScheme: "light" });
+  const devTools = await ada.context.newCDPSession(ada.page);
+  await devTools.send("Emulation.setAutoDarkModeOverride", { enabled: true });
+  expect(await margin()).toBeGreaterThan(250);
 });
 
 test("the last member is told that the whole strip goes", async () => {

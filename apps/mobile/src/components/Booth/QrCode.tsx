@@ -10,17 +10,19 @@ interface QrCodeProps {
 }
 
 export default function QrCode({ link, size, margin = 12 }: QrCodeProps) {
+  const outer = size + 2 * margin;
   return (
     <View
       accessible
       role="img"
       aria-label="QR code of the invite link"
-      className="rounded-card bg-white"
-      style={{ padding: margin }}
+      className="overflow-hidden rounded-card"
     >
       <QRCode
         value={link}
-        size={size}
+        size={outer}
+        // A browser's own dark mode darkens a view's background, but not a drawing.
+        quietZone={(margin * outer) / size}
         color={COLORS.black}
         backgroundColor={COLORS.white}
       />

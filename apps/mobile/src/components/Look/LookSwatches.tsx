@@ -20,7 +20,7 @@ function Sample({ look }: { look: Look }) {
   const fill = (colour: string) => ({ backgroundColor: printed(colour, look) });
   return (
     <View
-      className="h-6 w-8 items-center justify-end overflow-hidden rounded"
+      className="h-6 w-8 items-center justify-end overflow-hidden rounded web:forced-color-adjust-none"
       style={fill(look.backdrop ?? SEAT_COLORS[0])}
     >
       {!look.backdrop && (
