@@ -80,6 +80,8 @@ test("at the disk's reserve, uploads are refused and the operator is told, but p
   ).rejects.toThrow("no room");
   await expect(confirmStrip(host)).rejects.toThrow("no room");
   expect(await health()).toBe(503);
+  const forProxy = await fetch(`${server.url}/health?reserve=ignore`);
+  expect(forProxy.status).toBe(200);
   expect(lines.join("").match(/The disk is nearly full/g)).toHaveLength(1);
 
   await ben.strips.removeCut(strip.id);

@@ -37,9 +37,13 @@ export class JobService {
     this.instance = new InstanceService(deps, changes, presence.instanceId);
   }
 
-  /** Whether the database took the last beat, the media store passed its last check, and the disk has room. */
+  /** Whether the database took the last beat, and the media store passed its last check. */
   get isHealthy(): boolean {
-    return this.instance.isServing && this.hasMedia && !this.reserve.isReached;
+    return this.instance.isServing && this.hasMedia;
+  }
+
+  get hasRoom(): boolean {
+    return !this.reserve.isReached;
   }
 
   /** `follower` is the services' clock, unless a test has given them its own. */
