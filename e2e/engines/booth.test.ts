@@ -13,6 +13,7 @@ import { drawFrame, goLive } from "../../apps/server/test/liveSeat";
 import {
   cellColours,
   confirmStrip,
+  regionOf,
 } from "../../apps/server/test/stripFactories";
 import { firefox, webKit } from "./engines";
 import { colourOn, listenTo } from "./inPage";
@@ -51,6 +52,32 @@ async function isFilmed(picture: Uint8Array): Promise<boolean> {
   );
 }
 
+/** Whether the middle of an element is on the screen without colour. */
+async function looksGrey(ada: Visit, element: object): Promise<boolean> {
+  const box = await ada.run(
+    "arguments[0].getBoundingClientRect().toJSON()",
+    element,
+  );
+  const pixels = await sharp(await ada.screenshot())
+    .extract(regionOf(box))
+    .resize(20, 20, { fit: "fill" })
+    .extract({ left: 2, top: 5, width: 16, height: 13 })
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+  return pixels.every(
+    (value, at) => Math.abs(value - pixels[at - (at % 3)]) < 12,
+  );
+}
+
+/** Ada tries Mono, and goes back to Natural. */
+async function expectLookOn(ada: Visit, element: object) {
+  await ada.press("Mono", "radio");
+  await expect.poll(() => looksGrey(ada, element)).toBe(true);
+  await ada.press("Natural", "radio");
+  await expect.poll(() => looksGrey(ada, element)).toBe(false);
+}
+
 async function expectPrintOnShow(ada: Visit) {
   await ada.find("button", "Save to library");
   const shown = await ada.find("img", "Print strip");
@@ -74,6 +101,7 @@ test.each(ENGINES)(
     const friends = await joinFromNode(ada, code, FRIENDS);
     const [ben] = friends;
 
+    await expectLookOn(ada, await ada.find("slider", "Your cut's crop"));
     await ada.press("Add voice tag");
     await ada.find("button", "Stop recording");
     await setTimeout(2500);
@@ -124,6 +152,7 @@ test.each(ENGINES)(
 
     const tile = await ada.find("img", "Ben, live");
     await expect.poll(() => ada.run(colourOn, tile)).toEqual([0, 0, 1]);
+    await expectLookOn(ada, tile);
     const seen = () => ben.sees({ userId: seats[0].person.id });
     expect(seen()).toBeNull();
     await ada.press("Show me live");

@@ -92,14 +92,13 @@ export async function visitWith(engine: Engine) {
       body,
     );
 
+  const screenshot = async () =>
+    Buffer.from(await command("screenshot"), "base64");
+
   onTestFinished(async ({ task }) => {
     mkdirSync(SCREENSHOTS, { recursive: true });
     const file = `${task.name.replace(/\W+/g, "-")}.png`;
-    writeFileSync(
-      join(SCREENSHOTS, file),
-      await command("screenshot"),
-      "base64",
-    );
+    writeFileSync(join(SCREENSHOTS, file), await screenshot());
     expect(await run(`sessionStorage.offences ?? ""`)).toBe("");
   });
 
@@ -107,6 +106,7 @@ export async function visitWith(engine: Engine) {
     server,
     run,
     find,
+    screenshot,
     open: (path: string) => command("url", { url: server.url + path }),
     press: (name: string, role = "button") => act(role, name, "click"),
     type: (name: string, text: string) =>
