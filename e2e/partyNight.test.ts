@@ -126,6 +126,9 @@ test(
       .poll(() => screen.getByRole("img", { name: "Print strip" }).count())
       .toBe(3);
     await ivy.screenshot("party-strip-local");
+    await ivy.button("Back").click();
+    await ivy.tab("Rolls").click();
+    await ivy.sees("Save your strips before you leave this Wi-Fi.");
     expect(offences).toEqual([]);
   },
 );
