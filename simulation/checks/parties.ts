@@ -59,7 +59,7 @@ const check: Check = (world) => {
     const path = pathOf(partyApi.screenPicture, {
       stripId: id,
       edition: strip.edition,
-      picture: "cover",
+      picture: "print",
     });
     for (const { id: partyId, title, screenSecret } of parties) {
       if (

@@ -59,9 +59,9 @@ test("a member's Keep Private takes a strip off the wall, the screen and the dow
 test("a removed cut leaves the screen and the download", async () => {
   const { organiser, partyId, four, strip } = await partyWithStrip();
   const feed = await openScreen(organiser, partyId);
-  const [{ cover }] = feed.state.screen.strips;
+  const [{ print }] = feed.state.screen.strips;
   await four[3].strips.removeCut(strip.id);
-  await expectRefusal(feed.download(cover), "not_found");
+  await expectRefusal(feed.download(print), "not_found");
   const redrawn = await organiser.http.download(
     (await organiser.strips.find(strip.id)).cover,
   );
@@ -104,12 +104,12 @@ test("the organiser hides a strip for good, also across a block, and its members
 
 test("another party's organiser and screen get nothing of this one", async () => {
   const { organiser, partyId, strip } = await partyWithStrip();
-  const [{ cover }] = (await openScreen(organiser, partyId)).state.screen
+  const [{ print }] = (await openScreen(organiser, partyId)).state.screen
     .strips;
   const other = await hostParty(t.server);
   const feed = await openScreen(other.organiser, other.partyId);
   expect(feed.state.screen.strips).toEqual([]);
-  await expectRefusal(feed.download(cover), "no_such_strip");
+  await expectRefusal(feed.download(print), "no_such_strip");
   await expectRefusal(other.organiser.strips.find(strip.id), "no_such_strip");
   await expectRefusal(
     other.organiser.parties.hide(other.partyId, strip.id),

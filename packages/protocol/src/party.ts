@@ -16,7 +16,7 @@ import { InviteOrigin } from "./invite";
 import { CODE_LENGTH } from "./inviteCode";
 import { DEFAULT_LOOK_ID, LookId } from "./look";
 import { Person } from "./person";
-import { StripPage, StripPicture, StripQuery } from "./strip";
+import { StripPage, StripQuery } from "./strip";
 
 /** The screen's secret follows as the fragment, which reaches no server, log or Referer. */
 export const SCREEN_PATH = "screen";
@@ -86,11 +86,7 @@ export const PartySeats = z.object({
 });
 export type PartySeats = z.infer<typeof PartySeats>;
 
-export const ScreenStrip = z.object({
-  id: Id,
-  cover: MediaPath,
-  print: MediaPath,
-});
+export const ScreenStrip = z.object({ id: Id, print: MediaPath });
 export type ScreenStrip = z.infer<typeof ScreenStrip>;
 
 /** All that a screen's link gives. It names nobody. */
@@ -233,12 +229,12 @@ export const partyApi = {
   screenPicture: {
     method: "GET",
     path: "/api/screen/:stripId/:edition/:picture",
-    summary: "A picture on the screen's wall",
+    summary: "A print on the screen's wall",
     access: "screen",
     params: z.object({
       stripId: Id,
       edition: z.coerce.number().int(),
-      picture: StripPicture.extract(["cover", "print"]),
+      picture: z.literal("print"),
     }),
     reply: Bytes,
   },

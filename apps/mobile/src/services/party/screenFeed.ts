@@ -60,7 +60,7 @@ export class ScreenFeed {
     };
   }
 
-  /** A strip's cover or print. */
+  /** A strip's print. */
   download(path: string): Promise<Uint8Array> {
     return this.http.download(path);
   }

@@ -75,11 +75,14 @@ export class WallService {
       origin: settings.publicUrl,
       isLocalHttps: settings.isLocalHttps,
       seatsFree: await seatsFreeAt(store, party, clock.now()),
-      strips: items.map(({ id, edition }) => {
-        const addressOf = (picture: string) =>
-          pathOf(partyApi.screenPicture, { stripId: id, edition, picture });
-        return { id, cover: addressOf("cover"), print: addressOf("print") };
-      }),
+      strips: items.map(({ id, edition }) => ({
+        id,
+        print: pathOf(partyApi.screenPicture, {
+          stripId: id,
+          edition,
+          picture: "print",
+        }),
+      })),
     };
   }
 
