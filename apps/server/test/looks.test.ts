@@ -17,12 +17,14 @@ import { drawPerson, SKIN_COLOUR } from "./drawPerson";
 import {
   boothOf,
   drawPicture,
+  fourPhones,
+  getReady,
   lockCut,
   seat,
   shootingBooth,
   uploadPicture,
 } from "./factories";
-import { dialLive, drawFrame } from "./liveSeat";
+import { dialLive, drawFrame, goLive } from "./liveSeat";
 import { colourIn, confirmStrip, regionOf } from "./stripFactories";
 import { expectRefusal, useServer } from "./useServer";
 
@@ -270,6 +272,36 @@ test("locking with a backdrop takes the live still of the room away", async () =
     await expect.poll(() => messages.at(-1)?.kind).toBe("pong");
   }
   expect(kinds()).toEqual(["still", "hidden", "pong"]);
+});
+
+test("a shot revealed with its backdrop shows no room when the host changes the look", async () => {
+  const phones = await fourPhones(t.server);
+  const room = await drawPerson(240);
+  const [ada, ben] = phones
+    .slice(0, 2)
+    .map((phone) => goLive(phone, room, Promise.resolve(room)));
+  await seat(phones);
+  await ada.booths.changeStyle({ lookId: "sky" });
+  await Promise.all(phones.slice(2).map(getReady));
+  await expect
+    .poll(() => ben.shoot.snapshot.backdrop, { timeout: 30_000 })
+    .toBe("on");
+  function view() {
+    const jpeg = ada.sees(ben);
+    return jpeg && (room.equals(jpeg) ? "room" : "backdrop");
+  }
+  const views = new Set();
+  ada.live.tiles.changed.on(() => views.add(view()));
+
+  ben.shoot.showLive();
+  await expect.poll(view).toBe("backdrop");
+  await ada.booths.changeStyle({ lookId: "natural" });
+  await expect.poll(view).toBeNull();
+  await ada.booths.changeStyle({ lookId: "blush" });
+  await expect.poll(view).toBe("backdrop");
+  expect(views).not.toContain("room");
+  ben.shoot.keepRoom();
+  await expect.poll(view).toBe("room");
 });
 
 test("practice guests stand before the same backdrop, and their locks leave the look free", async () => {

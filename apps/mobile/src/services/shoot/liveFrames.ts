@@ -28,7 +28,7 @@ export class LiveFrames {
   /** Who was there at each shot, and whether they may see it. A library photo is never among these. */
   private readonly shots = new WeakMap<
     Uint8Array,
-    { viewerIds: string[]; isShared: boolean }
+    { viewerIds: string[]; isShared: boolean; hidesRoom?: boolean }
   >();
   private isWarned = false;
   private warning: ReturnType<typeof setTimeout> | undefined;
@@ -60,7 +60,11 @@ export class LiveFrames {
   readonly show = (): void => {
     const { picture } = this.client.cuts;
     const shot = picture && this.shots.get(picture.bytes);
-    if (shot && this.shoot().stage === "review") shot.isShared = true;
+    const { stage, backdrop } = this.shoot();
+    if (shot && stage === "review") {
+      shot.isShared = true;
+      shot.hidesRoom = backdrop === "on" || backdrop === "making";
+    }
     this.isWarned = true;
     this.choose(this.client.tracker.booth?.id);
   };
@@ -120,7 +124,11 @@ export class LiveFrames {
     if (!picture || !shot?.isShared) return null;
     const { viewerIds } = shot;
     if (!viewerIds.some((id) => this.friendIds.includes(id))) return null;
-    return { picture: this.backdrops.shownFor(picture) ?? picture, viewerIds };
+    const onBackdrop = this.backdrops.shownFor(picture);
+    if (onBackdrop) return { picture: onBackdrop, viewerIds };
+    // If I revealed it with a backdrop, only "Keep my room" shows the room, and never the host's new look.
+    const mayShowRoom = !shot.hidesRoom || picture.wantsBackdrop === false;
+    return mayShowRoom ? { picture, viewerIds } : null;
   }
 
   private scene(): Scene {
