@@ -4,7 +4,11 @@ import { drawPerson } from "../apps/server/test/drawPerson";
 import { getReady } from "../apps/server/test/factories";
 import { setStage } from "./support";
 import { seatNamed } from "./support/booth";
-import { adaInFullBooth, chooseFromLibrary } from "./support/shooting";
+import {
+  adaInFullBooth,
+  chooseFromLibrary,
+  seatInBrowser,
+} from "./support/shooting";
 
 const stage = setStage();
 
@@ -44,6 +48,16 @@ async function placesNowAndAtDigit() {
     ground: getComputedStyle(room).backgroundColor,
   };
 }
+
+test("a waiting host sees the whole invite under the swatches and the backdrop's notice", async () => {
+  const { phone: ada } = await seatInBrowser(stage, null, {
+    viewport: "small",
+  });
+  await ada.page.getByRole("radio", { name: "Sky" }).click();
+  await ada.sees("friends see your room");
+  for (const name of ["Share invite", "Enlarge the QR code"])
+    expect(await shareInView(ada.button(name)), name).toBeGreaterThan(0.99);
+});
 
 test("a small screen goes to the faces, in the host's fullest review and in the 3-2-1", async () => {
   const { ada, ben, cleo, dev } = await adaInFullBooth(stage, {

@@ -44,7 +44,7 @@ export function backdropWords({
   return {
     message:
       (controls.showLive ?? controls.hideLive)
-        ? "Live, friends see your room. The backdrop comes after the shot."
+        ? "Live, friends see your room, not the backdrop."
         : "The backdrop comes after the shot.",
   };
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_LOOK_ID, LookId, LOOKS } from "@booth/protocol";
+import { DEFAULT_LOOK_ID, hasBackdrop, LookId, LOOKS } from "@booth/protocol";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import AppText from "../../../components/AppText";
@@ -76,7 +76,7 @@ export default function LookRow(parts: LookRowProps) {
     isHeld || (!parts.controls.changeStyle && lookId !== DEFAULT_LOOK_ID);
   // On a short screen the cover needs that line more than the host does, who wrote the title.
   const isCrowded =
-    !isTall && parts.controls.changeStyle && !isHeld && parts.shoot.backdrop;
+    !isTall && parts.controls.changeStyle && !isHeld && hasBackdrop(lookId);
   // The marks around the title keep one in a right-to-left script from turning the line.
   const words = [
     isLookNamed && `${LOOKS[lookId].name} look`,

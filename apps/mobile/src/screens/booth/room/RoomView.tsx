@@ -33,9 +33,9 @@ import WaitingPanel from "./WaitingPanel";
 
 const GUTTER = 16;
 /** The cover gives way to the controls down to this. After that the page scrolls. */
-const SMALLEST_COVER = 216;
+const SMALLEST_COVER = 196;
 /** What the waiting room needs besides the cover, to show the invite without scrolling. */
-const AROUND_WAITING_COVER = 340;
+const AROUND_WAITING_COVER = { guest: 340, host: 372 };
 
 interface RoomViewProps {
   room: BoothRoom;
@@ -56,8 +56,8 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
   const { width, height } = useWindowDimensions();
   const isTall = useIsTallWindow();
   const widest = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER;
-  const leftWhileWaiting =
-    height - insets.top - insets.bottom - AROUND_WAITING_COVER;
+  const around = AROUND_WAITING_COVER[room.isHost ? "host" : "guest"];
+  const leftWhileWaiting = height - insets.top - insets.bottom - around;
   const smallest = Math.max(SMALLEST_COVER, isShooting ? 0 : leftWhileWaiting);
   // The page is the only lamp that a front camera has.
   const isLit = isShooting && isShutterNear(shoot);
@@ -102,7 +102,7 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
               gap: LABEL_OVERHANG + (isTall ? 10 : 0),
               paddingHorizontal: GUTTER,
               paddingTop: isShooting ? LABEL_OVERHANG : 12,
-              paddingBottom: isShooting && !isTall ? 0 : 12,
+              paddingBottom: isShooting && !isTall ? 4 : 12,
             }}
           >
             <View
