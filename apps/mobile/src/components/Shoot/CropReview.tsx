@@ -48,6 +48,8 @@ interface CropReviewProps {
 export default function CropReview({ picture, side, onMove }: CropReviewProps) {
   const [drag, setDrag] = useState<{ from: Focus; focus: Focus } | null>(null);
   const [isNudging, setIsNudging] = useState(false);
+  // Until then my mirror shows through, so that the cell does not blink at the shutter.
+  const [isLoaded, setIsLoaded] = useState(false);
   const focus = drag?.focus ?? picture.focus;
   const view = cropViewOf(picture, focus, side);
   const { travel } = view;
@@ -112,20 +114,27 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
       onResponderMove={handleDrag}
       onResponderRelease={handleDrop}
       onResponderTerminate={handleDrop}
-      className="absolute inset-0 overflow-hidden bg-black web:cursor-grab web:touch-none web:select-none web:-outline-offset-4"
+      className="absolute inset-0 overflow-hidden web:cursor-grab web:touch-none web:select-none web:-outline-offset-4"
     >
-      <View className="flex-1" style={{ pointerEvents: "none" }}>
+      <View
+        className="flex-1"
+        style={[
+          { pointerEvents: "none" },
+          showsGuides && { backgroundColor: COLORS.black },
+        ]}
+      >
         <Toned>
           <Image
             source={picture.uri}
             accessibilityLabel=""
             contentFit="fill"
             cachePolicy="memory"
+            onLoad={() => setIsLoaded(true)}
             style={[
               showsGuides
                 ? placeAt(view.picture, 1)
                 : placeAt(whole, side / kept.width),
-              { backgroundColor: COLORS.white },
+              isLoaded && { backgroundColor: COLORS.white },
             ]}
           />
         </Toned>

@@ -1,8 +1,11 @@
 import type { Focus } from "@booth/protocol";
 import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { COLORS } from "../../config/tokens";
 import Toned from "../Look/Toned";
+
+/** Only a phone's take can be transparent. In a browser a ground would blink while a picture loads. */
+const GROUND = Platform.OS !== "web" && { backgroundColor: COLORS.white };
 
 interface CutThumbnailProps {
   uri: string | undefined;
@@ -25,7 +28,7 @@ export default function CutThumbnail({ uri, focus, label }: CutThumbnailProps) {
           top: `${focus.y * 100}%`,
         }}
         cachePolicy="memory"
-        style={[StyleSheet.absoluteFill, { backgroundColor: COLORS.white }]}
+        style={[StyleSheet.absoluteFill, GROUND]}
       />
     </Toned>
   );
