@@ -14,6 +14,8 @@ const QUALITY = 92;
 const CLEAR = { r: 0, g: 0, b: 0, alpha: 0 };
 /** Story apps lay their own controls over the top and bottom 250 pixels. */
 const STORY_STRIP = { height: 1400, tilt: -3 };
+/** A band down the cells' side, which a head seldom reaches. It starts inside the frame's line. */
+const WALL = { inset: 8, width: 54 };
 
 /** A tick at each end to lay a ruler on, and a faint line that the blade takes away. */
 const CUT_MARK = Buffer.from(
@@ -28,15 +30,20 @@ const sheetOf = (print: Bitmap) =>
     .extend({ right: PRINT.width, extendWith: "repeat" })
     .composite([{ input: CUT_MARK }]);
 
-/** The strip, a little askew, on a dark wash of its own colours. */
+/** The strip, a little askew, on a wash of its backdrop or walls. Faces would turn that brown. */
 async function storyOf(print: Bitmap): Promise<Sharp> {
-  const [{ x: left, y: top, width }, , , last] = PRINT.cells;
+  const [{ x, y: top }, , , last] = PRINT.cells;
   const wash = await toBitmap(
     open(print)
-      .extract({ left, top, width, height: last.y + last.height - top })
+      .extract({
+        left: x + WALL.inset,
+        top,
+        width: WALL.width,
+        height: last.y + last.height - top,
+      })
       .resize(54, 96, { fit: "fill" })
-      .blur(9)
-      .modulate({ brightness: 0.55, saturation: 1.3 }),
+      .blur(14)
+      .modulate({ brightness: 0.94, saturation: 1.5 }),
   );
   const { data: input, info } = await open(print)
     .resize({ height: STORY_STRIP.height })
