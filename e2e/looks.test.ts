@@ -93,3 +93,10 @@ test("my cell shows each look as the server prints it, and the strip has what I 
   );
   expect(farthest(onBackdrop, printed)).toBeLessThan(4);
 });
+
+test("/licences.txt names the model and what runs it", async () => {
+  const text = await (await fetch(`${stage.server.url}/licences.txt`)).text();
+  expect(text).toContain("MediaPipe Selfie Segmentation model");
+  expect(text).toMatch(/^@mediapipe\/selfie_segmentation@\d/m);
+  expect(text).toMatch(/^@litertjs\/core@\d/m);
+});

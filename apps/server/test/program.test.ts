@@ -1,8 +1,9 @@
 import { boothApi } from "@booth/protocol";
 import { once } from "node:events";
-import { readdir, writeFile } from "node:fs/promises";
+import { mkdtemp, readdir, rm, writeFile } from "node:fs/promises";
 import { createServer, request } from "node:http";
-import { join } from "node:path";
+import { tmpdir } from "node:os";
+import { dirname, join } from "node:path";
 import { buffer, json } from "node:stream/consumers";
 import { expect, onTestFinished, test } from "vitest";
 import {
@@ -21,9 +22,23 @@ import { drawPerson } from "./drawPerson";
 
 const program = useProgram();
 
-test("the built command serves the page and the API, makes a backdrop and a strip, and backs up beside itself", async () => {
+/** Loaded into each of the command's threads, so that it can look up no other host. */
+const NO_NETWORK = `const dns = require("node:dns");
+  const { lookup } = dns;
+  dns.lookup = (host, ...rest) => {
+    if (host !== "localhost" && !require("node:net").isIP(host)) throw new Error("No network");
+    return lookup(host, ...rest);
+  };`;
+
+test("the built command serves the page and the API, makes a backdrop and a strip with no network, and backs up beside itself", async () => {
   const env = await placeForTest();
-  const { url } = await program.serve(env);
+  const preload = join(await mkdtemp(join(tmpdir(), "booth-")), "offline.cjs");
+  onTestFinished(() => rm(dirname(preload), { recursive: true }));
+  await writeFile(preload, NO_NETWORK);
+  const { url } = await program.serve({
+    ...env,
+    NODE_OPTIONS: `--require ${JSON.stringify(preload)}`,
+  });
   expect(await (await fetch(url)).text()).toContain("Shared Photo Booth");
   expect(await (await fetch(`${url}/health`)).json()).toEqual({ ok: true });
   const openApi = await (await fetch(`${url}/openapi.json`)).json();
