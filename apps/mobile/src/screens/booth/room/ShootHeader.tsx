@@ -35,6 +35,7 @@ function SecondsLeft({ booth, variant }: { booth: Booth; variant: TypeName }) {
       variant={variant}
       tone="lamp"
       maxFontSizeMultiplier={1.3}
+      className="shrink-0"
       style={{ fontVariant: ["tabular-nums"] }}
     >
       {`${seconds} s`}
