@@ -227,6 +227,11 @@ test("I am told of a later round that I missed, and a reload invents none", asyn
   const { ada, friends, session: first } = await adaSeated({ drafts });
   await Promise.all(friends.map(getReady));
   await reaches(first, { stage: "review" });
+  // A reload ends the old page. While that one holds the camera, the new one only watches.
+  ada.realtime.disconnect();
+  await expect
+    .poll(() => boothOf(friends[0]).seats[0].cameraDeviceId)
+    .toBeNull();
   const { phone, session } = await anotherTab(ada, { drafts });
   await expect.poll(() => phone.shutter.state.phase).toBe("missed");
   await reaches(session, { stage: "review" });
@@ -234,7 +239,7 @@ test("I am told of a later round that I missed, and a reload invents none", asyn
 
   session.setInForeground(false);
   await friends[0].booths.shootAgain();
-  await expect.poll(() => waitEndsAt(boothOf(ada))).not.toBeNull();
+  await expect.poll(() => waitEndsAt(boothOf(phone))).not.toBeNull();
   await friends[0].booths.startNow();
   await reaches(session, { stage: "counting" });
   await reaches(session, { stage: "review" });
