@@ -1,11 +1,18 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "vitest/config";
+
+/** A worker loads the server once, where that would take each file three seconds. */
+const SHARED_MODULES = { isolate: false, restoreMocks: true };
 
 export default defineConfig({
   test: {
+    // Tests often wait for a countdown, so each core takes one. A browser's worker needs about 1 GB.
+    maxWorkers: Math.min(availableParallelism(), 8),
     projects: [
       {
         test: {
           name: "unit",
+          ...SHARED_MODULES,
           include: [
             "{packages,apps}/*/src/**/*.test.ts",
             "{bench,scripts}/**/*.test.ts",
@@ -18,13 +25,15 @@ export default defineConfig({
       {
         test: {
           name: "server",
-          include: ["apps/server/test/**/*.test.ts", "simulation/*.test.ts"],
+          ...SHARED_MODULES,
+          include: ["apps/server/test/**/*.test.ts"],
           exclude: ["apps/server/test/cluster/**"],
           testTimeout: 60_000,
           hookTimeout: 60_000,
           expect: { poll: { timeout: 10_000, interval: 10 } },
         },
       },
+      { test: { name: "simulation", include: ["simulation/*.test.ts"] } },
       {
         test: {
           // These need the PostgreSQL and S3 servers that `npm run test:cluster` starts.
@@ -38,12 +47,10 @@ export default defineConfig({
       {
         test: {
           name: "e2e",
+          ...SHARED_MODULES,
           include: ["e2e/**/*.test.ts"],
           exclude: ["e2e/engines/**"],
           globalSetup: "e2e/support/globalSetup.ts",
-          // Each file has a Chromium of its own, so they run after the rest and few at a time.
-          sequence: { groupOrder: 1 },
-          maxWorkers: 4,
           testTimeout: 180_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 30_000, interval: 50 } },

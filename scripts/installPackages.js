@@ -7,15 +7,6 @@ const packagesIn = (lockFile) =>
     ? JSON.parse(readFileSync(lockFile, "utf8")).packages
     : {};
 
-function npm(folder, command) {
-  const { status } = spawnSync(
-    `npm ${command} --prefix . --loglevel=error`,
-    // npm's output goes to stderr, which leaves stdout to the script.
-    { cwd: folder, shell: true, stdio: ["ignore", 2, 2] },
-  );
-  if (status !== 0) throw new Error(`npm ${command} failed in ${folder}.`);
-}
-
 /** Brings a folder's packages in line with its lock file, unless they already are. */
 export function installPackages(folder) {
   const wanted = packagesIn(join(folder, "package-lock.json"));
@@ -36,18 +27,11 @@ export function installPackages(folder) {
       "Expo prefers Node 22.13 or later. Only a native phone build needs it.",
     );
   const verb = Object.keys(present).length === 0 ? "ci" : "install";
-  npm(folder, `${verb} --include=dev --no-audit --no-fund`);
-}
-
-/** better-sqlite3 is built for one version of Node, and fails to load under another. */
-export function rebuildForThisNode(folder) {
-  // In a process of its own, since this one could not load the file a second time.
+  // Only better-sqlite3 needs its script, which `buildSqlite` runs beside other work.
   const { status } = spawnSync(
-    process.execPath,
-    ["-e", "require('better-sqlite3')(':memory:')"],
-    { cwd: folder },
+    `npm ${verb} --prefix . --include=dev --ignore-scripts --no-audit --no-fund --loglevel=error`,
+    // npm's output goes to stderr, which leaves stdout to the script.
+    { cwd: folder, shell: true, stdio: ["ignore", 2, 2] },
   );
-  if (status === 0) return;
-  console.error(`Rebuilding better-sqlite3 for Node ${process.version}.`);
-  npm(folder, "rebuild better-sqlite3");
+  if (status !== 0) throw new Error(`npm ${verb} failed in ${folder}.`);
 }

@@ -2,6 +2,7 @@
 import { isIPv4 } from "node:net";
 import app from "../apps/mobile/package.json";
 import { networkAddresses } from "../apps/server/src/localHttps/networkAddress";
+import { buildSqlite } from "./buildSqlite";
 import { loadSettingsFile } from "./settingsFile";
 import { startTool, succeeds } from "./tools";
 import { buildWeb } from "./web/build";
@@ -13,7 +14,7 @@ const [address] =
 const serverUrl = `http://${address}:${process.env.PORT ?? 3000}`;
 process.env.HOST = "0.0.0.0";
 
-await buildWeb();
+await Promise.all([buildSqlite(), buildWeb()]);
 await import("../apps/server/src/main");
 
 const sdk = parseInt(app.dependencies.expo);

@@ -2,11 +2,9 @@
 // It is plain JavaScript with no dependencies, because a fresh clone has only Node.
 import { resolve } from "node:path";
 import { pathToFileURL } from "node:url";
-import { installPackages, rebuildForThisNode } from "./installPackages.js";
+import { installPackages } from "./installPackages.js";
 
-const root = resolve(import.meta.dirname, "..");
-installPackages(root);
-rebuildForThisNode(root);
+installPackages(resolve(import.meta.dirname, ".."));
 
 // The script sees itself as the program, with its own arguments.
 process.argv.splice(1, 2, resolve(process.argv[2]));

@@ -1,3 +1,4 @@
+import { buildSqlite } from "./buildSqlite";
 import { loadSettingsFile } from "./settingsFile";
 import { buildWeb } from "./web/build";
 
@@ -10,5 +11,5 @@ const watch = setInterval(() => {
 }, 250).unref();
 
 loadSettingsFile();
-await buildWeb();
+await Promise.all([buildSqlite(), buildWeb()]);
 await import("../apps/server/src/main");

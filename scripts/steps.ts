@@ -1,6 +1,7 @@
 // The steps of a test run. It goes on after a failure, and ends with "N passed, N failed".
+import type { ChildProcess } from "node:child_process";
 import { existsSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { constants, setPriority, tmpdir } from "node:os";
 import { join } from "node:path";
 import {
   sumOf,
@@ -9,7 +10,7 @@ import {
   type Tally,
   type TestReport,
 } from "./tally";
-import { startTool, succeeds, type Tool } from "./tools";
+import { startTool, succeeds } from "./tools";
 
 const scratch = mkdtempSync(join(tmpdir(), "booth-test-"));
 const tallies: Tally[] = [];
@@ -27,11 +28,16 @@ async function step(name: string, run: () => Promise<Tally>): Promise<void> {
   tallies.push(tally);
 }
 
-export const check = (name: string, run: () => Promise<boolean>) =>
-  step(name, async () => tallyOfCheck(name, await run()));
+/** A step that fails by throwing. */
+export const prepare = (name: string, run: () => Promise<unknown>) =>
+  step(name, () => run().then(() => tallyOfCheck(name, true)));
 
-export const tool = (name: string, program: Tool, ...args: string[]) =>
-  check(name, () => succeeds(startTool(program, args)));
+/** A program that has no deadline, and so gets only the processor time that tests leave. */
+export const check = (name: string, program: ChildProcess) =>
+  step(name, async () => {
+    if (program.pid) setPriority(program.pid, constants.priority.PRIORITY_LOW);
+    return tallyOfCheck(name, await succeeds(program));
+  });
 
 const REPORTING = {
   jest: ["--json", "--reporters=default", "--ci", "--maxWorkers=2"],

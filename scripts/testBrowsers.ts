@@ -1,6 +1,7 @@
 // Makes a strip in WebKit and in Firefox. Any arguments go to vitest.
 import { spawnSync } from "node:child_process";
 import { join } from "node:path";
+import { buildSqlite } from "./buildSqlite";
 import { ROOT } from "./paths";
 import { find, fromCondaForge, fromDebian, missing } from "./programs";
 import { finish, tests } from "./steps";
@@ -28,7 +29,7 @@ async function runIsolated(): Promise<void> {
     find("geckodriver") ??
     fromCondaForge("geckodriver", "geckodriver") ??
     missing("geckodriver");
-  await buildWeb();
+  await Promise.all([buildSqlite(), buildWeb()]);
 
   // Firefox calls its maker's servers, whatever its preferences say.
   const { status } = spawnSync(

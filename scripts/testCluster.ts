@@ -4,10 +4,13 @@ import { chmodSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createCertificate } from "../apps/server/src/localHttps/certificate";
+import { buildSqlite } from "./buildSqlite";
 import type { Daemon } from "./cluster/daemon";
 import { startPostgres } from "./cluster/postgres";
 import { startSeaweed } from "./cluster/seaweed";
 import { finish, tests } from "./steps";
+
+await buildSqlite();
 
 const folder = mkdtempSync(join(tmpdir(), "booth-cluster-"));
 // PostgreSQL may run as another account, which must be able to reach its own folder.

@@ -27,11 +27,13 @@ export function startTool(
   return spawn(process.execPath, [join(ROOT, PROGRAMS[tool]), ...args], {
     cwd: tool === "expo" ? APP : ROOT,
     stdio: ["ignore", 2, 2],
-    // Expo's commands would otherwise call its hosted service.
     env: {
       ...process.env,
+      // Expo's commands would otherwise call its hosted service.
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
+      // These tools spend a fifth of their time collecting garbage in Node's small default space.
+      NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`,
       ...env,
     },
     ...options,
@@ -47,22 +49,26 @@ export async function succeeds(child: ChildProcess): Promise<boolean> {
 export function exportApp(
   platform: "android" | "ios" | "web",
   folder: string,
-): Promise<boolean> {
+  workers = 1,
+): ChildProcess {
   // The Linux build of the Hermes compiler runs only on x64.
   const noHermes = process.platform === "linux" && process.arch !== "x64";
   const args = ["export", "--platform", platform, "--output-dir", folder];
-  return succeeds(
-    startTool(
-      "expo",
-      [...args, "--max-workers", "2", ...(noHermes ? ["--no-bytecode"] : [])],
-      {
-        env: {
-          CI: "1",
-          NODE_ENV: "production",
-          // These phone bundles are only checked, and the web build uses its own origin.
-          EXPO_PUBLIC_SERVER_URL: "https://booth.example.org",
-        },
+  return startTool(
+    "expo",
+    [
+      ...args,
+      "--max-workers",
+      String(workers),
+      ...(noHermes ? ["--no-bytecode"] : []),
+    ],
+    {
+      env: {
+        CI: "1",
+        NODE_ENV: "production",
+        // These phone bundles are only checked, and the web build uses its own origin.
+        EXPO_PUBLIC_SERVER_URL: "https://booth.example.org",
       },
-    ),
+    },
   );
 }

@@ -12,7 +12,7 @@ import { dirname, join, relative } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
 import { APP, ROOT, WEB_BUILD } from "../paths";
-import { exportApp } from "../tools";
+import { exportApp, succeeds } from "../tools";
 import { filesUnder, hashOf } from "./files";
 import { writeFonts } from "./fonts";
 import { writeLicences } from "./licences";
@@ -70,7 +70,7 @@ export async function buildWeb(): Promise<void> {
   mkdirSync(dirname(WEB_BUILD), { recursive: true });
   const build = mkdtempSync(`${WEB_BUILD}-`);
   try {
-    if (!(await exportApp("web", build))) {
+    if (!(await succeeds(exportApp("web", build, 2)))) {
       throw new Error("The web build failed. Expo's message is above.");
     }
     rmSync(join(build, "metadata.json"));

@@ -1,3 +1,5 @@
+import crypto from "node:crypto";
+import { syncBuiltinESMExports } from "node:module";
 import { accountApi } from "@booth/protocol";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { PASSWORD, signUp } from "./signUp";
@@ -6,28 +8,21 @@ import { useServer } from "./useServer";
 const t = useServer({ env: { TRUST_PROXY: "loopback" } });
 const ANN = "ann@example.com";
 
-// The real hash, unless a test stands in for a slow core by holding each one back.
-const hashing = vi.hoisted(() => ({ count: 0, gate: null }));
-vi.mock("node:crypto", async (original) => {
-  const crypto = await original();
-  function scrypt(password, salt, length, options, done) {
-    hashing.count += 1;
-    if (!hashing.gate)
-      return crypto.scrypt(password, salt, length, options, done);
-    void hashing.gate.then(() =>
-      crypto.scrypt(password, salt, length, { N: 2 }, done),
-    );
-  }
-  return { ...crypto, scrypt };
-});
-
+/** Stands in for a slow core, by holding each hash back until it is released. */
 function holdHashes() {
+  const { scrypt } = crypto;
   let release;
-  Object.assign(hashing, {
-    count: 0,
-    gate: new Promise((resolve) => (release = resolve)),
+  const gate = new Promise((resolve) => (release = resolve));
+  const spy = vi
+    .spyOn(crypto, "scrypt")
+    .mockImplementation((password, salt, length, _cost, done) =>
+      gate.then(() => scrypt(password, salt, length, { N: 2 }, done)),
+    );
+  syncBuiltinESMExports();
+  onTestFinished(() => {
+    spy.mockRestore();
+    syncBuiltinESMExports();
   });
-  onTestFinished(() => void (hashing.gate = null));
   return release;
 }
 
@@ -86,7 +81,7 @@ test("200 people who sign up faster than the server hashes all get in, each coun
   release();
 
   expect(await sessions).toHaveLength(200);
-  expect(hashing.count).toBe(200);
+  expect(crypto.scrypt).toHaveBeenCalledTimes(200);
   expect(await triesCounted()).toBe(200);
 });
 
@@ -118,6 +113,6 @@ test("a sign-up whose caller has gone is not hashed, and makes no account", asyn
   // Only the two that were being hashed already.
   await expect.poll(triesCounted).toBe(2);
   await signUp(t.server, ANN);
-  expect(hashing.count).toBe(3);
+  expect(crypto.scrypt).toHaveBeenCalledTimes(3);
   expect(await rowsOf("users")).toMatchObject([{ email: ANN }]);
 });

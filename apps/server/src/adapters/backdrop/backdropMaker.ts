@@ -73,8 +73,8 @@ export class BackdropMaker {
     worker.postMessage(job, [job.picture.pixels.buffer as ArrayBuffer]);
     try {
       const signal = AbortSignal.timeout(ANSWER_WITHIN_MS);
-      const [result]: unknown[] = await once(worker, "message", { signal });
-      return result as BackdropResult;
+      const answer: unknown[] = await once(worker, "message", { signal });
+      return answer[0] as BackdropResult;
     } catch (error) {
       // Its late answer would be taken for the next person's.
       await this.stop();
