@@ -249,6 +249,27 @@ test("I am told of a later round that I missed, and a reload invents none", asyn
   expect(title(phone, session)).toBe("Keep this one?");
 });
 
+test("a round that was shot while I was locked is not missed, after a reload too", async () => {
+  const drafts = storage();
+  const { ada, friends, session: first } = await adaSeated({ drafts });
+  await Promise.all(friends.map(getReady));
+  await reaches(first, { stage: "review" });
+  await first.lock();
+  await friends[0].booths.shootAgain();
+  await expect.poll(() => ada.shutter.state.phase).toBe("counting");
+  await expect.poll(() => ada.shutter.state.phase).toBe("idle");
+  await first.unlock();
+  ada.realtime.disconnect();
+  await expect
+    .poll(() => boothOf(friends[0]).seats[0].cameraDeviceId)
+    .toBeNull();
+
+  const { phone, session } = await anotherTab(ada, { drafts });
+  await expect.poll(() => phone.shutter.state.phase).toBe("missed");
+  await reaches(session, { stage: "review" });
+  expect(title(phone, session)).toBe("Keep this one?");
+});
+
 test.each([
   ["in the background", (session) => session.setInForeground(false)],
   ["with a muted camera", (session) => session.camera.reportMuted(true)],

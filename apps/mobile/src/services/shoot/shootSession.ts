@@ -220,8 +220,11 @@ export class ShootSession<Preview = unknown> {
   };
 
   readonly unlock = async () => {
+    const { booths, cuts } = this.client;
     await this.lockedTakes.fetch();
-    return this.client.booths.unlockCut();
+    // Chosen anew, so that a round shot while I was locked never reads as missed.
+    if (cuts.picture) cuts.choosePicture(cuts.picture.id);
+    return booths.unlockCut();
   };
 
   readonly retryUpload = (): void => {
