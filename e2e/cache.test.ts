@@ -43,7 +43,8 @@ test("the Archive keeps my row in its place, whatever changes above it, and warn
     () => zed.strips.setVisibility(ids[3], "private"),
     () => storeStrips(stage.server, zed, days(200, 12)),
   ]) {
-    await row.click();
+    // Playwright would scroll the row about while it waits for it to take presses.
+    await row.click({ scroll: "none" });
     await eve.button("Save to library").waitFor();
     await change();
     await eve.button("Back").click();
