@@ -10,6 +10,30 @@ const selectCounts = compiledOnce(
       .where("resetAt", ">", now),
 );
 
+type Cost = { key: string; cost: number; now: number; resetAt: number };
+
+const addCost = compiledOnce((db, { key, cost, now, resetAt }: Cost) =>
+  db
+    .insertInto("tries")
+    .values({ key, count: cost, resetAt })
+    .onConflict((conflict) =>
+      conflict.column("key").doUpdateSet((eb) => {
+        const whileOpen = eb.case().when("tries.resetAt", ">", now);
+        return {
+          count: whileOpen
+            .then(eb("tries.count", "+", cost))
+            .else(eb.ref("excluded.count"))
+            .end(),
+          resetAt: whileOpen
+            .then(eb.ref("tries.resetAt"))
+            .else(eb.ref("excluded.resetAt"))
+            .end(),
+        };
+      }),
+    )
+    .returning("count"),
+);
+
 export class TryRepository {
   constructor(private readonly db: Db) {}
 
@@ -25,27 +49,9 @@ export class TryRepository {
     cost = 1,
   ): Promise<number> {
     const resetAt = now + windowMs;
-    const { count } = await this.db
-      .insertInto("tries")
-      .values({ key, count: cost, resetAt })
-      .onConflict((conflict) =>
-        conflict.column("key").doUpdateSet((eb) => {
-          const whileOpen = eb.case().when("tries.resetAt", ">", now);
-          return {
-            count: whileOpen
-              .then(eb("tries.count", "+", cost))
-              .else(cost)
-              .end(),
-            resetAt: whileOpen
-              .then(eb.ref("tries.resetAt"))
-              .else(eb.ref("excluded.resetAt"))
-              .end(),
-          };
-        }),
-      )
-      .returning("count")
-      .executeTakeFirstOrThrow();
-    return count;
+    const [row] = await addCost(this.db, { key, cost, now, resetAt });
+    if (!row) throw new Error("An upsert returns its row.");
+    return row.count;
   }
 
   async takeBack(key: string, cost = 1): Promise<void> {
