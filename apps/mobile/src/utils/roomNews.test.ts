@@ -30,6 +30,12 @@ test("the notice follows the booth", () => {
   }
 });
 
+test("a leaver is named though a friend has moved to their seat meanwhile", () => {
+  const booth = boothWith("Ada Sara -");
+  const news = newsAfter(null, boothWith("Ada Ben Sara"), booth);
+  expect(roomNewsWordsOf(news, { booth }, false)).toBe("Ben left.");
+});
+
 test("someone who goes along with the code is not said to have left", () => {
   const booth = boothWith("Ada -", "GZCDDS");
   const news = newsAfter(null, boothWith("Ada Sam"), booth);

@@ -18,10 +18,10 @@ export function newsAfter(
   if (booth?.state !== "waiting" || !before) return null;
   if (booth.id !== before.id)
     return booth.party?.formerIds.includes(before.id) ? MOVED : null;
-  const isStillGone = ({ index, person }: Seat) =>
-    booth.seats.every(
-      (seat) => seat.index !== index && seat.person.id !== person.id,
-    );
+  const newcomers = booth.seats.filter((seat) => !hasPersonOf(before, seat));
+  const isStillGone = (seat: Seat) =>
+    !hasPersonOf(booth, seat) &&
+    newcomers.every(({ index }) => index !== seat.index);
   const gone = [...(news?.gone ?? []), ...before.seats].filter(isStillGone);
   const hasStopped =
     gone.length > 0 && (before.state === "shooting" || !!news?.hasStopped);
@@ -33,6 +33,9 @@ export function newsAfter(
     ? { ...news, gone, hasStopped, hasNewHost, hasNewCode }
     : null;
 }
+
+const hasPersonOf = ({ seats }: Booth, { person }: Seat) =>
+  seats.some((seat) => seat.person.id === person.id);
 
 const hostSeatOf = ({ seats, hostId }: Booth) =>
   seats.find(({ person }) => person.id === hostId)?.index;
