@@ -18,12 +18,14 @@ const TOLERANCE = 7;
 
 /** The colour above the person: their room's, or a backdrop's. */
 async function wallIn(jpeg: Uint8Array, cell?: Rect): Promise<Rgb> {
-  const { x, y, width } = cell ?? {
+  const { x, y, width, height } = cell ?? {
     ...(await sharp(jpeg).metadata()),
     x: 0,
     y: 0,
   };
-  const spot = { left: x + width / 2, top: y + 2, width: 1, height: 1 };
+  // Clear of the JPEG block that a cell shares with the frame.
+  const top = y + Math.round(height / 32);
+  const spot = { left: x + width / 2, top, width: 1, height: 1 };
   return [...(await sharp(jpeg).extract(spot).raw().toBuffer())] as Rgb;
 }
 

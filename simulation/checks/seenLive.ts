@@ -1,7 +1,7 @@
 import type { Booth } from "@booth/protocol";
 import type { Check } from "../types";
 import { nameOf, seatOf } from "../world/history";
-import { describe } from "../world/marks";
+import { describe, type Mark } from "../world/marks";
 
 const has = ({ seats }: Booth, name: string) =>
   seats.some(({ person }) => nameOf(person) === name);
@@ -13,7 +13,10 @@ const check: Check = (world) => {
     number,
     { at: number; boothId: string; userId: string }
   >();
+  const shownAtShot = new Map<Mark, Booth | undefined>();
   return {
+    making: ({ room }, mark) => void shownAtShot.set(mark, room?.booth),
+
     sentLive({ room }, message) {
       if (!("jpeg" in message) || !room) return;
       const { serial } = marks.inFrame(message.jpeg);
@@ -48,9 +51,10 @@ const check: Check = (world) => {
           .some((booth) => hasViewer(booth) && seatOf(booth, from.userId)?.cut)
       )
         return;
-      // A party can move the two to another booth together.
+      // A party can move the two to another booth together, and news of a leaver can be late.
       const wasThere = history.booths
         .flatMap(({ id }) => history.between(id, mark.at, mark.at))
+        .concat(shownAtShot.get(mark) ?? [])
         .some(
           (booth) =>
             hasViewer(booth) &&

@@ -19,8 +19,9 @@ const check: Check = (world) => {
   /** A party seats those who were present again, but none beside a block. */
   function hasUnseatedOthers(closed: Booth): boolean {
     if (!closed.party) return peopleIn(closed).length > 1;
+    // It is opened for them. An older booth may also name this one, for someone who went earlier.
     const next = history.booths
-      .flatMap(({ id }) => history.between(id, 0))
+      .flatMap(({ id }) => history.between(id, 0).slice(0, 1))
       .find(({ party }) => party?.formerIds.at(-1) === closed.id);
     return peopleIn(
       history
@@ -107,13 +108,15 @@ const check: Check = (world) => {
         checkLeaving(press);
 
       if (isRefusal(error, "offline") && !seatOf(history.now(id), userId)) {
-        const hasMoved = history.booths.some(
-          (other) =>
-            other.id !== id &&
-            history
-              .between(other.id, at)
-              .some((booth) => (seatOf(booth, userId)?.joinedAt ?? 0) >= at),
-        );
+        // It is no move if the old seat had gone already.
+        const hadSeatAt = (time: number) =>
+          history.between(id, time, time).some((old) => seatOf(old, userId));
+        const hasMoved = history.booths
+          .flatMap((other) =>
+            other.id === id ? [] : history.between(other.id, at),
+          )
+          .flatMap((booth) => seatOf(booth, userId) ?? [])
+          .some(({ joinedAt }) => joinedAt >= at && hadSeatAt(joinedAt));
         if (hasMoved) unansweredMoves.set(tab, Date.now());
         if (
           hasMoved &&
