@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from "vitest";
+import { afterAll, beforeAll, expect, test, vi } from "vitest";
 import { openMailbox } from "../apps/server/test/mailbox";
 import {
   PASSWORD,
@@ -176,10 +176,28 @@ test("a reset link opens over my booth, and says whom it would sign out", async 
   await seated.booths.open("private", "paper");
   const { userId } = await stage.server.createUser("Ben");
   const path = await stage.server.app.services.resets.makeLink(userId);
-  const ada = await stage.openPhone({ user: seated, path, viewport: "small" });
-  await expect.poll(() => seated.booths.holdsCamera).toBe(false);
+  const ada = await stage.openPhone({
+    user: seated,
+    path: null,
+    viewport: "small",
+  });
+  // The screens load after the first news of her booth, and before the server's reply.
+  const { presence } = stage.server.app.services;
+  const sync = presence.sync.bind(presence);
+  let isHolding = true;
+  vi.spyOn(presence, "sync").mockImplementation(async (...request) => {
+    const reply = await sync(...request);
+    await vi.waitUntil(() => !isHolding, 60_000);
+    return reply;
+  });
+  await ada.page.route("**/Navigation-*.js", async (route) => {
+    await vi.waitUntil(() => !seated.booths.holdsCamera, 30_000);
+    await route.continue();
+  });
+  await ada.page.goto(path, { waitUntil: "commit" });
 
   await ada.sees("This signs Ada out of this browser.");
+  isHolding = false;
   await ada.page.getByLabel("New password").fill("a new password");
   await ada.screenshot("reset-as-another-small");
   await ada.button("Cancel").click();

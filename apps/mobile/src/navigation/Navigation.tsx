@@ -4,7 +4,7 @@ import {
   type Theme,
 } from "@react-navigation/native";
 import { COLORS } from "../config/tokens";
-import { useIsCalledBack, useIsJustSeated } from "../hooks/booth/useBoothRoom";
+import { useIsCalledBack, useIsSeated } from "../hooks/booth/useBoothRoom";
 import { linking } from "./linking";
 import { navigationRef } from "./navigationRef";
 import RootStack from "./RootStack";
@@ -24,17 +24,25 @@ const THEME: Theme = {
 
 const IN_ROOM = { routes: [{ name: "Tabs" }, { name: "BoothRoom" }] };
 
-export default function Navigation(screens: LateScreens) {
+interface NavigationProps extends LateScreens {
+  /** It takes over from an invite's page, so no link says where to start. */
+  followsInvite: boolean;
+}
+
+export default function Navigation({
+  followsInvite,
+  ...screens
+}: NavigationProps) {
   const title = useIsCalledBack()
     ? "Your friends are waiting"
     : "Shared Photo Booth";
-  const isJustSeated = useIsJustSeated();
+  const isSeated = useIsSeated();
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={THEME}
       linking={linking}
-      initialState={isJustSeated ? IN_ROOM : undefined}
+      initialState={followsInvite && isSeated ? IN_ROOM : undefined}
       documentTitle={{ formatter: () => title }}
     >
       <RootStack {...screens} />

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useSession } from "../hooks/account/useSession";
 import { useShownInvite } from "../hooks/booth/useInvitePage";
 import { screenSecret } from "../hooks/party/screenSecret";
@@ -15,6 +15,7 @@ import {
 export default function Root() {
   const { stage } = useSession();
   const code = useShownInvite();
+  const [hasShownInvite, setHasShownInvite] = useState(false);
   useEffect(() => {
     if (stage === "signedIn") loadTheRest();
   }, [stage]);
@@ -22,6 +23,7 @@ export default function Root() {
   if (screenSecret !== null) return <ScreenPage secret={screenSecret} />;
   if (code && stage === "restoring") return null;
   if (code && stage === "signedOut") {
+    if (!hasShownInvite) setHasShownInvite(true);
     return (
       <InviteScreen
         key={code}
@@ -31,5 +33,10 @@ export default function Root() {
       />
     );
   }
-  return <Navigation BoothRoomScreen={BoothRoomScreen} />;
+  return (
+    <Navigation
+      BoothRoomScreen={BoothRoomScreen}
+      followsInvite={hasShownInvite}
+    />
+  );
 }

@@ -11,9 +11,8 @@ export function useIsSeatKnown(): boolean {
   return useBoothStore((state) => state.isKnown);
 }
 
-/** True from "Sit down" on an invite's page until the socket has connected. */
-export function useIsJustSeated(): boolean {
-  return useBoothStore(({ room, isKnown }) => room !== null && !isKnown);
+export function useIsSeated(): boolean {
+  return useBoothStore(({ room }) => room !== null);
 }
 
 export function useIsCalledBack(): boolean {
