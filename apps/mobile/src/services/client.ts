@@ -40,7 +40,7 @@ export function createClient({
   const tracker = new BoothTracker(credentials);
   // Before the booth service, so that a connection's first probe is ahead of its first snapshot.
   const clock = new ClockService(realtime, tracker, device);
-  const booths = new BoothService(realtime, tracker, newId);
+  const booths = new BoothService(realtime, tracker, credentials, newId);
   const status = new StatusReporter(realtime, booths, tracker, clock);
   const shutter = new Shutter({ realtime, booths, tracker, clock, device });
   const cuts = new CutService(

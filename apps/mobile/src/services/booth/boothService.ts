@@ -20,6 +20,7 @@ import {
 } from "@booth/protocol";
 import { Signal } from "../../utils/signal";
 import type { BoothTracker } from "./boothTracker";
+import type { Credentials } from "../transport/credentials";
 import type { Realtime } from "../transport/realtime";
 
 const SYNC_RETRY_MS = 2000;
@@ -59,8 +60,11 @@ export class BoothService {
   constructor(
     private readonly realtime: Realtime,
     private readonly tracker: BoothTracker,
+    credentials: Credentials,
     private readonly newId: () => string,
   ) {
+    // The next person on this device may want that very booth.
+    credentials.replaced.on(() => (this.isUnwanted = null));
     realtime.connection.on((isConnected) => {
       if (isConnected) void this.sync();
     });
