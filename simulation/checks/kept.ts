@@ -110,7 +110,11 @@ const check: Check = (world) => {
       const choice = choiceOf(tab);
       const { cut } = tab.room.mySeat;
       const locked = cut && cuts.get(keyOf(cut));
-      if (locked && UNLOCKS.includes(name))
+      // Once another tab has unlocked it, the server no longer hands it out.
+      const isOvertaken = [...(tab.person.otherTab?.pending ?? [])].some(
+        (other) => UNLOCKS.includes(other.name),
+      );
+      if (locked && UNLOCKS.includes(name) && !isOvertaken)
         Object.assign(choice, whole(locked, "had locked"));
       if (name === "Stop")
         choice.voice = { mark: recordings.get(tab) ?? null, how: "recorded" };

@@ -1,3 +1,4 @@
+import { isBeforeLab } from "@booth/protocol";
 import type { Check } from "../types";
 import { nameOf, peopleIn, seatOf } from "../world/history";
 
@@ -52,7 +53,10 @@ const check: Check = (world) => {
 
     receivedText(tab, text) {
       for (const { boothId, code, userId } of removals) {
-        const newCode = history.now(boothId)?.code ?? code;
+        const booth = history.now(boothId);
+        // Given the code, they came back under a new name, and merged once their cut was in the roll.
+        if (!booth || (!isBeforeLab(booth) && seatOf(booth, userId))) continue;
+        const newCode = booth.code;
         if (
           newCode !== code &&
           userId === tab.userId &&

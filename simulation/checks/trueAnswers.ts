@@ -133,6 +133,7 @@ const check: Check = (world) => {
       if (
         name === "Keep Private" &&
         isHeard &&
+        server.isUp &&
         !isAskedToShowSince(id, at) &&
         (await server.strip(id, world.strangerToken))
       ) {

@@ -9,7 +9,14 @@ const RETURNS = ["comes back to the app", "returns to the room"];
 /** Someone who was in a round and got no shot is told so. */
 const check: Check = (world) => {
   const movedOnAt = new Map<Tab, number>();
+  const wasOpeningPhoto = new Set<Tab>();
   return {
+    // A photo that opens after the shutter is newer than the round.
+    screenChanged(tab) {
+      if (tab.shoot.isOpeningPhoto) wasOpeningPhoto.add(tab);
+      else if (wasOpeningPhoto.delete(tab)) movedOnAt.set(tab, Date.now());
+    },
+
     making: (tab) => void movedOnAt.set(tab, Date.now()),
 
     pressed({ tab, name }) {

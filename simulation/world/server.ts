@@ -33,6 +33,10 @@ export class Server {
 
   constructor(private readonly world: World) {}
 
+  get isUp(): boolean {
+    return this.running !== null;
+  }
+
   get app(): App {
     if (!this.running) throw new Error("The server is down.");
     return this.running;
