@@ -106,7 +106,11 @@ test("a voice tag is heard, removed and redone, stops by itself and arrives as A
   await ada.button("Stop recording").waitFor();
   await ada.button("Play voice tag").waitFor();
 
+  // A third that a reload cuts off is said to be lost, and the whole one stays.
+  await ada.button("Redo voice tag").click();
+  await ada.button("Stop recording").click({ trial: true });
   await ada.page.reload();
+  await ada.sees("Your recording was cut off before it was saved.");
   const { voice } = await lockAndFetch(ada, ben);
   expect(voice?.ms).toBeGreaterThan(VOICE_LIMIT_MS / 2);
   expect(voice?.ms).toBeLessThanOrEqual(VOICE_LIMIT_MS);

@@ -46,6 +46,8 @@ export interface Draft {
   voice: VoiceTake | null;
   /** A browser's recording, until it is converted and replaces `voice`. */
   rawVoice?: Sound | null;
+  /** A recording is under way, of which nothing is stored yet. */
+  isRecording?: boolean;
 }
 
 export type Upload =

@@ -130,12 +130,18 @@ export class CutService {
     this.edit(() => ({
       voice: sound && { ...sound, kind: "voice", id },
       rawVoice: null,
+      isRecording: false,
     }));
     this.upload();
   }
 
   setRawVoice(rawVoice: Sound | null): void {
-    this.edit(() => ({ rawVoice }));
+    this.edit(() => ({ rawVoice, isRecording: false }));
+  }
+
+  setRecording(isRecording: boolean): void {
+    if (this.draft && isRecording !== !!this.draft.isRecording)
+      this.edit(() => ({ isRecording }));
   }
 
   /** Takes up a cut that the server already has. */

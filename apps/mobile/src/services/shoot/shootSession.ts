@@ -16,7 +16,7 @@ import { mayShoot } from "../../utils/shootSeats";
 import { isComplete } from "../../utils/shootControls";
 import { Signal } from "../../utils/signal";
 import { isCameraProblem } from "../../utils/words/cameraWords";
-import { LIVE_BLOCKED } from "../../utils/words/shootWords";
+import { LIVE_BLOCKED, RECORDING_LOST } from "../../utils/words/shootWords";
 import type { Client } from "../client";
 import { Backdrops } from "./backdrops";
 import { CameraService } from "./cameraService";
@@ -119,6 +119,9 @@ export class ShootSession<Preview = unknown> {
       if (audio.convert) cuts.setRawVoice(sound);
       else cuts.setVoice(sound);
     });
+    recorder.changed.on(({ phase }) =>
+      cuts.setRecording(phase === "recording" || phase === "saving"),
+    );
     converter.finished.on((sound) =>
       sound ? cuts.setVoice(sound) : cuts.setRawVoice(null),
     );
@@ -161,7 +164,8 @@ export class ShootSession<Preview = unknown> {
       .load()
       .catch(withoutStorage)
       .then((draft) => {
-        cuts.restore(draft);
+        cuts.restore(draft && { ...draft, isRecording: false });
+        if (draft?.isRecording) this.fail(RECORDING_LOST);
         this.followLockedTakes();
         tracker.changed.on(this.followLockedTakes);
       });

@@ -37,6 +37,9 @@ export const OPENING_PHOTO = "Opening your photo";
 export const LIVE_BLOCKED =
   "Live pictures can't work on this connection. You can still shoot together.";
 
+export const RECORDING_LOST =
+  "Your recording was cut off before it was saved. Record it again.";
+
 const DISTRACTIONS = {
   other_app: "is in another app",
   other_screen: "is on another screen",
@@ -91,7 +94,7 @@ function delayOf(room: BoothRoom): string | null {
 
 function gatheringHeadline(room: BoothRoom): Headline {
   if (room.mySeat.heldUntil !== null)
-    return ["Take your time", "The booth waits until you press Ready"];
+    return ["Take your time", "Press Ready to go on"];
   return [
     room.booth.round === 0 ? "All four are here" : "Get ready",
     delayOf(room) ?? "The countdown starts by itself",

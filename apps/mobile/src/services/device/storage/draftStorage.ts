@@ -25,6 +25,7 @@ const Index = z.object({
   chosenId: Id.nullable(),
   keptId: Id.nullable(),
   chosenInRound: z.number().optional(),
+  isRecording: z.boolean().optional(),
   voice: z
     .object({ kind: z.literal("voice"), id: Id, ms: z.number() })
     .nullable(),
