@@ -7,6 +7,7 @@ import { seatNamed } from "./support/booth";
 import {
   adaInFullBooth,
   chooseFromLibrary,
+  joinFromNode,
   seatInBrowser,
 } from "./support/shooting";
 
@@ -59,6 +60,21 @@ test("a waiting host sees the whole invite under the swatches and the backdrop's
     expect(await shareInView(ada.button(name)), name).toBeGreaterThan(0.99);
 });
 
+test("the new code is in view under the notice that says to share it", async () => {
+  const { phone: ada, booth } = await seatInBrowser(stage, null, {
+    viewport: "small",
+  });
+  const ben = await joinFromNode(stage, "Ben", booth.code);
+  await seatNamed(ada, /Ben/).waitFor();
+  const otherDevice = await stage.server.phone(ada.user);
+  await otherDevice.booths.removeGuest(ben.userId);
+  await ada.sees(/new code/);
+  await expect
+    .poll(() => shareInView(ada.button("Share invite")))
+    .toBeGreaterThan(0.99);
+  await ada.screenshot("room-new-code-small");
+});
+
 test("a small screen goes to the faces, in the host's fullest review and in the 3-2-1", async () => {
   const { ada, ben, cleo, dev } = await adaInFullBooth(stage, {
     viewport: "small",
@@ -84,6 +100,8 @@ test("a small screen goes to the faces, in the host's fullest review and in the 
 
   const myCell = page.getByRole("slider", { name: "Your cut's crop" });
   expect((await myCell.boundingBox()).width).toBeGreaterThanOrEqual(140);
+  const marks = await myCell.getByTestId("print-crop").boundingBox();
+  expect(marks.width / marks.height).toBeCloseTo(4 / 3, 1);
   for (const part of [
     page.getByRole("list", { name: "Seats" }),
     page.getByRole("radiogroup", { name: "Look" }),

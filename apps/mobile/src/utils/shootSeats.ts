@@ -43,7 +43,8 @@ export const othersShooting = ({ booth, mySeat }: BoothRoom): Seat[] =>
 /** The round that a friend has chosen, while I choose too and there is more than one to choose from. */
 export function markedRoundOf({ room, shoot }: ShootParts, seat: Seat) {
   const isChoosing = shoot.stage === "review" || shoot.stage === "locked";
-  if (!isChoosing || seat.index === room.mySeat.index) return null;
+  const isFriends = seat.index !== room.mySeat.index;
+  if (room.booth.state !== "shooting" || !isChoosing || !isFriends) return null;
   const rounds = new Set([
     ...shoot.pictures.flatMap(({ round }) => round ?? []),
     ...room.booth.seats.flatMap(({ chosenRound }) => chosenRound ?? []),

@@ -1,4 +1,4 @@
-import { COVER, cropFor, type Focus, type Rect } from "@booth/protocol";
+import { COVER, cropFor, PRINT, type Focus, type Rect } from "@booth/protocol";
 import { Image } from "expo-image";
 import { useState } from "react";
 import {
@@ -11,6 +11,7 @@ import type { ShownPicture } from "../../types/shoot";
 import { cropViewOf, dragFocus } from "../../utils/cropView";
 import { placeAt } from "../Strip/placeAt";
 import CellTag from "./CellTag";
+import CropCorners from "./CropCorners";
 import Toned from "../Look/Toned";
 
 const STEP = 0.1;
@@ -44,7 +45,7 @@ interface CropReviewProps {
   onMove: (focus: Focus) => void;
 }
 
-/** My picture as the cover keeps it. A drag or the arrow keys move the crop, and show its guides meanwhile. */
+/** My picture as the cover keeps it, with the print's crop marked. A drag or the arrow keys move both. */
 export default function CropReview({ picture, side, onMove }: CropReviewProps) {
   const [drag, setDrag] = useState<{ from: Focus; focus: Focus } | null>(null);
   const [isNudging, setIsNudging] = useState(false);
@@ -91,7 +92,8 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
   const showsGuides = drag !== null || isNudging;
   // At rest the cover's crop fills the cell.
   const kept = cropFor(picture, COVER.cells[0], focus);
-  const whole = { ...picture, x: -kept.x, y: -kept.y };
+  const inCell = ({ x, y, width, height }: Rect) =>
+    placeAt({ x: x - kept.x, y: y - kept.y, width, height }, side / kept.width);
   const print = placeAt(view.print, 1);
   const percent = Math.round(focus[axis] * 100);
   return (
@@ -133,11 +135,16 @@ export default function CropReview({ picture, side, onMove }: CropReviewProps) {
             style={[
               showsGuides
                 ? placeAt(view.picture, 1)
-                : placeAt(whole, side / kept.width),
+                : inCell({ ...picture, x: 0, y: 0 }),
               isLoaded && { backgroundColor: COLORS.white },
             ]}
           />
         </Toned>
+        {!showsGuides && (
+          <CropCorners
+            style={inCell(cropFor(picture, PRINT.cells[0], focus))}
+          />
+        )}
         {showsGuides && (
           <>
             <Shade rect={view.cover} side={side} />

@@ -15,6 +15,7 @@ import Concealed from "../../../components/Shoot/Concealed";
 import { LABEL_OVERHANG } from "../../../components/Shoot/Cover";
 import { useIsTallWindow } from "../../../components/useIsTallWindow";
 import { COLORS, COLUMN_WIDTH } from "../../../config/tokens";
+import { useRoomNews } from "../../../hooks/booth/useRoomNews";
 import { useControls } from "../../../hooks/shoot/useControls";
 import { useShoot } from "../../../hooks/shoot/useShoot";
 import type { BoothRoom } from "../../../types/booth";
@@ -35,7 +36,7 @@ const GUTTER = 16;
 /** The cover gives way to the controls down to this. After that the page scrolls. */
 const SMALLEST_COVER = 196;
 /** What the waiting room needs besides the cover, to show the invite without scrolling. */
-const AROUND_WAITING_COVER = { guest: 340, host: 372 };
+const AROUND_WAITING_COVER = { guest: 340, host: 372, notice: 88 };
 
 interface RoomViewProps {
   room: BoothRoom;
@@ -56,7 +57,8 @@ export default function RoomView({ room, onBack }: RoomViewProps) {
   const { width, height } = useWindowDimensions();
   const isTall = useIsTallWindow();
   const widest = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER;
-  const around = AROUND_WAITING_COVER[room.isHost ? "host" : "guest"];
+  const { host, guest, notice } = AROUND_WAITING_COVER;
+  const around = (room.isHost ? host : guest) + (useRoomNews() ? notice : 0);
   const leftWhileWaiting = height - insets.top - insets.bottom - around;
   const smallest = Math.max(SMALLEST_COVER, isShooting ? 0 : leftWhileWaiting);
   // The page is the only lamp that a front camera has.
