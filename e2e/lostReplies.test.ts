@@ -1,7 +1,9 @@
+import { pathOf, stripApi } from "@booth/protocol";
 import { expect, test } from "vitest";
 import { seat } from "../apps/server/test/factories";
 import { PASSWORD, publish, signUp } from "../apps/server/test/signUp";
 import { sitDown } from "../apps/server/test/sitDown";
+import { archivedStrip } from "../apps/server/test/stripFactories";
 import { setStage } from "./support";
 
 const stage = setStage();
@@ -102,4 +104,28 @@ test("a reset and a deletion that are never answered are not taken for expiries 
   await ann.sees("Your account has been deleted.");
   await ann.button("Sign in").waitFor();
   expect(await page.getByText("You were signed out").count()).toBe(0);
+});
+
+test("showing a strip and removing my cut succeed though their first replies are lost", async () => {
+  const { phones, strip } = await archivedStrip(stage.server, "private");
+  const ada = await stage.openPhone({
+    user: phones[0],
+    path: `/strips/${strip.id}`,
+  });
+  const { setVisibility, removeCut } = stripApi;
+  for (const change of [setVisibility, removeCut])
+    await loseReplies(
+      ada.page,
+      change.method,
+      pathOf(change, { stripId: strip.id }),
+      1,
+    );
+  const repeat = ada.page.waitForResponse("**/visibility");
+  await ada.page.getByRole("switch", { name: "Show in Archive" }).click();
+  expect((await repeat).status()).toBe(200);
+
+  await ada.button("More").click();
+  await ada.button("Remove my cut").click();
+  await ada.button("Remove cut").click();
+  await ada.sees("Your cut was removed.");
 });

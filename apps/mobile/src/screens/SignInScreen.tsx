@@ -50,7 +50,7 @@ export default function SignInScreen({
       {hasExpired && !isNew && (
         <Banner
           tone="info"
-          message="You were signed out, because your session expired or was ended on another device."
+          message="You were signed out, because your session expired or was ended somewhere else."
         />
       )}
       <SignInForm {...signIn} />

@@ -1,12 +1,6 @@
-import { isRefusal, Refusal } from "@booth/protocol";
 import { storedSecret } from "../services/device/storage/secrets";
 import { newId } from "../services/device/system/newId";
-
-const PAUSES_MS = [300, 1000, 2000];
-/** Leaves room for one more try after a request that timed out. */
-const PATIENCE_MS = 25_000;
-const UNANSWERED =
-  "The server didn't answer, so we can't tell if that worked. Check your connection. It is safe to try again.";
+import { untilAnswered } from "../services/transport/repeats";
 
 /** Kept until a change has succeeded, so that a later press, a reload and another tab repeat it too. */
 const stored = storedSecret("requestKey");
@@ -14,29 +8,6 @@ let key: string | undefined;
 
 export const pendingRequestKey = async (): Promise<string | undefined> =>
   (await stored.read()) ?? key;
-
-/** Whether the request may have been carried out all the same. */
-export const isUnanswered = (error: unknown): boolean =>
-  error instanceof Refusal && error.isRetryable;
-
-async function untilAnswered<Reply>(
-  send: () => Promise<Reply>,
-): Promise<Reply> {
-  const giveUpAt = Date.now() + PATIENCE_MS;
-  for (let tries = 0; ; tries += 1) {
-    try {
-      return await send();
-    } catch (error) {
-      const pause = PAUSES_MS[tries];
-      if (!isUnanswered(error) || !pause || Date.now() > giveUpAt) {
-        throw isRefusal(error, "offline")
-          ? new Refusal("offline", UNANSWERED)
-          : error;
-      }
-      await new Promise((resolve) => setTimeout(resolve, pause));
-    }
-  }
-}
 
 /**
  * Sends a change to an account, and again if its reply is lost. Every try has the same key, by which

@@ -2,9 +2,10 @@
 // taken for an expiry.
 import type { Session } from "@booth/protocol";
 import { client } from "../services/appClient";
+import { isUnanswered } from "../services/transport/repeats";
 import { showNotice, showSuccess } from "../utils/toast";
 import { pendingEnding, type SessionEnding } from "./pendingEnding";
-import { isUnanswered, repeatSafely } from "./repeatSafely";
+import { repeatSafely } from "./repeatSafely";
 import {
   beginSession,
   endSession,

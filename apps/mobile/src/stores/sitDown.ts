@@ -2,10 +2,10 @@ import { isRefusal, type InviteStatus } from "@booth/protocol";
 import { client } from "../services/appClient";
 import { storedSecret } from "../services/device/storage/secrets";
 import { newId } from "../services/device/system/newId";
+import { isUnanswered } from "../services/transport/repeats";
 import type { PartyChoice } from "../types/party";
 import { entryOf } from "../utils/partyOffers";
 import { settleInvite } from "./invite";
-import { isUnanswered } from "./repeatSafely";
 import { beginSession, joinBrowsersSession } from "./session";
 
 /** Every request with the same secret is the same person, so reloads and other tabs share it. */

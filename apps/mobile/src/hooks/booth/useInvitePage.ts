@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { hideInvite, settleInvite, useInviteStore } from "../../stores/invite";
 import { askForNotifications } from "../../services/appNotifications";
-import { isUnanswered } from "../../stores/repeatSafely";
+import { isUnanswered } from "../../services/transport/repeats";
 import { checkInvite, sitDown } from "../../stores/sitDown";
 import type { PartyChoice } from "../../types/party";
 import { wordsOf } from "../../utils/words/wordsOf";

@@ -1,5 +1,5 @@
 import type { InviteStatus } from "@booth/protocol";
-import { isUnanswered } from "../../stores/repeatSafely";
+import { isUnanswered } from "../../services/transport/repeats";
 
 const CHECK_EVERY_MS = 3000;
 

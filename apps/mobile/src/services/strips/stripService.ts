@@ -13,6 +13,7 @@ import { Signal } from "../../utils/signal";
 import type { BoothTracker } from "../booth/boothTracker";
 import type { Http } from "../transport/http";
 import type { Realtime } from "../transport/realtime";
+import { untilAnswered } from "../transport/repeats";
 
 /** A cover and a print, as base64. With neither, the strip is on plain paper. */
 export type Renders = Pick<StripProof, "cover" | "print">;
@@ -83,11 +84,15 @@ export class StripService {
     revision?: number,
   ): Promise<Strip> {
     const input = { params: { stripId }, body: { visibility, revision } };
-    return this.report(await this.http.call(stripApi.setVisibility, input));
+    return this.report(
+      await untilAnswered(() => this.http.call(stripApi.setVisibility, input)),
+    );
   }
 
   async removeCut(stripId: string): Promise<void> {
-    await this.http.call(stripApi.removeCut, { params: { stripId } });
+    await untilAnswered(() =>
+      this.http.call(stripApi.removeCut, { params: { stripId } }),
+    );
     this.tracker.end({ boothId: stripId, reason: "left" });
     this.lost.emit(stripId);
   }
