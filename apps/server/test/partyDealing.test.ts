@@ -239,6 +239,17 @@ test("nobody is seated again who is unheard, or whose booth has run out of time"
   await expect.poll(() => dev.tracker.booth).toBeNull();
 });
 
+test("nobody is dealt into a booth that is about to expire, and its guest is offered the new one", async () => {
+  const { code, partyId } = await hostParty(t.server);
+  const [ada] = await arrive(t.server, code, ["Ada"]);
+  await t.server.pass(WAITING_LIMIT_MS - 60_000);
+  const [ben] = await arrive(t.server, code, ["Ben"]);
+  expect(namesIn(boothOf(ben))).toEqual(["Ben"]);
+  expect((await ada.parties.seats(partyId)).match.otherId).toBe(
+    boothOf(ben).id,
+  );
+});
+
 test("two half-empty booths are offered each other, and both may accept at once", async () => {
   const { partyId, code } = await hostParty(t.server);
   const [ada, ben] = await arrive(t.server, code, ["Ada", "Ben"]);

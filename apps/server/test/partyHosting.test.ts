@@ -22,7 +22,7 @@ import { expectRefusal, useServer } from "./useServer";
 
 const t = useServer();
 
-test("only the organiser need own the frame, and a repeat makes no second party", async () => {
+test("only the organiser need own the frame, and a repeat corrects the party until a guest sits down", async () => {
   const olga = await t.server.phone("Olga");
   const frame = ADDITIONS.find(
     ({ kind, priceEmulsion }) => kind === "frame" && priceEmulsion > 0,
@@ -48,10 +48,12 @@ test("only the organiser need own the frame, and a repeat makes no second party"
     params: { additionId: frame.id },
   });
 
-  const party = await olga.parties.host(form, requestId);
+  const party = await olga.parties.host({ ...form, title: "Mai" }, requestId);
   await olga.parties.host(form, requestId);
-  expect((await olga.parties.mine()).hosted).toEqual([party]);
+  expect((await olga.parties.mine()).hosted).toEqual([{ ...party, ...form }]);
   const four = await arrive(t.server, party.code, NAMES);
+  const tooLate = await olga.parties.host({ ...form, title: "Mai" }, requestId);
+  expect(tooLate.title).toBe(form.title);
   const strip = await finishRoll(four);
   expect(strip.frameStyleId).toBe(frame.id);
   expect((await four[0].booths.sameFourAgain(strip.id)).frameStyleId).toBe(

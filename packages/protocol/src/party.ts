@@ -27,7 +27,7 @@ export const PartyForm = BoothStyle.extend({
 export type PartyForm = z.infer<typeof PartyForm>;
 
 export const NewParty = PartyForm.extend({
-  /** Random, and chosen by the caller. A repeat with the same one is the same party. */
+  /** Random, and chosen by the caller. A repeat with the same one is the same party, and can correct it until a guest sits down. */
   requestId: Id,
   /** An IANA name. The download's files are named by the time there. */
   timeZone: z.string().max(64),

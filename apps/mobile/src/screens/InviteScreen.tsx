@@ -43,12 +43,14 @@ const PARTY_SHUT = {
 };
 
 function headingOf(code: string, status?: InviteStatus) {
-  if (!status?.party)
+  const isOver = status?.state === "ended";
+  if (isOver || !status?.party)
     return {
-      title: "Take a seat",
-      subtitle: status
-        ? `You're invited to booth ${code}.`
-        : `Your code is ${code}.`,
+      title: isOver ? "Shared Photo Booth" : "Take a seat",
+      subtitle:
+        status && !isOver
+          ? `You're invited to booth ${code}.`
+          : `Your code is ${code}.`,
     };
   const { title, isBooth } = status.party;
   const place = isBooth

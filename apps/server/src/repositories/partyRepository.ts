@@ -53,13 +53,10 @@ export class PartyRepository {
   }
 
   async save(party: PartyRecord): Promise<void> {
-    const { code, endedAt } = party;
     await this.db
       .insertInto("parties")
       .values(party)
-      .onConflict((conflict) =>
-        conflict.column("id").doUpdateSet({ code, endedAt }),
-      )
+      .onConflict((conflict) => conflict.column("id").doUpdateSet(party))
       .execute();
     await this.restCode(party, endsAt(party));
   }

@@ -8,9 +8,9 @@ import { usePartySeats } from "./usePartySeats";
 
 const { booths } = client;
 
-/** The host keeps the booth. Anyone else leaves it for a new one. */
-const takeOwnBooth = ({ booth: { party }, isHost }: BoothRoom) =>
-  party && !isHost
+/** Someone who waits alone keeps the booth. Otherwise it stays the other guests'. */
+const takeOwnBooth = ({ booth: { party, seats } }: BoothRoom) =>
+  party && seats.length > 1
     ? takeSeat({ type: "join", to: { partyId: party.id }, ownBooth: true })
     : booths.setDealing(false);
 

@@ -16,6 +16,9 @@ import { requireHost, requireSeat, requireState, seatOf } from "./seats";
 /** Enough for a device that was away while its guest was moved several times. */
 const FORMER_BOOTHS = 8;
 
+/** A guest who is dealt in has at least this long before the booth expires. */
+const LEAST_WAIT_MS = 5 * 60_000;
+
 const heardUntil = (seat: SeatRecord): number =>
   (awaySince(seat) ?? Infinity) + AWAY_LIMIT_MS;
 
@@ -26,7 +29,10 @@ export const heardSeats = (booth: BoothRecord, now: number): SeatRecord[] =>
 /** Until when guests are dealt into the booth as things stand. */
 export function dealsUntil(booth: BoothRecord): number | null {
   if (!booth.party?.isDealt || booth.state !== "waiting") return null;
-  return Math.min(closesAt(booth), Math.max(...booth.seats.map(heardUntil)));
+  return Math.min(
+    closesAt(booth) - LEAST_WAIT_MS,
+    Math.max(...booth.seats.map(heardUntil)),
+  );
 }
 
 export const seatsFree = (booth: BoothRecord): number =>

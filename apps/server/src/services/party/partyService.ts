@@ -34,8 +34,10 @@ export class PartyService {
       if (!(await tx.users.lock(organiserId)))
         throw new Refusal("unauthorized");
       const hosted = await tx.parties.hostedBy(organiserId);
-      if (hosted.some((party) => party.id === id)) return;
-      if (hosted.length >= PARTIES_A_PERSON)
+      const started = await tx.parties.lock(id);
+      // A repeat may carry corrections, which hold until a guest has sat down.
+      if (started && (await tx.parties.counts(id)).guests > 0) return;
+      if (!started && hosted.length >= PARTIES_A_PERSON)
         throw new Refusal(
           "too_many_tries",
           `You have ${PARTIES_A_PERSON} parties. Delete one to host another.`,
@@ -43,12 +45,14 @@ export class PartyService {
       if (!(await ownsFrame(this.deps, caller, tx, form.frameStyleId)))
         throw new Refusal("not_owned");
       await tx.parties.save({
+        ...(started ?? {
+          id,
+          organiserId,
+          code: await this.codes.freeCode(tx),
+          createdAt: this.deps.clock.now(),
+          endedAt: null,
+        }),
         ...form,
-        id,
-        organiserId,
-        code: await this.codes.freeCode(tx),
-        createdAt: this.deps.clock.now(),
-        endedAt: null,
       });
     });
     this.announce(caller, id);

@@ -27,11 +27,11 @@ export default function ScreenInvite({
   return (
     <View
       className="justify-center self-center"
-      style={{ width: 640 * scale, gap: 20 * scale }}
+      style={{ width: 640 * scale, gap: (isLocalHttps ? 12 : 20) * scale }}
     >
       <ScreenText
         role="heading"
-        size={56 * scale}
+        size={(isLocalHttps ? 40 : 56) * scale}
         weight="bold"
         numberOfLines={2}
       >
@@ -44,7 +44,7 @@ export default function ScreenInvite({
         >
           <QrCode
             link={link}
-            size={(isLocalHttps ? 440 : 528) * scale}
+            size={(isLocalHttps ? 420 : 528) * scale}
             margin={48 * scale}
           />
           <ScreenText size={24 * scale} tone="inkSoft">
@@ -60,7 +60,7 @@ export default function ScreenInvite({
               {code}
             </ScreenText>
           </View>
-          {isLocalHttps && <WarningSteps fontSize={20 * scale} />}
+          {isLocalHttps && <WarningSteps fontSize={23 * scale} />}
         </View>
       )}
       <ScreenText role="status" size={42 * scale} tone="lamp" weight="semibold">
