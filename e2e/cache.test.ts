@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
-import { drawPicture } from "../apps/server/test/factories";
+import { drawPicture, labBooth, seat } from "../apps/server/test/factories";
+import { sitDown } from "../apps/server/test/sitDown";
 import {
   archivedStrip,
   spokenStrip,
@@ -38,11 +39,7 @@ test("the Archive keeps my row in its place, whatever changes above it, and warn
       .poll(async () => Math.abs((await row.boundingBox()).y - y))
       .toBeLessThan(2);
 
-  for (const change of [
-    () => storeStrips(stage.server, zed, days(100, 1)),
-    () => zed.strips.setVisibility(ids[3], "private"),
-    () => storeStrips(stage.server, zed, days(200, 12)),
-  ]) {
+  async function visitDuring(change) {
     // Playwright would scroll the row about while it waits for it to take presses.
     await row.click({ scroll: "none" });
     await eve.button("Save to library").waitFor();
@@ -50,10 +47,16 @@ test("the Archive keeps my row in its place, whatever changes above it, and warn
     await eve.button("Back").click();
     await expectInPlace();
   }
-  for (const view of ["Grid", "List"]) {
-    await radio(eve, view).click();
-    await expectInPlace();
-  }
+  await visitDuring(() => storeStrips(stage.server, zed, days(100, 1)));
+  await visitDuring(() => zed.strips.setVisibility(ids[3], "private"));
+  await visitDuring(() => storeStrips(stage.server, zed, days(200, 12)));
+  await radio(eve, "Grid").click();
+  await expectInPlace();
+  // Each moves it to the other column.
+  for (const day of [300, 301, 302])
+    await visitDuring(() => storeStrips(stage.server, zed, days(day, 1)));
+  await radio(eve, "List").click();
+  await expectInPlace();
   // The keyboard and screen readers meet the rows in the page's order.
   const tops = await eve
     .button(/^Zed/)
@@ -106,9 +109,9 @@ test("offline I have my rolls without having opened them, and not the cut that w
 test("on a link that hangs, my own rolls show and save though I never opened them, and the app stays online", async () => {
   const { phones } = await archivedStrip(stage.server);
   const ada = await stage.openPhone({ user: phones[0], path: null });
-  const print = ada.page.waitForResponse("**/print");
+  const lastFile = ada.page.waitForResponse("**/cover");
   await ada.page.goto("/rolls");
-  await (await print).finished();
+  await (await lastFile).finished();
   await ada.button(FOUR).waitFor();
   await ada.tab("Booths").click();
   await ada.sees("No open booths");
@@ -126,7 +129,60 @@ test("on a link that hangs, my own rolls show and save though I never opened the
   await ada.button("Save to library").click();
   const givenUp = ada.page.waitForEvent("requestfailed").catch(() => null);
   expect(await Promise.race([download, givenUp])).toBe(await download);
+  await radio(ada, "Cover").click();
+  await ada.page.getByRole("img", { name: "Cover" }).first().waitFor();
+  await Promise.all([
+    ada.page.waitForEvent("download"),
+    ada.button("Save to library").click(),
+  ]);
   expect(await ada.page.getByText("You're offline.").count()).toBe(0);
+});
+
+test("my unfinished roll is in Rolls offline, and Rolls warns when it can't be read", async () => {
+  const { phones } = await labBooth(stage.server);
+  await phones[1].booths.leave();
+  const ben = await stage.openPhone({ user: phones[1], path: null });
+  const answer = ben.page.waitForResponse("**/unfinished*");
+  await ben.page.goto("/");
+  await (await answer).finished();
+  await ben.sees("No open booths");
+  await ben.setOffline(true);
+  await ben.tab("Rolls").click();
+  await ben.sees("Finish in Strip Lab");
+
+  await ben.setOffline(false);
+  await ben.page.route("**/unfinished*", (route) =>
+    route.fulfill({ status: 502 }),
+  );
+  await ben.page.reload();
+  await ben.sees("That didn't load");
+});
+
+test("a stranger's strip shows only once the server has answered, and warns when it fails to", async () => {
+  const { strip } = await archivedStrip(stage.server, "shown");
+  const eve = await stage.openPhone({ name: "Eve", path: "/archive" });
+  const asked = new Promise(
+    (resolve) => void eve.page.route(`**/api/strips/${strip.id}`, resolve),
+  );
+  await eve.button(FOUR).click();
+  const request = await asked;
+  await eve.page.getByRole("heading", { name: "Strip", exact: true }).waitFor();
+  expect(await eve.button("Save to library").count()).toBe(0);
+  await request.fulfill({ status: 502 });
+  await eve.sees("This strip may be out of date.");
+  await eve.screenshot("strip-out-of-date");
+});
+
+test("a shown strip's link offers an account to someone with only a name, and then opens", async () => {
+  const { strip } = await archivedStrip(stage.server, "shown");
+  const { code } = await seat([await stage.server.phone("Zed")]);
+  const user = await sitDown(stage.server, code, "Eve");
+  const eve = await stage.openPhone({ user, path: `/strips/${strip.id}` });
+  await eve.button("Add an account").click();
+  await eve.page.getByLabel("Email").fill("eve@example.test");
+  await eve.page.getByLabel("Password").fill("a long password");
+  await eve.button("Create account").click();
+  await eve.button("Save to library").waitFor();
 });
 
 test("a stranger can't play a voice tag again once its strip is private, and the toast leaves Back clear and goes when they move on", async () => {

@@ -96,6 +96,41 @@ test("an organiser starts a party, prints its card, looks after its wall and gue
   );
 });
 
+test("an organiser opens a strip from the wall, bars someone in it, hides it and is back at the wall", async () => {
+  const { organiser, partyId, code } = await hostParty(stage.server);
+  await makeStrip(code);
+  const olga = await stage.openPhone({
+    user: organiser,
+    viewport: "small",
+    path: `/parties/${partyId}`,
+  });
+  await olga.button(/^Strip of Ada/).click();
+  await olga.button(/Ben$/).click();
+  await dialogButton(olga, "Bar from the party").click();
+  await dialogButton(olga, "Bar guest").click();
+  await olga.sees("Ben is barred.");
+  await fromMenu(olga, "Hide from the party");
+  await dialogButton(olga, "Hide strip").click();
+  await olga.sees("4 guests · 0 strips");
+  const { items } = await organiser.parties.guests(partyId);
+  expect(items.filter(({ isBarred }) => isBarred)).toMatchObject([
+    { person: { displayName: "Ben" } },
+  ]);
+});
+
+test("a host who wants their own booth leaves this one to the guest who was dealt in", async () => {
+  const { code } = await hostParty(stage.server);
+  const [sam, bea] = await arrive(stage.server, code, ["Sam", "Bea"]);
+  const host = await stage.openPhone({ user: sam, viewport: "small" });
+  await host.button("Our own booth").click();
+  await dialogButton(host, "Leave it and open").click();
+  await host.sees("Only friends who scan this booth's code");
+  await host.sees("Waiting 1/4");
+  await expect
+    .poll(() => boothOf(bea))
+    .toMatchObject({ hostId: bea.userId, party: { isDealt: true } });
+});
+
 test("the screen needs no sign-in, holds only what it shows, outlasts an outage and can be revoked", async () => {
   const { organiser, partyId, code } = await hostParty(stage.server, {
     title: TITLE,

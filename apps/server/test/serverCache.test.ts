@@ -194,10 +194,12 @@ describe("a removed cut", () => {
     media.removed.on((isRemoved) => stopped.push(...voices.filter(isRemoved)));
 
     await phones[2].strips.removeCut(strip.id);
-    const { thumbnail, print } = await phones[1].strips.find(strip.id);
+    const { thumbnail, print, cover } = await phones[1].strips.find(strip.id);
     await expect
       .poll(() => [...files.keys()].sort())
-      .toEqual([thumbnail, print, voices[0], voices[1], voices[3]].sort());
+      .toEqual(
+        [thumbnail, print, cover, voices[0], voices[1], voices[3]].sort(),
+      );
     expect(stopped).toEqual([voices[2]]);
     expect(cache.strips.find(strip.id).members[2].person).toBeNull();
   });

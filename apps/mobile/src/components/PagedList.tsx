@@ -1,16 +1,15 @@
 import { FlashList } from "@shopify/flash-list";
 import type { PropsWithChildren, ReactElement } from "react";
 import { View } from "react-native";
-import { wordsOf } from "../utils/words/wordsOf";
 import AppText from "./AppText";
-import Banner from "./Banner";
 import ErrorState from "./ErrorState";
+import OutOfDateBanner from "./OutOfDateBanner";
 import PressArea from "./PressArea";
 import PullToRefresh from "./PullToRefresh";
 import Skeleton from "./Skeleton";
 import { sortRows } from "./sortRows";
 import Spinner from "./Spinner";
-import { usePlaceAcrossColumns } from "./usePlaceAcrossColumns";
+import { usePlaceInGrid } from "./usePlaceInGrid";
 
 interface PagedListProps<Item> {
   items: readonly Item[];
@@ -54,7 +53,7 @@ export default function PagedList<Item>({
   endLabel,
   skeletonHeight,
 }: PagedListProps<Item>) {
-  const { list, onScroll } = usePlaceAcrossColumns<Item | null>(columns);
+  const { list, onScroll, holdPlace } = usePlaceInGrid<Item | null>(columns);
 
   function footer() {
     if (items.length === 0) {
@@ -62,17 +61,17 @@ export default function PagedList<Item>({
       return loading ? <Skeleton height={skeletonHeight} /> : empty;
     }
     if (error) return null;
-    if (hasMore) return <Spinner label="Loading more" />;
+    if (hasMore || checking) return <Spinner label="Loading more" />;
     return endLabel ? <EndLine label={endLabel} /> : null;
   }
 
   return (
     <>
       {Boolean(error) && items.length > 0 && (
-        <Banner
-          tone="danger"
-          message={`This list may be out of date. ${wordsOf(error)}`}
-          action={onRetry && { label: "Try again", onPress: onRetry }}
+        <OutOfDateBanner
+          what="list"
+          error={error}
+          onRetry={onRetry}
           className="mx-4 mt-3"
         />
       )}
@@ -91,7 +90,11 @@ export default function PagedList<Item>({
             <View className="h-4" />
           ) : (
             // With the key, a recycled row keeps neither the picture nor the state of its last item.
-            <Row key={keyOf(item)} isBlank={checking}>
+            <Row
+              key={keyOf(item)}
+              isBlank={checking}
+              onReach={() => holdPlace(index)}
+            >
               <PressArea place={index}>{renderItem(item)}</PressArea>
             </Row>
           )
@@ -120,10 +123,17 @@ export default function PagedList<Item>({
   );
 }
 
-function Row({ isBlank, children }: PropsWithChildren<{ isBlank: boolean }>) {
+interface RowProps extends PropsWithChildren {
+  isBlank: boolean;
+  onReach: () => void;
+}
+
+function Row({ isBlank, onReach, children }: RowProps) {
   return (
     <View
       testID="row"
+      onTouchStart={onReach}
+      onFocus={onReach}
       className={`mx-1.5 mb-3 rounded-card ${isBlank ? "bg-line/70" : ""}`}
     >
       <View

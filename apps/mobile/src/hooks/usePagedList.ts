@@ -1,4 +1,3 @@
-import { isRefusal } from "@booth/protocol";
 import { useIsFocused } from "@react-navigation/native";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
@@ -23,8 +22,7 @@ export function usePagedList<Item>(options: PagedQuery<Item>, isWanted = true) {
 
   const items = itemsOf(data);
   // The offline banner has said it already.
-  const isExplained =
-    !online && data !== undefined && isRefusal(error, "offline");
+  const isExplained = !online && data !== undefined;
   return {
     items,
     loading: data === undefined,

@@ -4,16 +4,14 @@ import { useQuery } from "@tanstack/react-query";
 import { client, media } from "../../services/appClient";
 import { currentStrip } from "../../services/strips/currentStrip";
 import { cache, queries, queryClient } from "../../stores/cache";
+import { useSession } from "../account/useSession";
 import { useLatestChoice } from "../useLatestChoice";
+import { useOnline } from "../useOnline";
 import { useVoicePlayer } from "./useVoicePlayer";
 
-/** One strip: at once from the lists if it is in them, then from the server, and live for its members. */
+/** One strip. Its members get it at once from the lists, and live. Online, anyone else waits for the server's word. */
 export function useStrip(stripId: string) {
-  const {
-    data: strip,
-    error,
-    refetch,
-  } = useQuery(
+  const { data, error, isFetching, isFetchedAfterMount, refetch } = useQuery(
     {
       ...queries.strip(stripId),
       enabled: useIsFocused(),
@@ -21,12 +19,15 @@ export function useStrip(stripId: string) {
     },
     queryClient,
   );
+  const myId = useSession().account?.id;
+  const isMember = data?.members.some(({ person }) => person?.id === myId);
+  const isChecking = useOnline() && isFetching && !isFetchedAfterMount;
   return {
-    strip,
+    strip: isChecking && !isMember ? undefined : data,
     error,
     // A link with a mangled id is a bad request, and the same to its reader.
     isGone:
-      strip === null ||
+      data === null ||
       isRefusal(error, "no_such_strip") ||
       isRefusal(error, "bad_request"),
     refresh: () => void refetch(),

@@ -5,6 +5,7 @@ import {
   useArchiveViewStore,
 } from "../../stores/archiveView";
 import { queries } from "../../stores/cache";
+import { useOnline } from "../useOnline";
 import { usePagedList } from "../usePagedList";
 
 export function useArchive() {
@@ -15,6 +16,7 @@ export function useArchive() {
 export function useRolls() {
   const list = usePagedList(queries.rolls());
   const unfinished = usePagedList(queries.unfinishedRolls());
+  const online = useOnline();
   const [isOverdue, setOverdue] = useState(false);
   useEffect(() => {
     if (!list.checking) return;
@@ -30,8 +32,10 @@ export function useRolls() {
     unfinished.onRefresh();
   }
   const checking = list.checking && !isOverdue;
+  // An unfinished roll can be opened only online.
+  const error = list.error ?? (online ? unfinished.error : null);
   return {
-    list: { ...list, checking, onRefresh, onRetry: onRefresh },
+    list: { ...list, checking, error, onRefresh, onRetry: onRefresh },
     unfinished,
   };
 }

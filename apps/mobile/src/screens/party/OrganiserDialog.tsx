@@ -1,12 +1,14 @@
+import type { Person } from "@booth/protocol";
 import ConfirmDialog from "../../components/ConfirmDialog";
 import { usePartyActions } from "../../hooks/party/usePartyActions";
 import { showSuccess } from "../../utils/toast";
 
-/** What an organiser can do and never undo. */
+/** What an organiser is asked about first. */
 export type OrganiserAct =
   | { type: "end" | "revoke" | "delete" }
   | { type: "replace"; code: string }
-  | { type: "hide"; stripId: string };
+  | { type: "hide"; stripId: string }
+  | { type: "bar"; person: Person };
 
 const WORDS = {
   hide: {
@@ -46,26 +48,38 @@ const WORDS = {
   },
 };
 
+const barWordsOf = ({ displayName }: Person) => ({
+  title: `Bar ${displayName}?`,
+  message:
+    "They lose their seat and can't sit down again. Under a new name they can return, until you replace the code. Their strips stay on the wall unless you hide them.",
+  confirmLabel: "Bar guest",
+  result: `${displayName} is barred.`,
+});
+
 interface OrganiserDialogProps {
   partyId: string;
   act: OrganiserAct;
-  onDeleted: () => void;
+  /** In place of `onClose`, once it has worked. */
+  onDone?: () => void;
   onClose: () => void;
 }
 
 export default function OrganiserDialog({
   partyId,
   act,
-  onDeleted,
   onClose,
+  onDone = onClose,
 }: OrganiserDialogProps) {
   const tasks = usePartyActions(partyId);
-  const { result, ...question } = WORDS[act.type];
+  const { result, ...question } =
+    act.type === "bar" ? barWordsOf(act.person) : WORDS[act.type];
 
   function run() {
     switch (act.type) {
       case "hide":
         return tasks.hiding.run(act.stripId);
+      case "bar":
+        return tasks.barring.run(act.person.id);
       case "replace":
         return tasks.replacing.run(act.code);
       case "revoke":
@@ -79,8 +93,7 @@ export default function OrganiserDialog({
   async function handleConfirm() {
     if (!(await run())) return;
     showSuccess(result);
-    if (act.type === "delete") onDeleted();
-    else onClose();
+    onDone();
   }
 
   return (

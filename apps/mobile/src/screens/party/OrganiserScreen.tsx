@@ -119,7 +119,7 @@ function OrganiserView({ party, navigation }: Props & { party: Party }) {
           <OrganiserDialog
             partyId={partyId}
             act={panel}
-            onDeleted={handleBack}
+            onDone={panel.type === "delete" ? handleBack : undefined}
             onClose={closePanel}
           />
         )

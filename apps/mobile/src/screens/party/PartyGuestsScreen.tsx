@@ -3,7 +3,6 @@ import { format } from "date-fns/format";
 import { useState } from "react";
 import AppText from "../../components/AppText";
 import Card from "../../components/Card";
-import ConfirmDialog from "../../components/ConfirmDialog";
 import EmptyState from "../../components/EmptyState";
 import PagedList from "../../components/PagedList";
 import Portrait from "../../components/Portrait";
@@ -14,6 +13,7 @@ import Touchable from "../../components/Touchable";
 import { usePartyActions } from "../../hooks/party/usePartyActions";
 import { usePartyGuests } from "../../hooks/party/usePartyLists";
 import type { RootScreenProps } from "../../navigation/types";
+import OrganiserDialog from "./OrganiserDialog";
 
 function GuestRow({
   person,
@@ -52,9 +52,8 @@ export default function PartyGuestsScreen({
   route,
 }: RootScreenProps<"PartyGuests">) {
   const guests = usePartyGuests(route.params.partyId);
-  const { barring, unbarring } = usePartyActions(route.params.partyId);
+  const { unbarring } = usePartyActions(route.params.partyId);
   const [toBar, setToBar] = useState<PartyGuest["person"] | null>(null);
-  const closeDialog = () => setToBar(null);
   return (
     <Screen
       scroll={false}
@@ -85,15 +84,10 @@ export default function PartyGuestsScreen({
         )}
       />
       {toBar && (
-        <ConfirmDialog
-          visible
-          title={`Bar ${toBar.displayName}?`}
-          message="They lose their seat and can't sit down again. Under a new name they can return, until you replace the code. Their strips stay on the wall unless you hide them."
-          confirmLabel="Bar guest"
-          destructive
-          busy={barring.busy}
-          onConfirm={() => void barring.run(toBar.id).then(closeDialog)}
-          onCancel={closeDialog}
+        <OrganiserDialog
+          partyId={route.params.partyId}
+          act={{ type: "bar", person: toBar }}
+          onClose={() => setToBar(null)}
         />
       )}
     </Screen>

@@ -8,21 +8,26 @@ import {
 } from "../../hooks/account/useBlockedPeople";
 import { useIsMyGuest } from "../../hooks/booth/useMemberForm";
 import { showSuccess } from "../../utils/toast";
+import OrganiserDialog from "../party/OrganiserDialog";
 import ReportSheet from "./ReportSheet";
 
 interface PersonSheetProps {
   person: Person;
+  /** The party that they are at, if I organise it. */
+  myPartyId?: string;
   onBlocked?: () => void;
   onClose: () => void;
 }
 
-/** Report, block or unblock someone. */
+/** Report, block or unblock someone, or bar them from my party. */
 export default function PersonSheet({
-  person: { id, displayName },
+  person,
+  myPartyId,
   onBlocked,
   onClose,
 }: PersonSheetProps) {
-  const [isReporting, setReporting] = useState(false);
+  const { id, displayName } = person;
+  const [step, setStep] = useState<"report" | "bar">();
   const isBlocked = useBlockedIds().includes(id);
   const blocking = useBlocking();
   const removal = useIsMyGuest(id)
@@ -36,7 +41,16 @@ export default function PersonSheet({
     if (!isBlocked) onBlocked?.();
   }
 
-  if (isReporting) {
+  if (step === "bar" && myPartyId) {
+    return (
+      <OrganiserDialog
+        partyId={myPartyId}
+        act={{ type: "bar", person }}
+        onClose={onClose}
+      />
+    );
+  }
+  if (step === "report") {
     return (
       <ReportSheet
         title={`Report ${displayName}`}
@@ -51,7 +65,7 @@ export default function PersonSheet({
         icon="flag-outline"
         label="Report"
         description="Tell whoever runs this service."
-        onPress={() => setReporting(true)}
+        onPress={() => setStep("report")}
       />
       <SheetAction
         icon="ban-outline"
@@ -64,6 +78,14 @@ export default function PersonSheet({
         danger={!isBlocked}
         onPress={() => void handleBlock()}
       />
+      {myPartyId && (
+        <SheetAction
+          icon="exit-outline"
+          label="Bar from the party"
+          danger
+          onPress={() => setStep("bar")}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isRefusal } from "@booth/protocol";
 import EmptyState from "../../components/EmptyState";
 import ErrorState from "../../components/ErrorState";
 import PushedHeader from "../../components/PushedHeader";
@@ -7,15 +8,16 @@ import StripReveal from "../../components/Strip/StripReveal";
 import { useReveal } from "../../hooks/strips/useReveal";
 import { useStrip } from "../../hooks/strips/useStrip";
 import { useStripAfterExpiry } from "../../hooks/strips/useWantedStrip";
+import { useWayBack } from "../../hooks/useWayBack";
 import type { RootScreenProps } from "../../navigation/types";
+import AccountNeeded from "../AccountNeeded";
 import StripView from "./StripView";
 
 export default function StripDetailScreen({
-  navigation,
   route,
 }: RootScreenProps<"StripDetail">) {
   const { strip, error, isGone, refresh } = useStrip(route.params.stripId);
-  const handleBack = () => navigation.popTo("Tabs");
+  const handleBack = useWayBack();
   const reveal = useReveal(route.params.stripId);
   useStripAfterExpiry(route.params.stripId);
 
@@ -30,6 +32,8 @@ export default function StripDetailScreen({
         />
       );
     }
+    if (isRefusal(error, "account_needed"))
+      return <AccountNeeded place="This strip" />;
     return error ? (
       <ErrorState error={error} onRetry={refresh} />
     ) : (
@@ -39,7 +43,13 @@ export default function StripDetailScreen({
   return (
     <>
       {strip ? (
-        <StripView key={strip.id} strip={strip} onBack={handleBack} />
+        <StripView
+          key={strip.id}
+          strip={strip}
+          error={error}
+          onRetry={refresh}
+          onBack={handleBack}
+        />
       ) : (
         <Screen header={<PushedHeader title="Strip" onBack={handleBack} />}>
           {placeholder()}

@@ -13,6 +13,7 @@ import Button from "../../components/Button";
 import Card from "../../components/Card";
 import IconButton from "../../components/IconButton";
 import OfflineBanner from "../../components/OfflineBanner";
+import OutOfDateBanner from "../../components/OutOfDateBanner";
 import PushedHeader from "../../components/PushedHeader";
 import Screen from "../../components/Screen";
 import MemberRow from "../../components/Strip/MemberRow";
@@ -42,18 +43,32 @@ import StripMenu from "./StripMenu";
 
 /** For this long after a strip is made, its four are likely to be around still. */
 const FRESH_MS = 30 * 60_000;
-/** What shares the first screenful with the picture: the header, footer and formats, a button, a banner. */
-const HEIGHTS = { bars: 214, button: 60, banner: 84, partySeats: 48 };
+/** What shares the first screenful with the picture: the header, footer and formats, a row, a banner. */
+const HEIGHTS = {
+  bars: 214,
+  row: 60,
+  nextRowsTop: 36,
+  banner: 84,
+  partySeats: 48,
+};
 const MIN_STAGE_HEIGHT = 200;
 const SAVE_NOW =
   "Save it now. You can't come back for it once you leave this Wi-Fi.";
 
 interface StripViewProps {
   strip: Strip;
+  /** Why it could not be refreshed. */
+  error: unknown;
+  onRetry: () => void;
   onBack: () => void;
 }
 
-export default function StripView({ strip, onBack }: StripViewProps) {
+export default function StripView({
+  strip,
+  error,
+  onRetry,
+  onBack,
+}: StripViewProps) {
   const [format, setFormat] = useState<ExportFormat>(openingFormat(strip));
   const [panel, setPanel] = useState<"menu" | Person | null>(null);
   const closePanel = () => setPanel(null);
@@ -72,15 +87,18 @@ export default function StripView({ strip, onBack }: StripViewProps) {
   const mustSave = useIsLocalHttps() && isMember;
   const warnings = mustSave ? [SAVE_NOW, ...flaws] : flaws;
   const party = isMember ? strip.party : null;
+  // Besides its members, only its organiser can open a party's strip.
+  const myPartyId = isMember ? undefined : strip.party?.id;
 
   const { top, bottom } = useSafeAreaInsets();
-  const banners = warnings.length + Number(!online);
-  // With no button, the same room shows the top of the next row, so that the page is seen to scroll.
+  const banners = warnings.length + Number(!online || Boolean(error));
+  // A row is always cut off by the footer, so that the page is seen to scroll.
   const taken =
     top +
     bottom +
     HEIGHTS.bars +
-    HEIGHTS.button +
+    HEIGHTS.row +
+    (offersAgain ? HEIGHTS.nextRowsTop : 0) +
     banners * HEIGHTS.banner +
     (party ? HEIGHTS.partySeats : 0);
   const stageHeight = Math.max(
@@ -110,9 +128,12 @@ export default function StripView({ strip, onBack }: StripViewProps) {
           }
         />
       }
-      footer={<ExportButtons strip={strip} format={format} />}
+      footer={<ExportButtons key={format} strip={strip} format={format} />}
     >
       {!online && <OfflineBanner />}
+      {online && Boolean(error) && (
+        <OutOfDateBanner what="strip" error={error} onRetry={onRetry} />
+      )}
       {warnings.map((message) => (
         <Banner key={message} message={message} />
       ))}
@@ -168,6 +189,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
         <StripMenu
           strip={strip}
           isMember={isMember}
+          myPartyId={myPartyId}
           onRemoved={onBack}
           onClose={closePanel}
         />
@@ -176,6 +198,7 @@ export default function StripView({ strip, onBack }: StripViewProps) {
         // A blocked person's strips are hidden, unless I am in them.
         <PersonSheet
           person={panel}
+          myPartyId={myPartyId}
           onBlocked={isMember ? undefined : onBack}
           onClose={closePanel}
         />

@@ -8,7 +8,7 @@ import type { ServerCache } from "./serverCache";
 const STORED_LISTS = ["rolls", "archive"] as const;
 const STORED_STRIPS = 100;
 /** This many of the newest can be saved with no network, though they were never opened. */
-const STORED_PRINTS = { rolls: 20, archive: 0 };
+const STORED_IN_FULL = { rolls: 20, archive: 0 };
 
 export interface CacheStorage {
   read<Value>(key: string, shape: ZodType<Value>): Promise<Value | null>;
@@ -40,7 +40,9 @@ export function persist({ queries, queryClient, media, storage }: ServerCache) {
       await storage.write(PRIVATE + name, strips);
       const paths = [
         ...strips.map(({ thumbnail }) => thumbnail),
-        ...strips.slice(0, STORED_PRINTS[name]).map(({ print }) => print),
+        ...strips
+          .slice(0, STORED_IN_FULL[name])
+          .flatMap(({ print, cover }) => [print, cover]),
       ];
       // One at a time, so that they never hold up what is on the screen.
       for (const path of paths) {

@@ -11,7 +11,7 @@ import type { Client } from "../client";
 import { ownerOf, type MediaService } from "../strips/mediaService";
 import { HeldStrips } from "./heldStrips";
 import { withFirstPage } from "./lobbyQuery";
-import type { PagedQuery, Pages } from "./pages";
+import type { Pages } from "./pages";
 import { persist, restoreLists, type CacheStorage } from "./persistence";
 import { createQueries, type Queries } from "./queries";
 
@@ -56,16 +56,16 @@ export class ServerCache {
     this.strips.dropOtherFiles();
 
     const rolls = queries.rolls();
-    const onceSeen = <Item>(list: PagedQuery<Item>) =>
-      new InfiniteQueryObserver(queryClient, {
-        ...list,
-        enabled: ({ state }) => state.data !== undefined,
-      });
     // These observers go with their queries, at `close`.
     new QueryObserver(queryClient, queries.blocks()).subscribe(noop);
     new InfiniteQueryObserver(queryClient, rolls).subscribe(noop);
-    onceSeen(queries.archive()).subscribe(noop);
-    onceSeen(queries.unfinishedRolls()).subscribe(noop);
+    new InfiniteQueryObserver(queryClient, queries.unfinishedRolls()).subscribe(
+      noop,
+    );
+    new InfiniteQueryObserver(queryClient, {
+      ...queries.archive(),
+      enabled: ({ state }) => state.data !== undefined,
+    }).subscribe(noop);
     await queryClient.invalidateQueries(rolls, { cancelRefetch: false });
   }
 
@@ -93,7 +93,7 @@ export class ServerCache {
     });
   }
 
-  private follow({ realtime, strips }: Client): void {
+  private follow({ realtime, strips, tracker }: Client): void {
     const { queries, queryClient } = this;
     const restart = (kind: "strip" | "strips") =>
       void this.refresh({
@@ -109,6 +109,7 @@ export class ServerCache {
       "party:changed",
       ({ partyId }) => void this.refreshParty(partyId),
     );
+    tracker.ended.on(() => void this.refresh(queries.unfinishedRolls()));
     realtime.on("booth:closed", ({ booth }) => {
       void this.refresh(queries.unfinishedRolls());
       if (booth.endReason === "archived") void this.refresh(queries.rolls());
