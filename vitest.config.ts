@@ -38,7 +38,8 @@ export default defineConfig({
         test: {
           // These need the PostgreSQL and S3 servers that `npm run test:cluster` starts.
           name: "cluster",
-          include: ["apps/server/test/cluster/**/*.test.ts"],
+          include: ["{apps/server/test,e2e}/cluster/**/*.test.ts"],
+          globalSetup: "e2e/support/globalSetup.ts",
           testTimeout: 180_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 60_000, interval: 20 } },
@@ -49,7 +50,7 @@ export default defineConfig({
           name: "e2e",
           ...SHARED_MODULES,
           include: ["e2e/**/*.test.ts"],
-          exclude: ["e2e/engines/**"],
+          exclude: ["e2e/{cluster,engines}/**"],
           globalSetup: "e2e/support/globalSetup.ts",
           testTimeout: 180_000,
           hookTimeout: 120_000,
