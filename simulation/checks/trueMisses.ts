@@ -1,3 +1,4 @@
+import { isCameraProblem } from "../../apps/mobile/src/utils/words/cameraWords";
 import { headlineOf } from "../../apps/mobile/src/utils/words/shootWords";
 import type { Tab } from "../app/tab";
 import type { Check } from "../types";
@@ -26,10 +27,11 @@ const check: Check = (world) => {
     stepped() {
       for (const { tab, name, otherTab } of world.people) {
         const { parts, userId } = tab;
+        if (parts?.shoot.stage !== "review" || otherTab) continue;
+        // With no camera and a photo from the library, nobody expects a shot.
         if (
-          parts?.shoot.stage !== "review" ||
-          otherTab ||
-          tab.shoot.camera === "denied"
+          isCameraProblem(tab.shoot.camera) &&
+          tab.app.client.cuts.picture?.source === "library"
         )
           continue;
         const { id, shutterAt } = parts.room.booth;

@@ -150,6 +150,8 @@ export class ShootSession<Preview = unknown> {
         recorder.discard();
         picks.cancel();
       }
+      // A lock on another device is a later choice than the photo that is opening here.
+      if (tracker.mySeat?.cut && picks.isOpening) picks.cancel();
       // A countdown of my own that is no longer on show would fire by surprise.
       if (booth?.state !== previous?.state) shutter.cancelOwn();
     });
