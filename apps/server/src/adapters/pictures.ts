@@ -51,7 +51,7 @@ export function queue(atOnce: number, maxWaiting: number) {
       : Promise.reject(new Refusal("busy"));
 }
 
-/** Three of libuv's four threads. Work in here must not wait for the store or the database. */
+/** Fewer than libuv's four threads, which files need too. Work in here must not wait for the store or the database. */
 export const queuePictureWork = queue(3, 1000);
 /** One at a time bounds the memory. */
 const queueLargeUpload = queue(1, 16);

@@ -64,43 +64,56 @@ export async function plainFrame(layout: StripLayout, shotOn: string | null) {
   return sheet;
 }
 
-/** Pastes each cut into its cell, and draws the stickers over them. */
+/**
+ * Pastes each cut into its cell, and draws the stickers over them. Its steps run side by side,
+ * since on a busy server each one in turn would wait for the event loop.
+ */
 export const stampStrip = (parts: StripParts) =>
   queuePictureWork(async () => {
-    const cover = await parts.frameOf("cover", COVER);
-    const print = await parts.frameOf("print", PRINT);
+    const [cover, print] = await Promise.all([
+      parts.frameOf("cover", COVER),
+      parts.frameOf("print", PRINT),
+    ]);
     const sheets = new Map([
       [COVER, cover],
       [PRINT, print],
     ] satisfies [StripLayout, Bitmap][]);
 
     const lostSeats: number[] = [];
-    for (const index of COVER.cells.keys()) {
+    async function fillCells(index: number): Promise<void> {
       const seat = parts.seats.find((each) => each.index === index);
       const cut = await decodeStored(seat?.cut ?? null);
-      for (const [{ cells }, sheet] of sheets) {
-        const cell = cells[index] as Rect;
-        if (!seat) blank(sheet, cell);
-        else if (cut)
-          paste(sheet, await fit(cut, cell, seat.focus, parts.tone), cell);
-      }
+      await Promise.all(
+        [...sheets].map(async ([{ cells }, sheet]) => {
+          const cell = cells[index] as Rect;
+          if (!seat) blank(sheet, cell);
+          else if (cut)
+            paste(sheet, await fit(cut, cell, seat.focus, parts.tone), cell);
+        }),
+      );
       if (cut) release(cut);
       else if (seat) lostSeats.push(index);
     }
+    await Promise.all([...COVER.cells.keys()].map(fillCells));
     for (const [{ stickers: places }, sheet] of sheets) {
       for (const [index, place] of places.entries()) {
         const svg = stickerSvg(parts.stickers[index], place.width);
         if (svg) await overlay(sheet, svg, place);
       }
     }
-    const pictures = {
+    const [coverJpeg, printJpeg, thumbnail] = await Promise.all([
       // Full colour resolution keeps the frame's edges and the date crisp.
-      cover: await toJpeg(open(cover), QUALITY, "4:4:4"),
-      print: await toJpeg(open(print), QUALITY, "4:4:4"),
-      thumbnail: await encodeThumbnail(cover),
-    };
+      toJpeg(open(cover), QUALITY, "4:4:4"),
+      toJpeg(open(print), QUALITY, "4:4:4"),
+      encodeThumbnail(cover),
+    ]);
     sheets.forEach(release);
-    return { ...pictures, lostSeats };
+    return {
+      cover: coverJpeg,
+      print: printJpeg,
+      thumbnail,
+      lostSeats: lostSeats.sort(),
+    };
   });
 
 export const encodeThumbnail = (cover: Bitmap) =>

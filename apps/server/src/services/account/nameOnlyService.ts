@@ -58,13 +58,13 @@ export class NameOnlyService {
     address: string,
   ): Promise<Session & { booth: Booth }> {
     const invite = await this.codes.lookUp({ address }, code);
-    await this.tries.spend([signUpsFrom(address)]);
     const id = idFrom(
       "partyId" in invite ? invite.partyId : invite.boothId,
       secret,
     );
 
     return this.changes.transact(async (tx) => {
+      await this.tries.spendIn(tx, [signUpsFrom(address)]);
       const createdAt = this.deps.clock.now();
       const user = await tx.users.putNameOnly({ id, displayName, createdAt });
       // They have made an account since, which this secret must not open.

@@ -1,5 +1,6 @@
 import { Refusal } from "@booth/protocol";
 import { hashOf } from "../../adapters/secrets";
+import type { Repositories } from "../../repositories/store";
 import type { Dependencies } from "../dependencies";
 
 export interface TryLimit {
@@ -34,11 +35,15 @@ export class TryLimiter {
   }
 
   /** Counts a try, or refuses it if it is one too many. A refused try counts towards nothing. */
-  async spend(limits: TryLimit[]): Promise<void> {
-    for (const [index, limit] of limits.entries()) {
-      if ((await this.count(limit)) <= limit.max) continue;
-      await this.refund(limits.slice(0, index + 1));
-      throw new Refusal("too_many_tries");
+  spend(limits: TryLimit[]): Promise<void> {
+    return this.deps.store.transaction((tx) => this.spendIn(tx, limits));
+  }
+
+  /** The same as part of a change, which spares it a flush to the disk. */
+  async spendIn(tx: Repositories, limits: TryLimit[]): Promise<void> {
+    for (const limit of limits) {
+      if ((await this.count(tx, limit)) > limit.max)
+        throw new Refusal("too_many_tries");
     }
   }
 
@@ -62,14 +67,13 @@ export class TryLimiter {
   /** Starts a new window with one try in it. */
   async restart(limit: TryLimit): Promise<void> {
     await this.deps.store.tries.remove(storedKey(limit));
-    await this.count(limit);
+    await this.count(this.deps.store, limit);
   }
 
-  private count(limit: TryLimit): Promise<number> {
-    const { store, expiryClock } = this.deps;
-    return store.tries.add(
+  private count({ tries }: Repositories, limit: TryLimit): Promise<number> {
+    return tries.add(
       storedKey(limit),
-      expiryClock.now(),
+      this.deps.expiryClock.now(),
       limit.windowMs,
       limit.cost,
     );
