@@ -115,6 +115,8 @@ const check: Check = (world) => {
           .flatMap((other) =>
             other.id === id ? [] : history.between(other.id, at),
           )
+          // Nor if the party has moved the whole group.
+          .filter(({ party }) => !party?.formerIds.includes(id))
           .flatMap((booth) => seatOf(booth, userId) ?? [])
           .some(({ joinedAt }) => joinedAt >= at && hadSeatAt(joinedAt));
         if (hasMoved) unansweredMoves.set(tab, Date.now());
