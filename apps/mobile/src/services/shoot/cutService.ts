@@ -57,6 +57,8 @@ export class CutService {
   readonly locking = new Signal<[path: string, bytes: Uint8Array]>();
   private isUntouched = true;
   private couldUpload = false;
+  /** The booth that I sit in, or may return to. */
+  private boothId: string | undefined;
 
   constructor(
     readonly uploads: TakeUploads,
@@ -207,6 +209,7 @@ export class CutService {
   }
 
   discard(): void {
+    this.boothId = undefined;
     this.keep(null);
   }
 
@@ -249,7 +252,8 @@ export class CutService {
     const isSpent =
       booth && (booth.id !== this.draft?.boothId || booth.state === "lab");
     if (this.draft && isSpent) this.discard();
-    if (!booth) this.uploads.keepOnly([]);
+    if (booth) this.boothId = booth.id;
+    else this.uploads.keepOnly([]);
 
     const hasOpened = this.canUpload && !this.couldUpload;
     this.couldUpload = this.canUpload;
@@ -257,8 +261,9 @@ export class CutService {
   }
 
   private edit(change: (draft: Draft) => Partial<Draft>): void {
-    // The seat can go while a device is still at work. A draft that is left waits for my return.
-    const boothId = this.tracker.booth?.id ?? this.draft?.boothId;
+    // The seat can go while a device is still at work. What that makes waits for my return.
+    const boothId =
+      this.tracker.booth?.id ?? this.boothId ?? this.draft?.boothId;
     if (!boothId) return;
     const draft = this.draft ?? {
       boothId,

@@ -42,6 +42,10 @@ export class LiveFrames {
     this.link = new LiveLink(client, devices, () => this.scene());
     this.link.changed.on(() => this.changed.emit());
     this.link.received.on((message) => this.receive(message));
+    // A party can move us together, and nobody is live in the new booth yet.
+    client.tracker.changed.on((booth, previous) => {
+      if (booth?.id !== previous?.id) this.tiles.keepOnly([]);
+    });
     client.tracker.ended.on(({ reason }) => {
       if (reason !== "archived") this.hide();
     });
