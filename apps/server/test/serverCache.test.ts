@@ -115,7 +115,7 @@ describe("a list", () => {
       .poll(() => [...files.keys()])
       .toEqual([
         ...rolls.map(({ thumbnail }) => thumbnail),
-        ...rolls.map(({ print }) => print),
+        ...rolls.flatMap(({ print, cover }) => [print, cover]),
       ]);
     expect(stored.has("private:archive")).toBe(false);
   });
@@ -150,7 +150,7 @@ describe("a list", () => {
   test("of my rolls loses a strip that the operator takes down", async () => {
     const { ada, ids } = await withStrips(1);
     const { stored, files } = await launch(ada);
-    await expect.poll(() => files.size).toBe(2);
+    await expect.poll(() => files.size).toBe(3);
     await the.server.app.services.cutRemovals.takeDown(ids[0]);
     await expect.poll(() => stored.get("private:rolls")).toEqual([]);
     expect(files.size).toBe(0);

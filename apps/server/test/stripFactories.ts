@@ -129,7 +129,7 @@ export async function storeStrips(
       thumbnail: newMediaKey("jpg"),
     };
     await Promise.all(
-      [keys.thumbnail, keys.print].map((key) => media.put(key, picture)),
+      Object.values(keys).map((key) => media.put(key, picture)),
     );
     const person = { id: userId, displayName: "", portrait: null };
     await store.strips.insert({
