@@ -8,12 +8,19 @@ export class Relations implements Watcher {
   >();
   private readonly blocks: { by: string | null; of: string; at: number }[] = [];
 
+  /** Even with no answer, these may have become accounts of their own, which cannot merge. */
+  private readonly signedUp = new Set<string | null>();
+
+  pressed({ name, userId }: Press): void {
+    if (name === "Create account") this.signedUp.add(userId);
+  }
+
   answered({ name, tab, userId, target, wasNameOnly, error }: Press): void {
     if (error) return;
     const at = Date.now();
     if (name === "Block" && target)
       this.blocks.push({ by: userId, of: target.id, at });
-    if (name === "Sign in" && wasNameOnly)
+    if (name === "Sign in" && wasNameOnly && !this.signedUp.has(userId))
       this.merges.set(userId, { into: tab.person.accountId, at });
   }
 
