@@ -79,7 +79,8 @@ const check: Check = (world) => {
         const reasons = endings
           .filter(
             (each) =>
-              each.boothId === ending?.boothId && each.userId === userId,
+              each.boothId === ending?.boothId &&
+              world.relations.isSameUser(each.userId, userId),
           )
           .map(({ reason }) => reason);
         // A host can also remove someone who has just gone.

@@ -22,6 +22,7 @@ export const createHandlers = (
     offers,
     removals,
     booths,
+    cutRemovals,
     lockedCuts,
     practice,
     presence,
@@ -43,8 +44,11 @@ export const createHandlers = (
     booths.act(boothId, { type: "setDealing", userId, isDealt }),
   "booth:combine": (caller, request) => regroups.combine(caller, request),
   "booth:resume": (caller, request) => seating.resume(caller, request),
-  "booth:leave": (caller, { boothId, leaveEffect }) =>
-    booths.leave(caller, boothId, leaveEffect).then(done),
+  "booth:leave": async (caller, { boothId, leaveEffect }) => {
+    await booths.leave(caller, boothId, leaveEffect);
+    if (leaveEffect) await cutRemovals.followLeave(caller, boothId);
+    return done();
+  },
   "offer:decline": (caller, { boothId }) =>
     offers.decline(caller, boothId).then(done),
   "seat:status": ({ userId, connection }, { boothId, ...status }) =>

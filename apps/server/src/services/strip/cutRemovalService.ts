@@ -37,6 +37,13 @@ export class CutRemovalService {
     this.deps.publisher.toUsers([userId], "strips:changed", {});
   }
 
+  /** For someone who was told that leaving takes their cut along, if Confirm has overtaken their press. */
+  async followLeave(caller: Caller, boothId: string): Promise<void> {
+    const strip = await this.deps.store.strips.find(boothId);
+    if (strip && memberOf(strip, caller.userId))
+      await this.remove(caller, boothId);
+  }
+
   /** For deleting an account: every booth and every strip. One that fails does not stop the rest. */
   async removeEverywhere(userId: string): Promise<void> {
     await this.booths.eraseEverywhere(userId);
