@@ -47,8 +47,10 @@ test(
   { timeout: 280_000 },
   async () => {
     const { visit, offences } = await startLocalHttps();
-    const { olga, ivy, helpers } = await holdPartyOfNine(visit);
-    for (const guest of [ivy, ...helpers]) await guest.sees("Save it now.");
+    const { olga, ivy } = await holdPartyOfNine(visit, {
+      stripSays: "Save it now.",
+      downloadUrl: /^https:/,
+    });
 
     const [screen] = await Promise.all([
       olga.context.waitForEvent("page"),

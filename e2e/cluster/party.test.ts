@@ -20,13 +20,15 @@ test(
 
     const offences: string[] = [];
     let visits = 0;
-    await holdPartyOfNine((path, options) =>
-      openPhone(
-        browser,
-        servers[visits++ % 2],
-        (offence) => offences.push(offence),
-        { viewport: "small", path, ...options },
-      ),
+    await holdPartyOfNine(
+      (path, options) =>
+        openPhone(
+          browser,
+          servers[visits++ % 2],
+          (offence) => offences.push(offence),
+          { viewport: "small", path, ...options },
+        ),
+      { stripSays: "Save to library", downloadUrl: /^http:/ },
     );
     expect(offences).toEqual([]);
   },
